@@ -1,0 +1,26 @@
+/** A number parameter holds a number or an expression; a resource parameter holds an id. */
+export type ActionParamValue = string | number | boolean;
+
+export interface Action {
+  id: string;
+  /** The `type` of an action definition. */
+  type: string;
+  params: Record<string, ActionParamValue>;
+  relative: boolean;
+  /** `'self'`, `'other'` or an object id. */
+  appliesTo: string;
+  /** The body of a condition or loop. */
+  children?: Action[];
+  /** The Otherwise branch of a condition. */
+  elseChildren?: Action[];
+  disabled?: boolean;
+}
+
+/** Returns `actions` and all their descendants in display order. */
+export function flattenActions(actions: readonly Action[]): Action[] {
+  return actions.flatMap((action) => [
+    action,
+    ...flattenActions(action.children ?? []),
+    ...flattenActions(action.elseChildren ?? []),
+  ]);
+}

@@ -1,0 +1,42 @@
+import type { Project } from './project';
+import type { Background, GameObject, Room, Script, Sound, Sprite } from './resources';
+
+/** Keyed by the `Project` field that lists the type, which is also its qualifier in scripts. */
+export interface ResourceByType {
+  sprites: Sprite;
+  sounds: Sound;
+  backgrounds: Background;
+  objects: GameObject;
+  rooms: Room;
+  scripts: Script;
+}
+
+export type ResourceType = keyof ResourceByType;
+export type Resource = ResourceByType[ResourceType];
+
+export const RESOURCE_TYPES: readonly ResourceType[] = [
+  'sprites',
+  'sounds',
+  'backgrounds',
+  'objects',
+  'rooms',
+  'scripts',
+];
+
+type ResourceLists = { [Type in ResourceType]: ResourceByType[Type][] };
+
+export function getResources<Type extends ResourceType>(
+  project: Project,
+  type: Type,
+): ResourceByType[Type][] {
+  const resourceLists: ResourceLists = project;
+  return resourceLists[type];
+}
+
+export function findResource<Type extends ResourceType>(
+  project: Project,
+  type: Type,
+  id: string | undefined,
+): ResourceByType[Type] | undefined {
+  return getResources(project, type).find((resource) => resource.id === id);
+}
