@@ -1,0 +1,55 @@
+import type { Action, ActionParamValue, Project } from '../../model';
+import type { CodeContext } from '../definition';
+import type { ActionParameter } from '../parameter';
+import { getActionDefinition } from '../registry';
+import { createSummaryContext, getAppliesTo, getTargetObjectId } from '../values';
+import { formatColor, formatKey, formatNumberLiteral, formatStringLiteral } from './literals';
+import { createCallFormatter, formatResourceName } from './names';
+
+function formatArgument(
+  project: Project,
+  parameter: ActionParameter,
+  value: ActionParamValue,
+): string {
+  const text = String(value);
+  switch (parameter.kind) {
+    case 'number':
+    case 'direction':
+    case 'expression':
+      return typeof value === 'number' ? formatNumberLiteral(value) : text;
+    case 'color':
+      return formatColor(text, createCallFormatter(project));
+    case 'key':
+      return formatKey(text, createCallFormatter(project));
+    case 'choice':
+      return parameter.options.find((option) => option.value === value)?.code ?? '';
+    case 'resource':
+      return formatResourceName(project, parameter.resourceType, text);
+    case 'text':
+      return formatStringLiteral(text);
+    case 'variable':
+    case 'toggle':
+    case 'code':
+      return text;
+  }
+}
+
+export function createCodeContext(project: Project, action: Action): CodeContext {
+  const { values, isRelative } = createSummaryContext(action);
+  const args = getActionDefinition(action.type).parameters.map((parameter) => [
+    parameter.name,
+    formatArgument(project, parameter, values[parameter.name]),
+  ]);
+  const objectId = getTargetObjectId(action);
+  return {
+    actionId: action.id,
+    values,
+    isRelative,
+    args: Object.fromEntries(args),
+    target:
+      objectId === undefined
+        ? getAppliesTo(action)
+        : formatResourceName(project, 'objects', objectId),
+    formatCall: createCallFormatter(project),
+  };
+}

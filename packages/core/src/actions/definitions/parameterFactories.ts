@@ -1,0 +1,89 @@
+import type { ResourceType } from '../../model';
+import type {
+  ChoiceOption,
+  ChoiceParameter,
+  ColorParameter,
+  DirectionParameter,
+  ExpressionParameter,
+  KeyParameter,
+  NumberParameter,
+  ResourceParameter,
+  TextParameter,
+  ToggleParameter,
+  VariableParameter,
+} from '../parameter';
+
+export function defineNumber(
+  label: string,
+  defaultValue: number | string,
+  options: Pick<NumberParameter, 'unit' | 'range' | 'help'> = {},
+): NumberParameter {
+  return { kind: 'number', label, defaultValue, ...options };
+}
+
+export function definePixels(label: string, defaultValue: number | string): NumberParameter {
+  return defineNumber(label, defaultValue, { unit: 'pixels' });
+}
+
+export function defineSpeed(defaultValue: number, label = 'Speed'): NumberParameter {
+  return defineNumber(label, defaultValue, { help: 'Pixels per tick.' });
+}
+
+export function defineSeconds(label: string, defaultValue: number): NumberParameter {
+  return defineNumber(label, defaultValue, { unit: 'seconds' });
+}
+
+export function defineDirection(defaultValue: number, label = 'Direction'): DirectionParameter {
+  return { kind: 'direction', label, defaultValue };
+}
+
+export function defineColor(defaultValue: string, label = 'Colour'): ColorParameter {
+  return { kind: 'color', label, defaultValue };
+}
+
+/** The first of `options` is the default. */
+export function defineChoice(label: string, options: readonly ChoiceOption[]): ChoiceParameter {
+  return { kind: 'choice', label, defaultValue: options[0].value, options };
+}
+
+export function defineToggle(label: string, defaultValue: boolean, help?: string): ToggleParameter {
+  return { kind: 'toggle', label, defaultValue, help };
+}
+
+export function defineKey(label: string, defaultValue: string): KeyParameter {
+  return { kind: 'key', label, defaultValue };
+}
+
+export function defineResource(label: string, resourceType: ResourceType): ResourceParameter {
+  return { kind: 'resource', label, defaultValue: '', resourceType, isOptional: false };
+}
+
+export function defineOptionalResource(
+  label: string,
+  resourceType: ResourceType,
+  help?: string,
+): ResourceParameter {
+  return { ...defineResource(label, resourceType), isOptional: true, help };
+}
+
+export function defineVariable(defaultValue = ''): VariableParameter {
+  return { kind: 'variable', label: 'Variable', defaultValue };
+}
+
+export function defineText(
+  label: string,
+  defaultValue: string,
+  options: Partial<Pick<TextParameter, 'isMultiline' | 'help'>> = {},
+): TextParameter {
+  return { kind: 'text', label, defaultValue, isMultiline: false, ...options };
+}
+
+export function defineExpression(
+  label: string,
+  defaultValue: number | string,
+  help = 'A number, a calculation, or text in quotes.',
+): ExpressionParameter {
+  return { kind: 'expression', label, defaultValue, help };
+}
+
+export const POSITION_PARAMETERS = { x: definePixels('X', 0), y: definePixels('Y', 0) };

@@ -1,0 +1,11 @@
+export * from './code/actionCode';
+export * from './contents';
+export * from './definition';
+export * from './events/describeEvent';
+export * from './events/eventDefinitions';
+export * from './keyLabels';
+export { findMissingValue, type MissingValue } from './missingValues';
+export * from './parameter';
+export * from './registry';
+export * from './summary';
+export { getParameterValue, parseNumberInput } from './values';
