@@ -1,0 +1,11 @@
+export * from './generator/variableKey';
+export { quoteString } from './lexer/literals';
+export * from './lexer/token';
+export * from './lexer/tokenize';
+export * from './parser/parse';
+export type * from './parser/syntaxTree';
+export { MAX_NESTING_DEPTH } from './parser/TokenStream';
+export type * from './problem';
+export * from './signatures';
+export * from './sourceLine';
+export * from './suggestion';

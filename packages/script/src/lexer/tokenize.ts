@@ -1,0 +1,59 @@
+import { findStringEnd, isQuote } from './literals';
+import { KEYWORDS, type Token, type TokenKind } from './token';
+
+// Includes the zero-width space, which text copied from web pages often contains.
+const WHITESPACE_PATTERN = /[\s\u200b]*/y;
+
+const TOKEN_PATTERNS: readonly { kind: TokenKind; pattern: RegExp }[] = [
+  { kind: 'identifier', pattern: /[A-Za-z_]\w*/y },
+  { kind: 'number', pattern: /(?:\$|0x)[\dA-Fa-f]+|\d+(?:\.(?![A-Za-z_])\d*)?|\.\d+/y },
+  { kind: 'comment', pattern: /(?:\/\/|#(?:end)?region\b)[^\r\n]*/y },
+  { kind: 'keyword', pattern: /#(?:define|macro)\b/y },
+  {
+    kind: 'symbol',
+    pattern: /<<=?|>>=?|<>|&&|\|\||\^\^|\+\+|--|\[[|?#@]|[-+*/%&|^<>=!:]=?|[(){}[\],;.?~]/y,
+  },
+];
+
+/** Returns the offset after the match of the sticky `pattern` at `start`, or `start` if none. */
+function findMatchEnd(pattern: RegExp, source: string, start: number): number {
+  pattern.lastIndex = start;
+  return pattern.test(source) ? pattern.lastIndex : start;
+}
+
+function createToken(kind: TokenKind, source: string, start: number, end: number): Token {
+  const text = source.slice(start, end);
+  const isKeyword = kind === 'identifier' && KEYWORDS.has(text);
+  return { kind: isKeyword ? 'keyword' : kind, text, start, end };
+}
+
+function readToken(source: string, start: number): Token {
+  if (source.startsWith('/*', start)) {
+    // As in classic GML, a comment that is never closed runs to the end of the source.
+    const closingOffset = source.indexOf('*/', start + 2);
+    const end = closingOffset < 0 ? source.length : closingOffset + 2;
+    return createToken('comment', source, start, end);
+  }
+  for (const { kind, pattern } of TOKEN_PATTERNS) {
+    const end = findMatchEnd(pattern, source, start);
+    if (end > start) return createToken(kind, source, start, end);
+  }
+  if (isQuote(source[start])) {
+    const end = findStringEnd(source, start);
+    return createToken(end ? 'string' : 'unterminatedString', source, start, end ?? source.length);
+  }
+  const [character] = source.slice(start, start + 2);
+  return createToken('invalid', source, start, start + character.length);
+}
+
+/** Splits any text into tokens, comments included and whitespace excluded. Never throws. */
+export function tokenize(source: string): Token[] {
+  const tokens: Token[] = [];
+  let offset = findMatchEnd(WHITESPACE_PATTERN, source, 0);
+  while (offset < source.length) {
+    const token = readToken(source, offset);
+    tokens.push(token);
+    offset = findMatchEnd(WHITESPACE_PATTERN, source, token.end);
+  }
+  return tokens;
+}

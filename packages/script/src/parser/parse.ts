@@ -1,0 +1,41 @@
+import type { Problem } from '../problem';
+import { readExpression } from './expressions';
+import { readStatements } from './statements';
+import type { Expression, Program } from './syntaxTree';
+import { ParseError, TokenStream } from './TokenStream';
+
+/** Either a syntax tree or the first syntax error. */
+export type ParseResult<Tree> =
+  { tree: Tree; problem?: undefined } | { tree?: undefined; problem: Problem };
+
+function runParser<Tree>(source: string, read: (stream: TokenStream) => Tree): ParseResult<Tree> {
+  const stream = new TokenStream(source);
+  try {
+    const tree = read(stream);
+    if (!stream.isAtEnd()) stream.rejectToken('unexpectedToken');
+    return { tree };
+  } catch (error) {
+    if (error instanceof ParseError) return { problem: error.problem };
+    throw error;
+  }
+}
+
+function readProgram(stream: TokenStream): Program {
+  const body = readStatements(stream, []);
+  while (stream.accept('#define')) {
+    const identifier = stream.expectIdentifier();
+    const section = readStatements(stream, []);
+    stream.declarations.push({ kind: 'define', ...identifier, parameters: [], body: section });
+  }
+  return { body, declarations: stream.declarations };
+}
+
+/** Parses a script, a Code action or room start code. Never throws. */
+export function parseProgram(source: string): ParseResult<Program> {
+  return runParser(source, readProgram);
+}
+
+/** Parses text that must be exactly one expression. Never throws. */
+export function parseExpression(source: string): ParseResult<Expression> {
+  return runParser(source, readExpression);
+}

@@ -1,0 +1,48 @@
+/** Offsets into a source text; `end` is exclusive. */
+export interface SourceRange {
+  start: number;
+  end: number;
+}
+
+export type SyntaxProblemCode =
+  | 'invalidCharacter'
+  | 'unterminatedString'
+  | 'numberTooLarge'
+  | 'expectedExpression'
+  | 'expectedStatement'
+  | 'expectedAssignment'
+  | 'expectedName'
+  | 'expectedSymbol'
+  | 'unclosedBracket'
+  | 'unexpectedToken'
+  | 'nestingTooDeep';
+
+export type CheckProblemCode =
+  | 'unknownFunction'
+  | 'unknownResource'
+  | 'unknownMember'
+  | 'ambiguousName'
+  | 'duplicateName'
+  | 'wrongArgumentCount'
+  | 'wrongType'
+  | 'notAssignable'
+  | 'notConstant'
+  | 'outsideLoop';
+
+export type ProblemCode = SyntaxProblemCode | CheckProblemCode;
+
+/** The values that the wording of a problem or runtime error mentions. */
+export interface ProblemDetails {
+  /** The variable, function, parameter or token concerned. */
+  name?: string;
+  expected?: string | number;
+  actual?: string | number;
+  limit?: number;
+  /** The answer to "did you mean". */
+  suggestion?: string;
+}
+
+export interface Problem extends SourceRange {
+  code: ProblemCode;
+  details: ProblemDetails;
+}
