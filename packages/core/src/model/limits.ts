@@ -11,6 +11,8 @@ export const MIN_ROOM_SIZE = 32;
 export const MAX_ROOM_SIZE = 8192;
 export const MIN_GAME_FPS = 15;
 export const MAX_GAME_FPS = 60;
+/** Bounds coordinates, depths, speeds and scores. */
+export const MAX_NUMBER_MAGNITUDE = 1_000_000_000;
 
 // These limits guarantee that every project that can be built can be exported and imported again.
 export const MAX_PROJECT_MEDIA_BYTES = 512 * BYTES_PER_MEGABYTE;

@@ -40,3 +40,17 @@ export function findResource<Type extends ResourceType>(
 ): ResourceByType[Type] | undefined {
   return getResources(project, type).find((resource) => resource.id === id);
 }
+
+export interface TypedResource {
+  type: ResourceType;
+  resource: Resource;
+}
+
+/** Searches every type: resource ids are unique within a project. */
+export function findResourceById(project: Project, id: string): TypedResource | undefined {
+  for (const type of RESOURCE_TYPES) {
+    const resource = findResource(project, type, id);
+    if (resource) return { type, resource };
+  }
+  return undefined;
+}

@@ -1,0 +1,2 @@
+export * from './PackageError';
+export * from './projectJson';

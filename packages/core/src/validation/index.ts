@@ -1,0 +1,12 @@
+export { getProjectJsonSize } from './jsonSize';
+export {
+  assertFrameCount,
+  assertImageSize,
+  assertProjectMediaSize,
+  assertSoundFileSize,
+} from './media';
+export { validateProjectName, validateResourceName } from './names';
+export { assertValidProject } from './project';
+export { validateResourceCapacity } from './resources';
+export * from './ValidationError';
+export { validateVariableName } from './variables';
