@@ -1,2 +1,6 @@
 export * from './actions';
+export * from './edits';
 export * from './model';
+export * from './package';
+export * from './references';
+export * from './validation';
