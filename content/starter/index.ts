@@ -1,2 +1,3 @@
 export { default as FIRST_GAME_ILLUSTRATION } from './illustrations/first_game.png';
+export { STARTER_SPRITES } from './sprites';
 export type * from './types';
