@@ -1,4 +1,4 @@
-export * from './generator/variableKey';
+export * from './generator/runtimeContract';
 export { quoteString } from './lexer/literals';
 export * from './lexer/token';
 export * from './lexer/tokenize';

@@ -1,0 +1,39 @@
+import { GameError } from './GameError';
+
+/** The live data structures of one type. A destroyed structure's handle is reused. */
+export class HandleTable<Structure> {
+  private readonly structures: (Structure | undefined)[] = [];
+  private readonly freeHandles: number[] = [];
+
+  /** `typeName` is the creator's word for the structure, such as "list". */
+  constructor(private readonly typeName: string) {}
+
+  add(structure: Structure): number {
+    const handle = this.freeHandles.pop() ?? this.structures.length;
+    this.structures[handle] = structure;
+    return handle;
+  }
+
+  has(handle: number): boolean {
+    return this.structures[handle] !== undefined;
+  }
+
+  get(handle: number): Structure {
+    const structure = this.structures[handle];
+    if (structure !== undefined) return structure;
+    throw new GameError('noSuchResource', `handle ${handle} is not a live ${this.typeName}`, {
+      expected: this.typeName,
+      actual: handle,
+    });
+  }
+
+  remove(handle: number): void {
+    if (!this.has(handle)) return;
+    this.structures[handle] = undefined;
+    this.freeHandles.push(handle);
+  }
+
+  listStructures(): Structure[] {
+    return this.structures.filter((structure) => structure !== undefined);
+  }
+}

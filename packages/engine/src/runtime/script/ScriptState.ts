@@ -1,0 +1,59 @@
+import type { GameHost } from '../GameHost';
+import type { Instance } from '../instances/Instance';
+import { DataStructures } from './DataStructures';
+import { GameError } from './GameError';
+import { MemoryGuard } from './MemoryGuard';
+import { RandomSource } from './RandomSource';
+import { resolveErrorSites, type SourceMap } from './sourceMap';
+import type { ScriptValue, VariableTable } from './values';
+import { createCallDepthError, Watchdog } from './Watchdog';
+
+/** A compiled script. `callDepth` counts the scripts that are running, this one included. */
+export type ScriptFunction = (
+  self: Instance,
+  other: Instance,
+  callDepth: number,
+  ...values: ScriptValue[]
+) => ScriptValue;
+
+/** Returns `error` as a `GameError`. Engines report a stack overflow as a `RangeError`. */
+export function wrapError(error: unknown): GameError {
+  if (error instanceof GameError) return error;
+  // Firefox is the exception: it throws its own InternalError.
+  const isStackOverflow = /call stack|too much recursion/.test(String(error));
+  return isStackOverflow ? createCallDepthError() : new GameError('internalError', String(error));
+}
+
+/** The state of the script language in one run of a game. */
+export class ScriptState {
+  readonly globals: VariableTable = {};
+  readonly structures = new DataStructures();
+  readonly memory = new MemoryGuard();
+  readonly random: RandomSource;
+  readonly watchdog: Watchdog;
+  /** By handle. Set by `linkProgram`, as is `getSourceMap`. */
+  scripts: readonly ScriptFunction[] = [];
+  getSourceMap?: () => SourceMap;
+
+  constructor(host: Pick<GameHost, 'seed' | 'getTimeMs'>) {
+    this.random = new RandomSource(host.seed);
+    this.watchdog = new Watchdog(() => host.getTimeMs());
+  }
+
+  /** Starts the time and memory budgets of a tick or of the game's first room start. */
+  startTick(instances: readonly Instance[]): void {
+    this.watchdog.start();
+    this.memory.startTick(() => {
+      const tables = [this.globals, ...instances.map((instance) => instance.variables)];
+      const values = tables.flatMap(Object.values).filter((value) => value !== undefined);
+      return [...values, ...this.structures.listContents()];
+    });
+  }
+
+  /** Returns whatever a tick threw as a `GameError` that has its `sites`. */
+  toGameError(error: unknown): GameError {
+    const gameError = wrapError(error);
+    if (this.getSourceMap) resolveErrorSites(gameError, this.getSourceMap());
+    return gameError;
+  }
+}

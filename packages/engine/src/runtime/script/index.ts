@@ -1,0 +1,6 @@
+export * from './errorMessages';
+export * from './GameError';
+export * from './RandomSource';
+export { ScriptState } from './ScriptState';
+export { formatValue } from './strings';
+export { getVariableKey, type ScriptValue, type VariableTable } from './values';
