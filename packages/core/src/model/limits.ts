@@ -17,5 +17,7 @@ export const MAX_NUMBER_MAGNITUDE = 1_000_000_000;
 // These limits guarantee that every project that can be built can be exported and imported again.
 export const MAX_PROJECT_MEDIA_BYTES = 512 * BYTES_PER_MEGABYTE;
 export const MAX_PROJECT_JSON_BYTES = 64 * BYTES_PER_MEGABYTE;
+/** Holds an image of the largest size even without compression. */
+export const MAX_IMAGE_BYTES = 80 * BYTES_PER_MEGABYTE;
 export const MAX_RESOURCE_JSON_BYTES = BYTES_PER_MEGABYTE;
 export const MAX_ACTION_NESTING_DEPTH = 16;

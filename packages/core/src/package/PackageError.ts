@@ -7,6 +7,7 @@ const PACKAGE_MESSAGES = {
   damagedArchive: `${INVALID_PACKAGE} It is damaged, incomplete or not a zip file.`,
   encryptedArchive: `${INVALID_PACKAGE} It is locked with a password.`,
   unsupportedCompression: `${INVALID_PACKAGE} It was zipped with an unusual kind of compression.`,
+  tooManyEntries: `${INVALID_PACKAGE} It has more files inside than any game can.`,
   unsafePath: `${INVALID_PACKAGE} It names files outside the package.`,
   missingProject: `${INVALID_PACKAGE} It has no project.json inside.`,
   multipleProjects: `${INVALID_PACKAGE} It has more than one game inside.`,
@@ -19,13 +20,14 @@ const PACKAGE_MESSAGES = {
 } as const;
 
 /** The rules whose own message makes sense without a form field beside it. */
-const LIMIT_CODES: readonly ValidationErrorCode[] = [
+const SELF_CONTAINED_CODES: readonly ValidationErrorCode[] = [
   'nameTooLong',
   'tooManyFrames',
   'tooManyInstances',
   'tooManyResources',
   'actionsTooDeep',
   'imageTooLarge',
+  'imageFileTooLarge',
   'soundTooLarge',
   'mediaTooLarge',
   'resourceTooLarge',
@@ -37,6 +39,7 @@ const LIMIT_CODES: readonly ValidationErrorCode[] = [
   'invalidRoomSize',
   'invalidViewSize',
   'parentCycle',
+  'unknownAction',
 ];
 
 export type PackageErrorCode = keyof typeof PACKAGE_MESSAGES;
@@ -62,7 +65,7 @@ export class PackageError extends Error {
 
 /** Returns the sentences to show the user. */
 export function describePackageError({ code, cause, fileUri }: PackageError): string {
-  if (cause instanceof ValidationError && LIMIT_CODES.includes(cause.code)) {
+  if (cause instanceof ValidationError && SELF_CONTAINED_CODES.includes(cause.code)) {
     return `${INVALID_PACKAGE} ${describeValidationError(cause)}`;
   }
   return fileUri ? `${PACKAGE_MESSAGES[code]} (${fileUri})` : PACKAGE_MESSAGES[code];

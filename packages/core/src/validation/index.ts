@@ -1,6 +1,7 @@
 export { getProjectJsonSize } from './jsonSize';
 export {
   assertFrameCount,
+  assertImageFileSize,
   assertImageSize,
   assertProjectMediaSize,
   assertSoundFileSize,

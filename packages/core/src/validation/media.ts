@@ -3,6 +3,7 @@ import { isInt, isPositive, matches } from 'class-validator';
 import {
   type FrameRef,
   MAX_FRAME_COUNT,
+  MAX_IMAGE_BYTES,
   MAX_IMAGE_SIZE,
   MAX_PROJECT_MEDIA_BYTES,
   MAX_SOUND_BYTES,
@@ -20,6 +21,10 @@ export function assertImageSize({ width, height }: Size): void {
   }
   assertWithinLimit('imageTooLarge', 'image width', width, MAX_IMAGE_SIZE);
   assertWithinLimit('imageTooLarge', 'image height', height, MAX_IMAGE_SIZE);
+}
+
+export function assertImageFileSize(sizeBytes: number): void {
+  assertWithinLimit('imageFileTooLarge', 'image sizeBytes', sizeBytes, MAX_IMAGE_BYTES);
 }
 
 export function assertFrameCount(frameCount: number): void {

@@ -4,6 +4,7 @@ import {
   MAX_ANIMATION_FPS,
   MAX_FRAME_COUNT,
   MAX_GAME_FPS,
+  MAX_IMAGE_BYTES,
   MAX_IMAGE_SIZE,
   MAX_NAME_LENGTH,
   MAX_NUMBER_MAGNITUDE,
@@ -42,6 +43,7 @@ export const VALIDATION_MESSAGES = {
   tooManyInstances: `A room can hold up to ${formatCount(MAX_ROOM_INSTANCE_COUNT)} instances.`,
   actionsTooDeep: `Actions can go up to ${MAX_ACTION_NESTING_DEPTH} levels inside each other.`,
   imageTooLarge: `A picture can be up to ${MAX_IMAGE_SIZE} × ${MAX_IMAGE_SIZE} pixels.`,
+  imageFileTooLarge: `A picture file can be up to ${formatMegabytes(MAX_IMAGE_BYTES)}.`,
   soundTooLarge: `A sound file can be up to ${formatMegabytes(MAX_SOUND_BYTES)}.`,
   mediaTooLarge: `A project can hold up to ${formatMegabytes(MAX_PROJECT_MEDIA_BYTES)} of pictures and sounds.`,
   resourceTooLarge: `One object, room or script can hold up to ${formatMegabytes(MAX_RESOURCE_JSON_BYTES)} of actions and code.`,
@@ -65,6 +67,7 @@ export const VALIDATION_MESSAGES = {
   parentCycle: 'An object can’t have itself or one of its children as its parent.',
   duplicateEvent: 'This object already has that event.',
   invalidActionPosition: 'The action can’t go there.',
+  unknownAction: 'It uses an action that this version of the app doesn’t have.',
   notFound: 'That is no longer in the project.',
   invalidData: 'That value can’t be used here.',
 } as const;

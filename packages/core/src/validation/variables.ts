@@ -1,3 +1,4 @@
+import { KEYWORDS } from '@spritefold/script';
 import { isNumber, isString } from 'class-validator';
 
 import type { VariableDeclaration } from '../model';
@@ -8,6 +9,8 @@ import { assertUnique } from './values';
 export function assertValidVariables(variables: readonly VariableDeclaration[]): void {
   for (const { name, initialValue } of variables) {
     assertIdentifier(name);
+    if (KEYWORDS.has(name))
+      throw new ValidationError('reservedName', `name "${name}" is a keyword`);
     if (!isString(initialValue) && !isNumber(initialValue)) {
       throw new ValidationError(
         'invalidData',

@@ -1,0 +1,35 @@
+/** Receives a file's bytes in order. The next chunk waits for the returned promise. */
+export type WriteChunk = (chunk: Uint8Array) => Promise<void> | void;
+
+export interface RandomAccessFile {
+  sizeBytes: number;
+  /** `length` is positive, and `offset + length` never exceeds `sizeBytes`. */
+  readRange(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface SequentialFile {
+  sizeBytes: number;
+  /** Passes exactly `sizeBytes` bytes to `writeChunk`, or rejects. */
+  copyTo(writeChunk: WriteChunk): Promise<void>;
+}
+
+export function createMemoryFile(bytes: Uint8Array): RandomAccessFile {
+  return {
+    sizeBytes: bytes.length,
+    readRange: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
+
+export async function readAllBytes(file: SequentialFile): Promise<Uint8Array> {
+  const bytes = new Uint8Array(file.sizeBytes);
+  let offset = 0;
+  await file.copyTo((chunk) => {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  });
+  return bytes;
+}
+
+export function sumFileSizes(files: Iterable<{ sizeBytes: number }>): number {
+  return [...files].reduce((sum, file) => sum + file.sizeBytes, 0);
+}
