@@ -13,6 +13,13 @@ import beePreview from './bee_preview.png';
 import crab1 from './crab_1.png';
 import crab2 from './crab_2.png';
 import crabPreview from './crab_preview.png';
+import ghost1 from './ghost_1.png';
+import ghost2 from './ghost_2.png';
+import ghost3 from './ghost_3.png';
+import ghostPreview from './ghost_preview.png';
+import skeleton1 from './skeleton_1.png';
+import skeleton2 from './skeleton_2.png';
+import skeletonPreview from './skeleton_preview.png';
 
 export const ENEMY_SPRITES: readonly StarterSprite[] = [
   {
@@ -66,5 +73,31 @@ export const ENEMY_SPRITES: readonly StarterSprite[] = [
     originY: 16,
     animFps: 5,
     collisionBox: { x: 4, y: 14, width: 24, height: 18 },
+  },
+  {
+    name: 'ghost',
+    label: 'Ghost',
+    category: 'enemies',
+    frames: [ghost1, ghost2, ghost1, ghost3],
+    preview: ghostPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 5,
+    collisionBox: { x: 6, y: 4, width: 20, height: 24 },
+  },
+  {
+    name: 'skeleton',
+    label: 'Skeleton',
+    category: 'enemies',
+    frames: [skeleton1, skeleton2],
+    preview: skeletonPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 5,
+    collisionBox: { x: 6, y: 4, width: 20, height: 28 },
   },
 ];

@@ -13,6 +13,19 @@ import door from './door.png';
 import doorPreview from './door_preview.png';
 import doorOpen from './door_open.png';
 import doorOpenPreview from './door_open_preview.png';
+import chest from './chest.png';
+import chestPreview from './chest_preview.png';
+import chestOpen from './chest_open.png';
+import chestOpenPreview from './chest_open_preview.png';
+import torch1 from './torch_1.png';
+import torch2 from './torch_2.png';
+import torch3 from './torch_3.png';
+import torchPreview from './torch_preview.png';
+import portal1 from './portal_1.png';
+import portal2 from './portal_2.png';
+import portal3 from './portal_3.png';
+import portal4 from './portal_4.png';
+import portalPreview from './portal_preview.png';
 
 export const PROP_SPRITES: readonly StarterSprite[] = [
   {
@@ -79,5 +92,57 @@ export const PROP_SPRITES: readonly StarterSprite[] = [
     originY: 16,
     animFps: 0,
     collisionBox: { x: 0, y: 0, width: 32, height: 32 },
+  },
+  {
+    name: 'chest',
+    label: 'Chest',
+    category: 'props',
+    frames: [chest],
+    preview: chestPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 4, width: 32, height: 28 },
+  },
+  {
+    name: 'chest_open',
+    label: 'Open chest',
+    category: 'props',
+    frames: [chestOpen],
+    preview: chestOpenPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 2, width: 32, height: 30 },
+  },
+  {
+    name: 'torch',
+    label: 'Torch',
+    category: 'props',
+    frames: [torch1, torch2, torch3],
+    preview: torchPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 8,
+    collisionBox: { x: 8, y: 0, width: 16, height: 32 },
+  },
+  {
+    name: 'portal',
+    label: 'Portal',
+    category: 'props',
+    frames: [portal1, portal2, portal3, portal4],
+    preview: portalPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 8,
+    collisionBox: { x: 2, y: 0, width: 28, height: 32 },
   },
 ];

@@ -33,6 +33,14 @@ import movingPlatform2 from './moving_platform_2.png';
 import movingPlatformPreview from './moving_platform_preview.png';
 import crate from './crate.png';
 import cratePreview from './crate_preview.png';
+import brickWall from './brick_wall.png';
+import brickWallPreview from './brick_wall_preview.png';
+import stoneWall from './stone_wall.png';
+import stoneWallPreview from './stone_wall_preview.png';
+import stoneFloor from './stone_floor.png';
+import stoneFloorPreview from './stone_floor_preview.png';
+import woodFloor from './wood_floor.png';
+import woodFloorPreview from './wood_floor_preview.png';
 
 export const TILE_SPRITES: readonly StarterSprite[] = [
   {
@@ -184,6 +192,58 @@ export const TILE_SPRITES: readonly StarterSprite[] = [
     category: 'tiles',
     frames: [crate],
     preview: cratePreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 0, width: 32, height: 32 },
+  },
+  {
+    name: 'brick_wall',
+    label: 'Brick wall',
+    category: 'tiles',
+    frames: [brickWall],
+    preview: brickWallPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 0, width: 32, height: 32 },
+  },
+  {
+    name: 'stone_wall',
+    label: 'Stone wall',
+    category: 'tiles',
+    frames: [stoneWall],
+    preview: stoneWallPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 0, width: 32, height: 32 },
+  },
+  {
+    name: 'stone_floor',
+    label: 'Stone floor',
+    category: 'tiles',
+    frames: [stoneFloor],
+    preview: stoneFloorPreview,
+    width: 32,
+    height: 32,
+    originX: 16,
+    originY: 16,
+    animFps: 0,
+    collisionBox: { x: 0, y: 0, width: 32, height: 32 },
+  },
+  {
+    name: 'wood_floor',
+    label: 'Wooden floor',
+    category: 'tiles',
+    frames: [woodFloor],
+    preview: woodFloorPreview,
     width: 32,
     height: 32,
     originX: 16,
