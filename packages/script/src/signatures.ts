@@ -58,10 +58,10 @@ export interface VariableSignature {
   /** The `Instance` property that generated code reads directly, instead of calling `get`. */
   readonly field?: string;
   /**
-   * `direct` stores into `field`. `box` does so too, then calls `invalidateBox()` unless
-   * `isBoxStale` is set. `setter` calls `set`. A variable without `write` is read-only.
+   * `direct` stores into `field`. `tracked` does so too, then calls `markChanged()` unless
+   * `isChanged` is set. `setter` calls `set`. A variable without `write` is read-only.
    */
-  readonly write?: 'direct' | 'box' | 'setter';
+  readonly write?: 'direct' | 'tracked' | 'setter';
   /** The element count of an indexed variable such as `alarm`. Its bare name means index 0. */
   readonly length?: number;
 }

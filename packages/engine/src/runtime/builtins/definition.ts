@@ -9,7 +9,7 @@ import type {
 } from '@spritefold/script';
 
 import type { Game } from '../Game';
-import type { Instance } from '../Instance';
+import type { Instance } from '../instances/Instance';
 import type { ScriptValue } from '../script/values';
 
 interface Documentation {
@@ -106,7 +106,7 @@ interface VariableDefinition<Type extends ValueType> extends Documentation {
   type: Type;
   scope: VariableSignature['scope'];
   field?: keyof Instance;
-  write?: 'direct' | 'box';
+  write?: 'direct' | 'tracked';
   length?: number;
   get?: (game: Game, self: Instance, index: number) => ImplementationTypes[Type];
   set?: (game: Game, self: Instance, value: ImplementationTypes[Type], index: number) => void;
