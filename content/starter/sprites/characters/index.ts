@@ -121,7 +121,7 @@ export const CHARACTER_SPRITES: readonly StarterSprite[] = [
     originX: 16,
     originY: 16,
     animFps: 10,
-    collisionBox: { x: 4, y: 8, width: 24, height: 18 },
+    collisionBox: { x: 6, y: 8, width: 20, height: 18 },
   },
   {
     name: 'robot',
