@@ -59,6 +59,8 @@ export interface ActionDefinition {
   supportsAppliesTo: boolean;
   /** The caption of the Relative switch; absent when Relative means nothing. */
   relativeDescription?: string;
+  /** Whether a new action starts with Relative on. */
+  isRelativeByDefault: boolean;
   eventRequirement?: EventRequirement;
   /** True when the action works only in a room with 3D mode on. */
   requires3d: boolean;

@@ -1,11 +1,15 @@
+export * from './builtinVariables';
 export * from './code/actionCode';
+export * from './code/actionText';
 export * from './contents';
 export * from './definition';
 export * from './events/describeEvent';
 export * from './events/eventDefinitions';
+export * from './events/eventHints';
 export * from './keyLabels';
 export { findMissingValue, type MissingValue } from './missingValues';
 export * from './parameter';
 export * from './registry';
+export * from './search';
 export * from './summary';
 export { getParameterValue, parseNumberInput } from './values';

@@ -1,17 +1,29 @@
 import { type Action, generateId } from '../model';
 import { ACTION_GROUPS, type ActionDefinition, type ActionGroup } from './definition';
+import { APPEARANCE_ACTIONS } from './definitions/appearance';
+import { BEHAVIOUR_ACTIONS } from './definitions/behaviours';
 import { CODE_ACTIONS } from './definitions/code';
 import { CONDITION_ACTIONS } from './definitions/conditions';
+import { CONTROL_FLOW_ACTIONS } from './definitions/controlFlow';
 import type { UngroupedDefinition } from './definitions/defineAction';
+import { DRAWING_ACTIONS } from './definitions/drawing';
+import { DRAWING_3D_ACTIONS } from './definitions/drawing3d';
+import { EFFECT_ACTIONS } from './definitions/effects';
+import { GAME_FLOW_ACTIONS } from './definitions/gameFlow';
 import { INSTANCE_ACTIONS } from './definitions/instances';
 import { MOTION_ACTIONS } from './definitions/motion';
+import { POSITION_ACTIONS } from './definitions/position';
+import { SCORE_ACTIONS } from './definitions/score';
+import { SPEED_ACTIONS } from './definitions/speed';
+import { TEXT_ACTIONS } from './definitions/text';
+import { VARIABLE_ACTIONS } from './definitions/variables';
 
 const DEFINITIONS_BY_GROUP: Record<ActionGroup, UngroupedDefinition[]> = {
-  move: MOTION_ACTIONS,
-  main: INSTANCE_ACTIONS,
-  control: CONDITION_ACTIONS,
-  score: [],
-  draw: [],
+  move: [...MOTION_ACTIONS, ...BEHAVIOUR_ACTIONS, ...POSITION_ACTIONS, ...SPEED_ACTIONS],
+  main: [...INSTANCE_ACTIONS, ...EFFECT_ACTIONS, ...APPEARANCE_ACTIONS, ...GAME_FLOW_ACTIONS],
+  control: [...VARIABLE_ACTIONS, ...CONDITION_ACTIONS, ...CONTROL_FLOW_ACTIONS],
+  score: SCORE_ACTIONS,
+  draw: [...DRAWING_ACTIONS, ...TEXT_ACTIONS, ...DRAWING_3D_ACTIONS],
   code: CODE_ACTIONS,
 };
 
@@ -37,7 +49,7 @@ export function getActionDefinition(type: string): ActionDefinition {
 
 /** Returns a new action of `type` with `params` over its parameters' defaults. */
 export function createAction(type: string, params: Action['params'] = {}): Action {
-  const { parameters, structure } = getActionDefinition(type);
+  const { parameters, structure, isRelativeByDefault } = getActionDefinition(type);
   const defaults = Object.fromEntries(
     parameters.map(({ name, defaultValue }) => [name, defaultValue]),
   );
@@ -45,7 +57,7 @@ export function createAction(type: string, params: Action['params'] = {}): Actio
     id: generateId(),
     type,
     params: { ...defaults, ...params },
-    relative: false,
+    relative: isRelativeByDefault,
     appliesTo: 'self',
     ...(structure !== 'statement' && { children: [] }),
   };

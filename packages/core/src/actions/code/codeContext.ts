@@ -1,10 +1,13 @@
+import { quoteString } from '@spritefold/script';
+
 import type { Action, ActionParamValue, Project } from '../../model';
 import type { CodeContext } from '../definition';
 import type { ActionParameter } from '../parameter';
 import { getActionDefinition } from '../registry';
 import { createSummaryContext, getAppliesTo, getTargetObjectId } from '../values';
-import { formatColor, formatKey, formatNumberLiteral, formatStringLiteral } from './literals';
-import { createCallFormatter, formatResourceName } from './names';
+import { removeComments } from './expressions';
+import { formatColor, formatKey, formatNumberLiteral } from './literals';
+import { createCallFormatter, formatResourceName, formatVariableName } from './names';
 
 function formatArgument(
   project: Project,
@@ -16,7 +19,7 @@ function formatArgument(
     case 'number':
     case 'direction':
     case 'expression':
-      return typeof value === 'number' ? formatNumberLiteral(value) : text;
+      return typeof value === 'number' ? formatNumberLiteral(value) : removeComments(text);
     case 'color':
       return formatColor(text, createCallFormatter(project));
     case 'key':
@@ -26,8 +29,9 @@ function formatArgument(
     case 'resource':
       return formatResourceName(project, parameter.resourceType, text);
     case 'text':
-      return formatStringLiteral(text);
+      return quoteString(text);
     case 'variable':
+      return formatVariableName(project, text);
     case 'toggle':
     case 'code':
       return text;

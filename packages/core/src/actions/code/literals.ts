@@ -1,11 +1,6 @@
-import type { FormatCall } from '../definition';
+import { quoteString } from '@spritefold/script';
 
-const STRING_ESCAPES: Record<string, string> = {
-  '\\': '\\\\',
-  '"': '\\"',
-  '\n': '\\n',
-  '\t': '\\t',
-};
+import type { FormatCall } from '../definition';
 
 const COLOR_CONSTANTS = new Map([
   ['#FFFFFF', 'c_white'],
@@ -24,10 +19,6 @@ export function formatNumberLiteral(value: number): string {
   return Math.abs(value) < 1 ? value.toFixed(MAX_FRACTION_DIGITS) : BigInt(value).toString();
 }
 
-export function formatStringLiteral(text: string): string {
-  return `"${text.replace(/[\\"\n\t]/g, (character) => STRING_ESCAPES[character])}"`;
-}
-
 /** `color` is `#RRGGBB`. */
 export function formatColor(color: string, formatCall: FormatCall): string {
   const channels = [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
@@ -36,5 +27,5 @@ export function formatColor(color: string, formatCall: FormatCall): string {
 
 /** `keyName` is a name from `KEY_CODES`. */
 export function formatKey(keyName: string, formatCall: FormatCall): string {
-  return keyName.length === 1 ? formatCall('ord', formatStringLiteral(keyName)) : `vk_${keyName}`;
+  return keyName.length === 1 ? formatCall('ord', quoteString(keyName)) : `vk_${keyName}`;
 }

@@ -1,3 +1,5 @@
+import { KEYWORDS } from '@spritefold/script';
+
 import {
   findResource,
   getResources,
@@ -7,17 +9,44 @@ import {
 } from '../../model';
 import type { FormatCall } from '../definition';
 
+// Built-ins are defined in the engine, which core cannot import. An engine test checks that these
+// two cover the name of every built-in variable and constant.
+const BUILTIN_NAME_PATTERN = /^(argument|(c|vk|fa|mb|image|sprite|bbox|room|view|mouse)_)/;
+const BUILTIN_NAMES: ReadonlySet<string> = new Set(
+  `x y z xstart ystart xprevious yprevious speed direction hspeed vspeed gravity gravity_direction
+   friction depth visible solid id object_index alarm room score lives health current_time fps
+   all noone pi builtins`.split(/\s+/),
+);
+
+function isReservedName(name: string): boolean {
+  return KEYWORDS.has(name) || BUILTIN_NAMES.has(name) || BUILTIN_NAME_PATTERN.test(name);
+}
+
 function countResourcesNamed(project: Project, name: string): number {
   return RESOURCE_TYPES.filter((type) =>
     getResources(project, type).some((resource) => resource.name === name),
   ).length;
 }
 
-/** Returns the name of a resource in script, qualified if it is ambiguous; `''` if it is missing. */
+function isDeclaredVariable(project: Project, name: string): boolean {
+  return project.objects.some(({ variables }) => variables.some((other) => other.name === name));
+}
+
+/** Returns a resource's name, qualified if it could mean something else; `''` if it is missing. */
 export function formatResourceName(project: Project, type: ResourceType, id: string): string {
   const name = findResource(project, type, id)?.name;
   if (name === undefined) return '';
-  return countResourcesNamed(project, name) > 1 ? `${type}.${name}` : name;
+  const isAmbiguous =
+    isReservedName(name) ||
+    countResourcesNamed(project, name) > 1 ||
+    isDeclaredVariable(project, name);
+  return isAmbiguous ? `${type}.${name}` : name;
+}
+
+/** Returns a variable's name, as `self.name` if it could also mean a resource. */
+export function formatVariableName(project: Project, name: string): string {
+  const isAmbiguous = !isReservedName(name) && countResourcesNamed(project, name) > 0;
+  return isAmbiguous ? `self.${name}` : name;
 }
 
 export function createCallFormatter(project: Project): FormatCall {

@@ -12,7 +12,11 @@ interface CommonFields<Name extends string>
     Partial<
       Pick<
         ActionDefinition,
-        'supportsAppliesTo' | 'relativeDescription' | 'eventRequirement' | 'requires3d'
+        | 'supportsAppliesTo'
+        | 'relativeDescription'
+        | 'isRelativeByDefault'
+        | 'eventRequirement'
+        | 'requires3d'
       >
     > {
   parameters?: Record<Name, ParameterSpecification>;
@@ -26,7 +30,7 @@ interface ActionFields<Name extends string> extends CommonFields<Name> {
 
 interface ConditionFields<Name extends string> extends CommonFields<Name> {
   /** `is` holds "is" or, when Not is on, "is not". */
-  summary(context: SummaryContext<Name> & { is: string }): string;
+  summary(context: SummaryContext<Name | 'not'> & { is: string }): string;
   generateExpression(context: CodeContext<Name>): string;
 }
 
@@ -38,6 +42,7 @@ export function defineAction<Name extends string = never>({
   return {
     structure: 'statement',
     supportsAppliesTo: false,
+    isRelativeByDefault: false,
     requires3d: false,
     parameters: Object.entries<ParameterSpecification>(parameters ?? {}).map(
       ([name, specification]) => ({ name, ...specification }),

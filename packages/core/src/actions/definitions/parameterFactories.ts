@@ -86,4 +86,16 @@ export function defineExpression(
   return { kind: 'expression', label, defaultValue, help };
 }
 
-export const POSITION_PARAMETERS = { x: definePixels('X', 0), y: definePixels('Y', 0) };
+/** The option's code is two arguments: whether the horizontal and the vertical axis are included. */
+export function defineAxes(label: string): ChoiceParameter {
+  return defineChoice(label, [
+    { value: 'both', label: 'Both ways', code: 'true, true' },
+    { value: 'horizontal', label: 'Left and right', code: 'true, false' },
+    { value: 'vertical', label: 'Up and down', code: 'false, true' },
+  ]);
+}
+
+export function defineOpacity(defaultValue: number): NumberParameter {
+  const range = { min: 0, max: 1, step: 0.05 };
+  return defineNumber('Opacity', defaultValue, { range, help: '0 is invisible and 1 is solid.' });
+}
