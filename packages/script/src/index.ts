@@ -1,3 +1,9 @@
+export * from './checker/check';
+export type { CheckedFunction, Site } from './checker/checkedTree';
+export type { ScriptBody, SourceDeclaration } from './checker/declarations';
+export * from './checker/mentions';
+export * from './checker/ProjectScope';
+export * from './generator/ProgramGenerator';
 export * from './generator/runtimeContract';
 export { quoteString } from './lexer/literals';
 export * from './lexer/token';

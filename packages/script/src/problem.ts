@@ -21,13 +21,12 @@ export type CheckProblemCode =
   | 'unknownFunction'
   | 'unknownResource'
   | 'unknownMember'
+  | 'missingMember'
   | 'ambiguousName'
   | 'duplicateName'
   | 'wrongArgumentCount'
-  | 'wrongType'
   | 'notAssignable'
-  | 'notConstant'
-  | 'outsideLoop';
+  | 'notConstant';
 
 export type ProblemCode = SyntaxProblemCode | CheckProblemCode;
 

@@ -10,9 +10,7 @@ export const RESOURCE_VALUE_TYPES = {
 
 export type ResourceQualifier = keyof typeof RESOURCE_VALUE_TYPES;
 
-export function isResourceQualifier(name: string): name is ResourceQualifier {
-  return Object.keys(RESOURCE_VALUE_TYPES).includes(name);
-}
+export const RESOURCE_QUALIFIERS = Object.keys(RESOURCE_VALUE_TYPES) as ResourceQualifier[];
 
 /**
  * Types whose values are numbers. A resource type decides which resource a bare name means, and
@@ -77,3 +75,11 @@ export type BuiltinSignature = FunctionSignature | VariableSignature | ConstantS
 
 /** Every built-in, by name. */
 export type BuiltinSignatures = ReadonlyMap<string, BuiltinSignature>;
+
+/** Returns the parameter that receives the argument at `index`; undefined if there is none. */
+export function getParameter(
+  { parameters }: Pick<FunctionSignature, 'parameters'>,
+  index: number,
+): Parameter | undefined {
+  return parameters[index] ?? parameters.find((parameter) => parameter.isRest);
+}

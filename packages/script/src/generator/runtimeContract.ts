@@ -2,8 +2,44 @@
 
 export const MAX_CALL_DEPTH = 1000;
 
-/** A range of a source at which an error can occur. Generated code refers to it by index. */
-export type Site = [sourceId: number, start: number, end: number];
+/** `argument[i]` is 0 for every omitted argument below this count. */
+export const MAX_ARGUMENT_COUNT = 16;
+
+/** Generated code calls `checkLimits` after about this many loop iterations or script calls. */
+export const LIMIT_CHECK_INTERVAL = 4096;
+
+/**
+ * The only names that generated code takes from outside: the game, the built-ins by name, and an
+ * object of support functions.
+ */
+export const PROGRAM_PARAMETERS = ['game', 'builtins', 'support'] as const;
+
+export type SupportFunctionName =
+  | 'rejectValue'
+  | 'rejectAddend'
+  | 'rejectDivisor'
+  | 'rejectOverflow'
+  | 'locateError'
+  | 'checkLimits'
+  | 'addValues'
+  | 'compareStrings'
+  | 'formatValue'
+  | 'truncate'
+  | 'roundToEven'
+  | 'applyAnd'
+  | 'applyOr'
+  | 'applyXor'
+  | 'invertBits'
+  | 'shiftLeft'
+  | 'shiftRight'
+  | 'reserveArray'
+  | 'getElement'
+  | 'findElement'
+  | 'setElement'
+  | 'checkIndex'
+  | 'collectArguments'
+  | 'getInstance'
+  | 'listOwners';
 
 /**
  * Returns the property that stores a creator's variable. The prefix keeps names such as

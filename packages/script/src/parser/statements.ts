@@ -151,6 +151,9 @@ function readSwitch(stream: TokenStream): Statement {
   const opening = stream.expect('{');
   const cases: SwitchCase[] = [];
   while (!stream.isAtEnd() && stream.peekSymbol() !== '}') {
+    if (stream.peekSymbol() === 'default' && cases.some(({ label }) => !label)) {
+      stream.rejectToken('unexpectedToken');
+    }
     const isDefault = stream.accept('default');
     if (!isDefault) stream.expect('case');
     const label = isDefault ? undefined : readExpression(stream);

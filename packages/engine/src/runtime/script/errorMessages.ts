@@ -36,6 +36,7 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
   unknownFunction: ({ name }) => `There is no function or script named “${name}”.`,
   unknownResource: ({ name, expected }) => `There is no ${expected} named “${name}”.`,
   unknownMember: ({ name, expected }) => `“${expected}” has nothing named “${name}”.`,
+  missingMember: ({ name }) => `“${name}” needs a dot and a name after it, as in ${name}.coins.`,
   ambiguousName: ({ name, expected }) => `“${name}” names more than one thing. Write ${expected}.`,
   duplicateName: ({ name }) => `The name “${name}” is already taken.`,
   wrongArgumentCount: ({ name, expected, actual }) =>
@@ -45,7 +46,6 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
     return name ? `“${name}” cannot be changed.` : 'Only a variable can be given a value.';
   },
   notConstant: () => 'This needs a fixed number.',
-  outsideLoop: ({ name }) => `“${name}” only works inside a loop.`,
 
   unsetVariable: ({ name }) => `The variable “${name}” has no value yet.`,
   wrongType: ({ expected = '', actual = '' }) =>

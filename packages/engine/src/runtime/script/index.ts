@@ -1,5 +1,6 @@
 export * from './errorMessages';
 export * from './GameError';
+export { linkProgram } from './linkProgram';
 export * from './RandomSource';
 export { ScriptState } from './ScriptState';
 export { formatValue } from './strings';

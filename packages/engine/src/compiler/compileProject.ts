@@ -1,0 +1,62 @@
+import { getResources, type Project, RESOURCE_TYPES } from '@spritefold/core';
+import { type CheckedFunction, ProgramGenerator, type ProjectScope } from '@spritefold/script';
+
+import { createGameDefinition } from '../definition/createGameDefinition';
+import type { GameDefinition } from '../runtime/GameDefinition';
+import type { GeneratedProgram } from '../runtime/script/linkProgram';
+import type { SourceMap } from '../runtime/script/sourceMap';
+import { type CheckedProject, checkProject } from './checkProject';
+import type { CompileProblem } from './SourceSet';
+
+/** Plain JSON, so that an exported page can embed it. */
+export interface CompiledGame {
+  definition: GameDefinition;
+  /** JavaScript for `linkProgram`. */
+  source: string;
+}
+
+export type CompileResult =
+  | (CompiledGame & { problems?: undefined })
+  | { problems: CompileProblem[]; definition?: undefined; source?: undefined };
+
+/** Returns every name that a misspelled variable may have been meant to be. */
+function listKnownNames(project: Project, scope: ProjectScope): string[] {
+  const namedItems = [
+    ...project.objects.flatMap((object) => object.variables),
+    ...project.settings.globalVariables,
+    ...RESOURCE_TYPES.flatMap((type) => getResources(project, type)),
+    ...[...scope.builtins.values()].filter((builtin) => builtin.kind !== 'function'),
+  ];
+  const names = [...scope.assignedNames, ...scope.macros.keys(), 'true', 'false'];
+  return [...new Set([...names, ...namedItems.map(({ name }) => name)])];
+}
+
+function generateSource(project: Project, checked: CheckedProject): string {
+  const generator = new ProgramGenerator(checked.scripts);
+  const generateHandlers = (handlers: CheckedFunction[]) =>
+    `[${handlers.map((handler) => generator.generateHandler(handler)).join(',\n')}]`;
+
+  const objectEvents = `[${checked.objectEvents.map(generateHandlers).join(',\n')}]`;
+  const roomStartCodes = generateHandlers(checked.roomStartCodes);
+  const sourceMap: SourceMap = {
+    sources: checked.sources,
+    sites: generator.sites,
+    knownNames: listKnownNames(project, checked.scope),
+  };
+  const properties: Record<Exclude<keyof GeneratedProgram, 'scripts'>, string> = {
+    objectEvents,
+    roomStartCodes,
+    sourceMapJson: JSON.stringify(JSON.stringify(sourceMap)),
+  };
+  return generator.generateSource(properties);
+}
+
+/** Compiles the actions and code of `project`, or returns the problems that prevent that. */
+export function compileProject(project: Project): CompileResult {
+  const checked = checkProject(project);
+  if (checked.problems.length > 0) return { problems: checked.problems };
+  return {
+    definition: createGameDefinition(project, checked.scope.keyUsage.listKeyCodes()),
+    source: generateSource(project, checked),
+  };
+}

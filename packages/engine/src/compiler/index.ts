@@ -1,0 +1,3 @@
+export { checkProject } from './checkProject';
+export * from './compileProject';
+export type { CompileProblem } from './SourceSet';

@@ -1,0 +1,90 @@
+import type { CheckProblemCode, ProblemDetails, SourceRange } from '../problem';
+import type { CheckedAssignment, CheckedExpression, LocalVariable, Site } from './checkedTree';
+import type { ProjectScope, ResourceSymbol } from './ProjectScope';
+
+export interface FunctionOptions {
+  /** The source that ranges outside every fragment refer to. */
+  sourceId?: number;
+  /** Only a script has arguments. */
+  isScript?: boolean;
+  /** The variables that the handler's object declares. They hide resources of the same name. */
+  declaredNames?: readonly string[];
+}
+
+/** The checker's state within one script or event handler. */
+export class FunctionScope {
+  readonly assignments: CheckedAssignment[] = [];
+  argumentCount = 0;
+  isVariadic = false;
+
+  private sourceId: number;
+  private localCount = 0;
+  private locals = new Map<string, LocalVariable>();
+  /** The locals that have a value on every path to the code being checked. */
+  private readonly assignedLocals: LocalVariable[] = [];
+
+  constructor(
+    readonly project: ProjectScope,
+    readonly options: FunctionOptions,
+  ) {
+    this.sourceId = options.sourceId ?? 0;
+  }
+
+  getSite(range: SourceRange): Site {
+    return [this.sourceId, range.start, range.end];
+  }
+
+  /** Records a problem, and returns a placeholder with which checking can continue. */
+  reject(code: CheckProblemCode, range: SourceRange, details?: ProblemDetails): CheckedExpression {
+    const site = this.getSite(range);
+    this.project.addProblem(code, site, details);
+    return { kind: 'globalVariable', name: '', site };
+  }
+
+  /** Records that the name at `range` means `resource`, and returns its handle. */
+  mentionResource(
+    resource: ResourceSymbol,
+    range: SourceRange,
+    isQualified = false,
+  ): CheckedExpression {
+    const site = this.getSite(range);
+    this.project.mentions.push({ resource, site, isQualified });
+    return { kind: 'constant', value: resource.handle, name: resource.name, site };
+  }
+
+  declareLocal(name: string): void {
+    if (!this.locals.has(name)) this.locals.set(name, { index: this.localCount++ });
+  }
+
+  findLocal(name: string, range: SourceRange): CheckedExpression | undefined {
+    const variable = this.locals.get(name);
+    if (!variable) return undefined;
+    const isAssigned = this.assignedLocals.includes(variable);
+    return { kind: 'local', name, variable, isAssigned, site: this.getSite(range) };
+  }
+
+  recordAssignment(assignment: CheckedAssignment): void {
+    this.assignments.push(assignment);
+    const { target } = assignment;
+    if (target.kind === 'local' && !target.isAssigned) this.assignedLocals.push(target.variable);
+  }
+
+  /** Checks code that may not run, so its assignments do not count afterwards. */
+  checkBranch<Result>(check: () => Result): Result {
+    const assignedCount = this.assignedLocals.length;
+    const result = check();
+    this.assignedLocals.length = assignedCount;
+    return result;
+  }
+
+  /** Checks code from source `sourceId`, which has its own local variables. */
+  checkFragment<Result>(sourceId: number, check: () => Result): Result {
+    const { sourceId: outerSourceId, locals: outerLocals } = this;
+    this.sourceId = sourceId;
+    this.locals = new Map();
+    const result = check();
+    this.sourceId = outerSourceId;
+    this.locals = outerLocals;
+    return result;
+  }
+}

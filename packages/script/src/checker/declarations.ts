@@ -1,0 +1,111 @@
+import type { Declaration, Declarator, Expression, Statement } from '../parser/syntaxTree';
+import { evaluateConstant } from './constants';
+import { checkExpression } from './expressions';
+import { FunctionScope } from './FunctionScope';
+import type { ProjectScope } from './ProjectScope';
+
+export type SourceDeclaration = Declaration & { sourceId: number };
+
+type ScriptDeclaration = Declaration & { kind: 'function' | 'define' };
+
+export interface ScriptBody {
+  sourceId: number;
+  body: Statement[];
+}
+
+function checkConstant(scope: FunctionScope, expression: Expression): number | string {
+  const value = evaluateConstant(checkExpression(scope, expression));
+  if (value === undefined) scope.reject('notConstant', expression);
+  return value ?? 0;
+}
+
+function declareEnum(scope: FunctionScope, name: string, declarators: Declarator[]): void {
+  const members = new Map<string, number | string>();
+  scope.project.enums.set(name, members);
+  let nextValue = 0;
+  for (const declarator of declarators) {
+    const value = declarator.value ? checkConstant(scope, declarator.value) : nextValue;
+    members.set(declarator.name, value);
+    if (typeof value === 'number') nextValue = value + 1;
+  }
+}
+
+/** Returns `var name = argument_count > index ? argument<index> : default;`. */
+function createParameterStatement(parameter: Declarator, index: number): Statement {
+  const range = { start: parameter.start, end: parameter.end };
+  let value: Expression = { kind: 'name', name: `argument${index}`, ...range };
+  if (parameter.value) {
+    const left: Expression = { kind: 'name', name: 'argument_count', ...range };
+    const right: Expression = { kind: 'literal', value: index, ...range };
+    const condition: Expression = { kind: 'binary', operator: '>', left, right, ...range };
+    value = {
+      kind: 'conditional',
+      condition,
+      whenTrue: value,
+      whenFalse: parameter.value,
+      ...range,
+    };
+  }
+  return { kind: 'var', declarators: [{ ...parameter, value }], ...range };
+}
+
+/** Returns the statements of a function, preceded by those that set its named parameters. */
+export function getDeclaredBody({ parameters, body }: ScriptDeclaration): Statement[] {
+  return [...parameters.map(createParameterStatement), ...body];
+}
+
+function hasStatements({ body }: ScriptBody): boolean {
+  return body.some((statement) => statement.kind !== 'block' || statement.body.length > 0);
+}
+
+/**
+ * Adds a function or `#define` section to `scripts`. A script resource that has no statements of
+ * its own is instead replaced by its first section, or by its function of the same name.
+ */
+function declareScript(
+  scope: FunctionScope,
+  declaration: SourceDeclaration & ScriptDeclaration,
+  scripts: ScriptBody[],
+): void {
+  const { name, sourceId } = declaration;
+  const existingHandle = scope.project.findResource('scripts', name)?.handle;
+  const ownerHandle = scripts.findIndex((script) => script.sourceId === sourceId);
+  const replacesOwner =
+    ownerHandle >= 0 &&
+    !hasStatements(scripts[ownerHandle]) &&
+    (declaration.kind === 'define' || existingHandle === ownerHandle);
+
+  if (existingHandle !== undefined && !replacesOwner) {
+    scope.reject('duplicateName', declaration, { name });
+    return;
+  }
+  const handle = replacesOwner ? ownerHandle : scripts.length;
+  scripts[handle] = { sourceId, body: getDeclaredBody(declaration) };
+  if (existingHandle === undefined)
+    scope.project.addResource({ qualifier: 'scripts', name, handle });
+}
+
+/** Adds `declarations` to `project`. Returns every script by handle, the declared ones included. */
+export function declareNames(
+  project: ProjectScope,
+  declarations: readonly SourceDeclaration[],
+  resourceScripts: readonly ScriptBody[],
+): ScriptBody[] {
+  const scripts = [...resourceScripts];
+  for (const declaration of declarations) {
+    const { kind, name, sourceId } = declaration;
+    const scope = new FunctionScope(project, { sourceId });
+    if (kind === 'globalvar') {
+      project.globalNames.add(name);
+    } else if (project.enums.has(name) || project.macros.has(name)) {
+      scope.reject('duplicateName', declaration, { name });
+    } else if (kind === 'enum') {
+      declareEnum(scope, name, declaration.members);
+    } else if (kind === 'macro') {
+      project.macros.set(name, checkConstant(scope, declaration.value));
+    } else {
+      declareScript(scope, declaration, scripts);
+    }
+  }
+  return scripts;
+}

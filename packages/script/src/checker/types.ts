@@ -1,0 +1,78 @@
+import type { ValueType } from '../signatures';
+import type { CheckedAssignment, CheckedExpression, StaticType } from './checkedTree';
+import { getDeclaredType, getRootVariable } from './treeQueries';
+
+/** `undefined` means that no value has been seen yet. */
+type InferredType = StaticType | undefined;
+
+export function toStaticType(type: ValueType = 'any'): StaticType {
+  if (type === 'any') return 'unknown';
+  if (type === 'string' || type === 'text') return 'string';
+  return type === 'array' ? 'array' : 'number';
+}
+
+function joinTypes(first: InferredType, second: InferredType): InferredType {
+  if (!first || !second) return first ?? second;
+  return first === second ? first : 'unknown';
+}
+
+/** A sum either fails or has the type of both its operands. */
+function getSumType(left: CheckedExpression, right: CheckedExpression): InferredType {
+  const types = [inferType(left), inferType(right)];
+  const knownType = types.find((type) => type === 'number' || type === 'string');
+  return knownType ?? joinTypes(types[0], types[1]);
+}
+
+function inferType(expression: CheckedExpression): InferredType {
+  switch (expression.kind) {
+    case 'constant':
+      return typeof expression.value === 'number' ? 'number' : 'string';
+    case 'array':
+    case 'argumentArray':
+      return 'array';
+    case 'instanceId':
+    case 'argumentCount':
+    case 'unary':
+    case 'update':
+      return 'number';
+    case 'local':
+      return expression.variable.type;
+    case 'generated':
+      return expression.type;
+    case 'binary':
+      return expression.operator === '+' ? getSumType(expression.left, expression.right) : 'number';
+    case 'conditional':
+      return joinTypes(inferType(expression.whenTrue), inferType(expression.whenFalse));
+    default:
+      return toStaticType(getDeclaredType(expression));
+  }
+}
+
+/** Returns the type that `expression` has whenever evaluating it does not fail. */
+export function getStaticType(expression: CheckedExpression): StaticType {
+  return inferType(expression) ?? 'unknown';
+}
+
+function getAssignedType({ target, operator, value }: CheckedAssignment): InferredType {
+  if (target.kind === 'element') return 'array';
+  // A compound assignment fails unless it keeps the type that the target already has.
+  return inferType(operator ? target : value);
+}
+
+/**
+ * Gives each local variable the type of all the values that are assigned to it, so that generated
+ * code checks only the operands whose type is unknown.
+ */
+export function inferLocalTypes(assignments: readonly CheckedAssignment[]): void {
+  let hasChanged = true;
+  while (hasChanged) {
+    hasChanged = false;
+    for (const assignment of assignments) {
+      const root = getRootVariable(assignment.target);
+      if (root.kind !== 'local') continue;
+      const type = joinTypes(root.variable.type, getAssignedType(assignment));
+      hasChanged ||= type !== root.variable.type;
+      root.variable.type = type;
+    }
+  }
+}

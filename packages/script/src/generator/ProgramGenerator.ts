@@ -1,0 +1,49 @@
+import type { CheckedFunction, Site } from '../checker/checkedTree';
+import { getScriptFunctionName } from './calls';
+import { generateHandler, generateScript } from './functions';
+import { ProgramContext } from './ProgramContext';
+import { LIMIT_CHECK_INTERVAL } from './runtimeContract';
+
+/**
+ * Generates one JavaScript source for checked scripts and event handlers. The source reaches only
+ * `PROGRAM_PARAMETERS`: identifiers are prefixed, strings go through `JSON.stringify`, and no
+ * script value becomes a property name.
+ */
+export class ProgramGenerator {
+  private readonly context: ProgramContext;
+  private readonly scriptCodes: string[];
+
+  /** `scripts` is indexed by handle. */
+  constructor(scripts: readonly CheckedFunction[]) {
+    this.context = new ProgramContext(scripts);
+    this.scriptCodes = scripts.map((_script, handle) => generateScript(this.context, handle));
+  }
+
+  /** The error sites of the code generated so far, by id. */
+  get sites(): Site[] {
+    return this.context.sites;
+  }
+
+  /** Returns a function expression that takes `self` and `other`. */
+  generateHandler(handler: CheckedFunction): string {
+    return generateHandler(this.context, handler);
+  }
+
+  /**
+   * Returns the body of a function of `PROGRAM_PARAMETERS`. That function returns an object with
+   * `scripts`, by handle, and with the value of each JavaScript expression in `properties`.
+   */
+  generateSource(properties: Record<string, string>): string {
+    const { bindings, scripts } = this.context;
+    const scriptNames = scripts.map((_script, handle) => getScriptFunctionName(handle));
+    return [
+      '"use strict";',
+      `var globals = game.script.globals, countdown = ${LIMIT_CHECK_INTERVAL};`,
+      ...[...bindings].map(([name, initializer]) => `var ${name} = ${initializer};`),
+      ...this.scriptCodes,
+      `return {\nscripts: [${scriptNames.join(', ')}],`,
+      ...Object.entries(properties).map(([name, code]) => `${name}: ${code},`),
+      '};',
+    ].join('\n');
+  }
+}

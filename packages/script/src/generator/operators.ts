@@ -1,0 +1,111 @@
+import type { CheckedExpression, CheckedExpressionOf, StaticType } from '../checker/checkedTree';
+import { getStaticType } from '../checker/types';
+import { generateCondition, generateNumber, generateTyped, generateValue } from './conversions';
+import type { FunctionContext } from './FunctionContext';
+import { generateNameArgument } from './variables';
+
+type Binary = CheckedExpressionOf<'binary'>;
+
+const BITWISE_FUNCTIONS = {
+  '&': 'applyAnd',
+  '|': 'applyOr',
+  '^': 'applyXor',
+  '<<': 'shiftLeft',
+  '>>': 'shiftRight',
+} as const;
+
+function hasOperandOfType({ left, right }: Binary, type: StaticType): boolean {
+  return getStaticType(right) === type || getStaticType(left) === type;
+}
+
+/** Generates an operator that takes two numbers or two strings, with numbers on the fast path. */
+function generateOverloaded(
+  context: FunctionContext,
+  expression: Binary,
+  generateSlowPath: (left: string, right: string) => string,
+): string {
+  const leftCode = generateValue(context, expression.left);
+  const rightCode = generateValue(context, expression.right);
+  if (hasOperandOfType(expression, 'string')) return generateSlowPath(leftCode, rightCode);
+
+  const left = context.allocateTemporary();
+  const right = context.useScratch();
+  const test = `typeof ${left} === "number" && typeof ${right} === "number"`;
+  const fastPath = `${left} ${expression.operator} ${right}`;
+  const slowPath = generateSlowPath(left, right);
+  return `(${left} = ${leftCode}, ${right} = ${rightCode}, ${test} ? ${fastPath} : ${slowPath})`;
+}
+
+function generateSum(context: FunctionContext, expression: Binary): string {
+  const { left, right, site } = expression;
+  if (!hasOperandOfType(expression, 'number')) {
+    return generateOverloaded(context, expression, (...operands) =>
+      context.callSupportAt(site, 'addValues', ...operands),
+    );
+  }
+  const generateAddend = (addend: CheckedExpression) =>
+    generateTyped(context, addend, 'number', (value) =>
+      context.callSupportAt(addend.site, 'rejectAddend', value, ...generateNameArgument(addend)),
+    );
+  return `(${generateAddend(left)} + ${generateAddend(right)})`;
+}
+
+function generateDivision(context: FunctionContext, expression: Binary, operator: '/' | '%') {
+  const { left, right, site } = expression;
+  const dividend = generateNumber(context, left);
+  const divisor = generateNumber(context, right);
+  if (right.kind === 'constant' && right.value) return `(${dividend} ${operator} ${divisor})`;
+  return `(${dividend} ${operator} (${divisor} || ${context.callSupportAt(site, 'rejectDivisor')}))`;
+}
+
+export function generateBinary(context: FunctionContext, expression: Binary): string {
+  const { operator, left, right, site } = expression;
+  const joinOperands = (generateOperand: typeof generateValue, symbol: string) =>
+    `(${generateOperand(context, left)} ${symbol} ${generateOperand(context, right)})`;
+
+  switch (operator) {
+    case '+':
+      return generateSum(context, expression);
+    case '-':
+    case '*':
+      return joinOperands(generateNumber, operator);
+    case '/':
+    case '%':
+      return generateDivision(context, expression, operator);
+    case 'div':
+      return context.callSupport('truncate', generateDivision(context, expression, '/'));
+    case '==':
+    case '!=':
+      return joinOperands(generateValue, `${operator}=`);
+    case '<':
+    case '<=':
+    case '>':
+    case '>=':
+      if (hasOperandOfType(expression, 'number')) return joinOperands(generateNumber, operator);
+      return generateOverloaded(
+        context,
+        expression,
+        (...operands) =>
+          `(${context.callSupportAt(site, 'compareStrings', ...operands)} ${operator} 0)`,
+      );
+    case '&&':
+    case '||':
+      return joinOperands(generateCondition, operator);
+    case '^^':
+      return joinOperands(generateCondition, '!==');
+    default: {
+      const operands = [generateNumber(context, left), generateNumber(context, right)];
+      return context.callSupport(BITWISE_FUNCTIONS[operator], ...operands);
+    }
+  }
+}
+
+export function generateUnary(
+  context: FunctionContext,
+  { operator, operand }: CheckedExpressionOf<'unary'>,
+): string {
+  if (operator === '!') return `(!${generateCondition(context, operand)})`;
+  if (operator === '~') return context.callSupport('invertBits', generateNumber(context, operand));
+  // Unlike JavaScript's unary minus, a subtraction never gives negative zero.
+  return `(0 ${operator} ${generateNumber(context, operand)})`;
+}
