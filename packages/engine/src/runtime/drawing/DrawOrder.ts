@@ -1,0 +1,92 @@
+import type { Size } from '@spritefold/core';
+
+import { sortNearlySorted } from '../collections/sortNearlySorted';
+import { type Bounds, Box } from '../geometry/Box';
+import { SpatialIndex } from '../geometry/SpatialIndex';
+import type { Instance } from '../instances/Instance';
+
+/** By depth from high to low, and ties in creation order. */
+export function compareDrawOrder(left: Instance, right: Instance): number {
+  return right.depth - left.depth || left.id - right.id;
+}
+
+/**
+ * The instances of a layer that may need drawing, kept sorted from frame to frame. An idle instance
+ * that is hidden or outside the view leaves the list until it wakes or the view reaches it, so a
+ * frame's cost does not depend on the size of the room.
+ */
+export class DrawOrder {
+  private readonly instances: Instance[] = [];
+  /** Kept apart until the next frame, because a Draw event may create instances. */
+  private addedInstances: Instance[] = [];
+  private readonly offscreenIndex: SpatialIndex<Instance>;
+  private isSorted = true;
+
+  constructor(size: Size) {
+    this.offscreenIndex = new SpatialIndex(size);
+  }
+
+  add(instance: Instance): void {
+    if (instance.drawOrder === this) return;
+    instance.drawOrder = this;
+    instance.offscreenBox?.grid?.remove(instance.offscreenBox);
+    this.addedInstances[this.addedInstances.length] = instance;
+  }
+
+  invalidateOrder(): void {
+    this.isSorted = false;
+  }
+
+  /**
+   * Calls `draw`, back to front, for each visible instance that has a Draw event or whose sprite
+   * may be within `bounds`. The boxes of the layer's groups must be up to date.
+   */
+  forEachVisible(bounds: Bounds, draw: (instance: Instance) => void): void {
+    this.updateInstances(bounds);
+    const { left, top, right, bottom } = bounds;
+    const { instances } = this;
+    const count = instances.length;
+    let keptCount = 0;
+    for (let index = 0; index < count; index++) {
+      const instance = instances[index];
+      if (instance.drawOrder !== this) continue;
+      const { x, y, drawRadius } = instance;
+      const isInView =
+        x + drawRadius > left &&
+        x - drawRadius < right &&
+        y + drawRadius > top &&
+        y - drawRadius < bottom;
+      if ((isInView || instance.type.drawEvent) && instance.isVisible && !instance.isRemoved) {
+        draw(instance);
+      } else if (!instance.isAwake || instance.isRemoved) {
+        this.removeInstance(instance);
+        continue;
+      }
+      if (keptCount++ !== index) instances[keptCount - 1] = instance;
+    }
+    if (keptCount !== count) instances.length = keptCount;
+  }
+
+  private updateInstances(bounds: Bounds): void {
+    const enteringInstances: Instance[] = [];
+    this.offscreenIndex.collectOwners(bounds, enteringInstances, 0);
+    for (const instance of enteringInstances) this.add(instance);
+
+    const { instances, addedInstances } = this;
+    const sortedCount = this.isSorted ? instances.length : 0;
+    for (const instance of addedInstances) instances[instances.length] = instance;
+    this.addedInstances = [];
+    sortNearlySorted(instances, compareDrawOrder, sortedCount);
+    this.isSorted = true;
+  }
+
+  private removeInstance(instance: Instance): void {
+    instance.drawOrder = undefined;
+    if (instance.isRemoved || !instance.isVisible || instance.sprite === undefined) return;
+    const radius = instance.drawRadius;
+    const box = (instance.offscreenBox ??= new Box(instance));
+    box.setShape({ x: -radius, y: -radius, width: 2 * radius, height: 2 * radius }, 1, 1, 0);
+    box.moveTo(instance.x, instance.y);
+    this.offscreenIndex.insert(box);
+  }
+}

@@ -1,0 +1,82 @@
+import { sortNearlySorted } from '../collections/sortNearlySorted';
+import { compareContacts, type Contact, type ContactTracker } from '../collisions/ContactTracker';
+import { doBoxesOverlap } from '../geometry/boxIntersection';
+import type { Instance } from '../instances/Instance';
+import type { SolidHit } from '../motion/SolidMotion';
+import { removeInwardSpeed } from '../motion/velocity';
+import type { EventRunner } from './EventRunner';
+
+/** Both sides get their events, even if the first side's event removes one of them. */
+function runTouchingEvents(events: EventRunner, contact: Contact): void {
+  if (events.pendingTransition !== undefined) return;
+  const { first, second, hasEntered } = contact;
+  const firstEvents = first.type.getCollisionEvents(second.type);
+  const secondEvents = second.type.getCollisionEvents(first.type);
+  contact.hasEntered = true;
+  events.runningContact = contact;
+  if (!hasEntered && firstEvents.enter) events.run(firstEvents.enter, first, second);
+  if (firstEvents.stay) events.run(firstEvents.stay, first, second);
+  if (!hasEntered && secondEvents.enter) events.run(secondEvents.enter, second, first);
+  if (secondEvents.stay) events.run(secondEvents.stay, second, first);
+}
+
+/** An instance also stops touching one that has been removed. */
+function runExitEvent(events: EventRunner, self: Instance, other: Instance): void {
+  const { exit } = self.type.getCollisionEvents(other.type);
+  if (exit && events.canReceiveEvents(self)) events.run(exit, self, other);
+}
+
+function runSolidEvents(
+  events: EventRunner,
+  tracker: ContactTracker,
+  hits: readonly SolidHit[],
+): void {
+  const contacts: Contact[] = [];
+  for (const hit of hits) {
+    const contact = tracker.getContact(hit.instance, hit.solid);
+    if (contact.solidHits === undefined) {
+      contact.solidHits = [hit];
+      contacts[contacts.length] = contact;
+    } else {
+      contact.solidHits.push(hit);
+    }
+  }
+  for (const contact of sortNearlySorted(contacts, compareContacts)) {
+    if (!contact.first.isRemoved && !contact.second.isRemoved) runTouchingEvents(events, contact);
+  }
+  for (const hit of hits) {
+    if (!hit.solid.isRemoved) removeInwardSpeed(hit.instance, hit);
+  }
+}
+
+/** Runs the events of a pair that no solid stopped. Returns whether it is still touching. */
+function updateContact(events: EventRunner, contact: Contact): boolean {
+  if (contact.solidHits !== undefined) {
+    contact.solidHits = undefined;
+    return true;
+  }
+  // Tested now, since the event of an earlier pair may have moved or removed either instance.
+  const { first, second } = contact;
+  if (!first.isRemoved && !second.isRemoved && doBoxesOverlap(first.getBox(), second.getBox())) {
+    runTouchingEvents(events, contact);
+    return true;
+  }
+  if (contact.hasEntered) {
+    events.runningContact = contact;
+    runExitEvent(events, first, second);
+    runExitEvent(events, second, first);
+  }
+  return false;
+}
+
+/** The collision phase: first the pairs in `solidHits`, then the overlapping pairs. */
+export function runCollisionEvents(
+  events: EventRunner,
+  tracker: ContactTracker,
+  solidHits: readonly SolidHit[],
+): void {
+  if (solidHits.length > 0) runSolidEvents(events, tracker, solidHits);
+  tracker.addOverlappingPairs();
+  tracker.retainContacts((contact) => updateContact(events, contact));
+  events.runningContact = undefined;
+}

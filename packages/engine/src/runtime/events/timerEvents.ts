@@ -1,0 +1,18 @@
+import type { Layer } from '../rooms/Layer';
+import type { EventRunner } from './EventRunner';
+
+/** Counts one tick down, and runs the Alarm events and `after` blocks that reach 0. */
+export function runTimerEvents(events: EventRunner, layer: Layer): void {
+  for (const timer of layer.timerQueue.advance()) {
+    const { instance, callback } = timer;
+    const timers = instance.getTimers();
+    if (!timers.isPending(timer)) continue;
+    if (callback === undefined) {
+      events.dispatch(instance.type.alarmEvents[timer.key], instance);
+    } else if (events.canReceiveEvents(instance)) {
+      events.runningEvent = undefined;
+      callback();
+    }
+    timers.finishTimer(timer);
+  }
+}

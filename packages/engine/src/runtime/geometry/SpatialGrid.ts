@@ -1,0 +1,144 @@
+import type { Size } from '@spritefold/core';
+
+import type { Box } from './Box';
+
+/** Up to this many boxes share one cell, since scanning them is cheaper than visiting cells. */
+const SINGLE_CELL_CAPACITY = 4;
+const MIN_CELLS_PER_BOX = 4;
+
+function getNextPowerOfTwo(value: number): number {
+  return 2 ** Math.max(0, Math.ceil(Math.log2(value)));
+}
+
+/**
+ * A uniform grid for boxes of similar size. A box is in the one cell that holds its top-left
+ * corner, so a query extends up and left by the largest size. Cell coordinates wrap around, which
+ * covers any position and keeps memory proportional to the number of boxes.
+ *
+ * Cells are linked lists through the boxes: on Hermes a property access is several times cheaper
+ * than an array access, and moving a box allocates nothing.
+ */
+export class SpatialGrid<Owner> {
+  private cells: (Box<Owner> | undefined)[] = [undefined];
+  private columnMask = 0;
+  private rowMask = 0;
+  private boxCount = 0;
+  private capacity = SINGLE_CELL_CAPACITY;
+  private maxBoxWidth = 0;
+  private maxBoxHeight = 0;
+
+  /** A cell's side is `2 ** cellShift`. `extent` is the area in which most boxes are expected. */
+  constructor(
+    readonly cellShift: number,
+    private readonly extent: Size,
+  ) {}
+
+  add(box: Box<Owner>): void {
+    if (++this.boxCount > this.capacity) this.growCells();
+    box.grid = this;
+    this.includeSize(box);
+    this.linkBox(box, this.getCellIndex(box));
+  }
+
+  remove(box: Box<Owner>): void {
+    this.boxCount--;
+    this.unlinkBox(box);
+    box.grid = box.next = box.previous = undefined;
+  }
+
+  /** Call this after `box` has moved. */
+  updateCell(box: Box<Owner>): void {
+    const cellIndex = this.getCellIndex(box);
+    if (cellIndex === box.cellIndex) return;
+    this.unlinkBox(box);
+    this.linkBox(box, cellIndex);
+  }
+
+  /** Call this after `box` has changed size. */
+  includeSize(box: Box<Owner>): void {
+    const width = box.offsetRight - box.offsetLeft;
+    const height = box.offsetBottom - box.offsetTop;
+    if (width > this.maxBoxWidth) this.maxBoxWidth = width;
+    if (height > this.maxBoxHeight) this.maxBoxHeight = height;
+  }
+
+  /**
+   * Writes the owner of each box whose bounds overlap the given ones to `output`, starting at index
+   * `count`. Returns the new count.
+   */
+  collectOwners(
+    left: number,
+    top: number,
+    right: number,
+    bottom: number,
+    output: Owner[],
+    count: number,
+  ): number {
+    const { cells, cellShift, columnMask, rowMask } = this;
+    const minX = left - this.maxBoxWidth;
+    const minY = top - this.maxBoxHeight;
+    const firstColumn = (minX >> cellShift) & columnMask;
+    const firstRow = (minY >> cellShift) & rowMask;
+    // A range that wraps all the way around visits each column or row once.
+    const lastColumn =
+      (right - minX < columnMask << cellShift ? right >> cellShift : firstColumn - 1) & columnMask;
+    const lastRow =
+      (bottom - minY < rowMask << cellShift ? bottom >> cellShift : firstRow - 1) & rowMask;
+
+    for (let row = firstRow; ; row = (row + 1) & rowMask) {
+      const rowStart = row * (columnMask + 1);
+      for (let column = firstColumn; ; column = (column + 1) & columnMask) {
+        for (let box = cells[rowStart + column]; box !== undefined; box = box.next) {
+          if (box.left < right && box.top < bottom && box.right > left && box.bottom > top) {
+            output[count++] = box.owner;
+          }
+        }
+        if (column === lastColumn) break;
+      }
+      if (row === lastRow) return count;
+    }
+  }
+
+  private getCellIndex(box: Box<Owner>): number {
+    const { cellShift, columnMask } = this;
+    const row = (box.top >> cellShift) & this.rowMask;
+    return row * (columnMask + 1) + ((box.left >> cellShift) & columnMask);
+  }
+
+  private linkBox(box: Box<Owner>, cellIndex: number): void {
+    const next = this.cells[cellIndex];
+    if (next !== undefined) next.previous = box;
+    box.next = next;
+    box.previous = undefined;
+    box.cellIndex = cellIndex;
+    this.cells[cellIndex] = box;
+  }
+
+  private unlinkBox({ previous, next, cellIndex }: Box<Owner>): void {
+    if (next !== undefined) next.previous = previous;
+    if (previous !== undefined) previous.next = next;
+    else this.cells[cellIndex] = next;
+  }
+
+  private growCells(): void {
+    this.capacity *= 4;
+    let columnCount = getNextPowerOfTwo(this.extent.width / 2 ** this.cellShift);
+    let rowCount = getNextPowerOfTwo(this.extent.height / 2 ** this.cellShift);
+    while (columnCount * rowCount > this.capacity * MIN_CELLS_PER_BOX) {
+      if (columnCount > rowCount) columnCount /= 2;
+      else rowCount /= 2;
+    }
+
+    const oldCells = this.cells;
+    this.cells = new Array<Box<Owner> | undefined>(columnCount * rowCount).fill(undefined);
+    this.columnMask = columnCount - 1;
+    this.rowMask = rowCount - 1;
+    for (let box of oldCells) {
+      while (box !== undefined) {
+        const { next } = box;
+        this.linkBox(box, this.getCellIndex(box));
+        box = next;
+      }
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import { sortNearlySorted } from '../collections/sortNearlySorted';
+import { compareCreationOrder, type Instance } from './Instance';
+
+/** Instances in creation order, safe to change while it is being iterated. */
+export class InstanceList {
+  /** The number of instances that are not removed. */
+  count = 0;
+  private items: Instance[] = [];
+  /** Every item before this index is removed. */
+  private firstIndex = 0;
+  private needsRebuild = false;
+
+  add(instance: Instance): void {
+    this.items[this.items.length] = instance;
+    this.count++;
+  }
+
+  /** Records that one instance has been marked `isRemoved`. Takes amortized constant time. */
+  recordRemoval(): void {
+    if (--this.count >= this.items.length * 0.75) return;
+    this.replaceItems(this.items.filter((instance) => !instance.isRemoved));
+  }
+
+  /** Call this when a removed instance returns to the room, whether to this list or not. */
+  invalidate(): void {
+    this.needsRebuild = true;
+  }
+
+  /**
+   * The array is only ever appended to, so iterating up to its initial length visits a snapshot.
+   * Skip the items that are `isRemoved`.
+   */
+  getItems(): readonly Instance[] {
+    if (this.needsRebuild) this.rebuildItems();
+    return this.items;
+  }
+
+  findFirst(): Instance | undefined {
+    if (this.count === 0) return undefined;
+    const items = this.getItems();
+    while (items[this.firstIndex].isRemoved) this.firstIndex++;
+    return items[this.firstIndex];
+  }
+
+  private rebuildItems(): void {
+    this.needsRebuild = false;
+    const members = [...new Set(this.items)].filter(
+      (instance) => !instance.isRemoved && instance.group.lists.includes(this),
+    );
+    this.replaceItems(sortNearlySorted(members, compareCreationOrder));
+  }
+
+  private replaceItems(items: Instance[]): void {
+    this.items = items;
+    this.firstIndex = 0;
+  }
+}

@@ -1,0 +1,14 @@
+import { GameError, type GameErrorCode } from './script/GameError';
+
+export const MAX_INSTANCE_COUNT = 50_000;
+/** Alarms and `after` blocks that are waiting. */
+export const MAX_TIMER_COUNT = 200_000;
+/** Touching pairs that have a Collision event. */
+export const MAX_CONTACT_COUNT = 200_000;
+export const MAX_MESSAGE_COUNT = 100;
+export const MAX_SAVED_VALUE_COUNT = 1000;
+export const MAX_SAVED_STRING_LENGTH = 10_000;
+
+export function createLimitError(code: GameErrorCode, limit: number): GameError {
+  return new GameError(code, `${code}: the limit of ${limit} is exceeded`, { limit });
+}

@@ -1,0 +1,59 @@
+import { Particles } from '../drawing/Particles';
+import type { GameDefinition, RoomDefinition } from '../GameDefinition';
+import { NO_RESOURCE } from '../handles';
+import { InstanceRegistry } from '../instances/InstanceRegistry';
+import type { Resources } from '../Resources';
+import { Scene3d } from '../scene3d/Scene3d';
+import { Backdrop } from './Backdrop';
+import { Layer } from './Layer';
+import { View } from './View';
+
+function createScene(room: RoomDefinition, resources: Resources): Scene3d {
+  const { width, height, backgroundColor, backgroundIndex } = room;
+  if (backgroundIndex === NO_RESOURCE) return new Scene3d({ width, height, backgroundColor });
+  const ground = {
+    texture: resources.getBackgroundFrame(backgroundIndex),
+    isTiled: resources.getBackground(backgroundIndex).tile,
+  };
+  return new Scene3d({ width, height, backgroundColor, ground });
+}
+
+/** The state that lasts from the start of a room until the next room change. */
+export class Room {
+  readonly definition: RoomDefinition;
+  readonly view: View;
+  readonly backdrop: Backdrop;
+  readonly world: Layer;
+  readonly hud: Layer;
+  readonly instances: InstanceRegistry;
+  readonly particles: Particles;
+  /** Undefined in a 2D room. */
+  readonly scene3d: Scene3d | undefined;
+  ticksPerSecond: number;
+  /** Set by `pause_game`. From the next tick on, only the HUD layer runs. */
+  isPaused = false;
+
+  constructor(
+    readonly index: number,
+    gameDefinition: GameDefinition,
+    resources: Resources,
+    firstInstanceId: number,
+  ) {
+    const definition = resources.getRoom(index);
+    const objectCount = gameDefinition.objects.length;
+    this.definition = definition;
+    this.view = new View(definition);
+    this.backdrop = new Backdrop(definition, resources);
+    this.world = new Layer(definition, resources);
+    this.hud = new Layer(this.view, resources);
+    this.instances = new InstanceRegistry(objectCount, this.world, this.hud, firstInstanceId);
+    this.particles = new Particles(this.world.clock);
+    this.scene3d = definition.is3d ? createScene(definition, resources) : undefined;
+    this.ticksPerSecond = gameDefinition.settings.fps;
+  }
+
+  updateView(): void {
+    const target = this.instances.find(this.view.followHandle);
+    if (target !== undefined) this.view.followTarget(target);
+  }
+}

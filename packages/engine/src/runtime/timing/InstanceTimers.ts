@@ -1,0 +1,69 @@
+import type { ALARM_COUNT as MODEL_ALARM_COUNT } from '@spritefold/core';
+
+import type { Instance } from '../instances/Instance';
+import type { Timer, TimerQueue } from './TimerQueue';
+
+export const ALARM_COUNT: typeof MODEL_ALARM_COUNT = 12;
+
+const IDLE_ALARM = -1;
+
+/** The waiting alarms and `after` blocks of one instance. */
+export class InstanceTimers {
+  private readonly timersByKey = new Map<number, Timer>();
+  private nextCallKey: number = ALARM_COUNT;
+
+  /** Without a `queue` the timers are suspended, and each `dueTick` is the time remaining. */
+  constructor(
+    private readonly instance: Instance,
+    private queue: TimerQueue | undefined,
+  ) {}
+
+  /** Returns the ticks remaining: 0 during the alarm's event, and -1 when it is idle. */
+  getAlarm(alarmIndex: number): number {
+    const timer = this.timersByKey.get(alarmIndex);
+    return timer === undefined ? IDLE_ALARM : timer.dueTick - this.getCurrentTick();
+  }
+
+  /** A `tickCount` of 0 or less cancels the alarm. */
+  setAlarm(alarmIndex: number, tickCount: number): void {
+    const timer = this.timersByKey.get(alarmIndex);
+    if (timer !== undefined) this.queue?.remove(timer);
+    if (tickCount > 0) this.startTimer(alarmIndex, tickCount, undefined);
+    else this.timersByKey.delete(alarmIndex);
+  }
+
+  scheduleCall(tickCount: number, callback: () => void): void {
+    this.startTimer(this.nextCallKey++, tickCount, callback);
+  }
+
+  /** Returns false once `timer` has been cancelled, replaced or suspended. */
+  isPending(timer: Timer): boolean {
+    return this.timersByKey.get(timer.key) === timer;
+  }
+
+  finishTimer(timer: Timer): void {
+    if (this.isPending(timer)) this.timersByKey.delete(timer.key);
+  }
+
+  /** Moves the timers to `queue`, or suspends them, keeping the time that remains. */
+  setQueue(queue: TimerQueue | undefined): void {
+    const previousQueue = this.queue;
+    const previousTick = this.getCurrentTick();
+    this.queue = queue;
+    this.timersByKey.forEach((timer) => {
+      previousQueue?.remove(timer);
+      this.startTimer(timer.key, timer.dueTick - previousTick, timer.callback);
+    });
+  }
+
+  private getCurrentTick(): number {
+    return this.queue === undefined ? 0 : this.queue.currentTick;
+  }
+
+  private startTimer(key: number, tickCount: number, callback: Timer['callback']): void {
+    const dueTick = this.getCurrentTick() + (tickCount < 1 ? 1 : Math.round(tickCount));
+    const timer = { instance: this.instance, key, callback, dueTick };
+    this.timersByKey.set(key, timer);
+    this.queue?.add(timer);
+  }
+}
