@@ -1,0 +1,95 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
+
+import { BrowserView } from '../BrowserView';
+
+jest.mock('react-native-webview', () => {
+  jest.requireActual('react-native').NativeModules.RNCWebViewModule = {
+    shouldStartLoadWithLockIdentifier: jest.fn(),
+  };
+  return jest.requireActual('react-native-webview');
+});
+
+function renderBrowserView() {
+  const callbacks = { onLoadEnd: jest.fn(), onLoadError: jest.fn() };
+  render(
+    <BrowserView
+      url="https://example.com"
+      isUrlAllowed={(url) => url.startsWith('https:')}
+      {...callbacks}
+    />,
+  );
+  return callbacks;
+}
+
+function emitNativeEvent(handlerName, nativeEvent = {}) {
+  let isDefaultPrevented = false;
+  const event = {
+    nativeEvent,
+    persist: jest.fn(),
+    preventDefault: () => (isDefaultPrevented = true),
+    isDefaultPrevented: () => isDefaultPrevented,
+  };
+  act(() => screen.UNSAFE_getByType('RNCWebView').props[handlerName](event));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['https://example.com/next', true],
+  ['http://example.com/next', false],
+  ['tel:123', false],
+])('answers a navigation to %s with %s', (url, expected) => {
+  renderBrowserView();
+
+  emitNativeEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 5 });
+
+  expect(NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(
+    expected,
+    5,
+  );
+});
+
+it.each([
+  ['https://example.com/"new', ['location.assign("https://example.com/\\"new"); true;']],
+  ['tel:123', []],
+])(
+  'loads a new window for %s in the same view only if it is allowed',
+  (targetUrl, expectedScripts) => {
+    const injectJavaScript = jest.spyOn(Commands, 'injectJavaScript').mockImplementation();
+    renderBrowserView();
+
+    emitNativeEvent('onOpenWindow', { targetUrl });
+
+    expect(injectJavaScript.mock.calls.map(([, script]) => script)).toEqual(expectedScripts);
+  },
+);
+
+it('reports a finished load', () => {
+  const { onLoadEnd } = renderBrowserView();
+
+  emitNativeEvent('onLoadingFinish');
+
+  expect(onLoadEnd).toHaveBeenCalledTimes(1);
+});
+
+it.each(['onLoadingError', 'onContentProcessDidTerminate'])(
+  'reports %s as an error only',
+  (handlerName) => {
+    const { onLoadEnd, onLoadError } = renderBrowserView();
+
+    emitNativeEvent(handlerName);
+
+    expect(onLoadError).toHaveBeenCalledTimes(1);
+    expect(onLoadEnd).not.toHaveBeenCalled();
+  },
+);
+
+it("hides the library's error page", () => {
+  renderBrowserView();
+
+  emitNativeEvent('onLoadingError', { code: -1009 });
+
+  expect(screen.queryByText('Error loading page')).toBeNull();
+});

@@ -1,0 +1,67 @@
+import {
+  type DocumentPickerResponse,
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+
+import type { FileSystem } from '../fileSystem';
+import type { DocumentPicker, DocumentPickOptions } from '../pickers';
+import { decodeFileUrl } from './fileUrl';
+
+const FILE_TYPES: Record<DocumentPickOptions['kind'], string> = {
+  audio: types.audio,
+  // Mail and chat apps store zip files under various MIME types, so import checks the content.
+  package: types.allFiles,
+};
+
+async function showPicker(type: string): Promise<DocumentPickerResponse | undefined> {
+  try {
+    const [document] = await pick({ type });
+    return document;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+/** Keeps the extension of `name`, from which iOS chooses an audio decoder. */
+function getAsciiFileName(name: string): string {
+  const extension = /\.[a-z0-9]+$/i.exec(name)?.[0] ?? '';
+  return `document${extension}`;
+}
+
+export function createDocumentPicker(fileSystem: FileSystem): DocumentPicker {
+  return {
+    async pickDocument({ kind, destinationDirectory }) {
+      const document = await showPicker(FILE_TYPES[kind]);
+      if (!document) {
+        return undefined;
+      }
+      const name = document.name ?? 'document';
+      const fileName = getAsciiFileName(name);
+      const path = `${destinationDirectory}/${fileName}`;
+
+      const [copy] = await keepLocalCopy({
+        files: [{ uri: document.uri, fileName }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') {
+        throw new Error(`keepLocalCopy failed for ${name}: ${copy.copyError}`);
+      }
+      const copyPath = decodeFileUrl(copy.localUri);
+      const copyDirectory = copyPath.slice(0, copyPath.lastIndexOf('/'));
+      try {
+        await fileSystem.moveFile(copyPath, path);
+      } finally {
+        // keepLocalCopy creates a directory for each call.
+        await fileSystem.removeEntry(copyDirectory);
+      }
+      return { path, name };
+    },
+  };
+}
