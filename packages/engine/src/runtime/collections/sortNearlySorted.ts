@@ -34,7 +34,11 @@ function mergeRuns<Item>(
  * the last tick, where Hermes' `Array.prototype.sort`, a quicksort, takes `n log n`. The first
  * `sortedCount` items are known to be in order.
  */
-export function sortNearlySorted<Item>(items: Item[], compare: Comparator<Item>, sortedCount = 0): Item[] {
+export function sortNearlySorted<Item>(
+  items: Item[],
+  compare: Comparator<Item>,
+  sortedCount = 0,
+): Item[] {
   const itemCount = items.length;
   const firstIndex = sortedCount > 1 ? sortedCount : 1;
   if (firstIndex >= itemCount) return items;
