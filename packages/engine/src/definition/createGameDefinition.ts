@@ -13,8 +13,9 @@ import {
 } from '@spritefold/core';
 
 import { parseHexColor } from '../runtime/drawList';
-import type { EventDefinition, GameDefinition } from '../runtime/GameDefinition';
+import type { EventDefinition, GameDefinition, ObjectDefinition } from '../runtime/GameDefinition';
 import { NO_RESOURCE } from '../runtime/handles';
+import { ANY_KEY } from '../runtime/input/Keyboard';
 
 type IndexLookup = (id: string | undefined) => number;
 
@@ -62,8 +63,18 @@ function createEventDefinition(event: EventTrigger, getObjectIndex: IndexLookup)
   }
 }
 
-/** Replaces the ids in a valid `project` with indices, and leaves out its actions and code. */
-export function createGameDefinition(project: Project, usedKeyCodes: number[]): GameDefinition {
+function listUsedKeyCodes(objects: ObjectDefinition[], codeKeyCodes: number[]): number[] {
+  const eventKeyCodes = objects
+    .flatMap((object) => object.events)
+    .flatMap((event) => (event.kind === 'key' ? [event.keyCode] : []));
+  return [...new Set([...eventKeyCodes, ...codeKeyCodes])].filter((keyCode) => keyCode > ANY_KEY);
+}
+
+/**
+ * Replaces the ids in a valid `project` with indices, and leaves out its actions and code.
+ * `codeKeyCodes` are the keys that those use.
+ */
+export function createGameDefinition(project: Project, codeKeyCodes: number[]): GameDefinition {
   const { sprites, sounds, backgrounds, objects, rooms } = project;
   const { firstRoomId, ...settings } = project.settings;
   const images = [...sprites.flatMap((sprite) => sprite.frames), ...backgrounds];
@@ -76,12 +87,18 @@ export function createGameDefinition(project: Project, usedKeyCodes: number[]): 
     objects,
     rooms,
   ].map((resources) => createIndexLookup(resources.map((resource) => resource.id)));
+  const objectDefinitions = objects.map(({ id, spriteId, parentId, events, ...object }) => ({
+    ...object,
+    spriteIndex: getSpriteIndex(spriteId),
+    parentIndex: getObjectIndex(parentId),
+    events: events.map((event) => createEventDefinition(event, getObjectIndex)),
+  }));
 
   return {
     settings,
     firstRoomIndex: getRoomIndex(firstRoomId),
     textureUris,
-    usedKeyCodes,
+    usedKeyCodes: listUsedKeyCodes(objectDefinitions, codeKeyCodes),
     sprites: sprites.map((sprite) => ({
       name: sprite.name,
       ...getSpriteSize(sprite),
@@ -100,12 +117,7 @@ export function createGameDefinition(project: Project, usedKeyCodes: number[]): 
       ...background,
       textureIndex: getTextureIndex(fileUri),
     })),
-    objects: objects.map(({ id, spriteId, parentId, events, ...object }) => ({
-      ...object,
-      spriteIndex: getSpriteIndex(spriteId),
-      parentIndex: getObjectIndex(parentId),
-      events: events.map((event) => createEventDefinition(event, getObjectIndex)),
-    })),
+    objects: objectDefinitions,
     rooms: rooms.map((room) => ({
       name: room.name,
       width: room.width,

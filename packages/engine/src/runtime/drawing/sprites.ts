@@ -1,5 +1,4 @@
 import { type Color, type DrawList, WHITE } from '../drawList';
-import type { FrameDefinition, SpriteDefinition } from '../GameDefinition';
 import { getCosine, getSine } from '../geometry/angles';
 import type { Instance } from '../instances/Instance';
 import { getFrame } from '../Resources';

@@ -3,8 +3,7 @@ import type { Rectangle } from '@spritefold/core';
 import type { Color } from '../drawList';
 
 export interface Texture {
-  /** The draw list's `textureIndex`. */
-  index: number;
+  textureIndex: number;
   width: number;
   height: number;
 }

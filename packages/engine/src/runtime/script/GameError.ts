@@ -19,6 +19,9 @@ export type GameErrorCode =
   | 'tooManyInstances' // limit
   | 'tooManyDrawCommands' // limit
   | 'tooManyTimers' // limit
+  | 'tooManyCollisions' // limit
+  | 'tooManyMessages' // limit
+  | 'tooManySavedValues' // limit
   | 'tooManyValues' // limit
   | 'arrayTooLong' // limit
   | 'stringTooLong' // limit

@@ -70,6 +70,10 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
   tooManyInstances: ({ limit }) => `A room can hold up to ${formatCount(limit)} instances at once.`,
   tooManyDrawCommands: ({ limit }) => `A game can draw up to ${formatCount(limit)} things at once.`,
   tooManyTimers: ({ limit }) => `Up to ${formatCount(limit)} timers can be waiting at once.`,
+  tooManyCollisions: ({ limit }) =>
+    `Too many instances are touching each other: a game can follow up to ${formatCount(limit)} collisions at once.`,
+  tooManyMessages: ({ limit }) => `Up to ${formatCount(limit)} messages can be waiting at once.`,
+  tooManySavedValues: ({ limit }) => `A game can save up to ${formatCount(limit)} values.`,
   tooManyValues: () => 'The game’s arrays, lists and texts take up too much memory.',
   arrayTooLong: ({ limit }) =>
     `An array, list or grid can hold up to ${formatCount(limit)} values.`,

@@ -1,0 +1,3 @@
+export * from './compiler';
+export * from './definition/roomPreview';
+export * from './runtime';

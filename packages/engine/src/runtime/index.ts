@@ -1,0 +1,12 @@
+export type * from './builtins/definition';
+export * from './builtins/registry';
+export * from './drawList';
+export * from './Game';
+export type * from './GameDefinition';
+export type * from './GameHost';
+export type { GameOutcome, GameState } from './GameState';
+export * from './handles';
+export * from './inspection/inspectGame';
+export type { Instance } from './instances/Instance';
+export * from './script';
+export type * from './TickInput';

@@ -1,0 +1,3 @@
+export * from './drawCommands';
+export * from './fakeHost';
+export * from './GameDriver';
