@@ -1,1 +1,5 @@
+export * from './archives';
 export * from './builders';
+export * from './builtins';
+export * from './editArbitraries';
+export * from './errors';

@@ -5,5 +5,7 @@ export * from './frameEdits';
 export * from './instanceEdits';
 export { setInstanceVariable } from './instanceVariableEdits';
 export * from './projectEdits';
+export * from './renameMentions';
 export * from './resourceEdits';
 export * from './resourceNames';
+export * from './variableEdits';

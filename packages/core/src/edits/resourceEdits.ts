@@ -6,11 +6,11 @@ import {
   type ResourceByType,
   type ResourceType,
 } from '../model';
-import { clearReferences } from '../references/clearReferences';
 import { ValidationError } from '../validation';
 import { assertResourceCount, assertValidResource } from '../validation/resources';
 import { requireResource, requireResourceById } from '../validation/values';
 import { applyChanges } from './applyChanges';
+import { clearReferences } from './clearReferences';
 import { cloneResourceContent } from './clones';
 import { removeUndeclaredOverrides } from './instanceVariableEdits';
 import { insertItems, moveItem } from './listEdits';

@@ -53,6 +53,8 @@ export interface Background {
   fileUri: string;
   /** True repeats the image; false stretches it over the room. */
   tile: boolean;
+  /** With `tile`, scales the image to the room's height, so that it repeats only sideways. */
+  fitsHeight?: boolean;
   /** Pixels per tick. */
   hSpeed: number;
   /** Pixels per tick. */

@@ -160,7 +160,7 @@ export function normalizeProject(source: Project): Project {
     ),
     backgrounds: mapList('backgrounds', source.backgrounds, (background) =>
       createBackground(
-        pickFields(background, ['id', 'name', 'fileUri', 'tile', 'hSpeed', 'vSpeed']),
+        pickFields(background, ['id', 'name', 'fileUri', 'tile', 'fitsHeight', 'hSpeed', 'vSpeed']),
       ),
     ),
     objects: mapList('objects', source.objects, (object) => normalizeObject(object, actionIds)),

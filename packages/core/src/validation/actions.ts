@@ -7,7 +7,7 @@ import {
 } from '../actions';
 import { type Action, MAX_ACTION_NESTING_DEPTH, type Project } from '../model';
 import { ValidationError } from './ValidationError';
-import { assertId, assertWithinLimit, requireResource } from './values';
+import { assertId, assertWithinLimit, formatValue, requireResource } from './values';
 
 /** `depth` is 1 for an action in an event's own list. */
 export function assertActionDepth(depth: number): void {
@@ -35,7 +35,7 @@ function assertValidAction(project: Project, action: Action): void {
   if (!definition) {
     throw new ValidationError(
       'unknownAction',
-      `action type ${JSON.stringify(action.type)} is unknown`,
+      `action type ${formatValue(action.type)} is unknown`,
     );
   }
   if (!hasValidFieldTypes(action)) {

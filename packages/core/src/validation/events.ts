@@ -19,7 +19,7 @@ import {
 } from '../model';
 import { assertValidActions } from './actions';
 import { ValidationError } from './ValidationError';
-import { assertUnique, requireResource } from './values';
+import { assertUnique, formatValue, requireResource } from './values';
 
 type AllowedValues = Partial<Record<EventKind, readonly string[]>>;
 
@@ -46,7 +46,7 @@ function assertTriggerField(
   if (!isIn(value, allowedValues)) {
     throw new ValidationError(
       'invalidData',
-      `event ${fieldName} ${JSON.stringify(value)} is not one of [${allowedValues.join(', ')}]`,
+      `event ${fieldName} ${formatValue(value)} is not one of [${allowedValues.join(', ')}]`,
     );
   }
 }

@@ -3,6 +3,7 @@ import {
   IsIn,
   IsInt,
   IsNumber,
+  IsOptional,
   IsString,
   Matches,
   Max,
@@ -26,7 +27,7 @@ import {
   SOUND_KINDS,
 } from '../model';
 import { ValidationError, type ValidationErrorCode } from './ValidationError';
-import { MEDIA_URI_PATTERN } from './values';
+import { formatValue, MEDIA_URI_PATTERN } from './values';
 
 // Each class holds the rules of one model type's scalar fields. Names, references and lists depend
 // on the rest of the project, and have their own functions.
@@ -95,6 +96,7 @@ export class SoundRules {
 export class BackgroundRules {
   @Matches(MEDIA_URI_PATTERN) fileUri: unknown;
   @IsBoolean() tile: unknown;
+  @IsOptional() @IsBoolean() fitsHeight: unknown;
   @IsBoundedNumber() hSpeed: unknown;
   @IsBoundedNumber() vSpeed: unknown;
 }
@@ -133,6 +135,6 @@ export function assertFields(Rules: new () => object, fields: object): void {
   const [constraint] = Object.values(failure.constraints ?? {});
   throw new ValidationError(
     context?.code ?? 'invalidData',
-    `${constraint}, but is ${JSON.stringify(failure.value)}`,
+    `${constraint}, but is ${formatValue(failure.value)}`,
   );
 }

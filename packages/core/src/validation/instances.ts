@@ -6,7 +6,13 @@ import {
 } from '../model';
 import { measureJson } from './jsonSize';
 import { ValidationError } from './ValidationError';
-import { assertBoundedNumber, assertId, assertUnique, assertWithinLimit } from './values';
+import {
+  assertBoundedNumber,
+  assertId,
+  assertUnique,
+  assertWithinLimit,
+  formatValue,
+} from './values';
 import { assertValidVariables } from './variables';
 
 export function assertInstanceCount(instanceCount: number): void {
@@ -22,10 +28,7 @@ export function assertValidInstances(project: Project, instances: readonly RoomI
     assertBoundedNumber('x', instance.x);
     assertBoundedNumber('y', instance.y);
     if (!objectIds.has(instance.objectId)) {
-      throw new ValidationError(
-        'notFound',
-        `objects has no id ${JSON.stringify(instance.objectId)}`,
-      );
+      throw new ValidationError('notFound', `objects has no id ${formatValue(instance.objectId)}`);
     }
     if (instance.variables) {
       assertValidVariables(instance.variables);

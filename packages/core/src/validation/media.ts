@@ -10,13 +10,13 @@ import {
   type Size,
 } from '../model';
 import { ValidationError } from './ValidationError';
-import { assertWithinLimit, MEDIA_URI_PATTERN } from './values';
+import { assertWithinLimit, formatValue, MEDIA_URI_PATTERN } from './values';
 
 export function assertImageSize({ width, height }: Size): void {
   if (![width, height].every((length) => isInt(length) && isPositive(length))) {
     throw new ValidationError(
       'invalidData',
-      `image size ${JSON.stringify({ width, height })} is not two positive integers`,
+      `image size ${formatValue(width)} × ${formatValue(height)} is not two positive integers`,
     );
   }
   assertWithinLimit('imageTooLarge', 'image width', width, MAX_IMAGE_SIZE);
@@ -47,7 +47,7 @@ export function assertValidFrames(frames: readonly FrameRef[]): void {
     if (!matches(frame.fileUri, MEDIA_URI_PATTERN)) {
       throw new ValidationError(
         'invalidData',
-        `fileUri ${JSON.stringify(frame.fileUri)} does not match ${MEDIA_URI_PATTERN}`,
+        `fileUri ${formatValue(frame.fileUri)} does not match ${MEDIA_URI_PATTERN}`,
       );
     }
     if (frame.order !== index) {

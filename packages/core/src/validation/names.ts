@@ -2,12 +2,13 @@ import { isString, matches, maxLength } from 'class-validator';
 
 import { getResources, MAX_NAME_LENGTH, type Project, type ResourceType } from '../model';
 import { catchValidationError, ValidationError } from './ValidationError';
+import { formatValue } from './values';
 
 const IDENTIFIER_PATTERN = /^[A-Za-z][A-Za-z0-9_]*$/;
 
 export function assertNameLength(name: string): void {
   if (!isString(name) || name.trim() === '') {
-    throw new ValidationError('emptyName', `name ${JSON.stringify(name)} is blank or not a string`);
+    throw new ValidationError('emptyName', `name ${formatValue(name)} is blank or not a string`);
   }
   if (!maxLength(name, MAX_NAME_LENGTH)) {
     throw new ValidationError(

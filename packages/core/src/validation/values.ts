@@ -16,12 +16,15 @@ const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,63}$/;
 /** Allows no subdirectory and no `..`, so a URI always stays inside its project's directory. */
 export const MEDIA_URI_PATTERN = /^media\/\w[\w.-]{0,99}$/;
 
+/** Formats an untrusted value for an error message, without walking its content. */
+export function formatValue(value: unknown): string {
+  if (typeof value === 'string') return `"${value}"`;
+  return typeof value === 'object' && value !== null ? '(an object)' : String(value);
+}
+
 export function assertId(id: string): void {
   if (!isString(id) || !ID_PATTERN.test(id)) {
-    throw new ValidationError(
-      'invalidData',
-      `id ${JSON.stringify(id)} does not match ${ID_PATTERN}`,
-    );
+    throw new ValidationError('invalidData', `id ${formatValue(id)} does not match ${ID_PATTERN}`);
   }
 }
 
@@ -29,7 +32,7 @@ export function assertBoundedNumber(fieldName: string, value: number): void {
   if (!isNumber(value) || Math.abs(value) > MAX_NUMBER_MAGNITUDE) {
     throw new ValidationError(
       'invalidNumber',
-      `${fieldName} ${JSON.stringify(value)} is not a number within ±${MAX_NUMBER_MAGNITUDE}`,
+      `${fieldName} ${formatValue(value)} is not a number within ±${MAX_NUMBER_MAGNITUDE}`,
     );
   }
 }
@@ -66,7 +69,7 @@ export function requireResource<Type extends ResourceType>(
   id: string | undefined,
 ): ResourceByType[Type] {
   const resource = findResource(project, type, id);
-  if (!resource) throw new ValidationError('notFound', `${type} has no id ${JSON.stringify(id)}`);
+  if (!resource) throw new ValidationError('notFound', `${type} has no id ${formatValue(id)}`);
   return resource;
 }
 

@@ -1,4 +1,4 @@
-import { KEYWORDS } from '@spritefold/script';
+import { type BuiltinSignatures, isReservedName } from '@spritefold/script';
 import { isNumber, isString } from 'class-validator';
 
 import type { VariableDeclaration } from '../model';
@@ -9,8 +9,6 @@ import { assertUnique } from './values';
 export function assertValidVariables(variables: readonly VariableDeclaration[]): void {
   for (const { name, initialValue } of variables) {
     assertIdentifier(name);
-    if (KEYWORDS.has(name))
-      throw new ValidationError('reservedName', `name "${name}" is a keyword`);
     if (!isString(initialValue) && !isNumber(initialValue)) {
       throw new ValidationError(
         'invalidData',
@@ -22,11 +20,19 @@ export function assertValidVariables(variables: readonly VariableDeclaration[]):
   assertUnique('duplicateName', 'variable name', names);
 }
 
-/** Checks `name` for a variable that is to be declared beside `otherVariables`. */
+/**
+ * Checks `name` for a variable that is to be declared beside `otherVariables`. `builtins` is the
+ * engine's `BUILTINS`. Only a new variable is checked against reserved names, so that a later
+ * release can add some without making a stored project invalid.
+ */
 export function validateVariableName(
   name: string,
   otherVariables: readonly VariableDeclaration[],
+  builtins: BuiltinSignatures,
 ): ValidationError | undefined {
+  if (isReservedName(name, builtins)) {
+    return new ValidationError('reservedName', `name "${name}" is a keyword or built-in variable`);
+  }
   return catchValidationError(() =>
     assertValidVariables([...otherVariables, { name, initialValue: 0 }]),
   );
