@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './content';
 export * from './edits';
 export * from './model';
 export * from './package';
