@@ -1,0 +1,3 @@
+const { createNodeJestConfig } = require('../jest.node');
+
+module.exports = createNodeJestConfig('server');
