@@ -23,6 +23,8 @@ interface Documentation {
    * `name = …; // 42` or `// "text"` also asserts the variable's value.
    */
   readonly example: string;
+  /** The name that lists show instead of this one. */
+  readonly aliasOf?: string;
 }
 
 export interface BuiltinFunction extends FunctionSignature, Documentation {
@@ -35,7 +37,7 @@ export interface BuiltinVariable extends VariableSignature, Documentation {
   readonly set?: (game: Game, self: Instance, value: never, index: number) => void;
 }
 
-export interface BuiltinConstant extends ConstantSignature, Pick<Documentation, 'description'> {}
+export interface BuiltinConstant extends ConstantSignature, Omit<Documentation, 'example'> {}
 
 export type Builtin = BuiltinFunction | BuiltinVariable | BuiltinConstant;
 
@@ -124,4 +126,9 @@ export function defineVariable<Type extends ValueType>(
 
 export function defineConstant(definition: Omit<BuiltinConstant, 'kind'>): BuiltinConstant {
   return { kind: 'constant', ...definition };
+}
+
+/** Defines another name for `original`. Code can use it, but lists of built-ins leave it out. */
+export function defineAlias<Original extends Builtin>(name: string, original: Original): Original {
+  return { ...original, name, aliasOf: original.name };
 }

@@ -8,6 +8,12 @@ export interface Grid {
   cells: ScriptValue[];
 }
 
+export interface Queue {
+  values: ScriptValue[];
+  /** The values before this index have been dequeued. */
+  headIndex: number;
+}
+
 export interface ValueMap {
   entries: Map<ScriptValue, ScriptValue>;
   /** The keys in ascending order; cleared when a key is added or deleted. */
@@ -24,7 +30,7 @@ export interface PriorityQueue {
 export class DataStructures {
   readonly lists = new HandleTable<ScriptValue[]>('list');
   readonly stacks = new HandleTable<ScriptValue[]>('stack');
-  readonly queues = new HandleTable<ScriptValue[]>('queue');
+  readonly queues = new HandleTable<Queue>('queue');
   readonly maps = new HandleTable<ValueMap>('map');
   readonly grids = new HandleTable<Grid>('grid');
   readonly priorityQueues = new HandleTable<PriorityQueue>('priority queue');
@@ -32,7 +38,9 @@ export class DataStructures {
   /** Returns the stored values, as one array per structure. */
   listContents(): ScriptValue[][] {
     return [
-      ...[this.lists, this.stacks, this.queues].flatMap((table) => table.listStructures()),
+      ...this.lists.listStructures(),
+      ...this.stacks.listStructures(),
+      ...this.queues.listStructures().map((queue) => queue.values),
       ...this.maps.listStructures().map(({ entries }) => [...entries.keys(), ...entries.values()]),
       ...this.grids.listStructures().map((grid) => grid.cells),
       ...this.priorityQueues.listStructures().map((queue) => queue.values),

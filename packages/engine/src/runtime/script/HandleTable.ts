@@ -27,6 +27,11 @@ export class HandleTable<Structure> {
     });
   }
 
+  replace(handle: number, structure: Structure): void {
+    this.get(handle);
+    this.structures[handle] = structure;
+  }
+
   remove(handle: number): void {
     if (!this.has(handle)) return;
     this.structures[handle] = undefined;

@@ -30,6 +30,8 @@ export class ScriptState {
   readonly structures = new DataStructures();
   readonly memory = new MemoryGuard();
   readonly random: RandomSource;
+  /** Supplies the seeds of `randomize`, which must not depend on `random_set_seed`. */
+  readonly seedSource: RandomSource;
   readonly watchdog: Watchdog;
   /** By handle. Set by `linkProgram`, as is `getSourceMap`. */
   scripts: readonly ScriptFunction[] = [];
@@ -37,6 +39,7 @@ export class ScriptState {
 
   constructor(host: Pick<GameHost, 'seed' | 'getTimeMs'>) {
     this.random = new RandomSource(host.seed);
+    this.seedSource = new RandomSource(~host.seed);
     this.watchdog = new Watchdog(() => host.getTimeMs());
   }
 

@@ -1,6 +1,6 @@
 import { GameError } from './GameError';
 import type { MemoryGuard } from './MemoryGuard';
-import type { ScriptValue } from './values';
+import { compareValues, type ScriptValue } from './values';
 
 export function createIndexError(index: number, length: number): GameError {
   const message = `index ${index} is outside length ${length}`;
@@ -45,4 +45,22 @@ export function insertElements(
   memory.reserveGrowth(array.length + values.length, values.length);
   values.forEach((value) => memory.reserveValue(value));
   array.splice(index, 0, ...values);
+}
+
+export function sortElements(array: ScriptValue[], isAscending: boolean): void {
+  array.sort(compareValues);
+  if (!isAscending) array.reverse();
+}
+
+export function appendElements(
+  memory: MemoryGuard,
+  array: ScriptValue[],
+  values: ScriptValue[],
+): void {
+  values.forEach((value) => storeElement(memory, array, array.length, value));
+}
+
+/** Returns 0 for an empty array. */
+export function getLastElement(array: ScriptValue[]): ScriptValue {
+  return array.length > 0 ? array[array.length - 1] : 0;
 }

@@ -1,0 +1,102 @@
+import type { Game } from '../../Game';
+import { ALL_INSTANCES, NO_INSTANCE } from '../../handles';
+import type { Instance } from '../../instances/Instance';
+import { GameError } from '../../script/GameError';
+import type { ScriptValue } from '../../script/values';
+import {
+  type BuiltinFamily,
+  declareNumbers,
+  defineConstant,
+  defineEventFunction,
+  defineFunction,
+} from '../definition';
+
+const SCRIPT = { name: 'script', type: 'script' } as const;
+
+/** A type's `ds_type_*` constant is its index plus 1. */
+const STRUCTURE_TYPES = [
+  { name: 'map', table: 'maps' },
+  { name: 'list', table: 'lists' },
+  { name: 'stack', table: 'stacks' },
+  { name: 'queue', table: 'queues' },
+  { name: 'grid', table: 'grids' },
+  { name: 'priority', table: 'priorityQueues' },
+] as const;
+
+/** `self`, `other` and `callDepth` precede the arguments of a `ScriptFunction`. */
+const CONTEXT_PARAMETER_COUNT = 3;
+
+function executeScript(
+  game: Game,
+  self: Instance,
+  other: Instance,
+  handle: number,
+  ...values: ScriptValue[]
+): ScriptValue {
+  const { scripts, watchdog } = game.script;
+  const script = scripts[handle];
+  if (!script) {
+    throw new GameError('noSuchResource', `handle ${handle} is not a script`, {
+      expected: 'script',
+      actual: handle,
+    });
+  }
+  while (values.length < script.length - CONTEXT_PARAMETER_COUNT) values.push(0);
+  watchdog.enterCall();
+  const result = script(self, other, 1, ...values);
+  watchdog.exitCall();
+  return result;
+}
+
+export const SCRIPTS_FAMILY: BuiltinFamily = {
+  title: 'Scripts and handles',
+  builtins: [
+    defineEventFunction({
+      name: 'script_execute',
+      parameters: [SCRIPT, { name: 'arguments', type: 'any', isRest: true }],
+      returns: 'any',
+      description: 'Runs a script that a variable holds, and gives what it returns.',
+      example: 'state = add_points;\nscript_execute(state, 10);',
+      call: executeScript,
+    }),
+    defineFunction({
+      name: 'script_exists',
+      parameters: [SCRIPT],
+      returns: 'boolean',
+      description: 'Whether a number stands for a script.',
+      example: 'found = script_exists(add_points); // 1',
+      call: (game, _self, handle) => handle in game.script.scripts,
+    }),
+    defineFunction({
+      name: 'ds_exists',
+      parameters: declareNumbers('structure', 'type'),
+      returns: 'boolean',
+      description:
+        'Whether a number stands for a list, map or other structure of the given ds_type.',
+      example: 'items = ds_list_create();\nfound = ds_exists(items, ds_type_list); // 1',
+      call: (game, _self, handle, type) =>
+        STRUCTURE_TYPES.some(
+          ({ table }, index) => index + 1 === type && game.script.structures[table].has(handle),
+        ),
+    }),
+    ...STRUCTURE_TYPES.map(({ name }, index) =>
+      defineConstant({
+        name: `ds_type_${name}`,
+        value: index + 1,
+        description: `Tells ds_exists to look for a ds_${name}.`,
+      }),
+    ),
+    defineConstant({
+      name: 'all',
+      type: 'object',
+      value: ALL_INSTANCES,
+      description: 'Every instance in the room.',
+    }),
+    defineConstant({
+      name: 'noone',
+      type: 'object',
+      value: NO_INSTANCE,
+      description: 'No instance. Searches give this when they find nothing.',
+    }),
+  ],
+};
