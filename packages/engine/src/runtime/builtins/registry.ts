@@ -1,8 +1,17 @@
-import type { Builtin, BuiltinFamily } from './definition';
+import { type Builtin, type BuiltinFamily, defineAlias } from './definition';
+import { LANGUAGE_FAMILIES } from './language';
 
 /** In the order of the function list and the reference page. */
-export const BUILTIN_FAMILIES: readonly BuiltinFamily[] = [];
+export const BUILTIN_FAMILIES: readonly BuiltinFamily[] = [...LANGUAGE_FAMILIES];
+
+/** Classic GML accepts both spellings of every name that contains "color". */
+function listSpellings(builtin: Builtin): Builtin[] {
+  if (!builtin.name.includes('color')) return [builtin];
+  return [builtin, defineAlias(builtin.name.replace('color', 'colour'), builtin)];
+}
 
 export const BUILTINS: ReadonlyMap<string, Builtin> = new Map(
-  BUILTIN_FAMILIES.flatMap((family) => family.builtins).map((builtin) => [builtin.name, builtin]),
+  BUILTIN_FAMILIES.flatMap((family) => family.builtins)
+    .flatMap(listSpellings)
+    .map((builtin) => [builtin.name, builtin]),
 );
