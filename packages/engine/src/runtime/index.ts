@@ -8,5 +8,6 @@ export type { GameOutcome, GameState } from './GameState';
 export * from './handles';
 export * from './inspection/inspectGame';
 export type { Instance } from './instances/Instance';
+export * from './runner';
 export * from './script';
 export type * from './TickInput';

@@ -1,10 +1,16 @@
+import { GameError } from '../script/GameError';
 import type { BlendMode, Color, DrawTarget, Font } from './DrawTarget';
 import { FACE_MATRIX_LENGTH, FACE_VERTEX_STRIDE, Opcode } from './format';
 
 const INITIAL_CAPACITY = 1024;
 
-/** Enough for 200,000 transformed images or 80,000 four-cornered faces. */
-export const MAX_DRAW_LIST_LENGTH = 2 ** 21;
+/** Each character of a text counts as a command. */
+export const MAX_DRAW_COMMAND_COUNT = 200_000;
+
+function createLimitError(commandCount: number): GameError {
+  const message = `commandCount ${commandCount} exceeds MAX_DRAW_COMMAND_COUNT ${MAX_DRAW_COMMAND_COUNT}`;
+  return new GameError('tooManyDrawCommands', message, { limit: MAX_DRAW_COMMAND_COUNT });
+}
 
 /**
  * Records the commands of one frame, for `replayDrawList`. Storage is reused from frame to frame,
@@ -18,9 +24,11 @@ export class DrawList implements DrawTarget {
   readonly nestedLists: DrawList[] = [];
   /** Equals `values.length`, which on Hermes is a getter call. */
   private capacity = INITIAL_CAPACITY;
+  private commandCount = 0;
 
   clear(): void {
     this.length = 0;
+    this.commandCount = 0;
     this.strings.length = 0;
     this.nestedLists.length = 0;
   }
@@ -195,6 +203,7 @@ export class DrawList implements DrawTarget {
     color: Color,
     alpha: number,
   ): void {
+    this.commandCount += text.length;
     const stringIndex = this.strings.push(text) - 1;
     this.appendValues([Opcode.Text, stringIndex, x, y, anchorX, fontSize, font, color, alpha]);
   }
@@ -235,6 +244,7 @@ export class DrawList implements DrawTarget {
 
   /** Returns the index of the first of `count` new values. It may replace `this.values`. */
   private reserveValues(count: number): number {
+    if (++this.commandCount > MAX_DRAW_COMMAND_COUNT) throw createLimitError(this.commandCount);
     const index = this.length;
     const length = index + count;
     if (length > this.capacity) this.growStorage(length);
@@ -243,10 +253,7 @@ export class DrawList implements DrawTarget {
   }
 
   private growStorage(length: number): void {
-    if (length > MAX_DRAW_LIST_LENGTH) {
-      throw new RangeError(`length ${length} exceeds MAX_DRAW_LIST_LENGTH ${MAX_DRAW_LIST_LENGTH}`);
-    }
-    const values = new Float64Array(Math.min(length * 2, MAX_DRAW_LIST_LENGTH));
+    const values = new Float64Array(length * 2);
     values.set(this.values);
     this.values = values;
     this.capacity = values.length;

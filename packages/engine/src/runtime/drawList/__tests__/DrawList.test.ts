@@ -1,5 +1,5 @@
 import { listDrawCommands } from '../../../../test/drawCommands';
-import { BlendMode, DrawList, Font, MAX_DRAW_LIST_LENGTH, parseHexColor } from '..';
+import { BlendMode, DrawList, Font, MAX_DRAW_COMMAND_COUNT, parseHexColor } from '..';
 
 describe('DrawList', () => {
   it.each([
@@ -59,12 +59,20 @@ describe('DrawList', () => {
     ]);
   });
 
-  it('throws past MAX_DRAW_LIST_LENGTH', () => {
+  it('throws past MAX_DRAW_COMMAND_COUNT', () => {
     const list = new DrawList();
 
     expect(() => {
-      for (let count = 0; count < MAX_DRAW_LIST_LENGTH; count++) list.drawImage(0, 0, 0);
-    }).toThrow('MAX_DRAW_LIST_LENGTH');
+      for (let count = 0; count <= MAX_DRAW_COMMAND_COUNT; count++) list.drawImage(0, 0, 0);
+    }).toThrow('MAX_DRAW_COMMAND_COUNT');
+  });
+
+  it('counts each character of a text toward the limit', () => {
+    const text = 'a'.repeat(MAX_DRAW_COMMAND_COUNT);
+
+    expect(() => new DrawList().drawText(text, 0, 0, 0, 16, Font.Regular, 0, 1)).toThrow(
+      'MAX_DRAW_COMMAND_COUNT',
+    );
   });
 });
 

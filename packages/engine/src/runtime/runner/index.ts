@@ -1,0 +1,2 @@
+export * from './GameRunner';
+export type { GameScreen, ScreenPoint } from './screen';
