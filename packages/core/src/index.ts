@@ -4,4 +4,5 @@ export * from './edits';
 export * from './model';
 export * from './package';
 export * from './references';
+export * from './tutorial';
 export * from './validation';

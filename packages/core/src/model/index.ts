@@ -9,4 +9,5 @@ export * from './project';
 export * from './resources';
 export * from './resourceTypes';
 export * from './spriteGeometry';
+export * from './tutorial';
 export * from './variables';

@@ -1,4 +1,5 @@
 import type { Background, GameObject, Room, Script, Sound, Sprite } from './resources';
+import type { Tutorial } from './tutorial';
 import type { VariableDeclaration } from './variables';
 
 /** Version of the project data model, as written to packages and to the database. */
@@ -38,6 +39,8 @@ export interface Project {
   /** In the order that "next room" follows. */
   rooms: Room[];
   scripts: Script[];
+  /** Steps that guide the learner through this project. No edit changes them. */
+  tutorial?: Tutorial;
 }
 
 /** A stored project as the project list shows it. */

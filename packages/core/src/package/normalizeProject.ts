@@ -20,6 +20,7 @@ import {
   type Sprite,
   type VariableDeclaration,
 } from '../model';
+import { readTutorial } from '../tutorial/readTutorial';
 import { ValidationError } from '../validation';
 import { assertActionDepth } from '../validation/actions';
 import { assertBoundedNumber } from '../validation/values';
@@ -168,5 +169,6 @@ export function normalizeProject(source: Project): Project {
     scripts: mapList('scripts', source.scripts, (script) =>
       createScript(pickFields(script, ['id', 'name', 'code'])),
     ),
+    ...(source.tutorial && { tutorial: readTutorial(source.tutorial) }),
   };
 }

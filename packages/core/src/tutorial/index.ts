@@ -1,0 +1,2 @@
+export * from './checkLocation';
+export * from './checks';
