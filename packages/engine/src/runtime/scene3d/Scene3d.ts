@@ -1,22 +1,208 @@
-import type { Color, DrawTarget } from '../drawList';
-import type { CameraSetting, SceneInstance, SceneRoom, SceneSprite, Texture } from './sceneInputs';
+import type { Rectangle } from '@spritefold/core';
+import { vec3 } from 'gl-matrix';
 
-/** The 3D content of one room. Primitives are queued during a frame and drawn by `render`. */
-export declare class Scene3d {
-  constructor(room: SceneRoom);
+import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
+import { type Camera, VIEW_MARGIN } from './camera/camera';
+import { resolveCamera } from './camera/resolveCamera';
+import type { Billboard } from './geometry/billboard';
+import type { Mesh } from './geometry/meshes';
+import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
+import { createGround } from './ground';
+import { getInsetTexels, getInstanceBillboard, getInstanceBlock } from './instanceShapes';
+import type { Fragment } from './ordering/fragment';
+import { visitUnsorted } from './ordering/visitUnsorted';
+import { findOwnersAt } from './picking';
+import type { Material, Primitive } from './Primitive';
+import { PrimitiveQueue } from './PrimitiveQueue';
+import type {
+  Appearance,
+  CameraSetting,
+  SceneInstance,
+  SceneRoom,
+  SceneSprite,
+  Texture,
+} from './sceneInputs';
+import { createFragmentDrawer } from './shading/createFragmentDrawer';
+import type { Fog } from './shading/fog';
+import { Lighting } from './shading/Lighting';
+import { TransformStack } from './TransformStack';
+
+function getTexelRange({ texture, horizontalRepeat, verticalRepeat }: Appearance): TexelRange {
+  if (!texture) return UNTEXTURED_RANGE;
+  return {
+    u1: 0,
+    v1: 0,
+    u2: texture.width * horizontalRepeat,
+    v2: texture.height * verticalRepeat,
+  };
+}
+
+/**
+ * The 3D content of one room. Primitives are queued during a frame and drawn by `render`, with the
+ * camera, lights and fog that are set by then. A primitive added while lighting or fog is turned
+ * off is exempt from it, which is how a game draws a sky.
+ */
+export class Scene3d {
+  readonly queue = new PrimitiveQueue();
+  readonly lighting = new Lighting();
+  /** Every frame starts with a new one. It does not apply to instances and particles. */
+  transforms = new TransformStack();
+  isLightingEnabled = true;
+  isCullingEnabled = false;
+  isGroundVisible = true;
+  private cameraSetting: CameraSetting = { kind: 'overview', hasPerspective: true };
+  private hiddenInstance: SceneInstance | undefined = undefined;
+  private fog: Fog | undefined = undefined;
+  private isFogTurnedOff = false;
+  private hasUnfoggedPrimitives = false;
+  private readonly ground: readonly Primitive[];
+  private lastFrame: { camera: Camera; fragments: Fragment[] } | undefined = undefined;
+
+  constructor(private readonly room: SceneRoom) {
+    this.ground = createGround(room);
+  }
+
   /** The primitives that `addPrimitives` adds stay for the lifetime of the scene. */
-  recordPersistent(addPrimitives: () => void): void;
+  recordPersistent(addPrimitives: () => void): void {
+    this.queue.recordPersistent(addPrimitives);
+    this.transforms = new TransformStack();
+  }
+
   /** Holds until it is called again. */
-  setCamera(setting: CameraSetting): void;
+  setCamera(setting: CameraSetting): void {
+    this.cameraSetting = setting;
+    this.hiddenInstance = setting.kind === 'firstPerson' ? setting.instance : undefined;
+  }
+
+  /** Affects only the default camera. */
+  setOverviewPerspective(hasPerspective: boolean): void {
+    if (this.cameraSetting.kind === 'overview')
+      this.setCamera({ kind: 'overview', hasPerspective });
+  }
+
+  setFog(fog: Fog | undefined): void {
+    this.fog = fog;
+    this.isFogTurnedOff = !fog;
+  }
+
+  addPrimitive(mesh: Mesh, box: Box, appearance: Appearance): void {
+    const { texture, color, alpha, owner } = appearance;
+    this.queue.addShape(
+      createShape(mesh, box, getTexelRange(appearance), this.transforms.current),
+      this.createMaterial(
+        texture,
+        color,
+        alpha,
+        owner,
+        this.isLightingEnabled,
+        this.isCullingEnabled,
+      ),
+    );
+  }
+
+  /** The current transform moves a billboard, but does not turn or scale it. */
+  addBillboard(billboard: Billboard, { texture, color, alpha, owner }: Appearance): void {
+    const position = [billboard.x, billboard.y, billboard.z];
+    if (this.transforms.current) vec3.transformMat4(position, position, this.transforms.current);
+    const [x, y, z] = position;
+    this.queueBillboard({ ...billboard, x, y, z }, texture, color, alpha, owner);
+  }
+
   /** Adds a block if `isSolid`, else a billboard. `texture` is the current frame of `sprite`. */
   addInstance(
     instance: SceneInstance,
     sprite: SceneSprite,
     texture: Texture,
     isSolid: boolean,
-  ): void;
+  ): void {
+    if (instance === this.hiddenInstance) return;
+    const { imageBlend, imageAlpha } = instance;
+    if (!isSolid) {
+      const billboard = getInstanceBillboard(instance, sprite, texture);
+      this.queueBillboard(billboard, texture, imageBlend, imageAlpha, instance);
+      return;
+    }
+    // Its back faces are culled, so that a follow camera that enters a wall sees out of it.
+    this.queue.addShape(
+      getInstanceBlock(instance, sprite, this.room.isSmooth ?? false),
+      this.createMaterial(texture, imageBlend, imageAlpha, instance, this.isLightingEnabled, true),
+    );
+  }
+
   /** Adds a square, centred on `x, y, z`, that faces the camera. */
-  addParticle(x: number, y: number, z: number, size: number, color: Color, alpha: number): void;
-  /** Draws the scene back to front in view pixels, and empties the queue of the frame. */
-  render(target: DrawTarget, viewWidth: number, viewHeight: number): void;
+  addParticle(x: number, y: number, z: number, size: number, color: Color, alpha: number): void {
+    const billboard = { x, y, z: z - size / 2, width: size, height: size };
+    this.queueBillboard(billboard, undefined, color, alpha, undefined);
+  }
+
+  /**
+   * Draws the scene back to front in view pixels, and empties the queue of the frame. The default
+   * camera shows `overviewArea`.
+   */
+  render(
+    target: DrawTarget,
+    viewWidth: number,
+    viewHeight: number,
+    overviewArea: Rectangle = { x: 0, y: 0, width: this.room.width, height: this.room.height },
+  ): void {
+    const { fog } = this;
+    // In front of a sky of the fog's colour, whatever is beyond the fog's end need not be drawn.
+    const maxDepth = fog && !this.hasUnfoggedPrimitives ? fog.end : Infinity;
+    const view = { width: viewWidth, height: viewHeight };
+    const camera = resolveCamera(this.cameraSetting, { view, overviewArea, maxDepth });
+    if (fog) {
+      const width = viewWidth + 2 * VIEW_MARGIN;
+      const height = viewHeight + 2 * VIEW_MARGIN;
+      target.drawRectangle(-VIEW_MARGIN, -VIEW_MARGIN, width, height, 0, FILLED, fog.color, 1);
+      target.setFogColor(fog.color);
+    }
+
+    const lighting = this.isLightingEnabled ? this.lighting : undefined;
+    const { frameIndex } = this.queue.sorter;
+    const drawFragment = createFragmentDrawer({ target, camera, lighting, fog, frameIndex });
+    // The ground is drawn first, so it never hides a primitive that lies in or below it.
+    if (this.isGroundVisible && camera.eye[2] > 0) visitUnsorted(this.ground, camera, drawFragment);
+    const fragments: Fragment[] = [];
+    this.queue.flushFrame(camera, (fragment, clipMask) => {
+      drawFragment(fragment, clipMask);
+      fragments.push(fragment);
+    });
+    this.lastFrame = { camera, fragments };
+    this.transforms = new TransformStack();
+  }
+
+  /** Returns the instances that the last frame shows at a point of the view, nearest first. */
+  findInstancesAt(viewX: number, viewY: number): SceneInstance[] {
+    if (!this.lastFrame) return [];
+    return findOwnersAt(this.lastFrame.fragments, this.lastFrame.camera, viewX, viewY);
+  }
+
+  private queueBillboard(
+    billboard: Billboard,
+    texture: Texture | undefined,
+    color: Color,
+    alpha: number,
+    owner: SceneInstance | undefined,
+  ): void {
+    const region = texture && { x: 0, y: 0, width: texture.width, height: texture.height };
+    this.queue.addBillboard(
+      billboard,
+      region ? getInsetTexels(region, this.room.isSmooth ?? false) : UNTEXTURED_RANGE,
+      this.createMaterial(texture, color, alpha, owner, false, false),
+    );
+  }
+
+  private createMaterial(
+    texture: Texture | undefined,
+    color: Color,
+    alpha: number,
+    owner: SceneInstance | undefined,
+    isLit: boolean,
+    cullsBackFaces: boolean,
+  ): Material {
+    const isFogged = !this.isFogTurnedOff;
+    if (!isFogged) this.hasUnfoggedPrimitives = true;
+    const textureIndex = texture ? texture.index : NO_TEXTURE;
+    return { textureIndex, color, alpha, isLit, isFogged, cullsBackFaces, owner };
+  }
 }

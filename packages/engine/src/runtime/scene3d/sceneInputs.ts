@@ -1,6 +1,7 @@
 import type { Rectangle } from '@spritefold/core';
 
 import type { Color } from '../drawList';
+import type { Vector } from './geometry/vector';
 
 export interface Texture {
   textureIndex: number;
@@ -15,6 +16,8 @@ export interface SceneRoom {
   backgroundColor: Color;
   /** The room's background, which covers the ground. */
   ground?: { texture: Texture; isTiled: boolean };
+  /** Whether textures are drawn with linear filtering. */
+  isSmooth?: boolean;
 }
 
 /** What a scene reads of an instance. */
@@ -37,12 +40,33 @@ export interface SceneSprite {
   readonly collisionBox: Rectangle;
 }
 
-export type Point3d = readonly [x: number, y: number, z: number];
+/** How a primitive that a script draws looks. */
+export interface Appearance {
+  texture: Texture | undefined;
+  /** How often the texture repeats across and down each face. Neither is 0. */
+  horizontalRepeat: number;
+  verticalRepeat: number;
+  /** Multiplies the texture, if there is one. */
+  color: Color;
+  alpha: number;
+  /** The instance that a tap on the primitive reaches. */
+  owner: SceneInstance | undefined;
+}
 
-/** The two kinds that hold an instance read its position and direction in every frame. */
+export interface LensSetting {
+  /** In degrees. */
+  verticalAngle: number;
+  /** Width divided by height; 0 or less for that of the view. */
+  aspectRatio: number;
+  near: number;
+  far: number;
+}
+
+/** The kinds that hold an instance read its position and direction in every frame. */
 export type CameraSetting =
-  | { kind: 'lookAt'; from: Point3d; to: Point3d; up: Point3d }
-  | { kind: 'firstPerson'; instance: SceneInstance; eyeHeight: number }
+  | { kind: 'overview'; hasPerspective: boolean }
+  | { kind: 'lookAt'; from: Vector; to: Vector; up: Vector; lens?: LensSetting }
+  | { kind: 'firstPerson'; instance: SceneInstance; eyeHeight: number; pitch?: number }
   | {
       kind: 'follow';
       instance: SceneInstance;

@@ -1,0 +1,60 @@
+import type { Color } from '../drawList';
+import type { Bounds } from './geometry/bounds';
+import type { Face } from './geometry/face';
+import { createShapeFaces, getShapeBounds, type Shape } from './geometry/shape';
+import type { SceneInstance } from './sceneInputs';
+
+/** A primitive that reaches beyond this coordinate is not drawn. */
+const MAX_COORDINATE = 1e9;
+
+/** The properties of a primitive that can change without affecting its position in the BSP tree. */
+export interface Material {
+  readonly textureIndex: number;
+  readonly color: Color;
+  readonly alpha: number;
+  readonly isLit: boolean;
+  readonly isFogged: boolean;
+  readonly cullsBackFaces: boolean;
+  /** The instance that a tap on the primitive reaches. */
+  readonly owner: SceneInstance | undefined;
+}
+
+/** A convex shape in a scene. It is reused for as long as every frame adds an equal shape. */
+export class Primitive {
+  readonly bounds: Bounds;
+  /** How many primitives its last frame added before it. */
+  drawIndex = 0;
+  /** The last frame that shows it; `Infinity` if it is persistent. */
+  lastFrameIndex = -1;
+  isInTree = false;
+  /** For each face of a block, the block that shares that face. */
+  neighbors: (Primitive | undefined)[] | undefined = undefined;
+  private faces: Face[] | undefined = undefined;
+
+  constructor(
+    readonly shape: Shape,
+    public material: Material,
+  ) {
+    this.bounds = getShapeBounds(shape);
+  }
+
+  /** Creates the faces on first use, which a primitive outside the view never reaches. */
+  getFaces(): readonly Face[] {
+    return (this.faces ??= createShapeFaces(this.shape));
+  }
+
+  /** Also false if a transform has overflowed to `NaN`. */
+  isWithinRange(): boolean {
+    const { min, max } = this.bounds;
+    return Math.max(-min[0], -min[1], -min[2], max[0], max[1], max[2]) <= MAX_COORDINATE;
+  }
+
+  isOpaqueIn(frameIndex: number): boolean {
+    return this.lastFrameIndex >= frameIndex && this.material.alpha === 1;
+  }
+
+  isFlat(): boolean {
+    const { mesh, x1, y1, z1, x2, y2, z2 } = this.shape;
+    return mesh.kind === 'flat' || x1 === x2 || y1 === y2 || z1 === z2;
+  }
+}

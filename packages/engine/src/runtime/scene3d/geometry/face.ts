@@ -1,0 +1,90 @@
+import { FACE_VERTEX_STRIDE } from '../../drawList';
+import { type Bounds, createEmptyBounds, extendBounds } from './bounds';
+import type { Plane } from './plane';
+import { classifyPolygon, clipPolygon, type Polygon, type Side } from './polygon';
+import type { Vector } from './vector';
+
+/**
+ * Maps texel `u, v` to the point `origin + u·uAxis + v·vAxis`. The vectors are stored as separate
+ * numbers, which on Hermes halves the cost of creating and of drawing a face.
+ */
+export interface Surface {
+  readonly originX: number;
+  readonly originY: number;
+  readonly originZ: number;
+  readonly uAxisX: number;
+  readonly uAxisY: number;
+  readonly uAxisZ: number;
+  readonly vAxisX: number;
+  readonly vAxisY: number;
+  readonly vAxisZ: number;
+  /** Its front is the outside of the primitive. */
+  readonly plane: Plane;
+  /** A cache that belongs to `Lighting`. */
+  litColor: number;
+  litColorKey: number;
+}
+
+/** The parts of a split face share its surface, so that their textures line up exactly. */
+export interface Face {
+  readonly surface: Surface;
+  readonly polygon: Polygon;
+}
+
+/** Calls `operation` with the line in which `plane` cuts the texel space of `face`. */
+function applyPlane<Result>(
+  { surface, polygon }: Face,
+  { x, y, z, offset }: Plane,
+  operation: (polygon: Polygon, a: number, b: number, c: number) => Result,
+): Result {
+  return operation(
+    polygon,
+    x * surface.uAxisX + y * surface.uAxisY + z * surface.uAxisZ,
+    x * surface.vAxisX + y * surface.vAxisY + z * surface.vAxisZ,
+    x * surface.originX + y * surface.originY + z * surface.originZ - offset,
+  );
+}
+
+export function classifyFace(face: Face, plane: Plane): Side {
+  return applyPlane(face, plane, classifyPolygon);
+}
+
+/** Returns the part of `face` in front of `plane`, which must cross it. */
+export function clipFace(face: Face, plane: Plane): Face {
+  return { surface: face.surface, polygon: applyPlane(face, plane, clipPolygon) };
+}
+
+export function getFaceBounds(faces: readonly Face[]): Bounds {
+  const bounds = createEmptyBounds();
+  for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
+    const { surface, polygon } = faces[faceIndex];
+    const { originX, originY, originZ, uAxisX, uAxisY, uAxisZ, vAxisX, vAxisY, vAxisZ } = surface;
+    for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
+      const u = polygon[index];
+      const v = polygon[index + 1];
+      extendBounds(
+        bounds,
+        originX + u * uAxisX + v * vAxisX,
+        originY + u * uAxisY + v * vAxisY,
+        originZ + u * uAxisZ + v * vAxisZ,
+      );
+    }
+  }
+  return bounds;
+}
+
+/** Returns the mean of the corners of `face`. */
+export function getFaceCenter({ surface, polygon }: Face): Vector {
+  const cornerCount = polygon.length / FACE_VERTEX_STRIDE;
+  let u = 0;
+  let v = 0;
+  for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
+    u += polygon[index] / cornerCount;
+    v += polygon[index + 1] / cornerCount;
+  }
+  return [
+    surface.originX + u * surface.uAxisX + v * surface.vAxisX,
+    surface.originY + u * surface.uAxisY + v * surface.vAxisY,
+    surface.originZ + u * surface.uAxisZ + v * surface.vAxisZ,
+  ];
+}

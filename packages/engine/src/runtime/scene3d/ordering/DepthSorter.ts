@@ -1,0 +1,127 @@
+import type { Camera } from '../camera/camera';
+import { areShapesEqual, hashShape, type Shape } from '../geometry/shape';
+import { type Material, Primitive } from '../Primitive';
+import { type BspNode, buildTree, encloseInSlab } from './bspTree';
+import { createWholeFragment, getTotalFaceCount } from './fragment';
+import { linkNeighbors } from './linkNeighbors';
+import { traverseTree, type VisitFragment } from './traverseTree';
+
+/** The `buildTree` budget of the cached tree. */
+const BASE_BUDGET = 100_000;
+const BUDGET_PER_FACE = 3;
+
+/** Building a primitive into the tree costs about as much as inserting it in this many frames. */
+const BUILD_COST_IN_FRAMES = 2;
+
+/**
+ * Orders the primitives of each frame from back to front.
+ *
+ * Games add their primitives again in every frame, so the sorter recognizes the shapes that it has
+ * seen and keeps them in a cached BSP tree. Other primitives are inserted during each traversal.
+ * A primitive that disappears is only skipped, and one that stops moving joins the tree once
+ * inserting it frame after frame has cost as much as a rebuild.
+ */
+export class DepthSorter {
+  /** How many times the cached tree has been built. */
+  buildCount = 0;
+  frameIndex = 0;
+  private tree: BspNode | undefined;
+  private treePrimitives: Primitive[] = [];
+  private treePrimitivesByHash = new Map<number, Primitive>();
+  /** The primitives of this frame that are not in the tree, and those of the previous frame. */
+  private uncachedByHash = new Map<number, Primitive>();
+  private previousUncachedByHash = new Map<number, Primitive>();
+  /** Primitives that are not in the tree although they are persistent or have not moved. */
+  private stationaryPrimitives: Primitive[] = [];
+  private movingPrimitives: Primitive[] = [];
+  /** The number of insertions of stationary primitives since the last build. */
+  private avoidableInsertionCount = 0;
+  private persistentCount = 0;
+  private addedCount = 0;
+
+  /** Adds a primitive to the current frame. */
+  addPrimitive(shape: Shape, material: Material): void {
+    const hash = hashShape(shape);
+    const known = this.treePrimitivesByHash.get(hash) ?? this.previousUncachedByHash.get(hash);
+    if (known && known.lastFrameIndex < this.frameIndex && areShapesEqual(known.shape, shape)) {
+      known.material = material;
+      known.lastFrameIndex = this.frameIndex;
+      known.drawIndex = this.addedCount++;
+      if (known.isInTree) return;
+      this.uncachedByHash.set(hash, known);
+      this.stationaryPrimitives.push(known);
+      return;
+    }
+
+    // Most of a room's first frame is scenery, so all of it is assumed to be stationary.
+    const queue = this.frameIndex === 0 ? this.stationaryPrimitives : this.movingPrimitives;
+    const primitive = this.queuePrimitive(shape, material, queue);
+    if (primitive) this.uncachedByHash.set(hash, primitive);
+  }
+
+  /** Adds a primitive that depends on the camera, and so never joins the tree. */
+  addTransientPrimitive(shape: Shape, material: Material): void {
+    this.queuePrimitive(shape, material, this.movingPrimitives);
+  }
+
+  /** Adds a primitive to this frame and to all later ones. */
+  addPersistentPrimitive(shape: Shape, material: Material): void {
+    const primitive = this.queuePrimitive(shape, material, this.stationaryPrimitives);
+    if (!primitive) return;
+    primitive.lastFrameIndex = Infinity;
+    this.persistentCount++;
+    this.avoidableInsertionCount = Infinity;
+  }
+
+  /** Visits the visible fragments of the current frame from back to front. */
+  sortFrame(camera: Camera, visitFragment: VisitFragment): void {
+    const stationaryCount = this.stationaryPrimitives.length;
+    const buildCost = BUILD_COST_IN_FRAMES * (this.treePrimitives.length + stationaryCount);
+    this.avoidableInsertionCount += stationaryCount;
+    if (this.frameIndex === 0 || this.avoidableInsertionCount > buildCost) this.rebuildTree();
+
+    const uncachedPrimitives = this.movingPrimitives.concat(this.stationaryPrimitives);
+    const movingFragments = uncachedPrimitives.map(createWholeFragment);
+    const { tree, frameIndex } = this;
+    traverseTree({ tree, movingFragments, frameIndex, camera, visitFragment });
+  }
+
+  startNextFrame(): void {
+    this.frameIndex++;
+    this.addedCount = this.persistentCount;
+    this.stationaryPrimitives = [];
+    this.movingPrimitives = [];
+    this.previousUncachedByHash = this.uncachedByHash;
+    this.uncachedByHash = new Map();
+  }
+
+  private queuePrimitive(shape: Shape, material: Material, queue: Primitive[]) {
+    const primitive = new Primitive(shape, material);
+    if (!primitive.isWithinRange()) return undefined;
+    primitive.lastFrameIndex = this.frameIndex;
+    primitive.drawIndex = this.addedCount++;
+    queue.push(primitive);
+    return primitive;
+  }
+
+  private rebuildTree(): void {
+    const primitives = this.treePrimitives
+      .filter((primitive) => primitive.lastFrameIndex >= this.frameIndex)
+      .concat(this.stationaryPrimitives);
+    this.treePrimitivesByHash = new Map();
+    for (const primitive of primitives) {
+      primitive.isInTree = true;
+      this.treePrimitivesByHash.set(hashShape(primitive.shape), primitive);
+    }
+    linkNeighbors(primitives);
+
+    const fragments = primitives.map(createWholeFragment);
+    const budget = BASE_BUDGET + BUDGET_PER_FACE * getTotalFaceCount(fragments);
+    const tree = buildTree(fragments, budget);
+    this.tree = tree && encloseInSlab(tree);
+    this.treePrimitives = primitives;
+    this.stationaryPrimitives = [];
+    this.avoidableInsertionCount = 0;
+    this.buildCount++;
+  }
+}

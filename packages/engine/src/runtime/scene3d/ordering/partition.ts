@@ -1,0 +1,74 @@
+import { getMaxDistance, getMinDistance } from '../geometry/bounds';
+import { classifyFace, clipFace, type Face } from '../geometry/face';
+import { flipPlane, type Plane, PLANE_TOLERANCE } from '../geometry/plane';
+import { Side } from '../geometry/polygon';
+import { createPartialFragment, type Fragment, getFragmentFaces } from './fragment';
+
+export interface Splitter {
+  readonly plane: Plane;
+  /**
+   * Whether a solid that only touches the plane gives up the face that lies in it. Otherwise the
+   * solid stays whole, so a grid of blocks is ordered without creating a single face.
+   */
+  readonly extractsFaces: boolean;
+}
+
+export interface Partition {
+  readonly front: Fragment[];
+  readonly back: Fragment[];
+  readonly coplanar: Fragment[];
+  /** The number of faces that had to be compared with the plane. */
+  cost: number;
+}
+
+function addPart(output: Fragment[], { primitive }: Fragment, faces: readonly Face[]): void {
+  if (faces.length > 0) output.push(createPartialFragment(primitive, faces));
+}
+
+function splitFragment(fragment: Fragment, plane: Plane, partition: Partition): void {
+  const faces = getFragmentFaces(fragment);
+  const flippedPlane = flipPlane(plane);
+  const frontFaces: Face[] = [];
+  const backFaces: Face[] = [];
+  const coplanarFaces: Face[] = [];
+  for (let index = 0; index < faces.length; index++) {
+    const face = faces[index];
+    switch (classifyFace(face, plane)) {
+      case Side.Front:
+        frontFaces.push(face);
+        break;
+      case Side.Back:
+        backFaces.push(face);
+        break;
+      case Side.Both:
+        frontFaces.push(clipFace(face, plane));
+        backFaces.push(clipFace(face, flippedPlane));
+        break;
+      case Side.Coplanar:
+        coplanarFaces.push(face);
+        break;
+    }
+  }
+  addPart(partition.front, fragment, frontFaces);
+  addPart(partition.back, fragment, backFaces);
+  addPart(partition.coplanar, fragment, coplanarFaces);
+  partition.cost += faces.length;
+}
+
+/** Sorts `fragments` by their side of the plane, and cuts those that it crosses. */
+export function partitionFragments(fragments: readonly Fragment[], splitter: Splitter): Partition {
+  const { plane, extractsFaces } = splitter;
+  const clearance = extractsFaces ? PLANE_TOLERANCE : -PLANE_TOLERANCE;
+  const partition: Partition = { front: [], back: [], coplanar: [], cost: 0 };
+  for (let index = 0; index < fragments.length; index++) {
+    const fragment = fragments[index];
+    const minDistance = getMinDistance(plane, fragment.bounds);
+    const maxDistance = getMaxDistance(plane, fragment.bounds);
+    const isCoplanar = minDistance >= -PLANE_TOLERANCE && maxDistance <= PLANE_TOLERANCE;
+    if (isCoplanar) partition.coplanar.push(fragment);
+    else if (minDistance >= clearance) partition.front.push(fragment);
+    else if (maxDistance <= -clearance) partition.back.push(fragment);
+    else splitFragment(fragment, plane, partition);
+  }
+  return partition;
+}

@@ -1,0 +1,107 @@
+import type { Camera } from '../camera/camera';
+import { cullBounds, getFullMask, OUTSIDE } from '../camera/frustum';
+import { getFaceCenter } from '../geometry/face';
+import { getSignedDistance } from '../geometry/plane';
+import { type BspNode, buildTree } from './bspTree';
+import { compareCoplanar, type Fragment, getFragmentFaces, getTotalFaceCount } from './fragment';
+import { partitionFragments } from './partition';
+
+/** The `buildTree` budget of one frame, which the moving fragments share by their face counts. */
+const FRAME_BUDGET = 4000;
+const MIN_BUDGET_PER_FACE = 2;
+
+const NO_FRAGMENTS: readonly Fragment[] = [];
+
+/** `clipMask` selects the planes of the frustum that may cross `fragment`. */
+export type VisitFragment = (fragment: Fragment, clipMask: number) => void;
+
+interface Traversal {
+  tree: BspNode | undefined;
+  /** The fragments that are not in `tree`. */
+  movingFragments: readonly Fragment[];
+  /** Primitives in `tree` that this frame does not show are skipped. */
+  frameIndex: number;
+  camera: Camera;
+  visitFragment: VisitFragment;
+}
+
+/**
+ * Visits the fragments inside the frustum from back to front. Moving fragments descend the tree
+ * along with the traversal, and get a temporary subtree where they end up, so `tree` is unchanged.
+ */
+export function traverseTree(traversal: Traversal): void {
+  const { tree, frameIndex, camera, visitFragment } = traversal;
+  const { eye, frustum, depthPlane } = camera;
+  const fullMask = getFullMask(frustum);
+  const movingFragments = traversal.movingFragments.filter(
+    (fragment) => cullBounds(frustum, fragment.bounds, fullMask) !== OUTSIDE,
+  );
+  const budgetPerFace = MIN_BUDGET_PER_FACE + FRAME_BUDGET / getTotalFaceCount(movingFragments);
+
+  function isShown(fragment: Fragment): boolean {
+    return fragment.primitive.lastFrameIndex >= frameIndex;
+  }
+
+  function visitInOrder(fragments: readonly Fragment[], parentMask: number): void {
+    for (let index = 0; index < fragments.length; index++) {
+      const fragment = fragments[index];
+      const clipMask = cullBounds(frustum, fragment.bounds, parentMask);
+      if (clipMask !== OUTSIDE && isShown(fragment)) visitFragment(fragment, clipMask);
+    }
+  }
+
+  function visitFacesByDepth(fragments: readonly Fragment[], clipMask: number): void {
+    const parts: (Fragment & { depth: number })[] = [];
+    for (const fragment of fragments.filter(isShown)) {
+      const { primitive, bounds } = fragment;
+      for (const face of getFragmentFaces(fragment)) {
+        const depth = getSignedDistance(depthPlane, getFaceCenter(face));
+        parts.push({ primitive, bounds, faces: [face], depth });
+      }
+    }
+    parts.sort((a, b) => b.depth - a.depth || compareCoplanar(a, b));
+    visitInOrder(parts, clipMask);
+  }
+
+  function visitStaticNode(node: BspNode | undefined, parentMask: number): void {
+    if (!node) return;
+    const clipMask = parentMask === 0 ? 0 : cullBounds(frustum, node.bounds, parentMask);
+    if (clipMask === OUTSIDE) return;
+
+    const { splitter, fragments } = node;
+    if (splitter) {
+      const isEyeInFront = getSignedDistance(splitter.plane, eye) > 0;
+      visitStaticNode(isEyeInFront ? node.back : node.front, clipMask);
+      if (fragments.length > 0) visitInOrder(fragments, clipMask);
+      visitStaticNode(isEyeInFront ? node.front : node.back, clipMask);
+    } else if (fragments.length > 1) {
+      visitFacesByDepth(fragments, clipMask);
+    } else if (isShown(fragments[0])) {
+      visitFragment(fragments[0], clipMask);
+    }
+  }
+
+  function visitNode(node: BspNode | undefined, moving: readonly Fragment[], parentMask: number) {
+    if (moving.length === 0) {
+      visitStaticNode(node, parentMask);
+      return;
+    }
+
+    const clipMask = node ? cullBounds(frustum, node.bounds, parentMask) : OUTSIDE;
+    if (!node?.splitter || clipMask === OUTSIDE) {
+      const resident = node && clipMask !== OUTSIDE ? node.fragments.filter(isShown) : NO_FRAGMENTS;
+      const budget = budgetPerFace * getTotalFaceCount(moving);
+      visitStaticNode(buildTree(moving.concat(resident), budget), fullMask);
+      return;
+    }
+
+    const { front, back, coplanar } = partitionFragments(moving, node.splitter);
+    const isEyeInFront = getSignedDistance(node.splitter.plane, eye) > 0;
+    visitNode(isEyeInFront ? node.back : node.front, isEyeInFront ? back : front, clipMask);
+    if (coplanar.length === 0) visitInOrder(node.fragments, clipMask);
+    else visitInOrder(coplanar.concat(node.fragments).sort(compareCoplanar), fullMask);
+    visitNode(isEyeInFront ? node.front : node.back, isEyeInFront ? front : back, clipMask);
+  }
+
+  visitNode(tree, movingFragments, fullMask);
+}
