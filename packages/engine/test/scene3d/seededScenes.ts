@@ -5,7 +5,7 @@ import { getRoundMesh } from '../../src/runtime/scene3d/geometry/roundMeshes';
 import { RandomSource } from '../../src/runtime/script/RandomSource';
 import { buildBox, buildCamera } from './sceneBuilders';
 
-const ROUND_OPTIONS = { stepCount: 12, isClosed: true, isTextured: false };
+const ROUND_OPTIONS = { stepCount: 12, isClosed: true };
 const ELLIPSOID_MESH = getRoundMesh({ ...ROUND_OPTIONS, shape: 'ellipsoid' });
 const ALL_MESHES = [
   BLOCK_MESH,

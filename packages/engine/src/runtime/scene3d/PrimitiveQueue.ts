@@ -1,4 +1,4 @@
-import { GameError } from '../script/GameError';
+import { createLimitError } from '../limits';
 import type { Camera } from './camera/camera';
 import { type Billboard, createBillboardShape } from './geometry/billboard';
 import type { Shape, TexelRange } from './geometry/shape';
@@ -7,7 +7,7 @@ import type { VisitFragment } from './ordering/traverseTree';
 import { visitUnsorted } from './ordering/visitUnsorted';
 import { type Material, Primitive } from './Primitive';
 
-export const MAX_FACE_COUNT = 200_000;
+const MAX_FACE_COUNT = 200_000;
 
 interface QueuedBillboard {
   billboard: Billboard;
@@ -82,11 +82,7 @@ export class PrimitiveQueue {
 
   private countFaces(faceCount: number): void {
     this.faceCount += faceCount;
-    if (this.faceCount <= MAX_FACE_COUNT) return;
-    throw new GameError(
-      'tooManyDrawCommands',
-      `faceCount ${this.faceCount} exceeds MAX_FACE_COUNT ${MAX_FACE_COUNT}`,
-      { limit: MAX_FACE_COUNT },
-    );
+    if (this.faceCount > MAX_FACE_COUNT)
+      throw createLimitError('tooManyDrawCommands', MAX_FACE_COUNT);
   }
 }

@@ -1,18 +1,19 @@
 import type { Rectangle } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
+import { toAlpha, toColor } from '../drawing/Painter';
 import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
+import type { Point } from '../geometry/Box';
 import { type Camera, VIEW_MARGIN } from './camera/camera';
 import { resolveCamera } from './camera/resolveCamera';
 import type { Billboard } from './geometry/billboard';
 import type { Mesh } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
-import { createGround } from './ground';
+import { Ground } from './Ground';
 import { getInsetTexels, getInstanceBillboard, getInstanceBlock } from './instanceShapes';
 import type { Fragment } from './ordering/fragment';
-import { visitUnsorted } from './ordering/visitUnsorted';
-import { findOwnersAt } from './picking';
-import type { Material, Primitive } from './Primitive';
+import { findGroundPoint, findOwnersAt } from './picking';
+import type { Material } from './Primitive';
 import { PrimitiveQueue } from './PrimitiveQueue';
 import type {
   Appearance,
@@ -45,21 +46,22 @@ function getTexelRange({ texture, horizontalRepeat, verticalRepeat }: Appearance
 export class Scene3d {
   readonly queue = new PrimitiveQueue();
   readonly lighting = new Lighting();
+  readonly ground: Ground;
   /** Every frame starts with a new one. It does not apply to instances and particles. */
   transforms = new TransformStack();
   isLightingEnabled = true;
   isCullingEnabled = false;
-  isGroundVisible = true;
+  /** Whether this frame has pushed a transform for the 2D drawing that goes over the scene. */
+  hasOverlayTransform = false;
   private cameraSetting: CameraSetting = { kind: 'overview', hasPerspective: true };
   private hiddenInstance: SceneInstance | undefined = undefined;
   private fog: Fog | undefined = undefined;
   private isFogTurnedOff = false;
   private hasUnfoggedPrimitives = false;
-  private readonly ground: readonly Primitive[];
   private lastFrame: { camera: Camera; fragments: Fragment[] } | undefined = undefined;
 
   constructor(private readonly room: SceneRoom) {
-    this.ground = createGround(room);
+    this.ground = new Ground(room);
   }
 
   /** The primitives that `addPrimitives` adds stay for the lifetime of the scene. */
@@ -116,16 +118,17 @@ export class Scene3d {
     isSolid: boolean,
   ): void {
     if (instance === this.hiddenInstance) return;
-    const { imageBlend, imageAlpha } = instance;
+    const color = toColor(instance.imageBlend);
+    const alpha = toAlpha(instance.imageAlpha);
     if (!isSolid) {
       const billboard = getInstanceBillboard(instance, sprite, texture);
-      this.queueBillboard(billboard, texture, imageBlend, imageAlpha, instance);
+      this.queueBillboard(billboard, texture, color, alpha, instance);
       return;
     }
     // Its back faces are culled, so that a follow camera that enters a wall sees out of it.
     this.queue.addShape(
       getInstanceBlock(instance, sprite, this.room.isSmooth ?? false),
-      this.createMaterial(texture, imageBlend, imageAlpha, instance, this.isLightingEnabled, true),
+      this.createMaterial(texture, color, alpha, instance, this.isLightingEnabled, true),
     );
   }
 
@@ -161,13 +164,14 @@ export class Scene3d {
     const { frameIndex } = this.queue.sorter;
     const drawFragment = createFragmentDrawer({ target, camera, lighting, fog, frameIndex });
     // The ground is drawn first, so it never hides a primitive that lies in or below it.
-    if (this.isGroundVisible && camera.eye[2] > 0) visitUnsorted(this.ground, camera, drawFragment);
+    this.ground.visitFloors(camera, drawFragment);
     const fragments: Fragment[] = [];
     this.queue.flushFrame(camera, (fragment, clipMask) => {
       drawFragment(fragment, clipMask);
       fragments.push(fragment);
     });
     this.lastFrame = { camera, fragments };
+    this.hasOverlayTransform = false;
     this.transforms = new TransformStack();
   }
 
@@ -175,6 +179,12 @@ export class Scene3d {
   findInstancesAt(viewX: number, viewY: number): SceneInstance[] {
     if (!this.lastFrame) return [];
     return findOwnersAt(this.lastFrame.fragments, this.lastFrame.camera, viewX, viewY);
+  }
+
+  /** Returns the point of the ground that the last frame shows at a point of the view. */
+  getGroundPoint(viewX: number, viewY: number): Point {
+    if (!this.lastFrame) return { x: viewX, y: viewY };
+    return findGroundPoint(this.lastFrame.camera, viewX, viewY);
   }
 
   private queueBillboard(
@@ -202,7 +212,7 @@ export class Scene3d {
   ): Material {
     const isFogged = !this.isFogTurnedOff;
     if (!isFogged) this.hasUnfoggedPrimitives = true;
-    const textureIndex = texture ? texture.index : NO_TEXTURE;
+    const textureIndex = texture ? texture.textureIndex : NO_TEXTURE;
     return { textureIndex, color, alpha, isLit, isFogged, cullsBackFaces, owner };
   }
 }

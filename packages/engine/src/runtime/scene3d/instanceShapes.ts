@@ -1,6 +1,7 @@
 import type { Rectangle } from '@spritefold/core';
 import { glMatrix, mat4 } from 'gl-matrix';
 
+import { getCosine, getSine } from '../geometry/angles';
 import type { Billboard } from './geometry/billboard';
 import { BLOCK_MESH } from './geometry/meshes';
 import { createShape, type Shape, sortCorners, type TexelRange } from './geometry/shape';
@@ -57,9 +58,8 @@ export function getInstanceBillboard(
   const { imageXScale, imageYScale } = instance;
   const offsetX = (frame.width / 2 - sprite.originX) * imageXScale;
   const offsetY = (frame.height / 2 - sprite.originY) * imageYScale;
-  const angle = glMatrix.toRadian(instance.imageAngle);
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
+  const cosine = getCosine(instance.imageAngle);
+  const sine = getSine(instance.imageAngle);
   return {
     x: instance.x + offsetX * cosine + offsetY * sine,
     y: instance.y - offsetX * sine + offsetY * cosine,

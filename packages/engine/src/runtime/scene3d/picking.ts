@@ -1,9 +1,16 @@
+import { vec3 } from 'gl-matrix';
+
+import type { Point } from '../geometry/Box';
 import type { Camera } from './camera/camera';
 import { clipToFrustum, cullBounds, type Frustum, getFullMask, OUTSIDE } from './camera/frustum';
 import { BILLBOARD_MESH } from './geometry/meshes';
 import { flipPlane, type Plane } from './geometry/plane';
+import { createVector } from './geometry/vector';
 import { type Fragment, getFragmentFaces } from './ordering/fragment';
 import type { SceneInstance } from './sceneInputs';
+
+/** In room pixels. A ray that has not met the ground by then, or never will, ends here. */
+const MAX_RAY_LENGTH = 1e6;
 
 /** Returns the plane of all points for which `row`, divided by the depth, is `viewCoordinate`. */
 function getViewPlane(row: Plane, depthPlane: Plane, viewCoordinate: number): Plane {
@@ -50,4 +57,16 @@ export function findOwnersAt(
     if (shape.mesh !== BILLBOARD_MESH && material.alpha === 1) break;
   }
   return owners;
+}
+
+/** Returns where the ray through a point of the view meets the plane `z = 0`. */
+export function findGroundPoint(camera: Camera, viewX: number, viewY: number): Point {
+  const { eye, xPlane, yPlane, depthPlane } = camera;
+  const column = getViewPlane(xPlane, depthPlane, viewX);
+  const row = getViewPlane(yPlane, depthPlane, viewY);
+  const ray = vec3.cross(createVector(), [row.x, row.y, row.z], [column.x, column.y, column.z]);
+  vec3.normalize(ray, ray);
+  const groundDistance = -eye[2] / ray[2];
+  const distance = groundDistance >= 0 ? Math.min(groundDistance, MAX_RAY_LENGTH) : MAX_RAY_LENGTH;
+  return { x: eye[0] + ray[0] * distance, y: eye[1] + ray[1] * distance };
 }

@@ -1,6 +1,7 @@
 import type { Rectangle } from '@spritefold/core';
 
 import type { Color } from '../drawList';
+import type { Bounds } from '../geometry/Box';
 import type { Vector } from './geometry/vector';
 
 export interface Texture {
@@ -31,6 +32,8 @@ export interface SceneInstance {
   readonly imageAngle: number;
   readonly imageBlend: Color;
   readonly imageAlpha: number;
+  /** Returns the collision box. */
+  getBox(): Bounds;
 }
 
 /** What a scene reads of a sprite. */

@@ -17,7 +17,7 @@ const DEFAULT_FIELD_OF_VIEW = 60;
 const MIN_FIELD_OF_VIEW = 0.1;
 const MAX_FIELD_OF_VIEW = 170;
 
-/** Small enough that an instance whose origin touches a wall does not see through it. */
+/** In room pixels. It is small, so that a camera beside a wall does not see through it. */
 const MIN_NEAR_DISTANCE = 0.1;
 
 const UP: ReadonlyVec3 = [0, 0, 1];
@@ -61,8 +61,10 @@ function createCustomLens(setting: LensSetting, { view, maxDepth }: CameraContex
   };
 }
 
+/** Uses the centre of the collision box, since the origin may be a corner that touches walls. */
 function getPointAbove(instance: SceneInstance, height: number): ReadonlyVec3 {
-  return [instance.x, instance.y, instance.z + height];
+  const { left, top, right, bottom } = instance.getBox();
+  return [(left + right) / 2, (top + bottom) / 2, instance.z + height];
 }
 
 /** Returns the camera that `setting` describes at this moment. */

@@ -3,15 +3,16 @@ import { vec3 } from 'gl-matrix';
 import type { Mesh, MeshFace } from './meshes';
 import { createVector, type Vector } from './vector';
 
-export const MIN_STEP_COUNT = 3;
-export const MAX_STEP_COUNT = 48;
+const MIN_STEP_COUNT = 3;
+const MAX_STEP_COUNT = 48;
 
 export interface RoundMeshOptions {
   shape: 'cylinder' | 'cone' | 'ellipsoid';
   /** The number of sides. It is rounded, and clamped to the supported range. */
   stepCount: number;
   isClosed: boolean;
-  isTextured: boolean;
+  /** An affine map cannot fit a rectangle of texels to a trapezoid, so a texture needs this. */
+  splitsTrapezoids?: boolean;
 }
 
 /** A horizontal circle around the axis of the unit cube. */
@@ -58,14 +59,14 @@ function createTriangle(base: Ring, tip: Ring, u1: number, u2: number): MeshFace
 }
 
 /** Returns the faces that cover the area between two rings from `u1` to `u2`. */
-function createSide(upper: Ring, lower: Ring, u1: number, u2: number, isTextured: boolean) {
+function createSide(upper: Ring, lower: Ring, u1: number, u2: number, splitsTrapezoids = false) {
   if (upper.radius === 0) return [createTriangle(lower, upper, u2, u1)];
   const upperTriangle = createTriangle(upper, lower, u1, u2);
   if (lower.radius === 0) return [upperTriangle];
 
-  // An affine map cannot fit a rectangle of texels to a trapezoid, so a textured one is halved.
   const widthRatio = lower.radius / upper.radius;
-  if (isTextured && widthRatio !== 1) return [upperTriangle, createTriangle(lower, upper, u2, u1)];
+  if (splitsTrapezoids && widthRatio !== 1)
+    return [upperTriangle, createTriangle(lower, upper, u2, u1)];
   const lastCorner = [u1 + (u2 - u1) * widthRatio, lower.v, 0];
   return [{ ...upperTriangle, polygon: [...upperTriangle.polygon, ...lastCorner] }];
 }
@@ -82,14 +83,14 @@ function createCap(ring: Ring, stepCount: number): MeshFace {
     : { origin: [0, 1, 0], uAxis: [1, 0, 0], vAxis: [0, -1, 0], polygon };
 }
 
-function createRoundMesh({ shape, stepCount, isClosed, isTextured }: RoundMeshOptions): Mesh {
+function createRoundMesh({ shape, stepCount, isClosed, splitsTrapezoids }: RoundMeshOptions): Mesh {
   const rings = createRings(shape, stepCount);
   const faces: MeshFace[] = [];
   for (let band = 1; band < rings.length; band++) {
     for (let step = 0; step < stepCount; step++) {
       const u1 = step / stepCount;
       const u2 = (step + 1) / stepCount;
-      faces.push(...createSide(rings[band - 1], rings[band], u1, u2, isTextured));
+      faces.push(...createSide(rings[band - 1], rings[band], u1, u2, splitsTrapezoids));
     }
   }
   if (!isClosed) return { kind: 'open', faces };
@@ -105,7 +106,7 @@ export function getRoundMesh(options: RoundMeshOptions): Mesh {
     Math.max(Math.round(options.stepCount), MIN_STEP_COUNT),
     MAX_STEP_COUNT,
   );
-  const key = `${options.shape} ${stepCount} ${options.isClosed} ${options.isTextured}`;
+  const key = `${options.shape} ${stepCount} ${options.isClosed} ${options.splitsTrapezoids}`;
   let mesh = meshCache.get(key);
   if (!mesh) {
     mesh = createRoundMesh({ ...options, stepCount });

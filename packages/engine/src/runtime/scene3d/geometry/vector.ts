@@ -1,4 +1,4 @@
-import { glMatrix } from 'gl-matrix';
+import { getCosine, getSine } from '../../geometry/angles';
 
 /**
  * Room coordinates: x points right and y down in the room editor, and z up from the ground, which
@@ -8,13 +8,11 @@ export type Vector = [x: number, y: number, z: number];
 
 /** Returns a unit vector. Both angles are in degrees; `elevation` is measured from the ground. */
 export function getUnitVector(direction: number, elevation: number): Vector {
-  const azimuth = glMatrix.toRadian(direction);
-  const pitch = glMatrix.toRadian(elevation);
-  const horizontalLength = Math.cos(pitch);
+  const horizontalLength = getCosine(elevation);
   return [
-    Math.cos(azimuth) * horizontalLength,
-    -Math.sin(azimuth) * horizontalLength,
-    Math.sin(pitch),
+    getCosine(direction) * horizontalLength,
+    -getSine(direction) * horizontalLength,
+    getSine(elevation),
   ];
 }
 

@@ -14,6 +14,12 @@ const BUDGET_PER_FACE = 3;
 const BUILD_COST_IN_FRAMES = 2;
 
 /**
+ * What a room draws in its first frames is assumed to be scenery. Draw events do not run until the
+ * second one.
+ */
+const OPENING_FRAME_COUNT = 2;
+
+/**
  * Orders the primitives of each frame from back to front.
  *
  * Games add their primitives again in every frame, so the sorter recognizes the shapes that it has
@@ -53,8 +59,8 @@ export class DepthSorter {
       return;
     }
 
-    // Most of a room's first frame is scenery, so all of it is assumed to be stationary.
-    const queue = this.frameIndex === 0 ? this.stationaryPrimitives : this.movingPrimitives;
+    const isOpeningFrame = this.frameIndex < OPENING_FRAME_COUNT;
+    const queue = isOpeningFrame ? this.stationaryPrimitives : this.movingPrimitives;
     const primitive = this.queuePrimitive(shape, material, queue);
     if (primitive) this.uncachedByHash.set(hash, primitive);
   }
@@ -76,9 +82,10 @@ export class DepthSorter {
   /** Visits the visible fragments of the current frame from back to front. */
   sortFrame(camera: Camera, visitFragment: VisitFragment): void {
     const stationaryCount = this.stationaryPrimitives.length;
-    const buildCost = BUILD_COST_IN_FRAMES * (this.treePrimitives.length + stationaryCount);
+    const treeCount = this.treePrimitives.length;
+    const buildCost = BUILD_COST_IN_FRAMES * (treeCount + stationaryCount);
     this.avoidableInsertionCount += stationaryCount;
-    if (this.frameIndex === 0 || this.avoidableInsertionCount > buildCost) this.rebuildTree();
+    if (stationaryCount > treeCount || this.avoidableInsertionCount > buildCost) this.rebuildTree();
 
     const uncachedPrimitives = this.movingPrimitives.concat(this.stationaryPrimitives);
     const movingFragments = uncachedPrimitives.map(createWholeFragment);
