@@ -40,6 +40,7 @@ export interface BackgroundDefinition {
   name: string;
   textureIndex: number;
   tile: boolean;
+  fitsHeight?: boolean;
   hSpeed: number;
   vSpeed: number;
 }

@@ -7,6 +7,7 @@ import type {
   SpriteDefinition,
 } from './GameDefinition';
 import type { GameHost } from './GameHost';
+import { NO_RESOURCE } from './handles';
 import { GameError } from './script/GameError';
 
 /** `typeName` is the creator's word for the resource, such as "sprite". */
@@ -45,6 +46,13 @@ export class Resources {
     if (handle < 0) return undefined;
     const sprite = this.getSprite(handle);
     return sprite.frames.length > 0 ? sprite : undefined;
+  }
+
+  /** Validates a handle for `sprite_index` or `mask_index`, where a negative one means none. */
+  toSpriteIndex(handle: number): number {
+    if (handle < 0) return NO_RESOURCE;
+    this.getSprite(handle);
+    return handle;
   }
 
   getSound(handle: number): SoundDefinition {

@@ -1,19 +1,8 @@
-import { BLACK, BlendMode, type Color, type DrawList, Font, WHITE } from '../drawList';
+import { BLACK, BlendMode, type Color, type DrawList, Font } from '../drawList';
 import type { Bounds } from '../geometry/Box';
 import { GameError } from '../script/GameError';
 
 const DEFAULT_FONT_SIZE = 16;
-
-/** Converts a number from a script to a valid colour. As in classic GML, -1 is white. */
-export function toColor(value: number): Color {
-  return value & WHITE;
-}
-
-/** Converts a number from a script to a valid opacity. */
-export function toAlpha(value: number): number {
-  if (value >= 1) return 1;
-  return value > 0 ? value : 0;
-}
 
 /** Where the `draw_*` functions draw, and their settings, which last until they are changed. */
 export class Painter {

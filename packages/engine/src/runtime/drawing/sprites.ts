@@ -3,7 +3,7 @@ import { getCosine, getSine } from '../geometry/angles';
 import type { Instance } from '../instances/Instance';
 import { getFrame } from '../Resources';
 import type { Scene3d } from '../scene3d/Scene3d';
-import { toAlpha, toColor } from './Painter';
+import { toAlpha, toColor } from './paints';
 
 /** Where and how an image is drawn. An `Instance` is one. */
 export interface ImagePlacement {

@@ -35,13 +35,12 @@ export function listCorners(box: Box): Point[] {
   ];
 }
 
-export function doesLineOverlapBox(start: Point, end: Point, box: Box): boolean {
-  const startBox = createPointBox(start.x, start.y);
-  if (doBoxesOverlap(startBox, box)) return true;
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
-  if (length === 0) return false;
-  const sweep = sweepBox(startBox, box, (end.x - start.x) / length, (end.y - start.y) / length);
-  return sweep !== undefined && sweep.isAhead && sweep.entryDistance < length;
+/** The line is the path of the point box `start` as it moves by `deltaX, deltaY`. */
+export function doesLineOverlapBox(start: Box, deltaX: number, deltaY: number, box: Box): boolean {
+  // With the whole line as the direction, distances are fractions of its length.
+  const sweep = sweepBox(start, box, deltaX, deltaY);
+  if (sweep === undefined) return false;
+  return sweep.isAhead ? sweep.entryDistance < 1 : doBoxesOverlap(start, box);
 }
 
 function getSegmentDistanceToOrigin(start: Point, end: Point): number {
@@ -52,19 +51,17 @@ function getSegmentDistanceToOrigin(start: Point, end: Point): number {
   return Math.hypot(start.x + fraction * deltaX, start.y + fraction * deltaY);
 }
 
-export function doesEllipseOverlapBox(
-  center: Point,
-  radiusX: number,
-  radiusY: number,
-  box: Box,
-): boolean {
+/** The ellipse is the one that fills `bounds`. */
+export function doesEllipseOverlapBox(bounds: Box, box: Box): boolean {
+  const centerX = (bounds.left + bounds.right) / 2;
+  const centerY = (bounds.top + bounds.bottom) / 2;
   // In these coordinates the ellipse is the unit circle.
   const corners = listCorners(box).map(({ x, y }) => ({
-    x: (x - center.x) / Math.max(radiusX, POINT_SIZE),
-    y: (y - center.y) / Math.max(radiusY, POINT_SIZE),
+    x: (x - centerX) / bounds.halfWidth,
+    y: (y - centerY) / bounds.halfHeight,
   }));
   const isEdgeInside = corners.some(
     (corner, index) => getSegmentDistanceToOrigin(corner, corners[(index + 1) % 4]) < 1,
   );
-  return isEdgeInside || doBoxesOverlap(createPointBox(center.x, center.y), box);
+  return isEdgeInside || doBoxesOverlap(createPointBox(centerX, centerY), box);
 }

@@ -1,6 +1,8 @@
 import { sortNearlySorted } from '../collections/sortNearlySorted';
 import { compareCreationOrder, type Instance } from './Instance';
 
+const MIN_ACTIVE_FRACTION = 0.75;
+
 /** Instances in creation order, safe to change while it is being iterated. */
 export class InstanceList {
   /** The number of instances that are not removed. */
@@ -17,8 +19,7 @@ export class InstanceList {
 
   /** Records that one instance has been marked `isRemoved`. Takes amortized constant time. */
   recordRemoval(): void {
-    if (--this.count >= this.items.length * 0.75) return;
-    this.replaceItems(this.items.filter((instance) => !instance.isRemoved));
+    if (--this.count < this.items.length * MIN_ACTIVE_FRACTION) this.compactItems();
   }
 
   /** Call this when a removed instance returns to the room, whether to this list or not. */
@@ -40,6 +41,15 @@ export class InstanceList {
     const items = this.getItems();
     while (items[this.firstIndex].isRemoved) this.firstIndex++;
     return items[this.firstIndex];
+  }
+
+  findAt(index: number): Instance | undefined {
+    if (this.getItems().length !== this.count) this.compactItems();
+    return this.items[index];
+  }
+
+  private compactItems(): void {
+    this.replaceItems(this.items.filter((instance) => !instance.isRemoved));
   }
 
   private rebuildItems(): void {

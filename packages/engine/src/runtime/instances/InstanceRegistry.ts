@@ -72,6 +72,11 @@ export class InstanceRegistry {
     return this.getFamily(handle).list.findFirst();
   }
 
+  /** Returns the match at `index` in creation order. */
+  findAt(handle: number, index: number): Instance | undefined {
+    return index === 0 ? this.find(handle) : this.getFamily(handle).list.findAt(index);
+  }
+
   /** Follows the contract of `InstanceList.getItems`. */
   list(handle: number): readonly Instance[] {
     if (handle < FIRST_INSTANCE_ID) return this.getFamily(handle).list.getItems();

@@ -37,26 +37,29 @@ export class Backdrop {
     this.y += this.verticalSpeed;
   }
 
-  /** Draws the image, in room coordinates, over at least `bounds`. */
+  /** Draws the image, in room coordinates, where it shows within `bounds`. */
   drawImage(list: DrawList, bounds: Bounds): void {
     if (this.backgroundIndex === NO_RESOURCE || !this.isVisible) return;
-    const { tile } = this.resources.getBackground(this.backgroundIndex);
+    const { tile, fitsHeight } = this.resources.getBackground(this.backgroundIndex);
     const { textureIndex, width, height } = this.resources.getBackgroundFrame(this.backgroundIndex);
-    const scaleX = tile ? 1 : this.room.width / width;
-    const scaleY = tile ? 1 : this.room.height / height;
+    const repeatsVertically = tile && !fitsHeight;
+    const scaleY = repeatsVertically ? 1 : this.room.height / height;
+    const scaleX = tile ? scaleY : this.room.width / width;
 
     // A stretched image repeats only once it scrolls, since repeating blends its opposite edges.
     if (!tile && this.x === 0 && this.y === 0) {
       list.drawTransformedImage(textureIndex, scaleX, 0, 0, scaleY, 0, 0, WHITE, 1);
       return;
     }
+    const top = repeatsVertically ? bounds.top : 0;
+    const bottom = repeatsVertically ? bounds.bottom : this.room.height;
     list.pushTransform(scaleX, 0, 0, scaleY, 0, 0);
     list.drawTiledImage(
       textureIndex,
       bounds.left / scaleX,
-      bounds.top / scaleY,
+      top / scaleY,
       (bounds.right - bounds.left) / scaleX,
-      (bounds.bottom - bounds.top) / scaleY,
+      (bottom - top) / scaleY,
       (this.x / scaleX) % width,
       (this.y / scaleY) % height,
       WHITE,

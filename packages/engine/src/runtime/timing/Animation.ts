@@ -44,7 +44,8 @@ export class Animation {
     return this.speed ?? this.animFps / ticksPerSecond;
   }
 
-  setSpeed(framesPerTick: number): void {
+  /** With `undefined`, the speed follows the sprite again. */
+  setSpeed(framesPerTick: number | undefined): void {
     if (framesPerTick === this.speed) return;
     this.setPosition(this.getPosition());
     this.speed = framesPerTick;
