@@ -21,8 +21,10 @@ export function buildMedia(project) {
 
 export async function writePackageBytes(project, media = buildMedia(project), options = {}) {
   const chunks = [];
-  const openMediaFile = async (uri) => createMemoryFile(new Uint8Array(media[uri]));
-  await writePackage({ project, openMediaFile }, (chunk) => chunks.push(chunk), options);
+  const mediaFiles = new Map(
+    listMediaUris(project).map((uri) => [uri, createMemoryFile(new Uint8Array(media[uri]))]),
+  );
+  await writePackage({ project, mediaFiles }, (chunk) => chunks.push(chunk), options);
   return new Uint8Array(Buffer.concat(chunks));
 }
 

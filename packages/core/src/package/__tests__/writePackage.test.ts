@@ -13,7 +13,8 @@ import { CancellationError, createMemoryFile, writePackage } from '..';
 import { listZipFiles } from '../zipArchive';
 
 const project = buildProject({ sounds: ['a', 'b', 'c'].map((id) => buildSound({ id })) });
-const openMediaFile = async () => createMemoryFile(new Uint8Array(MEGABYTE));
+const repeatFile = (file) => new Map(listMediaUris(project).map((uri) => [uri, file]));
+const mediaFiles = repeatFile(createMemoryFile(new Uint8Array(MEGABYTE)));
 
 it('any valid project survives writing and reading, with its media bytes', async () => {
   const zipSignatureArbitrary = fc
@@ -48,7 +49,7 @@ describe('writePackage', () => {
     const chunks = [];
     const page = createMemoryFile(new Uint8Array(10));
 
-    await writePackage({ project, openMediaFile, page }, (chunk) => chunks.push(chunk));
+    await writePackage({ project, mediaFiles, page }, (chunk) => chunks.push(chunk));
 
     const files = await listZipFiles(createMemoryFile(Buffer.concat(chunks)));
     expect([...files.keys()]).toEqual([
@@ -70,7 +71,7 @@ describe('writePackage', () => {
     }
 
     await writePackage(
-      { project, openMediaFile: async () => ({ sizeBytes: MEGABYTE, readRange }) },
+      { project, mediaFiles: repeatFile({ sizeBytes: MEGABYTE, readRange }) },
       (chunk) => (heldBytes -= chunk.length),
     );
 
@@ -80,7 +81,7 @@ describe('writePackage', () => {
   it('reports progress that rises to 1 in steps smaller than a file', async () => {
     const fractions = [];
 
-    await writePackage({ project, openMediaFile }, jest.fn(), {
+    await writePackage({ project, mediaFiles }, jest.fn(), {
       onProgress: (fraction) => fractions.push(fraction),
     });
 
@@ -94,7 +95,7 @@ describe('writePackage', () => {
     const controller = new AbortController();
     const writeChunk = jest.fn(() => controller.abort());
 
-    const result = writePackage({ project, openMediaFile }, writeChunk, {
+    const result = writePackage({ project, mediaFiles }, writeChunk, {
       signal: controller.signal,
     });
 
@@ -105,7 +106,7 @@ describe('writePackage', () => {
   it('rejects with the error of a failed write', async () => {
     const error = new Error('ENOSPC');
 
-    const result = writePackage({ project, openMediaFile }, () => Promise.reject(error));
+    const result = writePackage({ project, mediaFiles }, () => Promise.reject(error));
 
     await expect(result).rejects.toBe(error);
   });
