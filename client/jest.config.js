@@ -18,6 +18,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/jest.setup.js'],
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  transform: { '/content/.+\\.(png|wav)$': '<rootDir>/../content/test/assetTransformer.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

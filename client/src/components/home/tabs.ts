@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import { Projects } from '../projects';
+import type { IconName } from '../shared';
+
+export interface HomeTab {
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+  Content: ComponentType;
+}
+
+export const HOME_TABS: readonly HomeTab[] = [
+  {
+    label: 'Projects',
+    icon: 'controller-classic-outline',
+    selectedIcon: 'controller-classic',
+    Content: Projects,
+  },
+];

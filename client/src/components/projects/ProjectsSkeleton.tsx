@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING, SPACING } from '../../theme';
+import { Skeleton, TabHeader } from '../shared';
+
+export function ProjectsSkeleton() {
+  return (
+    <>
+      <TabHeader title="Projects" />
+      <View style={styles.cards}>
+        <Skeleton style={styles.featuredCard} />
+        <Skeleton style={styles.card} />
+        <Skeleton style={styles.card} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  featuredCard: { width: '100%', height: 260 },
+  card: { flexGrow: 1, height: 178 },
+});

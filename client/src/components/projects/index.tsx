@@ -1,0 +1,72 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { ProjectSummary } from '@spritefold/core';
+import { useCallback, useState } from 'react';
+
+import { useProjectList } from '../../stores/useProjectList';
+import { Button, EmptyState, filterByName } from '../shared';
+import { FirstGameState } from './FirstGameState';
+import { NewProjectDialog } from './NewProjectDialog';
+import { ProjectGrid } from './ProjectGrid';
+import { ProjectMenu } from './ProjectMenu';
+import { ProjectsHeader } from './ProjectsHeader';
+import { ProjectsSkeleton } from './ProjectsSkeleton';
+import { useOpenProject } from './useOpenProject';
+
+export function Projects() {
+  const status = useProjectList((state) => state.status);
+  const summaries = useProjectList((state) => state.summaries);
+  const unreadableIds = useProjectList((state) => state.unreadableIds);
+  const refreshList = useProjectList((state) => state.refreshList);
+  useFocusEffect(useCallback(() => void refreshList(), [refreshList]));
+
+  const { editProject, playProject } = useOpenProject();
+  const [query, setQuery] = useState<string>();
+  const [isCreating, setIsCreating] = useState(false);
+  const [menu, setMenu] = useState<{ summary: ProjectSummary; isOpen: boolean }>();
+  const importPackage = () => undefined;
+
+  if (status === 'loading') return <ProjectsSkeleton />;
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon="database-alert-outline"
+        color="error"
+        title="Your projects can’t be listed"
+        message="They couldn’t be read, and haven’t been changed."
+      >
+        <Button label="Try again" onPress={refreshList} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      {summaries.length === 0 ? (
+        <FirstGameState onNew={() => setIsCreating(true)} onImport={importPackage} />
+      ) : (
+        <>
+          <ProjectsHeader
+            query={query}
+            onQueryChange={setQuery}
+            onNew={() => setIsCreating(true)}
+            onImport={importPackage}
+          />
+          <ProjectGrid
+            summaries={filterByName(summaries, query ?? '')}
+            query={query}
+            unreadableIds={unreadableIds}
+            onOpen={editProject}
+            onPlay={playProject}
+            onOpenMenu={(summary) => setMenu({ summary, isOpen: true })}
+          />
+        </>
+      )}
+      <NewProjectDialog
+        isOpen={isCreating}
+        onCreated={editProject}
+        onClose={() => setIsCreating(false)}
+      />
+      {menu && <ProjectMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+    </>
+  );
+}

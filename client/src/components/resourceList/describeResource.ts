@@ -1,0 +1,26 @@
+import { getSpriteSize, type ResourceByType, type ResourceType } from '@spritefold/core';
+
+import { capitalizeText, formatCount } from '../../text/formatting';
+
+const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type]) => string[] } = {
+  sprites: (sprite) => {
+    const { width, height } = getSpriteSize(sprite);
+    return [`${width} × ${height}`, formatCount(sprite.frames.length, 'frame')];
+  },
+  sounds: (sound) => [capitalizeText(sound.kind), `${(sound.durationMs / 1000).toFixed(1)} s`],
+  backgrounds: (background) => [background.tile ? 'Tiled' : 'Stretched'],
+  objects: (object) => [
+    formatCount(object.events.length, 'event'),
+    ...(object.solid ? ['Solid'] : []),
+  ],
+  rooms: (room) => [`${room.width} × ${room.height}`, `${room.instances.length} placed`],
+  scripts: (script) => [formatCount(script.code.split('\n').length, 'line')],
+};
+
+/** Returns the line under a resource's name in a list. */
+export function describeResource<Type extends ResourceType>(
+  type: Type,
+  resource: ResourceByType[Type],
+): string {
+  return DETAIL_GETTERS[type](resource).join(' · ');
+}

@@ -1,0 +1,46 @@
+import type { Resource, ResourceType } from '@spritefold/core';
+import { type ReactNode, useState } from 'react';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { capitalizeText } from '../../text/formatting';
+import { Header } from '../shared';
+import { HistoryButtons } from './HistoryButtons';
+import { PlayButton } from './PlayButton';
+import { ResourceMenu } from './ResourceMenu';
+import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
+
+interface EditorHeaderProps {
+  type: ResourceType;
+  resource: Resource;
+  /** Shown after the type in the subtitle, such as the size. */
+  details?: string[];
+  /** Replaces Undo, Redo and Play. */
+  children?: ReactNode;
+}
+
+/** The header of a resource's editor. Its title opens Rename, Duplicate, Used by and Delete. */
+export function EditorHeader({ type, resource, details = [], children }: EditorHeaderProps) {
+  const navigation = useAppNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const subtitle = [capitalizeText(RESOURCE_TYPE_INFO[type].noun), ...details].join(' · ');
+
+  return (
+    <>
+      <Header title={resource.name} subtitle={subtitle} onTitlePress={() => setIsMenuOpen(true)}>
+        {children ?? (
+          <>
+            <HistoryButtons />
+            <PlayButton roomId={type === 'rooms' ? resource.id : undefined} />
+          </>
+        )}
+      </Header>
+      <ResourceMenu
+        isOpen={isMenuOpen}
+        type={type}
+        resource={resource}
+        onClose={() => setIsMenuOpen(false)}
+        onDeleted={navigation.goBack}
+      />
+    </>
+  );
+}

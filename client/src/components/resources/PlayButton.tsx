@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { useEditorNavigation } from '../../navigation/useEditorNavigation';
+import { SPACING } from '../../theme';
+import { IconButton } from '../shared';
+
+interface PlayButtonProps {
+  /** Starts in this room instead of the first. */
+  roomId?: string;
+}
+
+export function PlayButton({ roomId }: PlayButtonProps) {
+  const { playGame } = useEditorNavigation();
+  return (
+    <IconButton
+      icon="play"
+      label="Play"
+      variant="primary"
+      onPress={() => playGame(roomId)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginLeft: SPACING.xs },
+});

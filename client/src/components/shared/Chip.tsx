@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BORDER_WIDTH, CORNER_RADIUS, createThemedStyles, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Pick<TouchableProps, 'onLongPress' | 'onLayout'> {
+  text: string;
+  /** What a screen reader announces, when `text` alone is ambiguous. */
+  label?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  /** When given, the chip is one of several tabs; otherwise it is a button. */
+  isSelected?: boolean;
+  /** A dashed outline, for a chip that adds something. */
+  isDashed?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  text,
+  label = text,
+  icon,
+  trailing,
+  isSelected,
+  isDashed,
+  onPress,
+  ...touchableProps
+}: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'background' : 'textPrimary';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'tab'}
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+      {...touchableProps}
+    >
+      <View
+        style={[
+          styles.chip,
+          isDashed ? styles.dashedChip : styles.solidChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText
+          variant={isSelected ? 'bodyStrong' : 'body'}
+          color={color}
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+        {trailing}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: CORNER_RADIUS,
+  },
+  solidChip: { borderColor: colors.border, backgroundColor: colors.surface },
+  dashedChip: { borderColor: colors.inputBorder, borderStyle: 'dashed' },
+  selectedChip: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
+  text: { maxWidth: 220, fontSize: 14 },
+}));

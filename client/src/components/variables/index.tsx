@@ -1,0 +1,58 @@
+import {
+  removeVariable,
+  setVariableValue,
+  type VariableDeclaration,
+  type VariableScope,
+} from '@spritefold/core';
+import { useState } from 'react';
+
+import { useApplyEdit } from '../../stores/useProject';
+import { FormField, ListRow, RowGroup } from '../shared';
+import { NewVariableDialog } from './NewVariableDialog';
+import { VariableRow } from './VariableRow';
+
+const SCOPE_TEXTS: Record<VariableScope['kind'], { label: string; hint: string }> = {
+  global: {
+    label: 'Game variables',
+    hint: 'Every object shares them, and they last from room to room.',
+  },
+  object: { label: 'Variables', hint: 'Each copy of this object in a room has its own.' },
+};
+
+interface VariableListProps {
+  scope: VariableScope;
+  variables: readonly VariableDeclaration[];
+}
+
+/** Edits the variables that the game or an object declares, and their starting values. */
+export function VariableList({ scope, variables }: VariableListProps) {
+  const applyEdit = useApplyEdit();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <FormField {...SCOPE_TEXTS[scope.kind]}>
+      <RowGroup>
+        {variables.map((variable) => (
+          <VariableRow
+            key={variable.name}
+            variable={variable}
+            onChange={(value, mergeKey) =>
+              applyEdit(
+                (project) => setVariableValue(project, scope, variable.name, value),
+                mergeKey,
+              )
+            }
+            onRemove={() => applyEdit((project) => removeVariable(project, scope, variable.name))}
+          />
+        ))}
+        <ListRow
+          title="Add variable"
+          icon="plus"
+          color="accent"
+          trailing={null}
+          onPress={() => setIsAdding(true)}
+        />
+      </RowGroup>
+      <NewVariableDialog isOpen={isAdding} scope={scope} onClose={() => setIsAdding(false)} />
+    </FormField>
+  );
+}

@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ScreenBoundary } from '../components/app/ScreenBoundary';
+import { GameSettingsScreen } from '../screens/GameSettingsScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ProjectHubScreen } from '../screens/ProjectHubScreen';
+import { ResourceListScreen } from '../screens/ResourceListScreen';
+import { useIsDarkTheme } from '../theme';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootStack() {
+  const statusBarStyle = useIsDarkTheme() ? 'light' : 'dark';
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        orientation: 'portrait',
+        statusBarStyle,
+        fullScreenGestureEnabled: false,
+      }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="ProjectHub" component={ProjectHubScreen} />
+      <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
+      <Stack.Screen name="ResourceList" component={ResourceListScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { subDays } from 'date-fns/subDays';
+import { filesize } from 'filesize';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+export function formatFileSize(sizeBytes: number): string {
+  const isUnderMegabyte = sizeBytes < 1024 * 1024;
+  return filesize(sizeBytes, { standard: 'jedec', round: isUnderMegabyte ? 0 : 1 });
+}
+
+/** Returns "just now", "5 minutes ago", "yesterday", "3 Jan" or "28 Dec 2026". */
+export function formatPastDate(timestamp: number, now = Date.now()): string {
+  if (now - timestamp < MILLISECONDS_PER_MINUTE) return 'just now';
+  if (isSameDay(timestamp, now)) return formatDistanceStrict(timestamp, now, { addSuffix: true });
+  if (isSameDay(timestamp, subDays(now, 1))) return 'yesterday';
+  return format(timestamp, isSameYear(timestamp, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns "1 frame" or "3 frames". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

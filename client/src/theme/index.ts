@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './metrics';
+export * from './swatches';
+export * from './typography';
+export * from './useTheme';
