@@ -1,0 +1,18 @@
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { App } from '@spritefold/client/App';
+import { loadAsync as loadFonts } from 'expo-font';
+import type { ComponentType } from 'react';
+
+import { createStandIns } from './standIns';
+import { installTestHooks } from './testHooks';
+
+export async function createPreviewApp(): Promise<ComponentType> {
+  // On a phone the icon font is linked into the native build.
+  await loadFonts({ MaterialDesignIcons: iconFont });
+  const services = await createStandIns();
+  await installTestHooks(services);
+
+  return function PreviewApp() {
+    return <App services={services} />;
+  };
+}
