@@ -6,8 +6,9 @@ import { createPointBox } from '../geometry/shapes';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
 
-/** Converts view pixels to room coordinates. */
-function getRoomPoint({ view }: Room, viewPoint: Point): Point {
+/** Converts view pixels to room coordinates: in a 3D room, to a point of the ground. */
+function getRoomPoint({ view, scene3d }: Room, viewPoint: Point): Point {
+  if (scene3d) return scene3d.getGroundPoint(viewPoint.x, viewPoint.y);
   return { x: view.x + viewPoint.x, y: view.y + viewPoint.y };
 }
 
@@ -23,7 +24,19 @@ function findTopmostAt(instances: readonly Instance[], { x, y }: Point): Instanc
   return hits.sort(compareDrawOrder).pop();
 }
 
-/** Returns the topmost visible one of `instances` whose collision box is under `viewPoint`. */
+function pickWorldInstance(
+  room: Room,
+  instances: readonly Instance[],
+  viewPoint: Point,
+): Instance | undefined {
+  if (room.scene3d) return room.scene3d.pickInstance(instances, viewPoint.x, viewPoint.y);
+  return findTopmostAt(instances, getRoomPoint(room, viewPoint));
+}
+
+/**
+ * Returns the topmost visible one of `instances` that has its collision box, or in a 3D room one of
+ * its primitives, under `viewPoint`.
+ */
 export function pickInstance(
   room: Room,
   instances: readonly Instance[],
@@ -33,7 +46,6 @@ export function pickInstance(
   const hudInstances = visibleInstances.filter(({ group }) => group.layer === room.hud);
   const worldInstances = visibleInstances.filter(({ group }) => group.layer === room.world);
   return (
-    findTopmostAt(hudInstances, viewPoint) ??
-    findTopmostAt(worldInstances, getRoomPoint(room, viewPoint))
+    findTopmostAt(hudInstances, viewPoint) ?? pickWorldInstance(room, worldInstances, viewPoint)
   );
 }

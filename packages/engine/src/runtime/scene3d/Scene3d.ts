@@ -175,10 +175,16 @@ export class Scene3d {
     this.transforms = new TransformStack();
   }
 
-  /** Returns the instances that the last frame shows at a point of the view, nearest first. */
-  findInstancesAt(viewX: number, viewY: number): SceneInstance[] {
-    if (!this.lastFrame) return [];
-    return findOwnersAt(this.lastFrame.fragments, this.lastFrame.camera, viewX, viewY);
+  /** Returns the nearest of `candidates` that the last frame shows at a point of the view. */
+  pickInstance<Candidate extends SceneInstance>(
+    candidates: readonly Candidate[],
+    viewX: number,
+    viewY: number,
+  ): Candidate | undefined {
+    if (!this.lastFrame || candidates.length === 0) return undefined;
+    return findOwnersAt(this.lastFrame.fragments, this.lastFrame.camera, viewX, viewY)
+      .map((owner) => candidates.find((candidate) => candidate === owner))
+      .find((candidate) => candidate !== undefined);
   }
 
   /** Returns the point of the ground that the last frame shows at a point of the view. */

@@ -1,8 +1,8 @@
 import { toColor } from '../../drawing/Painter';
 import { getUnitVector } from '../../scene3d/geometry/vector';
 import { createFog } from '../../scene3d/shading/fog';
-import { GameError } from '../../script/GameError';
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
+import { rejectArgument } from '../language/argumentChecks';
 import { getScene3d } from './getScene3d';
 
 const MAX_LIGHT_INDEX = 8;
@@ -13,11 +13,7 @@ const ENABLE = { name: 'enable', type: 'boolean' } as const;
 
 function requireLightIndex(index: number): number {
   if (Number.isInteger(index) && index >= 0 && index <= MAX_LIGHT_INDEX) return index;
-  throw new GameError('invalidArgument', `index ${index} is not from 0 to ${MAX_LIGHT_INDEX}`, {
-    name: 'index',
-    expected: `a whole number from 0 to ${MAX_LIGHT_INDEX}`,
-    actual: index,
-  });
+  return rejectArgument('index', `a whole number from 0 to ${MAX_LIGHT_INDEX}`, index);
 }
 
 export const LIGHT_BUILTINS: readonly Builtin[] = [
