@@ -1,3 +1,4 @@
+import { tokenize } from '../lexer/tokenize';
 import type { Problem } from '../problem';
 import { readExpression } from './expressions';
 import { readStatements } from './statements';
@@ -35,7 +36,14 @@ export function parseProgram(source: string): ParseResult<Program> {
   return runParser(source, readProgram);
 }
 
-/** Parses text that must be exactly one expression. Never throws. */
+/**
+ * Parses text that must be exactly one expression. It may hold no comment, which could hide the
+ * code that the text is inserted into. Never throws.
+ */
 export function parseExpression(source: string): ParseResult<Expression> {
-  return runParser(source, readExpression);
+  return runParser(source, (stream) => {
+    const comment = tokenize(source).find((token) => token.kind === 'comment');
+    if (comment) stream.reject('unexpectedToken', comment, { name: comment.text });
+    return readExpression(stream);
+  });
 }

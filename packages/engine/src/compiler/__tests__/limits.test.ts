@@ -1,0 +1,123 @@
+import { buildCodeEvent, buildInstance, buildObject } from '@spritefold/core/test';
+
+import {
+  buildCodeProject,
+  evaluateExpression,
+  findCodeError,
+  findRuntimeError,
+} from '../../../test/runCode';
+
+/** Returns a host whose clock advances by a second whenever it is read. */
+function createFastClockHost() {
+  let timeMs = 0;
+  return { getTimeMs: () => (timeMs += 1000) };
+}
+
+function buildEventProject(events, instanceCount = 1) {
+  const instances = Array.from({ length: instanceCount }, () => buildInstance());
+  return buildCodeProject('', { objects: [buildObject({ events })], instances });
+}
+
+describe('watchdog', () => {
+  it.each([
+    'while (true) {}',
+    'do {} until (false)',
+    'for (;;) continue;',
+    'repeat (1000) repeat (1000) repeat (1000) {}',
+    'with (all) with (all) with (all) with (all) {}',
+  ])('stops %s', (code) => {
+    const project = buildEventProject([buildCodeEvent('step', code)], 200);
+
+    const error = findRuntimeError(project, { host: createFastClockHost() });
+
+    expect(error).toMatchObject({ code: 'infiniteLoop', eventLabel: 'Step', line: 1 });
+  });
+
+  it('stops recursion that is wide and not deep', () => {
+    const scripts = { f: 'if (argument0 > 0) { f(argument0 - 1); f(argument0 - 1); }' };
+
+    const error = findRuntimeError(buildCodeProject('f(100);', { scripts }), {
+      host: createFastClockHost(),
+    });
+
+    expect(error.code).toBe('infiniteLoop');
+  });
+
+  it('stops a loop around a slow built-in within a second of the timeout', () => {
+    let timeMs = 0;
+    const host = { getTimeMs: () => timeMs, logDebugMessage: () => (timeMs += 20) };
+
+    findRuntimeError(buildCodeProject('while (true) show_debug_message(1);'), { host });
+
+    expect(timeMs).toBeLessThan(6000);
+  });
+
+  it('gives each tick its own timeout', () => {
+    const project = buildEventProject([buildCodeEvent('step', 'repeat (5000) {}')]);
+
+    expect(
+      findRuntimeError(project, { tickCount: 20, host: createFastClockHost() }),
+    ).toBeUndefined();
+  });
+});
+
+describe('call depth', () => {
+  it.each(['f();', 'script_execute(f);', 'repeat (1) f();'])(
+    'stops a script that is just %s',
+    (code) => {
+      expect(findCodeError('f();', { scripts: { f: code } })).toMatchObject({
+        code: 'callDepthExceeded',
+        scriptName: 'f',
+      });
+    },
+  );
+
+  it('stops an instance that creates itself', () => {
+    const project = buildEventProject([
+      buildCodeEvent('create', 'instance_create(x, y, object1);'),
+    ]);
+
+    expect(findRuntimeError(project)).toMatchObject({
+      code: 'callDepthExceeded',
+      eventLabel: 'Create',
+    });
+  });
+});
+
+describe('memory', () => {
+  it.each([
+    ['a[1000000000] = 1;', 'arrayTooLong'],
+    ['a = array_create(1000000000);', 'arrayTooLong'],
+    ['a = ds_grid_create(100000, 100000);', 'arrayTooLong'],
+    ['a = ds_list_create(); while (true) ds_list_add(a, 1);', 'arrayTooLong'],
+    ['s = "a"; while (true) s += s;', 'stringTooLong'],
+    ['s = string_repeat("a", 1000000000);', 'stringTooLong'],
+    ['s = "aa"; while (true) s = string_replace_all(s, "a", s);', 'stringTooLong'],
+    ['a = 0; repeat (9) a = array_create(1000, a); s = string(a);', 'stringTooLong'],
+    ['for (i = 0; true; i++) a[i, 999999] = 1;', 'tooManyValues'],
+    [
+      's = string_repeat("a", 900000); for (i = 0; true; i++) a[i] = s + string(i);',
+      'tooManyValues',
+    ],
+  ])('refuses %s', (code, expectedCode) => {
+    expect(findCodeError(code)).toMatchObject({ code: expectedCode, line: 1 });
+  });
+
+  it('stops a game that leaks a grid in every tick', () => {
+    const project = buildEventProject([buildCodeEvent('step', 'ds_grid_create(1000, 1000);')]);
+
+    expect(findRuntimeError(project, { tickCount: 30 }).code).toBe('tooManyValues');
+  });
+
+  it('does not count arrays that are no longer reachable', () => {
+    const project = buildEventProject([buildCodeEvent('step', 'a = array_create(1000000);')]);
+
+    expect(findRuntimeError(project, { tickCount: 30 })).toBeUndefined();
+  });
+
+  it('shows an array that contains itself', () => {
+    expect(
+      evaluateExpression('f()', { scripts: { f: 'a = [0]; a[0] = a; return string(a);' } }),
+    ).toContain('[...]');
+  });
+});

@@ -1,0 +1,85 @@
+import { buildAction, buildInstance, buildObject } from '@spritefold/core/test';
+
+import { buildCodeProject, findCodeError, findRuntimeError } from '../../../test/runCode';
+
+function findStepError(codes, scripts = {}) {
+  const actions = codes.map((code) => buildAction('runCode', { code }));
+  const objects = [buildObject({ id: 'fox', events: [{ kind: 'step', actions }] })];
+  return findRuntimeError(
+    buildCodeProject('', { objects, scripts, instances: [buildInstance({ objectId: 'fox' })] }),
+  );
+}
+
+describe('runtime errors', () => {
+  it.each([
+    ['a = missing;', 'unsetVariable'],
+    ['a = global.missing + 1;', 'unsetVariable'],
+    ['var n; if (0) n = 1; a = n * 2;', 'unsetVariable'],
+    ['missing += 1;', 'unsetVariable'],
+    ['a = "Score: " + 1;', 'textPlusNumber'],
+    ['s = "a"; n = 1; a = s + n;', 'textPlusNumber'],
+    ['a = "2" * 2;', 'wrongType'],
+    ['a = [1] + [2];', 'wrongType'],
+    ['s = "a"; n = 1; a = s < n;', 'wrongType'],
+    ['if ("yes") a = 1;', 'wrongType'],
+    ['x = "left";', 'wrongType'],
+    ['n = 1; a = n[0];', 'wrongType'],
+    ['a = 1 / 0;', 'divisionByZero'],
+    ['n = 0; a = 1 mod n;', 'divisionByZero'],
+    ['a = [1]; b = a[1];', 'indexOutOfRange'],
+    ['a[-1] = 1;', 'indexOutOfRange'],
+    ['alarm[12] = 1;', 'indexOutOfRange'],
+    ['target = noone; a = target.x;', 'noSuchInstance'],
+    ['target = noone; target.x = 1;', 'noSuchInstance'],
+    ['a = ds_list_size(7);', 'noSuchResource'],
+    ['script_execute(7);', 'noSuchResource'],
+    ['a = sqrt(-1);', 'invalidArgument'],
+    ['a = real("ten");', 'invalidArgument'],
+  ])('stops %s with %s', (code, expectedCode) => {
+    expect(findCodeError(code)).toMatchObject({ code: expectedCode, line: 1 });
+  });
+
+  it.each(['x = n;', 'x = n - n;', 'a = string(n);', 'motion_set(0, n);'])(
+    'keeps an overflow out of %s',
+    (code) => {
+      expect(findCodeError(`var n = 10; repeat (10) n *= n; ${code}`).code).toBe('numberTooLarge');
+    },
+  );
+
+  it('suggests a variable that the project assigns', () => {
+    expect(findCodeError('energy = 1; a = enrgy;').message).toBe(
+      'The variable “enrgy” has no value yet. Did you mean “energy”?',
+    );
+  });
+
+  it('names the object, event, action, line and range', () => {
+    expect(findStepError(['x = 1;', 'y = 1;\nx += sped;'])).toMatchObject({
+      objectName: 'fox',
+      eventLabel: 'Step',
+      actionNumber: 2,
+      actionLabel: 'Code',
+      line: 2,
+      lineText: 'x += sped;',
+      lineRange: { start: 5, end: 9 },
+    });
+  });
+
+  it('marks the call of a built-in that fails inside a block', () => {
+    expect(findStepError(['if (abs(1)) {\n  x = 1 + sqrt(-1);\n}'])).toMatchObject({
+      line: 2,
+      lineRange: { start: 10, end: 18 },
+    });
+  });
+
+  it('gives the line in a script together with the action that called it', () => {
+    expect(
+      findStepError(['outer();'], { outer: 'inner();', inner: '\n\na = 1 / 0;' }),
+    ).toMatchObject({
+      location: { kind: 'script', scriptId: 'inner' },
+      scriptName: 'inner',
+      line: 3,
+      objectName: 'fox',
+      actionNumber: 1,
+    });
+  });
+});
