@@ -59,21 +59,21 @@ function hasStatements({ body }: ScriptBody): boolean {
 }
 
 /**
- * Adds a function or `#define` section to `scripts`. A script resource that has no statements of
- * its own is instead replaced by its first section, or by its function of the same name.
+ * Adds a function or `#define` section to `scripts`. If `owner`, the script resource that holds
+ * it, has no statements of its own, its first section or its function of the same name replaces it.
  */
 function declareScript(
   scope: FunctionScope,
   declaration: SourceDeclaration & ScriptDeclaration,
   scripts: ScriptBody[],
+  owner: ScriptBody | undefined,
 ): void {
   const { name, sourceId } = declaration;
   const existingHandle = scope.project.findResource('scripts', name)?.handle;
-  const ownerHandle = scripts.findIndex((script) => script.sourceId === sourceId);
+  // An owner that was already replaced is no longer in `scripts`.
+  const ownerHandle = owner && !hasStatements(owner) ? scripts.indexOf(owner) : -1;
   const replacesOwner =
-    ownerHandle >= 0 &&
-    !hasStatements(scripts[ownerHandle]) &&
-    (declaration.kind === 'define' || existingHandle === ownerHandle);
+    ownerHandle >= 0 && (declaration.kind === 'define' || existingHandle === ownerHandle);
 
   if (existingHandle !== undefined && !replacesOwner) {
     scope.reject('duplicateName', declaration, { name });
@@ -104,7 +104,8 @@ export function declareNames(
     } else if (kind === 'macro') {
       project.macros.set(name, checkConstant(scope, declaration.value));
     } else {
-      declareScript(scope, declaration, scripts);
+      const owner = resourceScripts.find((script) => script.sourceId === sourceId);
+      declareScript(scope, declaration, scripts, owner);
     }
   }
   return scripts;
