@@ -13,12 +13,17 @@ function isAtSpaceSeparatedName(stream: TokenStream): boolean {
   return stream.peek(1).kind === 'identifier' || [',', ';'].includes(stream.peekSymbol(1));
 }
 
-/** Reads the list after `var` or `globalvar`. */
+function isAtDeclarationEnd(stream: TokenStream): boolean {
+  if (stream.isAtEnd() || stream.peekSymbol() === ';') return true;
+  return stream.isAtLineStart() && stream.peek().kind !== 'identifier';
+}
+
+/** Reads the list after `var` or `globalvar`, which may be empty or end with a comma. */
 export function readDeclarators(stream: TokenStream): Declarator[] {
-  const declarators = [readDeclarator(stream)];
-  while (stream.accept(',') || isAtSpaceSeparatedName(stream)) {
-    if (stream.peekSymbol() === ';') break;
+  const declarators: Declarator[] = [];
+  while (!isAtDeclarationEnd(stream)) {
     declarators.push(readDeclarator(stream));
+    if (!stream.accept(',') && !isAtSpaceSeparatedName(stream)) break;
   }
   return declarators;
 }

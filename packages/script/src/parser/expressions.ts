@@ -122,7 +122,10 @@ function readIndex(stream: TokenStream, owner: Expression): Expression | undefin
   const entry = COLLECTIONS.get(stream.peekSymbol());
   if (!entry) return undefined;
   const opening = stream.next();
-  const indices = [readExpression(stream)];
+  // In classic GML, `a[]` means `a[0]`.
+  const isEmpty = opening.text === '[' && stream.peekSymbol() === ']';
+  const zero: Expression = { kind: 'literal', value: 0, ...stream.getRangeFrom(opening) };
+  const indices = [isEmpty ? zero : readExpression(stream)];
   const hasSecondIndex = entry.indexCounts.includes(2) && stream.peekSymbol() === ',';
   if (hasSecondIndex || !entry.indexCounts.includes(1)) {
     stream.expect(',');
