@@ -15,9 +15,13 @@ function getClosingQuotes(openingQuote: string): string {
 }
 
 /** Returns the offset after the string that opens at `start`; undefined if it is unterminated. */
-export function findStringEnd(source: string, start: number): number | undefined {
+export function findStringEnd(
+  source: string,
+  start: number,
+  canEscapeQuote: boolean,
+): number | undefined {
   const closingQuotes = getClosingQuotes(source[start]);
-  const hasEscapes = DOUBLE_QUOTES.includes(source[start]);
+  const hasEscapes = canEscapeQuote && DOUBLE_QUOTES.includes(source[start]);
   for (let offset = start + 1; offset < source.length; offset++) {
     const character = source[offset];
     if (closingQuotes.includes(character)) return offset + 1;

@@ -27,7 +27,7 @@ function createToken(kind: TokenKind, source: string, start: number, end: number
   return { kind: isKeyword ? 'keyword' : kind, text, start, end };
 }
 
-function readToken(source: string, start: number): Token {
+function readToken(source: string, start: number, canEscapeQuote: boolean): Token {
   if (source.startsWith('/*', start)) {
     // As in classic GML, a comment that is never closed runs to the end of the source.
     const closingOffset = source.indexOf('*/', start + 2);
@@ -39,21 +39,35 @@ function readToken(source: string, start: number): Token {
     if (end > start) return createToken(kind, source, start, end);
   }
   if (isQuote(source[start])) {
-    const end = findStringEnd(source, start);
+    const end = findStringEnd(source, start, canEscapeQuote);
     return createToken(end ? 'string' : 'unterminatedString', source, start, end ?? source.length);
   }
   const [character] = source.slice(start, start + 2);
   return createToken('invalid', source, start, start + character.length);
 }
 
-/** Splits any text into tokens, comments included and whitespace excluded. Never throws. */
-export function tokenize(source: string): Token[] {
+function readTokens(source: string, canEscapeQuote: boolean): Token[] {
   const tokens: Token[] = [];
   let offset = findMatchEnd(WHITESPACE_PATTERN, source, 0);
   while (offset < source.length) {
-    const token = readToken(source, offset);
+    const token = readToken(source, offset, canEscapeQuote);
     tokens.push(token);
     offset = findMatchEnd(WHITESPACE_PATTERN, source, token.end);
   }
   return tokens;
+}
+
+function isMalformed({ kind }: Token): boolean {
+  return kind === 'invalid' || kind === 'unterminatedString';
+}
+
+/** Splits any text into tokens, comments included and whitespace excluded. Never throws. */
+export function tokenize(source: string): Token[] {
+  const tokens = readTokens(source, true);
+  if (!source.includes('\\"') || !tokens.some(isMalformed)) return tokens;
+
+  // Classic GML has no escapes, so "\" is a whole string there. That reading applies only to a
+  // source that is malformed otherwise, so it changes the meaning of no valid code.
+  const classicTokens = readTokens(source, false);
+  return classicTokens.some(isMalformed) ? tokens : classicTokens;
 }

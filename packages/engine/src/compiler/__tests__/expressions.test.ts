@@ -84,6 +84,7 @@ describe('strings', () => {
     [String.raw`"C:\games"`, 'C:\\games'],
     [String.raw`'a\n\'`, 'a\\n\\'],
     ['"two\nlines"', 'two\nlines'],
+    [String.raw`"C:\"`, 'C:\\'],
     ['“curly”', 'curly'],
     ['‘curly’', 'curly'],
     ['"it’s “fine”"', 'it’s “fine”'],

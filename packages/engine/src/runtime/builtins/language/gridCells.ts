@@ -9,13 +9,17 @@ export const CELL_VALUE = { name: 'value', type: 'any' } as const;
 export const GRID_SETUP =
   'board = ds_grid_create(4, 3);\nds_grid_clear(board, 1);\nboard[# 2, 1] = 5;';
 
+export function replaceCell(_cell: ScriptValue, value: ScriptValue): ScriptValue {
+  return value;
+}
+
 /** The ways to change one cell, a region or a disk. `exampleResult` combines 5 with 2. */
 export const CELL_OPERATIONS = [
   {
     name: 'set',
     summary: 'Stores a value in',
     exampleResult: 2,
-    combine: (_cell: ScriptValue, value: ScriptValue) => value,
+    combine: replaceCell,
   },
   {
     name: 'add',

@@ -14,6 +14,7 @@ import {
   GRID,
   GRID_SETUP,
   listRegionCells,
+  replaceCell,
 } from './gridCells';
 
 const SOURCE = { name: 'source', type: 'number' } as const;
@@ -32,8 +33,7 @@ function copyCells(
   target: Grid,
   source: Grid,
   sourceIndices: number[],
-  offsetX = 0,
-  offsetY = 0,
+  { offsetX = 0, offsetY = 0, combine = replaceCell } = {},
 ): void {
   // Reading first allows `target` and `source` to be the same grid.
   const values = sourceIndices.map((index) => source.cells[index]);
@@ -43,7 +43,9 @@ function copyCells(
       getColumn(source, index) + offsetX,
       getRow(source, index) + offsetY,
     );
-    if (targetIndex >= 0) target.cells[targetIndex] = values[position];
+    if (targetIndex >= 0) {
+      target.cells[targetIndex] = combine(target.cells[targetIndex], values[position]);
+    }
   });
 }
 
@@ -154,25 +156,21 @@ export const GRIDS_FAMILY: BuiltinFamily = {
       }),
     ),
     ...GRID_AREA_FUNCTIONS,
-    defineFunction({
-      name: 'ds_grid_set_grid_region',
-      parameters: [GRID, SOURCE, ...declareNumbers('x1', 'y1', 'x2', 'y2', 'x', 'y')],
-      returns: 'void',
-      description:
-        'Copies a rectangle of cells from the source, with its top-left corner at (x, y).',
-      example: `${GRID_SETUP}\nds_grid_set_grid_region(board, board, 2, 1, 3, 2, 0, 0);\ncell = board[# 0, 0]; // 5`,
-      call: (game, _self, handle, sourceHandle, x1, y1, x2, y2, x, y) => {
-        const source = getGrid(game, sourceHandle);
-        const indices = listRegionCells(source, x1, y1, x2, y2);
-        copyCells(
-          getGrid(game, handle),
-          source,
-          indices,
-          x - Math.min(x1, x2),
-          y - Math.min(y1, y2),
-        );
-      },
-    }),
+    ...CELL_OPERATIONS.map(({ name, summary, exampleResult, combine }) =>
+      defineFunction({
+        name: `ds_grid_${name}_grid_region`,
+        parameters: [GRID, SOURCE, ...declareNumbers('x1', 'y1', 'x2', 'y2', 'x', 'y')],
+        returns: 'void',
+        description: `${summary} each cell from (x, y) on, taking the values from a rectangle of the source.`,
+        example: `${GRID_SETUP}\nboard[# 0, 0] = 2;\nds_grid_${name}_grid_region(board, board, 0, 0, 1, 1, 2, 1);\ncell = board[# 2, 1]; // ${exampleResult}`,
+        call: (game, _self, handle, sourceHandle, x1, y1, x2, y2, x, y) => {
+          const source = getGrid(game, sourceHandle);
+          const indices = listRegionCells(source, x1, y1, x2, y2);
+          const options = { offsetX: x - Math.min(x1, x2), offsetY: y - Math.min(y1, y2), combine };
+          copyCells(getGrid(game, handle), source, indices, options);
+        },
+      }),
+    ),
     defineFunction({
       name: 'ds_grid_shuffle',
       parameters: [GRID],

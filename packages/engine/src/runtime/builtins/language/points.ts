@@ -5,6 +5,14 @@ function getAngleDifference(to: number, from: number): number {
   return ((((to - from) % 360) + 540) % 360) - 180;
 }
 
+function isInTriangle(x: number, y: number, ...corners: number[]): boolean {
+  const sides = [0, 2, 4].map((index) => {
+    const [fromX, fromY, toX, toY] = [...corners, ...corners].slice(index);
+    return (toX - fromX) * (y - fromY) - (toY - fromY) * (x - fromX);
+  });
+  return sides.every((side) => side >= 0) || sides.every((side) => side <= 0);
+}
+
 export const POINTS_FAMILY: BuiltinFamily = {
   title: 'Points and directions',
   builtins: [
@@ -87,6 +95,14 @@ export const POINTS_FAMILY: BuiltinFamily = {
       description: 'Whether a point is inside a circle or on its edge.',
       example: 'inside = point_in_circle(3, 4, 0, 0, 5); // 1',
       call: (x, y, centerX, centerY, radius) => Math.hypot(x - centerX, y - centerY) <= radius,
+    }),
+    definePureFunction({
+      name: 'point_in_triangle',
+      parameters: declareNumbers('x', 'y', 'x1', 'y1', 'x2', 'y2', 'x3', 'y3'),
+      returns: 'boolean',
+      description: 'Whether a point is inside a triangle or on its edge.',
+      example: 'inside = point_in_triangle(2, 2, 0, 0, 10, 0, 0, 10); // 1',
+      call: isInTriangle,
     }),
   ],
 };

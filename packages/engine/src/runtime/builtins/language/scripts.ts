@@ -2,7 +2,7 @@ import type { Game } from '../../Game';
 import { ALL_INSTANCES, NO_INSTANCE } from '../../handles';
 import type { Instance } from '../../instances/Instance';
 import { GameError } from '../../script/GameError';
-import type { ScriptValue } from '../../script/values';
+import { getVariableKey, type ScriptValue, type VariableTable } from '../../script/values';
 import {
   type BuiltinFamily,
   declareNumbers,
@@ -11,6 +11,7 @@ import {
   defineFunction,
 } from '../definition';
 
+const NAME = { name: 'name', type: 'string' } as const;
 const SCRIPT = { name: 'script', type: 'script' } as const;
 
 /** A type's `ds_type_*` constant is its index plus 1. */
@@ -48,6 +49,13 @@ function executeScript(
   return result;
 }
 
+/** Searches the keys, because no script value may be used as a property name. */
+function hasVariable(table: VariableTable, name: string): boolean {
+  return Object.entries(table).some(
+    ([key, value]) => key === getVariableKey(name) && value !== undefined,
+  );
+}
+
 export const SCRIPTS_FAMILY: BuiltinFamily = {
   title: 'Scripts and handles',
   builtins: [
@@ -66,6 +74,31 @@ export const SCRIPTS_FAMILY: BuiltinFamily = {
       description: 'Whether a number stands for a script.',
       example: 'found = script_exists(add_points); // 1',
       call: (game, _self, handle) => handle in game.script.scripts,
+    }),
+    defineFunction({
+      name: 'variable_global_exists',
+      parameters: [NAME],
+      returns: 'boolean',
+      description: 'Whether a global variable has a value.',
+      example: 'global.coins = 0;\nfound = variable_global_exists("coins"); // 1',
+      call: (game, _self, name) => hasVariable(game.script.globals, name),
+    }),
+    defineFunction({
+      name: 'variable_local_exists',
+      parameters: [NAME],
+      returns: 'boolean',
+      description: 'Whether this instance has a value for a variable that you made.',
+      example: 'found = variable_local_exists("shield"); // 0',
+      call: (_game, self, name) => hasVariable(self.variables, name),
+    }),
+    defineFunction({
+      name: 'variable_instance_exists',
+      parameters: [{ name: 'instance', type: 'object' }, NAME],
+      returns: 'boolean',
+      description: 'Whether an instance has a value for a variable that you made.',
+      example: 'enemy.shield = 3;\nfound = variable_instance_exists(enemy, "shield"); // 1',
+      call: (game, _self, handle, name) =>
+        hasVariable(game.findInstance(handle)?.variables ?? {}, name),
     }),
     defineFunction({
       name: 'ds_exists',
