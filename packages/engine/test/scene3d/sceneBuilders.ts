@@ -8,7 +8,7 @@ export const VIEW_HEIGHT = 90;
 
 /** Returns a scene that draws no ground, so that every face belongs to a primitive. */
 export function buildScene() {
-  const scene = new Scene3d({ width: 640, height: 480, backgroundColor: WHITE, isSmooth: false });
+  const scene = new Scene3d({ width: 640, height: 480 });
   scene.ground.isVisible = false;
   return scene;
 }

@@ -10,7 +10,7 @@ import type { Billboard } from './geometry/billboard';
 import type { Mesh } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
 import { Ground } from './Ground';
-import { getInsetTexels, getInstanceBillboard, getInstanceBlock } from './instanceShapes';
+import { getInstanceBillboard, getInstanceBlock } from './instanceShapes';
 import type { Fragment } from './ordering/fragment';
 import { findGroundPoint, findOwnersAt } from './picking';
 import type { Material } from './Primitive';
@@ -28,7 +28,11 @@ import type { Fog } from './shading/fog';
 import { Lighting } from './shading/Lighting';
 import { TransformStack } from './TransformStack';
 
-function getTexelRange({ texture, horizontalRepeat, verticalRepeat }: Appearance): TexelRange {
+function getTexelRange(
+  texture: Texture | undefined,
+  horizontalRepeat: number,
+  verticalRepeat: number,
+): TexelRange {
   if (!texture) return UNTEXTURED_RANGE;
   return {
     u1: 0,
@@ -89,8 +93,9 @@ export class Scene3d {
 
   addPrimitive(mesh: Mesh, box: Box, appearance: Appearance): void {
     const { texture, color, alpha, owner } = appearance;
+    const texels = getTexelRange(texture, appearance.horizontalRepeat, appearance.verticalRepeat);
     this.queue.addShape(
-      createShape(mesh, box, getTexelRange(appearance), this.transforms.current),
+      createShape(mesh, box, texels, this.transforms.current),
       this.createMaterial(
         texture,
         color,
@@ -127,7 +132,7 @@ export class Scene3d {
     }
     // Its back faces are culled, so that a follow camera that enters a wall sees out of it.
     this.queue.addShape(
-      getInstanceBlock(instance, sprite, this.room.isSmooth ?? false),
+      getInstanceBlock(instance, sprite),
       this.createMaterial(texture, color, alpha, instance, this.isLightingEnabled, true),
     );
   }
@@ -200,10 +205,9 @@ export class Scene3d {
     alpha: number,
     owner: SceneInstance | undefined,
   ): void {
-    const region = texture && { x: 0, y: 0, width: texture.width, height: texture.height };
     this.queue.addBillboard(
       billboard,
-      region ? getInsetTexels(region, this.room.isSmooth ?? false) : UNTEXTURED_RANGE,
+      getTexelRange(texture, 1, 1),
       this.createMaterial(texture, color, alpha, owner, false, false),
     );
   }

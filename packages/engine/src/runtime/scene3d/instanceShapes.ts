@@ -7,29 +7,15 @@ import { BLOCK_MESH } from './geometry/meshes';
 import { createShape, type Shape, sortCorners, type TexelRange } from './geometry/shape';
 import type { SceneInstance, SceneSprite, Texture } from './sceneInputs';
 
-/**
- * Returns `region` less a border. Textures repeat, so a sample at the very edge would blend with,
- * or round to, a texel of the opposite edge.
- */
-export function getInsetTexels({ x, y, width, height }: Rectangle, isSmooth: boolean): TexelRange {
-  const inset = isSmooth ? 0.49 : 0.02;
-  return {
-    u1: x + inset,
-    v1: y + inset,
-    u2: x + (width > 1 ? width : 1) - inset,
-    v2: y + (height > 1 ? height : 1) - inset,
-  };
+function getRegionTexels({ x, y, width, height }: Rectangle): TexelRange {
+  return { u1: x, v1: y, u2: x + (width || 1), v2: y + (height || 1) };
 }
 
 /**
  * Returns a block that stands on the instance's collision box, and is as tall as that box is in the
  * sprite. Stretching the instance along one axis makes a longer wall, not a taller one.
  */
-export function getInstanceBlock(
-  instance: SceneInstance,
-  sprite: SceneSprite,
-  isSmooth: boolean,
-): Shape {
+export function getInstanceBlock(instance: SceneInstance, sprite: SceneSprite): Shape {
   const { x, y, z, imageXScale, imageYScale, imageAngle } = instance;
   const { collisionBox } = sprite;
   const isRotated = imageAngle !== 0;
@@ -46,7 +32,7 @@ export function getInstanceBlock(
   const transform = isRotated
     ? mat4.rotateZ([], mat4.fromTranslation([], [x, y, 0]), -glMatrix.toRadian(imageAngle))
     : undefined;
-  return createShape(BLOCK_MESH, box, getInsetTexels(collisionBox, isSmooth), transform);
+  return createShape(BLOCK_MESH, box, getRegionTexels(collisionBox), transform);
 }
 
 /** Returns a billboard that stands where the centre of `frame` is in the room's plan. */

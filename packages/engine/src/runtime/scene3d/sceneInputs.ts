@@ -17,8 +17,6 @@ export interface SceneRoom {
   backgroundColor: Color;
   /** The room's background, which covers the ground. */
   ground?: { texture: Texture; isTiled: boolean };
-  /** Whether textures are drawn with linear filtering. */
-  isSmooth?: boolean;
 }
 
 /** What a scene reads of an instance. */
