@@ -1,8 +1,7 @@
 import type { ExpressionOf } from '../parser/syntaxTree';
-import { type FunctionSignature, getParameter, type ValueType } from '../signatures';
+import type { FunctionSignature } from '../signatures';
 import { findSuggestion } from '../suggestion';
 import type { CheckedExpression } from './checkedTree';
-import { checkExpression } from './expressions';
 import type { FunctionScope } from './FunctionScope';
 
 /** Returns the counts that `signature` accepts if `argumentCount` is not among them. */
@@ -27,48 +26,51 @@ function rejectUnknownFunction(
     .map((signature) => signature.name);
   const candidates = [...scope.project.listResourceNames('scripts'), ...builtinNames];
   const suggestion = findSuggestion(name, candidates);
-  const placeholder = scope.reject('unknownFunction', call.callee, { name, suggestion });
-  call.arguments.forEach((argument) => checkExpression(scope, argument));
-  return placeholder;
+  return scope.reject('unknownFunction', call.callee, { name, suggestion });
 }
 
-/** A creator's script overrides the built-in of the same name. */
-export function checkCall(
+/** Returns the built-in that `call` names. A creator's script overrides one of the same name. */
+export function findBuiltinFunction(
+  { project }: FunctionScope,
+  { qualifier, callee }: ExpressionOf<'call'>,
+): FunctionSignature | undefined {
+  const isBuiltin = qualifier
+    ? qualifier === 'builtins'
+    : !project.findResource('scripts', callee.name);
+  const signature = project.builtins.get(callee.name);
+  return isBuiltin && signature?.kind === 'function' ? signature : undefined;
+}
+
+export function resolveScriptCall(
   scope: FunctionScope,
   call: ExpressionOf<'call'>,
-  expectedType?: ValueType,
+  checkedArguments: CheckedExpression[],
 ): CheckedExpression {
-  const { project } = scope;
-  const { name } = call.callee;
+  const script = scope.project.findResource('scripts', call.callee.name);
+  if (!script || call.qualifier === 'builtins') return rejectUnknownFunction(scope, call);
+  scope.mentionResource(script, call.callee, call.qualifier === 'scripts');
   const site = scope.getSite(call);
+  return { kind: 'scriptCall', handle: script.handle, arguments: checkedArguments, site };
+}
 
-  const script = call.qualifier === 'builtins' ? undefined : project.findResource('scripts', name);
-  if (script) {
-    scope.mentionResource(script, call.callee, call.qualifier === 'scripts');
-    const scriptArguments = call.arguments.map((argument) => checkExpression(scope, argument));
-    return { kind: 'scriptCall', handle: script.handle, arguments: scriptArguments, site };
-  }
-
-  const signature = call.qualifier === 'scripts' ? undefined : project.builtins.get(name);
-  if (signature?.kind !== 'function') return rejectUnknownFunction(scope, call);
-
-  const checkedArguments = call.arguments.map((argument, index) => {
-    const parameter = getParameter(signature, index);
-    // `choose` passes one of its arguments on to the position of the call.
-    return checkExpression(scope, argument, name === 'choose' ? expectedType : parameter?.type);
-  });
+export function resolveBuiltinCall(
+  scope: FunctionScope,
+  call: ExpressionOf<'call'>,
+  signature: FunctionSignature,
+  checkedArguments: CheckedExpression[],
+): CheckedExpression {
   const actual = checkedArguments.length;
   const expected = findExpectedCount(signature, actual);
   if (expected !== undefined) {
-    return scope.reject('wrongArgumentCount', call, { name, expected, actual });
+    return scope.reject('wrongArgumentCount', call, { name: signature.name, expected, actual });
   }
-
+  const site = scope.getSite(call);
   const checkedCall = {
     kind: 'builtinCall',
     signature,
     arguments: checkedArguments,
     site,
   } as const;
-  project.keyUsage.addCall(checkedCall);
+  scope.project.keyUsage.addCall(checkedCall);
   return checkedCall;
 }

@@ -1,6 +1,6 @@
 import type { Expression, ExpressionOf } from '../parser/syntaxTree';
-import type { ValueType } from '../signatures';
-import { checkCall } from './calls';
+import { getParameter, type ValueType } from '../signatures';
+import { findBuiltinFunction, resolveBuiltinCall, resolveScriptCall } from './calls';
 import type { CheckedExpression } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
 import { resolveInstanceVariable, resolveName, resolveQualifiedName } from './names';
@@ -49,6 +49,26 @@ function checkIndex(scope: FunctionScope, expression: ExpressionOf<'index'>): Ch
     return scope.reject('unknownFunction', expression, { name: getterName });
   }
   return { kind: 'builtinCall', signature, setter, arguments: [owner, ...indices], site };
+}
+
+function checkCall(
+  scope: FunctionScope,
+  call: ExpressionOf<'call'>,
+  expectedType?: ValueType,
+): CheckedExpression {
+  const signature = findBuiltinFunction(scope, call);
+  const checkedArguments = call.arguments.map((argument, index) => {
+    const parameterType = signature && getParameter(signature, index)?.type;
+    // `choose` passes one of its arguments on to the position of the call.
+    return checkExpression(
+      scope,
+      argument,
+      signature?.name === 'choose' ? expectedType : parameterType,
+    );
+  });
+  return signature
+    ? resolveBuiltinCall(scope, call, signature, checkedArguments)
+    : resolveScriptCall(scope, call, checkedArguments);
 }
 
 /** In a comparison with a built-in variable, the other side is expected to have its type. */

@@ -1,4 +1,4 @@
-import type { Site } from '../checker/checkedTree';
+import type { CheckedExpression, CheckedStatement, Site } from '../checker/checkedTree';
 import type { ProgramContext } from './ProgramContext';
 import type { SupportFunctionName } from './runtimeContract';
 
@@ -35,6 +35,14 @@ export class FunctionContext {
     readonly program: ProgramContext,
     readonly options: { isScript: boolean; isVariadic: boolean },
   ) {}
+
+  generateExpression(expression: CheckedExpression): string {
+    return this.program.dispatchers.generateExpression(this, expression);
+  }
+
+  generateStatements(body: CheckedStatement[]): string {
+    return this.program.dispatchers.generateStatements(this, body);
+  }
 
   useLocal(name: string): string {
     this.localNames.add(name);

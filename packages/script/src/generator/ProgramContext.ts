@@ -1,5 +1,17 @@
-import type { CheckedFunction, Site } from '../checker/checkedTree';
+import type {
+  CheckedExpression,
+  CheckedFunction,
+  CheckedStatement,
+  Site,
+} from '../checker/checkedTree';
+import type { FunctionContext } from './FunctionContext';
 import type { SupportFunctionName } from './runtimeContract';
+
+/** The functions that select a generator by a node's kind. Importing them would be circular. */
+interface Dispatchers {
+  generateExpression(context: FunctionContext, expression: CheckedExpression): string;
+  generateStatements(context: FunctionContext, body: CheckedStatement[]): string;
+}
 
 /** The generator's state that all functions of a program share. */
 export class ProgramContext {
@@ -7,7 +19,10 @@ export class ProgramContext {
   /** Maps each program-level variable to its initializer. */
   readonly bindings = new Map<string, string>();
 
-  constructor(readonly scripts: readonly CheckedFunction[]) {}
+  constructor(
+    readonly scripts: readonly CheckedFunction[],
+    readonly dispatchers: Dispatchers,
+  ) {}
 
   /** Returns the id by which generated code reports an error at `site`. */
   addSite(site: Site): number {

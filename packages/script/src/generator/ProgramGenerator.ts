@@ -1,8 +1,10 @@
 import type { CheckedFunction, Site } from '../checker/checkedTree';
 import { getScriptFunctionName } from './calls';
+import { generateExpression } from './expressions';
 import { generateHandler, generateScript } from './functions';
 import { ProgramContext } from './ProgramContext';
 import { LIMIT_CHECK_INTERVAL } from './runtimeContract';
+import { generateStatements } from './statements';
 
 /**
  * Generates one JavaScript source for checked scripts and event handlers. The source reaches only
@@ -15,7 +17,7 @@ export class ProgramGenerator {
 
   /** `scripts` is indexed by handle. */
   constructor(scripts: readonly CheckedFunction[]) {
-    this.context = new ProgramContext(scripts);
+    this.context = new ProgramContext(scripts, { generateExpression, generateStatements });
     this.scriptCodes = scripts.map((_script, handle) => generateScript(this.context, handle));
   }
 

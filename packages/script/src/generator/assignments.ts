@@ -8,12 +8,17 @@ import { getRootVariable, isAssignable } from '../checker/treeQueries';
 import { getStaticType } from '../checker/types';
 import { hasSideEffects } from './analysis';
 import { generateBuiltinCall } from './calls';
-import { generateArgument, generateNumber, generateUnchecked, generateValue } from './conversions';
+import {
+  generateArgument,
+  generateNameArgument,
+  generateNumber,
+  generateUnchecked,
+  generateValue,
+} from './conversions';
 import type { FunctionContext } from './FunctionContext';
 import {
   generateBuiltinWrite,
   generateInstance,
-  generateNameArgument,
   generateReference,
   isPlainVariable,
 } from './variables';

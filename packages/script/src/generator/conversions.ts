@@ -5,9 +5,12 @@ import type { CheckedExpression, StaticType } from '../checker/checkedTree';
 import { getStaticType, toStaticType } from '../checker/types';
 import type { ValueType } from '../signatures';
 import { isAlwaysFinite, isBoolean, mayBeUnset } from './analysis';
-import { generateExpression } from './expressions';
 import type { FunctionContext } from './FunctionContext';
-import { generateNameArgument } from './variables';
+
+/** Returns the name that an error about `expression` mentions, as zero or one argument. */
+export function generateNameArgument(expression: CheckedExpression): string[] {
+  return 'name' in expression && expression.name ? [JSON.stringify(expression.name)] : [];
+}
 
 /** Returns `(test ? value : failure)`, where `code` is evaluated once. */
 function generateGuard(
@@ -34,7 +37,7 @@ function generateRejection(
 
 /** Generates a script value, or undefined for a variable that is unset. */
 export function generateUnchecked(context: FunctionContext, expression: CheckedExpression): string {
-  const code = generateExpression(context, expression);
+  const code = context.generateExpression(expression);
   return isBoolean(expression) ? `(${code} ? 1 : 0)` : code;
 }
 
@@ -87,7 +90,7 @@ export function generateFinite(context: FunctionContext, expression: CheckedExpr
 
 /** Generates a JavaScript boolean. */
 export function generateCondition(context: FunctionContext, expression: CheckedExpression): string {
-  if (isBoolean(expression)) return generateExpression(context, expression);
+  if (isBoolean(expression)) return context.generateExpression(expression);
   return `(${generateNumber(context, expression)} > 0.5)`;
 }
 

@@ -3,7 +3,6 @@ import { getScriptFunctionName } from './calls';
 import { FunctionContext } from './FunctionContext';
 import { generateEntryCheck } from './limitChecks';
 import type { ProgramContext } from './ProgramContext';
-import { generateStatements } from './statements';
 
 const HANDLER_PARAMETERS = ['self', 'other'];
 const SCRIPT_PARAMETERS = [...HANDLER_PARAMETERS, 'callDepth'];
@@ -14,7 +13,7 @@ function generateVar(names: string[]): string {
 }
 
 function generateBody(context: FunctionContext, body: CheckedStatement[]): string {
-  const statements = generateStatements(context, body);
+  const statements = context.generateStatements(body);
   const names = [...context.localNames, ...context.temporaryNames];
   return generateVar(names) + generateEntryCheck(context) + statements;
 }
@@ -44,7 +43,7 @@ ${prologue}${generateBody(context, body)}return 0;
 /** Generates the function that `after` schedules. It keeps the current values of the locals. */
 export function generateCallback(outer: FunctionContext, body: CheckedStatement[]): string {
   const context = new FunctionContext(outer.program, { ...outer.options, isScript: false });
-  const statements = generateStatements(context, body);
+  const statements = context.generateStatements(body);
   const localNames = [...context.localNames].map((name) => outer.useLocal(name));
   const parameters = [...HANDLER_PARAMETERS, ...localNames];
   const values = [outer.block.self, outer.block.other, ...localNames];

@@ -2,13 +2,12 @@ import type { CheckedStatement, CheckedStatementOf } from '../checker/checkedTre
 import { generateCondition, generateNumber } from './conversions';
 import type { FunctionContext } from './FunctionContext';
 import { generateTimedBody } from './limitChecks';
-import { generateStatements } from './statements';
 
 /** `continue` leaves a labelled block, so that the code after the body still runs. */
 function generateLoopBody(context: FunctionContext, body: CheckedStatement[]): string {
   const label = context.allocateLabel();
   const jumps = { break: 'break;', continue: `break ${label};` };
-  return `${label}: {\n${context.scopeBlock(jumps, () => generateStatements(context, body))}}\n`;
+  return `${label}: {\n${context.scopeBlock(jumps, () => context.generateStatements(body))}}\n`;
 }
 
 export function generateWhile(context: FunctionContext, loop: CheckedStatementOf<'while'>): string {

@@ -1,8 +1,13 @@
 import type { CheckedExpression, CheckedExpressionOf, StaticType } from '../checker/checkedTree';
 import { getStaticType } from '../checker/types';
-import { generateCondition, generateNumber, generateTyped, generateValue } from './conversions';
+import {
+  generateCondition,
+  generateNameArgument,
+  generateNumber,
+  generateTyped,
+  generateValue,
+} from './conversions';
 import type { FunctionContext } from './FunctionContext';
-import { generateNameArgument } from './variables';
 
 type Binary = CheckedExpressionOf<'binary'>;
 

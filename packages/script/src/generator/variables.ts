@@ -1,5 +1,5 @@
 import type { CheckedExpression, CheckedExpressionOf, Owner } from '../checker/checkedTree';
-import { generateNumber } from './conversions';
+import { generateNameArgument, generateNumber } from './conversions';
 import type { FunctionContext } from './FunctionContext';
 import { getVariableKey } from './runtimeContract';
 
@@ -9,11 +9,6 @@ export type PlainVariable = CheckedExpressionOf<
 
 export function isPlainVariable(expression: CheckedExpression): expression is PlainVariable {
   return ['local', 'argument', 'globalVariable', 'instanceVariable'].includes(expression.kind);
-}
-
-/** Returns the name that an error about `expression` mentions, as zero or one argument. */
-export function generateNameArgument(expression: CheckedExpression): string[] {
-  return 'name' in expression && expression.name ? [JSON.stringify(expression.name)] : [];
 }
 
 export function generateInstance(context: FunctionContext, owner: Owner): string {

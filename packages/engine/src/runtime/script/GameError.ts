@@ -14,6 +14,7 @@ export type GameErrorCode =
   | 'noSuchResource' // expected: 'sprite', 'room', 'list' and so on, actual: the handle
   | 'requires3dRoom'
   | 'requiresDrawEvent'
+  | 'requiresWorldDrawEvent'
   | 'infiniteLoop'
   | 'callDepthExceeded'
   | 'tooManyInstances' // limit

@@ -78,6 +78,8 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
   noSuchResource: ({ expected, actual }) => `There is no ${expected} with the number ${actual}.`,
   requires3dRoom: () => '3D only works in a 3D room. Turn on 3D mode in the room’s settings.',
   requiresDrawEvent: () => 'Drawing only works in a Draw event.',
+  requiresWorldDrawEvent: () =>
+    '3D shapes cannot be drawn on the HUD. Draw them in the Draw event of an object that is not a HUD object.',
   infiniteLoop: () => 'The game stopped responding for 5 seconds: possible infinite loop.',
   callDepthExceeded: () => 'A script or event keeps starting itself and never finishes.',
   tooManyInstances: ({ limit }) => `A room can hold up to ${formatCount(limit)} instances at once.`,
