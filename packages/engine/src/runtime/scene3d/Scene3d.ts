@@ -1,7 +1,7 @@
 import type { Rectangle } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
-import { toAlpha, toColor } from '../drawing/Painter';
+import { toAlpha, toColor } from '../drawing/paints';
 import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
 import type { Point } from '../geometry/Box';
 import { type Camera, VIEW_MARGIN } from './camera/camera';

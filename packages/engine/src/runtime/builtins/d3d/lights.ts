@@ -1,4 +1,4 @@
-import { toColor } from '../../drawing/Painter';
+import { toColor } from '../../drawing/paints';
 import { getUnitVector } from '../../scene3d/geometry/vector';
 import { createFog } from '../../scene3d/shading/fog';
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
