@@ -5,6 +5,7 @@ import { BlendMode, DrawList, FILLED } from '../drawList';
 import type { Game } from '../Game';
 import type { Bounds, Point } from '../geometry/Box';
 import type { Layer } from '../rooms/Layer';
+import { renderRoomScene } from '../scene3d/renderRoomScene';
 import type { Scene3d } from '../scene3d/Scene3d';
 import { compareDrawOrder } from './DrawOrder';
 import { drawScoreDisplay } from './scoreDisplay';
@@ -72,7 +73,7 @@ export class FrameRecorder {
     this.overlayList.clear();
     this.drawLayer(room.world, this.overlayList, UNBOUNDED, scene);
     room.particles.forEachVisible(UNBOUNDED, scene.addParticle.bind(scene));
-    scene.render(this.drawList, screenBounds.right, screenBounds.bottom);
+    renderRoomScene(this.game, scene, this.drawList);
     this.drawList.drawNestedList(this.overlayList);
   }
 

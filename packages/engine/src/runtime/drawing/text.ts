@@ -1,6 +1,7 @@
 import { type Color, LINE_HEIGHT_RATIO } from '../drawList';
 import type { Game } from '../Game';
 import type { Painter } from './Painter';
+import { wrapText } from './wrapText';
 
 export interface TextLayout {
   readonly lines: readonly string[];
@@ -13,33 +14,9 @@ function measureLine({ host, painter }: Game, line: string): number {
   return host.measureText(line, painter.fontSize, painter.font);
 }
 
-/** A line may break after a space or hyphen, and between Chinese or Japanese characters. */
-const BREAKABLE_SEGMENT =
-  /[\u3040-\u9fff][\u3001-\u303f\uff01-\uff1f]* *|[^ \-\u3040-\u9fff]+-* *|[ -]+/g;
-
-function wrapParagraph(game: Game, paragraph: string, maxWidth: number): string[] {
-  const lines: string[] = [];
-  let line = '';
-  let lineWidth = 0;
-  for (const segment of paragraph.match(BREAKABLE_SEGMENT) ?? []) {
-    if (line !== '' && lineWidth + measureLine(game, segment.trimEnd()) > maxWidth) {
-      lines.push(line.trimEnd());
-      line = '';
-      lineWidth = 0;
-    }
-    line += segment;
-    lineWidth += measureLine(game, segment);
-  }
-  return [...lines, line];
-}
-
 /** A negative `lineSpacing` means the font's own, and a `maxWidth` of 0 or less means no wrapping. */
 export function layOutText(game: Game, text: string, lineSpacing = -1, maxWidth = -1): TextLayout {
-  const paragraphs = text.includes('\n') || text.includes('\r') ? text.split(/\r\n?|\n/) : [text];
-  const lines =
-    maxWidth > 0
-      ? paragraphs.flatMap((paragraph) => wrapParagraph(game, paragraph, maxWidth))
-      : paragraphs;
+  const lines = wrapText(text, maxWidth, (line) => measureLine(game, line));
   const lineHeight = game.painter.fontSize * LINE_HEIGHT_RATIO;
   const spacing = lineSpacing < 0 ? lineHeight : lineSpacing;
   return { lines, lineSpacing: spacing, height: (lines.length - 1) * spacing + lineHeight };

@@ -39,6 +39,8 @@ export class Instance {
   friction = 0;
   gravity = 0;
   gravityDirection = 270;
+  /** While true only `setMotion` turns the instance, so it can slide along a wall and face it. */
+  isDirectionLocked = false;
 
   imageAlpha = 1;
   imageBlend: Color = WHITE;
@@ -217,6 +219,6 @@ export class Instance {
     this.polarHorizontalSpeed = horizontalSpeed;
     this.polarVerticalSpeed = verticalSpeed;
     this.polarSpeed = Math.sqrt(horizontalSpeed * horizontalSpeed + verticalSpeed * verticalSpeed);
-    this.polarDirection = getDirection(horizontalSpeed, verticalSpeed);
+    if (!this.isDirectionLocked) this.polarDirection = getDirection(horizontalSpeed, verticalSpeed);
   }
 }

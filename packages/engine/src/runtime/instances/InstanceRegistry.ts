@@ -129,7 +129,7 @@ export class InstanceRegistry {
   changeType(instance: Instance, type: ObjectType): void {
     instance.group.removeInstance(instance);
     this.getGroup(type).restoreInstance(instance);
-    instance.isBlockedByAllSolids = false;
+    instance.isBlockedByAllSolids = instance.isDirectionLocked = false;
     instance.animation.setPosition(0);
     applyObjectSettings(instance);
   }

@@ -1,22 +1,11 @@
 import { Particles } from '../drawing/Particles';
 import type { GameDefinition, RoomDefinition } from '../GameDefinition';
-import { NO_RESOURCE } from '../handles';
 import { InstanceRegistry } from '../instances/InstanceRegistry';
 import type { Resources } from '../Resources';
 import { Scene3d } from '../scene3d/Scene3d';
 import { Backdrop } from './Backdrop';
 import { Layer } from './Layer';
 import { View } from './View';
-
-function createScene(room: RoomDefinition, resources: Resources): Scene3d {
-  const { width, height, backgroundColor, backgroundIndex } = room;
-  if (backgroundIndex === NO_RESOURCE) return new Scene3d({ width, height, backgroundColor });
-  const ground = {
-    texture: resources.getBackgroundFrame(backgroundIndex),
-    isTiled: resources.getBackground(backgroundIndex).tile,
-  };
-  return new Scene3d({ width, height, backgroundColor, ground });
-}
 
 /** The state that lasts from the start of a room until the next room change. */
 export class Room {
@@ -48,7 +37,7 @@ export class Room {
     this.hud = new Layer(this.view, resources);
     this.instances = new InstanceRegistry(objectCount, this.world, this.hud, firstInstanceId);
     this.particles = new Particles(this.world.clock);
-    this.scene3d = definition.is3d ? createScene(definition, resources) : undefined;
+    this.scene3d = definition.is3d ? new Scene3d(definition) : undefined;
     this.ticksPerSecond = gameDefinition.settings.fps;
   }
 

@@ -127,6 +127,22 @@ export const INPUT_BUILTINS: readonly Builtin[] = [
       'The y in the room where a finger is, or last was. For a HUD object it is the y on the screen.',
     example: 'y = mouse_y;',
   }),
+  defineFunction({
+    name: 'window_mouse_get_x',
+    parameters: [],
+    returns: 'number',
+    call: (game) => game.touchscreen.position.x,
+    description: 'Returns the x on the screen, not in the room, where a finger is or last was.',
+    example: 'is_on_left = window_mouse_get_x() < view_wview / 2;',
+  }),
+  defineFunction({
+    name: 'window_mouse_get_y',
+    parameters: [],
+    returns: 'number',
+    call: (game) => game.touchscreen.position.y,
+    description: 'Returns the y on the screen, not in the room, where a finger is or last was.',
+    example: 'is_at_top = window_mouse_get_y() < view_hview / 2;',
+  }),
   defineVariable({
     name: 'mouse_button',
     type: 'number',

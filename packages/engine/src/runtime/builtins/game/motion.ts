@@ -1,13 +1,10 @@
-import { findOverlapsAt } from '../../collisions/queries';
-import type { Game } from '../../Game';
 import { getCosine, getDirection, getSine } from '../../geometry/angles';
 import { ALL_INSTANCES } from '../../handles';
-import type { Instance } from '../../instances/Instance';
 import { bounceInstance } from '../../motion/bounce';
 import { moveOutside, moveToContact } from '../../motion/contactMoves';
+import { moveToRandomPosition } from '../../motion/moveToRandomPosition';
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
 
-const MAX_RANDOM_POSITION_ATTEMPTS = 100;
 const SNAP_TOLERANCE = 0.001;
 
 const GRID = declareNumbers('hsnap', 'vsnap');
@@ -26,23 +23,6 @@ function isSnapped(coordinate: number, cellSize: number): boolean {
 function wrapCoordinate(coordinate: number, roomLength: number, margin: number): number {
   if (coordinate < -margin) return coordinate + roomLength + 2 * margin;
   return coordinate > roomLength + margin ? coordinate - roomLength - 2 * margin : coordinate;
-}
-
-function getRandomCoordinate(game: Game, min: number, max: number, cellSize: number): number {
-  const step = Math.max(1, cellSize);
-  const firstCell = Math.ceil(min / step);
-  const cellCount = Math.max(1, Math.floor(max / step) - firstCell + 1);
-  return (firstCell + game.script.random.nextIndex(cellCount)) * step;
-}
-
-function moveToRandomPosition(game: Game, self: Instance, cellWidth: number, cellHeight: number) {
-  const { offsetLeft, offsetTop, offsetRight, offsetBottom } = self.getBox();
-  const { width, height } = self.group.layer.size;
-  for (let attempt = 0; attempt < MAX_RANDOM_POSITION_ATTEMPTS; attempt++) {
-    const x = getRandomCoordinate(game, -offsetLeft, width - offsetRight, cellWidth);
-    const y = getRandomCoordinate(game, -offsetTop, height - offsetBottom, cellHeight);
-    if (findOverlapsAt(game.room, self, x, y, 'solid').length === 0) return self.setPosition(x, y);
-  }
 }
 
 export const MOTION_FUNCTIONS: readonly Builtin[] = [
