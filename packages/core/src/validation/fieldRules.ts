@@ -29,106 +29,108 @@ import {
 import { ValidationError, type ValidationErrorCode } from './ValidationError';
 import { formatValue, MEDIA_URI_PATTERN } from './values';
 
-// Each class holds the rules of one model type's scalar fields. Names, references and lists depend
-// on the rest of the project, and have their own functions.
+// These are the rules of each model type's scalar fields. Names, references and lists depend on the
+// rest of the project, and have their own functions.
+
+type RuleClass = new () => object;
+
+/**
+ * Returns a class with `decoratorsByField` applied. They are called as functions because
+ * class-validator needs legacy decorator semantics, which Playwright's compiler does not offer.
+ */
+function defineRules(decoratorsByField: Record<string, PropertyDecorator[]>): RuleClass {
+  // eslint-disable-next-line @typescript-eslint/no-extraneous-class -- it is decorated below
+  class Rules {}
+  for (const [fieldName, decorators] of Object.entries(decoratorsByField)) {
+    for (const decorateField of decorators) decorateField(Rules.prototype, fieldName);
+  }
+  return Rules;
+}
 
 function reportAs(code: ValidationErrorCode): ValidationOptions {
   return { context: { code } };
 }
 
-function IsNumberInRange(min: number, max: number, code: ValidationErrorCode): PropertyDecorator {
-  return (target, fieldName) => {
-    IsNumber({}, reportAs(code))(target, fieldName);
-    Min(min, reportAs(code))(target, fieldName);
-    Max(max, reportAs(code))(target, fieldName);
-  };
+function requireNumber(min: number, max: number, code: ValidationErrorCode): PropertyDecorator[] {
+  return [IsNumber({}, reportAs(code)), Min(min, reportAs(code)), Max(max, reportAs(code))];
 }
 
-function IsIntInRange(min: number, max: number, code: ValidationErrorCode): PropertyDecorator {
-  return (target, fieldName) => {
-    IsInt(reportAs(code))(target, fieldName);
-    IsNumberInRange(min, max, code)(target, fieldName);
-  };
+function requireInteger(min: number, max: number, code: ValidationErrorCode): PropertyDecorator[] {
+  return [IsInt(reportAs(code)), ...requireNumber(min, max, code)];
 }
 
-function IsBoundedNumber(): PropertyDecorator {
-  return IsNumberInRange(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 'invalidNumber');
-}
+const ANY_NUMBER = requireNumber(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 'invalidNumber');
+const ANY_INTEGER = requireInteger(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 'invalidInteger');
 
-function IsBoundedInt(): PropertyDecorator {
-  return IsIntInRange(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 'invalidInteger');
-}
+export const SettingsRules = defineRules({
+  title: [
+    Matches(/\S/, reportAs('invalidTitle')),
+    MaxLength(MAX_NAME_LENGTH, reportAs('invalidTitle')),
+  ],
+  orientation: [IsIn(ORIENTATIONS)],
+  fps: requireInteger(MIN_GAME_FPS, MAX_GAME_FPS, 'invalidGameFps'),
+  startScore: ANY_INTEGER,
+  startLives: requireInteger(0, MAX_NUMBER_MAGNITUDE, 'invalidLives'),
+  scaling: [IsIn(SCALING_MODES)],
+  showScore: [IsBoolean()],
+  showLives: [IsBoolean()],
+});
 
-export class SettingsRules {
-  @Matches(/\S/, reportAs('invalidTitle'))
-  @MaxLength(MAX_NAME_LENGTH, reportAs('invalidTitle'))
-  title: unknown;
-  @IsIn(ORIENTATIONS) orientation: unknown;
-  @IsIntInRange(MIN_GAME_FPS, MAX_GAME_FPS, 'invalidGameFps') fps: unknown;
-  @IsBoundedInt() startScore: unknown;
-  @IsIntInRange(0, MAX_NUMBER_MAGNITUDE, 'invalidLives') startLives: unknown;
-  @IsIn(SCALING_MODES) scaling: unknown;
-  @IsBoolean() showScore: unknown;
-  @IsBoolean() showLives: unknown;
-}
+export const SpriteRules = defineRules({
+  originX: ANY_INTEGER,
+  originY: ANY_INTEGER,
+  animFps: requireNumber(0, MAX_ANIMATION_FPS, 'invalidAnimationFps'),
+});
 
-export class SpriteRules {
-  @IsBoundedInt() originX: unknown;
-  @IsBoundedInt() originY: unknown;
-  @IsNumberInRange(0, MAX_ANIMATION_FPS, 'invalidAnimationFps') animFps: unknown;
-}
+export const CollisionBoxRules = defineRules({
+  x: ANY_NUMBER,
+  y: ANY_NUMBER,
+  width: requireNumber(1, MAX_IMAGE_SIZE, 'invalidCollisionBox'),
+  height: requireNumber(1, MAX_IMAGE_SIZE, 'invalidCollisionBox'),
+});
 
-export class CollisionBoxRules {
-  @IsBoundedNumber() x: unknown;
-  @IsBoundedNumber() y: unknown;
-  @IsNumberInRange(1, MAX_IMAGE_SIZE, 'invalidCollisionBox') width: unknown;
-  @IsNumberInRange(1, MAX_IMAGE_SIZE, 'invalidCollisionBox') height: unknown;
-}
+export const SoundRules = defineRules({
+  fileUri: [Matches(MEDIA_URI_PATTERN)],
+  kind: [IsIn(SOUND_KINDS)],
+  volume: requireNumber(0, 1, 'invalidVolume'),
+  loop: [IsBoolean()],
+  durationMs: requireNumber(0, MAX_NUMBER_MAGNITUDE, 'invalidData'),
+});
 
-export class SoundRules {
-  @Matches(MEDIA_URI_PATTERN) fileUri: unknown;
-  @IsIn(SOUND_KINDS) kind: unknown;
-  @IsNumberInRange(0, 1, 'invalidVolume') volume: unknown;
-  @IsBoolean() loop: unknown;
-  @IsNumberInRange(0, MAX_NUMBER_MAGNITUDE, 'invalidData') durationMs: unknown;
-}
+export const BackgroundRules = defineRules({
+  fileUri: [Matches(MEDIA_URI_PATTERN)],
+  tile: [IsBoolean()],
+  fitsHeight: [IsOptional(), IsBoolean()],
+  hSpeed: ANY_NUMBER,
+  vSpeed: ANY_NUMBER,
+});
 
-export class BackgroundRules {
-  @Matches(MEDIA_URI_PATTERN) fileUri: unknown;
-  @IsBoolean() tile: unknown;
-  @IsOptional() @IsBoolean() fitsHeight: unknown;
-  @IsBoundedNumber() hSpeed: unknown;
-  @IsBoundedNumber() vSpeed: unknown;
-}
+export const ObjectRules = defineRules({
+  visible: [IsBoolean()],
+  solid: [IsBoolean()],
+  depth: ANY_INTEGER,
+  isOneWay: [IsBoolean()],
+  isHud: [IsBoolean()],
+});
 
-export class ObjectRules {
-  @IsBoolean() visible: unknown;
-  @IsBoolean() solid: unknown;
-  @IsBoundedInt() depth: unknown;
-  @IsBoolean() isOneWay: unknown;
-  @IsBoolean() isHud: unknown;
-}
+export const RoomRules = defineRules({
+  width: requireInteger(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidRoomSize'),
+  height: requireInteger(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidRoomSize'),
+  gridSize: requireInteger(1, MAX_ROOM_SIZE, 'invalidGridSize'),
+  is3d: [IsBoolean()],
+  startCode: [IsString()],
+  backgroundColor: [Matches(/^#[0-9a-f]{6}$/i, reportAs('invalidColor'))],
+});
 
-export class RoomRules {
-  @IsIntInRange(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidRoomSize') width: unknown;
-  @IsIntInRange(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidRoomSize') height: unknown;
-  @IsIntInRange(1, MAX_ROOM_SIZE, 'invalidGridSize') gridSize: unknown;
-  @IsBoolean() is3d: unknown;
-  @IsString() startCode: unknown;
-  @Matches(/^#[0-9a-f]{6}$/i, reportAs('invalidColor')) backgroundColor: unknown;
-}
+export const ViewSizeRules = defineRules({
+  width: requireInteger(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidViewSize'),
+  height: requireInteger(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidViewSize'),
+});
 
-export class ViewSizeRules {
-  @IsIntInRange(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidViewSize') width: unknown;
-  @IsIntInRange(MIN_ROOM_SIZE, MAX_ROOM_SIZE, 'invalidViewSize') height: unknown;
-}
-
-export class ScriptRules {
-  @IsString() code: unknown;
-}
+export const ScriptRules = defineRules({ code: [IsString()] });
 
 /** Throws for the first field of `fields` that breaks a rule of `Rules`. */
-export function assertFields(Rules: new () => object, fields: object): void {
+export function assertFields(Rules: RuleClass, fields: object): void {
   const [failure] = validateSync(Object.assign(new Rules(), fields), { stopAtFirstError: true });
   if (!failure) return;
   const [context] = Object.values<{ code: ValidationErrorCode }>(failure.contexts ?? {});
