@@ -1,4 +1,5 @@
 import {
+  type Declarator,
   type Expression,
   type Identifier,
   parseProgram,
@@ -12,6 +13,11 @@ function listNodes(value: unknown): SyntaxNode[] {
   if (typeof value !== 'object' || value === null) return [];
   const descendants = Object.values(value).flatMap(listNodes);
   return 'kind' in value ? [value as SyntaxNode, ...descendants] : descendants;
+}
+
+/** A `var` applies from the end of its initializer on. */
+function isInScope(use: Identifier, declarator: Declarator): boolean {
+  return use.name === declarator.name && use.start >= (declarator.value ?? declarator).end;
 }
 
 function collectIdentifiers(code: string): Set<string> {
@@ -33,15 +39,13 @@ export function renameConflictingLocals(code: string, otherCode: string): string
   const nodes = listNodes(parseProgram(code).tree?.body);
   const declarators = nodes.flatMap((node) => (node.kind === 'var' ? node.declarators : []));
   const otherNames = collectIdentifiers(otherCode);
-  const localNames = new Set(declarators.map(({ name }) => name));
   const usedNames = new Set([...otherNames, ...collectIdentifiers(code)]);
 
-  const occurrences: Identifier[] = [
-    ...declarators,
-    ...nodes.filter((node) => node.kind === 'name'),
-  ];
-  return occurrences
-    .filter(({ name }) => localNames.has(name) && otherNames.has(name))
+  const localUses = nodes
+    .filter((node) => node.kind === 'name')
+    .filter((use) => declarators.some((declarator) => isInScope(use, declarator)));
+  return [...declarators, ...localUses]
+    .filter(({ name }) => otherNames.has(name))
     .sort((first, second) => second.start - first.start)
     .reduce(
       (text, { name, start }) =>

@@ -10,12 +10,12 @@ import {
 import type { FormatCall } from '../definition';
 
 // Built-ins are defined in the engine, which core cannot import. An engine test checks that these
-// two cover the name of every built-in variable and constant.
-const BUILTIN_NAME_PATTERN = /^(argument|(c|vk|fa|mb|image|sprite|bbox|room|view|mouse)_)/;
+// two cover the name of every built-in variable.
+const BUILTIN_NAME_PATTERN = /^(background|bbox|image|keyboard|mouse|room|sprite|view)_/;
 const BUILTIN_NAMES: ReadonlySet<string> = new Set(
   `x y z xstart ystart xprevious yprevious speed direction hspeed vspeed gravity gravity_direction
-   friction depth visible solid id object_index alarm room score lives health current_time fps
-   all noone pi builtins`.split(/\s+/),
+   friction depth visible solid id object_index mask_index instance_count alarm room score lives
+   health current_time delta_time fps`.split(/\s+/),
 );
 
 function isReservedName(name: string): boolean {

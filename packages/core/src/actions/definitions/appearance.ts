@@ -1,4 +1,5 @@
-import { formatAssignment } from '../code/expressions';
+import { MAX_ANIMATION_FPS } from '../../model';
+import { formatAssignment, formatOperand } from '../code/expressions';
 import { defineAction } from './defineAction';
 import { defineSetter } from './defineSetter';
 import { STEP_REQUIREMENT } from './eventRequirements';
@@ -57,18 +58,21 @@ export const APPEARANCE_ACTIONS = [
     noun: 'the frame',
     value: defineNumber('Frame', 0, { help: 'The first frame is 0.' }),
   }),
-  defineSetter({
+  defineAction({
     type: 'setAnimationSpeed',
     label: 'Animation speed',
     icon: 'play-speed',
     description: 'Play the sprite faster or slower, or hold it still.',
-    keywords: ['image_speed', 'frames', 'freeze'],
-    variable: 'image_speed',
-    noun: 'the animation speed',
-    value: defineNumber('Speed', 1, {
-      range: { min: 0, max: 4, step: 0.25 },
-      help: '0 stops it, 1 is normal and 2 is twice as fast.',
-    }),
+    keywords: ['image_speed', 'fps', 'freeze'],
+    parameters: {
+      framesPerSecond: defineNumber('Frames per second', 10, {
+        range: { min: 0, max: MAX_ANIMATION_FPS, step: 1 },
+      }),
+    },
+    supportsAppliesTo: true,
+    summary: 'Animate at {framesPerSecond} frames per second',
+    generateCode: ({ args }) =>
+      `image_speed = ${formatOperand(args.framesPerSecond)} / room_speed;`,
   }),
   defineAction({
     type: 'flipSprite',

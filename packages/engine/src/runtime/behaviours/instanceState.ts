@@ -1,0 +1,18 @@
+import type { Instance } from '../instances/Instance';
+
+/** Returns a getter for state that is created on first use and lasts as long as its instance. */
+export function createStateGetter<State>(
+  createState: (instance: Instance) => State,
+): (instance: Instance) => State {
+  const states = new WeakMap<Instance, State>();
+  return (instance) => {
+    let state = states.get(instance);
+    if (state === undefined) states.set(instance, (state = createState(instance)));
+    return state;
+  };
+}
+
+/** Returns the time in the room as `instance` experiences it: without pauses, unless it is HUD. */
+export function getElapsedSeconds(instance: Instance): number {
+  return instance.group.layer.clock.elapsedSeconds;
+}
