@@ -4,7 +4,7 @@ export type { ScriptBody, SourceDeclaration } from './checker/declarations';
 export * from './checker/mentions';
 export * from './checker/ProjectScope';
 export * from './generator/ProgramGenerator';
-export * from './generator/runtimeContract';
+export * from './runtimeContract';
 export { quoteString } from './lexer/literals';
 export * from './lexer/token';
 export * from './lexer/tokenize';

@@ -37,6 +37,8 @@ export interface ProblemDetails {
   expected?: string | number;
   actual?: string | number;
   limit?: number;
+  /** The token before a missing value; empty at the start of the source. */
+  precedingText?: string;
   /** The answer to "did you mean". */
   suggestion?: string;
 }

@@ -32,7 +32,7 @@ function listKnownNames(project: Project, scope: ProjectScope): string[] {
 }
 
 function generateSource(project: Project, checked: CheckedProject): string {
-  const generator = new ProgramGenerator(checked.scripts);
+  const generator = new ProgramGenerator(checked.scope, checked.scripts);
   const generateHandlers = (handlers: CheckedFunction[]) =>
     `[${handlers.map((handler) => generator.generateHandler(handler)).join(',\n')}]`;
 

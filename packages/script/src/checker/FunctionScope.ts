@@ -1,19 +1,20 @@
 import type { CheckProblemCode, ProblemDetails, SourceRange } from '../problem';
 import type { CheckedAssignment, CheckedExpression, LocalVariable, Site } from './checkedTree';
 import type { ProjectScope, ResourceSymbol } from './ProjectScope';
+import { getRootVariable } from './treeQueries';
+import type { ScriptType } from './TypeInference';
 
 export interface FunctionOptions {
   /** The source that ranges outside every fragment refer to. */
   sourceId?: number;
-  /** Only a script has arguments. */
-  isScript?: boolean;
+  /** Absent for an event handler, which has no arguments and no result. */
+  scriptType?: ScriptType;
   /** The variables that the handler's object declares. They hide resources of the same name. */
   declaredNames?: readonly string[];
 }
 
 /** The checker's state within one script or event handler. */
 export class FunctionScope {
-  readonly assignments: CheckedAssignment[] = [];
   argumentCount = 0;
   isVariadic = false;
 
@@ -63,9 +64,12 @@ export class FunctionScope {
     return { kind: 'local', name, variable, isAssigned, site: this.getSite(range) };
   }
 
-  recordAssignment(assignment: CheckedAssignment): void {
-    this.assignments.push(assignment);
-    const { target } = assignment;
+  recordAssignment({ target, operator, value }: CheckedAssignment): void {
+    const root = getRootVariable(target);
+    // A compound assignment fails unless it keeps the type that the target already has.
+    if ('variable' in root && !operator) {
+      this.project.types.addConstraint(root.variable, root === target ? value : 'array');
+    }
     if (target.kind === 'local' && !target.isAssigned) this.assignedLocals.push(target.variable);
   }
 

@@ -2,6 +2,7 @@ import type { CheckProblemCode, Problem, ProblemDetails } from '../problem';
 import { type BuiltinSignatures, RESOURCE_QUALIFIERS, type ResourceQualifier } from '../signatures';
 import type { Site } from './checkedTree';
 import { KeyUsage } from './KeyUsage';
+import { TypeInference } from './TypeInference';
 
 /** The names of a project's resources. A name's index is its handle. */
 export type ResourceNames = Record<ResourceQualifier, readonly { name: string }[]>;
@@ -27,6 +28,7 @@ export class ProjectScope {
   /** The instance, global and local variables that some code assigns. */
   readonly assignedNames = new Set<string>();
   readonly keyUsage = new KeyUsage();
+  readonly types = new TypeInference();
 
   private readonly resourcesByName = new Map<string, ResourceSymbol[]>();
 

@@ -50,7 +50,13 @@ export function resolveScriptCall(
   if (!script || call.qualifier === 'builtins') return rejectUnknownFunction(scope, call);
   scope.mentionResource(script, call.callee, call.qualifier === 'scripts');
   const site = scope.getSite(call);
-  return { kind: 'scriptCall', handle: script.handle, arguments: checkedArguments, site };
+  const { types } = scope.project;
+  const { arguments: variables, result } = types.getScriptType(script.handle);
+  // An omitted argument is 0.
+  variables.forEach((variable, index) =>
+    types.addConstraint(variable, checkedArguments[index] ?? 'number'),
+  );
+  return { kind: 'scriptCall', handle: script.handle, arguments: checkedArguments, result, site };
 }
 
 export function resolveBuiltinCall(
@@ -72,5 +78,8 @@ export function resolveBuiltinCall(
     site,
   } as const;
   scope.project.keyUsage.addCall(checkedCall);
+  scope.project.types.hasIndirectCalls ||= signature.parameters.some(
+    ({ type }) => type === 'script',
+  );
   return checkedCall;
 }

@@ -4,9 +4,8 @@ import { declareNames, type ScriptBody, type SourceDeclaration } from './declara
 import { type FunctionOptions, FunctionScope } from './FunctionScope';
 import type { ProjectScope } from './ProjectScope';
 import { checkStatements } from './statements';
-import { inferLocalTypes } from './types';
 
-/** Resolves the names in `body` and infers its types. Problems go to `project.problems`. */
+/** Resolves the names in `body`. Problems go to `project.problems`. */
 export function checkFunction(
   project: ProjectScope,
   body: Statement[],
@@ -14,7 +13,6 @@ export function checkFunction(
 ): CheckedFunction {
   const scope = new FunctionScope(project, options);
   const checkedBody = checkStatements(scope, body);
-  inferLocalTypes(scope.assignments);
   return { body: checkedBody, argumentCount: scope.argumentCount, isVariadic: scope.isVariadic };
 }
 
@@ -27,7 +25,7 @@ export function checkScripts(
   resourceScripts: readonly ScriptBody[],
   declarations: readonly SourceDeclaration[],
 ): CheckedFunction[] {
-  return declareNames(project, declarations, resourceScripts).map(({ sourceId, body }) =>
-    checkFunction(project, body, { sourceId, isScript: true }),
+  return declareNames(project, declarations, resourceScripts).map(({ sourceId, body }, handle) =>
+    checkFunction(project, body, { sourceId, scriptType: project.types.getScriptType(handle) }),
   );
 }

@@ -8,11 +8,15 @@ export type Site = [sourceId: number, start: number, end: number];
 
 export type StaticType = 'number' | 'string' | 'array' | 'unknown';
 
-export interface LocalVariable {
+/** The type of a local variable, or of a script's argument or result. */
+export interface TypeVariable {
+  /** Undefined until `inferTypes` finds a value that it can have. */
+  type?: StaticType;
+}
+
+export interface LocalVariable extends TypeVariable {
   /** Unique within a function. */
   index: number;
-  /** Undefined until `inferLocalTypes` finds an assignment. */
-  type?: StaticType;
 }
 
 /**
@@ -29,7 +33,7 @@ export type CheckedExpression = { site: Site } &
     | { kind: 'array'; elements: CheckedExpression[] }
     | { kind: 'instanceId'; owner: 'self' | 'other' }
     | { kind: 'local'; name: string; variable: LocalVariable; isAssigned: boolean }
-    | { kind: 'argument'; index: number }
+    | { kind: 'argument'; index: number; variable: TypeVariable }
     | { kind: 'argumentArray' }
     | { kind: 'argumentCount' }
     | { kind: 'globalVariable'; name: string }
@@ -48,7 +52,7 @@ export type CheckedExpression = { site: Site } &
         /** Makes an accessor such as `list[| 0]` assignable: takes `arguments`, then the value. */
         setter?: FunctionSignature;
       }
-    | { kind: 'scriptCall'; handle: number; arguments: CheckedExpression[] }
+    | { kind: 'scriptCall'; handle: number; arguments: CheckedExpression[]; result: TypeVariable }
     | { kind: 'unary'; operator: UnaryOperator; operand: CheckedExpression }
     | {
         kind: 'binary';

@@ -15,17 +15,19 @@ function resolveArgument(
   scope: FunctionScope,
   identifier: Identifier,
 ): CheckedExpression | undefined {
-  if (!scope.options.isScript) return undefined;
+  const { scriptType } = scope.options;
+  if (!scriptType) return undefined;
   const site = scope.getSite(identifier);
   if (identifier.name === 'argument' || identifier.name === 'argument_count') {
     scope.isVariadic = true;
+    scope.project.types.widenArguments(scriptType);
     return { kind: identifier.name === 'argument' ? 'argumentArray' : 'argumentCount', site };
   }
   const match = ARGUMENT_NAME_PATTERN.exec(identifier.name);
   if (!match) return undefined;
   const index = Number(match[1]);
   scope.argumentCount = Math.max(scope.argumentCount, index + 1);
-  return { kind: 'argument', index, site };
+  return { kind: 'argument', index, variable: scriptType.arguments[index], site };
 }
 
 /** Resolves a built-in variable or else a creator's variable of `owner`. */

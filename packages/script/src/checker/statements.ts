@@ -99,6 +99,8 @@ function checkStatement(
       return { kind: statement.kind, site };
     case 'return': {
       const value = statement.value && checkExpression(scope, statement.value);
+      const result = scope.options.scriptType?.result;
+      if (value && result) scope.project.types.addConstraint(result, value);
       return { kind: 'return', value, site };
     }
   }

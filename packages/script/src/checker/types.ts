@@ -1,6 +1,6 @@
 import type { ValueType } from '../signatures';
-import type { CheckedAssignment, CheckedExpression, StaticType } from './checkedTree';
-import { getDeclaredType, getRootVariable } from './treeQueries';
+import type { CheckedExpression, StaticType } from './checkedTree';
+import { getDeclaredType } from './treeQueries';
 
 /** `undefined` means that no value has been seen yet. */
 type InferredType = StaticType | undefined;
@@ -11,7 +11,7 @@ export function toStaticType(type: ValueType = 'any'): StaticType {
   return type === 'array' ? 'array' : 'number';
 }
 
-function joinTypes(first: InferredType, second: InferredType): InferredType {
+export function joinTypes(first: InferredType, second: InferredType): InferredType {
   if (!first || !second) return first ?? second;
   return first === second ? first : 'unknown';
 }
@@ -23,7 +23,7 @@ function getSumType(left: CheckedExpression, right: CheckedExpression): Inferred
   return knownType ?? joinTypes(types[0], types[1]);
 }
 
-function inferType(expression: CheckedExpression): InferredType {
+export function inferType(expression: CheckedExpression): InferredType {
   switch (expression.kind) {
     case 'constant':
       return typeof expression.value === 'number' ? 'number' : 'string';
@@ -36,7 +36,10 @@ function inferType(expression: CheckedExpression): InferredType {
     case 'update':
       return 'number';
     case 'local':
+    case 'argument':
       return expression.variable.type;
+    case 'scriptCall':
+      return expression.result.type;
     case 'generated':
       return expression.type;
     case 'binary':
@@ -51,28 +54,4 @@ function inferType(expression: CheckedExpression): InferredType {
 /** Returns the type that `expression` has whenever evaluating it does not fail. */
 export function getStaticType(expression: CheckedExpression): StaticType {
   return inferType(expression) ?? 'unknown';
-}
-
-function getAssignedType({ target, operator, value }: CheckedAssignment): InferredType {
-  if (target.kind === 'element') return 'array';
-  // A compound assignment fails unless it keeps the type that the target already has.
-  return inferType(operator ? target : value);
-}
-
-/**
- * Gives each local variable the type of all the values that are assigned to it, so that generated
- * code checks only the operands whose type is unknown.
- */
-export function inferLocalTypes(assignments: readonly CheckedAssignment[]): void {
-  let hasChanged = true;
-  while (hasChanged) {
-    hasChanged = false;
-    for (const assignment of assignments) {
-      const root = getRootVariable(assignment.target);
-      if (root.kind !== 'local') continue;
-      const type = joinTypes(root.variable.type, getAssignedType(assignment));
-      hasChanged ||= type !== root.variable.type;
-      root.variable.type = type;
-    }
-  }
 }

@@ -1,6 +1,6 @@
 import type { CheckedExpression, CheckedStatement, Site } from '../checker/checkedTree';
 import type { ProgramContext } from './ProgramContext';
-import type { SupportFunctionName } from './runtimeContract';
+import type { SupportFunctionName } from '../runtimeContract';
 
 /** What enclosing statements determine about the code being generated. */
 interface BlockState {

@@ -5,7 +5,7 @@ import type {
   Site,
 } from '../checker/checkedTree';
 import type { FunctionContext } from './FunctionContext';
-import type { SupportFunctionName } from './runtimeContract';
+import type { SupportFunctionName } from '../runtimeContract';
 
 /** The functions that select a generator by a node's kind. Importing them would be circular. */
 interface Dispatchers {

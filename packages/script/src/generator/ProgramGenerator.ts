@@ -1,9 +1,10 @@
 import type { CheckedFunction, Site } from '../checker/checkedTree';
+import type { ProjectScope } from '../checker/ProjectScope';
 import { getScriptFunctionName } from './calls';
 import { generateExpression } from './expressions';
 import { generateHandler, generateScript } from './functions';
 import { ProgramContext } from './ProgramContext';
-import { LIMIT_CHECK_INTERVAL } from './runtimeContract';
+import { LIMIT_CHECK_INTERVAL } from '../runtimeContract';
 import { generateStatements } from './statements';
 
 /**
@@ -15,8 +16,9 @@ export class ProgramGenerator {
   private readonly context: ProgramContext;
   private readonly scriptCodes: string[];
 
-  /** `scripts` is indexed by handle. */
-  constructor(scripts: readonly CheckedFunction[]) {
+  /** All code of `project` must be checked already. `scripts` is indexed by handle. */
+  constructor(project: ProjectScope, scripts: readonly CheckedFunction[]) {
+    project.types.inferTypes();
     this.context = new ProgramContext(scripts, { generateExpression, generateStatements });
     this.scriptCodes = scripts.map((_script, handle) => generateScript(this.context, handle));
   }

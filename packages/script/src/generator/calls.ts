@@ -41,7 +41,8 @@ export function generateScriptCall(
   context: FunctionContext,
   call: CheckedExpressionOf<'scriptCall'>,
 ): string {
-  context.failureSites.push(call.site);
+  // An error names its own site and the action that led to it, but not the scripts in between.
+  if (!context.options.isScript) context.failureSites.push(call.site);
   context.timedCalls.push({ site: call.site, cost: 1 });
   context.scriptCallSite = call.site;
 

@@ -1,7 +1,7 @@
 import type { CheckedExpression, CheckedExpressionOf, Owner } from '../checker/checkedTree';
 import { generateNameArgument, generateNumber } from './conversions';
 import type { FunctionContext } from './FunctionContext';
-import { getVariableKey } from './runtimeContract';
+import { getVariableKey } from '../runtimeContract';
 
 export type PlainVariable = CheckedExpressionOf<
   'local' | 'argument' | 'globalVariable' | 'instanceVariable'

@@ -191,9 +191,10 @@ function readPrimary(stream: TokenStream): Expression {
 }
 
 function rejectMissingExpression(stream: TokenStream): never {
+  const details = { precedingText: stream.peek(-1).text };
   // After `x =` and a line break, the fault is on the unfinished line and not on the next one.
   if (stream.peekSymbol() !== '' && stream.isAtLineStart()) {
-    stream.reject('expectedExpression', stream.peek(-1));
+    stream.reject('expectedExpression', stream.peek(-1), details);
   }
-  return stream.rejectToken('expectedExpression');
+  return stream.rejectToken('expectedExpression', details);
 }

@@ -11,7 +11,7 @@ function compileActions(actions) {
 
 describe('compile problems', () => {
   it.each([
-    ['x = ;', 'A value is missing here.'],
+    ['x = ;', 'A value is missing after “=”.'],
     ['x == 1', 'To set a variable, use a single “=”.'],
     ['if (x > 1 { }', '“)” is missing before “{”.'],
     [

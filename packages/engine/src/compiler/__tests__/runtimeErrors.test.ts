@@ -46,6 +46,15 @@ describe('runtime errors', () => {
     },
   );
 
+  it.each(['half("4");', 'script_execute(half, "4");', 'half(half(4) ? "4" : 4);'])(
+    'checks the argument of %s in the script',
+    (call) => {
+      const scripts = { half: 'return argument0 / 2;' };
+
+      expect(findCodeError(`half(4); ${call}`, { scripts }).code).toBe('wrongType');
+    },
+  );
+
   it('suggests a variable that the project assigns', () => {
     expect(findCodeError('energy = 1; a = enrgy;').message).toBe(
       'The variable “enrgy” has no value yet. Did you mean “energy”?',

@@ -19,6 +19,16 @@ describe('scripts', () => {
     expect(evaluateExpression('sum(900)', { scripts })).toBe(405450);
   });
 
+  it.each([
+    ['a second call', 'twice("a")'],
+    ['script_execute', 'script_execute(twice, "a")'],
+    ['the result of another script', 'twice(get_text())'],
+  ])('takes a string from %s where it also takes a number', (_name, call) => {
+    const scripts = { twice: 'return argument0 + argument0;', get_text: 'return "a";' };
+
+    expect(evaluateExpression(`[twice(1), ${call}]`, { scripts })).toEqual([2, 'aa']);
+  });
+
   it('runs on the instance that calls it', () => {
     expect(runCode('hp = 1; heal(); return hp;', { scripts: { heal: 'hp += 2;' } })).toBe(3);
   });

@@ -33,7 +33,8 @@ function describePosition(token = ''): string {
 const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) => string> = {
   invalidCharacter: ({ name }) => `The character “${name}” can only be used inside quotes.`,
   unterminatedString: () => 'This text has no closing quote.',
-  expectedExpression: () => 'A value is missing here.',
+  expectedExpression: ({ precedingText }) =>
+    `A value is missing ${precedingText ? `after “${precedingText}”` : 'at the start'}.`,
   expectedStatement: () => 'The code ends before it says what to do.',
   expectedAssignment: ({ name, actual }) =>
     actual === '=='

@@ -1,0 +1,60 @@
+import { MAX_ARGUMENT_COUNT } from '../runtimeContract';
+import type { CheckedExpression, StaticType, TypeVariable } from './checkedTree';
+import { inferType, joinTypes } from './types';
+
+export interface ScriptType {
+  arguments: TypeVariable[];
+  result: TypeVariable;
+}
+
+/**
+ * Gives each local variable, argument and script result the type of all the values that reach it,
+ * so that generated code checks only the operands whose type is unknown.
+ */
+export class TypeInference {
+  /** True if the project runs scripts through their handles, with arguments that are not seen. */
+  hasIndirectCalls = false;
+
+  private readonly scriptTypes: ScriptType[] = [];
+  private readonly constraints: {
+    variable: TypeVariable;
+    source: CheckedExpression | StaticType;
+  }[] = [];
+
+  getScriptType(handle: number): ScriptType {
+    // Any script may end without `return`, which gives 0.
+    this.scriptTypes[handle] ??= {
+      arguments: Array.from({ length: MAX_ARGUMENT_COUNT }, () => ({})),
+      result: { type: 'number' },
+    };
+    return this.scriptTypes[handle];
+  }
+
+  /** Records that `variable` can receive the value of an expression, or any value of a type. */
+  addConstraint(variable: TypeVariable, source: CheckedExpression | StaticType): void {
+    this.constraints.push({ variable, source });
+  }
+
+  widenArguments(script: ScriptType): void {
+    script.arguments.forEach((variable) => (variable.type = 'unknown'));
+  }
+
+  /** Call this once all code of the project is checked. */
+  inferTypes(): void {
+    if (this.hasIndirectCalls) this.scriptTypes.forEach((script) => this.widenArguments(script));
+    let hasChanged = true;
+    while (hasChanged) {
+      hasChanged = false;
+      for (const { variable, source } of this.constraints) {
+        const type = joinTypes(
+          variable.type,
+          typeof source === 'string' ? source : inferType(source),
+        );
+        hasChanged ||= type !== variable.type;
+        variable.type = type;
+      }
+      // Alternating the direction lets a long chain settle in two passes, whichever way it runs.
+      this.constraints.reverse();
+    }
+  }
+}
