@@ -1,0 +1,99 @@
+import {
+  disposeTextures,
+  getTextureSize,
+  loadTextures,
+  type MediaDataLoader,
+  renderPng,
+  type SkiaModule,
+} from '@spritefold/client/src/rendering';
+import { type GamePackage, readAllBytes, verifyPackageMedia } from '@spritefold/core';
+import { compileProject, Game, type GameHost, linkProgram } from '@spritefold/engine';
+
+import { createHeadlessTextPainter, loadHeadlessSkia } from './headlessSkia';
+import { createCompileFailureReport, createRunReport, type RunReport } from './runReport';
+
+/** Fixed, so that every run of a project gives the same result. */
+const RANDOM_SEED = 1;
+
+const SILENT_AUDIO: GameHost['audio'] = { playSound() {}, stopSound() {}, setSoundVolume() {} };
+
+export interface RunOptions {
+  tickCount: number;
+  takesScreenshot?: boolean;
+}
+
+export interface RunResult {
+  report: RunReport;
+  /** A PNG file of the last frame, at the view's size. A project that does not compile has none. */
+  screenshot?: Uint8Array;
+}
+
+function createPackageDataLoader(
+  { Skia }: SkiaModule,
+  { mediaFiles }: GamePackage,
+): MediaDataLoader {
+  return async (fileUri) => {
+    const file = mediaFiles.get(fileUri);
+    if (!file) throw new Error(`fileUri ${fileUri} is not in the package`);
+    return Skia.Data.fromBytes(await readAllBytes(file));
+  };
+}
+
+/** Stops early if the game ends or fails. */
+function runTicks(game: Game, tickCount: number): void {
+  while (game.tickCount < tickCount) {
+    const { kind } = game.state;
+    if (kind === 'message') game.dismissMessage();
+    else if (kind === 'running') game.runTick([]);
+    else return;
+  }
+}
+
+/**
+ * Plays a game with no input or sound, and dismisses its messages at once. Rejects with a
+ * `TextureError` or `PackageError` if the app would refuse its images.
+ */
+export async function runPackage(
+  gamePackage: GamePackage,
+  options: RunOptions,
+): Promise<RunResult> {
+  const { project } = gamePackage;
+  const { problems, definition, source } = compileProject(project);
+  if (problems) return { report: createCompileFailureReport(project, problems[0]) };
+
+  const { textureUris, settings } = definition;
+  const skia = await loadHeadlessSkia();
+  const textPainter = createHeadlessTextPainter(skia);
+  const textures = await loadTextures(
+    skia,
+    textureUris,
+    createPackageDataLoader(skia, gamePackage),
+  );
+  try {
+    await verifyPackageMedia(project, {
+      measureImage: async (fileUri) => getTextureSize(textures[textureUris.indexOf(fileUri)]),
+      isSoundPlayable: async () => true,
+    });
+
+    const debugMessages: string[] = [];
+    const host: GameHost = {
+      seed: RANDOM_SEED,
+      getTimeMs: () => performance.now(),
+      audio: SILENT_AUDIO,
+      savedValues: new Map(),
+      measureText: textPainter.measureText,
+      getTextureSize: (textureIndex) => getTextureSize(textures[textureIndex]),
+      logDebugMessage: (message) => debugMessages.push(message),
+    };
+    const game = new Game(definition, host, (linkedGame) => linkProgram(source, linkedGame));
+    game.start();
+    runTicks(game, options.tickCount);
+
+    const report = createRunReport(game, debugMessages);
+    if (!options.takesScreenshot) return { report };
+    const renderOptions = { skia, textures, textPainter, scaling: settings.scaling };
+    return { report, screenshot: renderPng(game.drawList, game.frameSize, renderOptions) };
+  } finally {
+    disposeTextures(textures);
+  }
+}
