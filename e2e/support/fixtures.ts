@@ -1,10 +1,12 @@
 import { test as baseTest, type CDPSession, expect } from '@playwright/test';
 
+import { PlayScreen } from './PlayScreen';
 import { PreviewApp } from './PreviewApp';
 import { TouchScreen } from './TouchScreen';
 
 interface Fixtures {
   app: PreviewApp;
+  play: PlayScreen;
   touch: TouchScreen;
   session: CDPSession;
   /** A test adds the console errors that it provokes. Any other fails it. */
@@ -14,6 +16,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   session: async ({ page, context }, use) => use(await context.newCDPSession(page)),
   app: ({ page, session }, use) => use(new PreviewApp(page, session)),
+  play: ({ page, app }, use) => use(new PlayScreen(page, app)),
   touch: ({ page, session }, use) => use(new TouchScreen(page, session)),
   expectedConsoleErrors: [
     async ({ page }, use) => {

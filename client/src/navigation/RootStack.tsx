@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenBoundary } from '../components/app/ScreenBoundary';
 import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
 import { ProjectHubScreen } from '../screens/ProjectHubScreen';
 import { ResourceListScreen } from '../screens/ResourceListScreen';
 import { useIsDarkTheme } from '../theme';
@@ -26,6 +27,7 @@ export function RootStack() {
       <Stack.Screen name="ProjectHub" component={ProjectHubScreen} />
       <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
       <Stack.Screen name="ResourceList" component={ResourceListScreen} />
+      <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
     </Stack.Navigator>
   );
 }

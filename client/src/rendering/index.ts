@@ -1,4 +1,5 @@
 export * from './describeTextureError';
+export * from './FramePictures';
 export * from './renderPng';
 export * from './renderRoomPreview';
 export type * from './SkiaModule';

@@ -1,10 +1,12 @@
 import * as skia from '@shopify/react-native-skia';
 
 import type { PlatformServices } from '../platform';
+import type { TextPainter } from '../rendering';
 import { createProjectListStore, type ProjectListStore } from '../stores/projectListStore';
 import { createProjectStore, type ProjectStore } from '../stores/projectStore';
 import { ImageCodec } from './images/ImageCodec';
 import { openStorage, type StorageServices } from './openStorage';
+import { createTextPainterLoader } from './play/createTextPainterLoader';
 import { SummaryUpdater } from './projects/SummaryUpdater';
 import { createRoomPngRenderer } from './thumbnails/createRoomPngRenderer';
 import { ImageThumbnails } from './thumbnails/ImageThumbnails';
@@ -16,6 +18,7 @@ export interface AppServices extends StorageServices {
   imageCodec: ImageCodec;
   imageThumbnails: ImageThumbnails;
   roomThumbnails: RoomThumbnails;
+  loadTextPainter: () => Promise<TextPainter>;
   projectStore: ProjectStore;
   projectListStore: ProjectListStore;
 }
@@ -31,6 +34,7 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     ...storage,
     imageCodec,
     imageThumbnails: new ImageThumbnails(fileSystem, thumbnailFiles, imageCodec),
+    loadTextPainter: createTextPainterLoader(platform, storage.temporaryFiles),
     roomThumbnails: new RoomThumbnails(thumbnailFiles, renderRoomPng),
     projectStore: createProjectStore(storage),
     projectListStore: createProjectListStore(

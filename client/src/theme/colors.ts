@@ -19,6 +19,7 @@ export const LIGHT_COLORS = {
   codeActions: '#4A4F57',
   scrim: '#1E1B1899',
   onScrim: '#FFFCF6',
+  letterbox: '#000000',
   shadow: '#3A353033',
 };
 
@@ -46,6 +47,7 @@ export const DARK_COLORS: ThemeColors = {
   codeActions: '#B7BEC9',
   scrim: '#000000A6',
   onScrim: '#FFFCF6',
+  letterbox: '#000000',
   shadow: '#00000080',
 };
 

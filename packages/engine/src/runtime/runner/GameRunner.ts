@@ -20,12 +20,14 @@ const END_TITLES = { won: 'You win!', lost: 'Game over', quit: 'The end' };
  */
 export class GameRunner {
   readonly drawList = new DrawList();
-  isPaused = false;
+  /** Counts from the start or the latest restart. */
+  tickCount = 0;
   /** The message or end screen that is showing. */
   dialog: GameDialog | undefined;
   private readonly clock = new FixedStepClock();
   private readonly input = new InputRouter((point) => this.convertToViewPoint(point));
   private viewOverlay: DrawList | undefined;
+  private isPaused = false;
   private isPadVisible = true;
   private isFrameStale = true;
 
@@ -46,6 +48,7 @@ export class GameRunner {
 
   restart(): void {
     this.game.restart();
+    this.tickCount = 0;
     this.input.resetEvents();
     this.clock.skipElapsedTime();
     this.updateDialog();
@@ -66,6 +69,7 @@ export class GameRunner {
     if (this.game.state.kind !== 'running') return;
     this.updateSafeAreaInsets();
     this.game.runTick(this.input.takeEvents());
+    this.tickCount++;
     this.updateDialog();
   }
 

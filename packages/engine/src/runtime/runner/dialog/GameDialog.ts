@@ -14,12 +14,17 @@ export class GameDialog {
   private pressedPointerId: number | undefined;
 
   constructor(
-    readonly content: DialogContent,
+    private readonly content: DialogContent,
     private screen: GameScreen,
     private readonly measureText: MeasureText,
     private readonly onConfirm: () => void,
   ) {
     this.layout = this.createLayout();
+  }
+
+  /** The whole content, for a screen reader. */
+  get spokenText(): string {
+    return [this.content.title, this.content.text].filter(Boolean).join(' ');
   }
 
   setScreen(screen: GameScreen): void {
