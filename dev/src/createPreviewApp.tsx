@@ -4,11 +4,13 @@ import { loadAsync as loadFonts } from 'expo-font';
 import type { ComponentType } from 'react';
 
 import { createStandIns } from './standIns';
+import { suppressStrayClicks } from './suppressStrayClicks';
 import { installTestHooks } from './testHooks';
 
 export async function createPreviewApp(): Promise<ComponentType> {
   // On a phone the icon font is linked into the native build.
   await loadFonts({ MaterialDesignIcons: iconFont });
+  suppressStrayClicks();
   const services = await createStandIns();
   await installTestHooks(services);
 

@@ -1,0 +1,84 @@
+import { MAX_PROJECT_MEDIA_BYTES, ValidationError } from '@spritefold/core';
+import { buildProject, buildSound, buildSprite } from '@spritefold/core/test';
+
+import { openTestProject } from '../../../../test/openTestProject';
+import { openStorage } from '../../openStorage';
+
+function buildMediaProject() {
+  return buildProject({
+    sprites: [buildSprite({ id: 'fox' })],
+    sounds: [buildSound({ id: 'jump' })],
+  });
+}
+
+describe('ProjectLibrary', () => {
+  it('keeps all media of a copy when the original is deleted', async () => {
+    const { platform, services, projectId } = await openTestProject(buildMediaProject());
+    const { projectLibrary } = services;
+
+    const copyId = await projectLibrary.duplicateProject(
+      await projectLibrary.loadProject(projectId),
+      'Copy',
+    );
+    await projectLibrary.deleteProject(projectId);
+
+    const copyFiles = projectLibrary.getFiles(copyId);
+    expect(platform.fileSystem.listFilePaths()).toEqual([
+      copyFiles.getPath('media/fox.png'),
+      copyFiles.getPath('media/jump.wav'),
+    ]);
+  });
+
+  it('deletes from every table that has a project_id column', async () => {
+    const { platform, services, projectId } = await openTestProject();
+    const tables = await platform.database.queryRows(
+      `SELECT name FROM sqlite_master WHERE type = 'table' AND sql LIKE '%project_id%'`,
+    );
+
+    await services.projectLibrary.deleteProject(projectId);
+
+    const executedSql = platform.database.committedBatches.at(-1).map(({ sql }) => sql);
+    expect(executedSql).toEqual(
+      expect.arrayContaining(tables.map(({ name }) => expect.stringContaining(name))),
+    );
+  });
+
+  it('removes at start-up the directory of a project that has no rows', async () => {
+    const { platform } = await openTestProject(buildMediaProject());
+    platform.database.connection.run('DELETE FROM projects');
+
+    await openStorage(platform);
+
+    expect(platform.fileSystem.listFilePaths()).toEqual([]);
+  });
+
+  it('removes no directory when the projects cannot be listed', async () => {
+    const { platform } = await openTestProject(buildMediaProject());
+    platform.database.connection.run('DROP TABLE projects');
+
+    await expect(openStorage(platform)).rejects.toThrow();
+
+    expect(platform.fileSystem.listFilePaths()).toHaveLength(2);
+  });
+});
+
+describe('ProjectFiles', () => {
+  async function addFileOfSize(sizeBytes) {
+    const { platform, files } = await openTestProject();
+    jest.spyOn(platform.fileSystem, 'getFileSize').mockResolvedValue(sizeBytes);
+    return { platform, fileUri: files.addBytes(new Uint8Array(1), 'wav') };
+  }
+
+  it('accepts media up to MAX_PROJECT_MEDIA_BYTES', async () => {
+    const { fileUri } = await addFileOfSize(MAX_PROJECT_MEDIA_BYTES);
+
+    await expect(fileUri).resolves.toMatch(/^media\/\w+\.wav$/);
+  });
+
+  it('refuses and removes a file that exceeds MAX_PROJECT_MEDIA_BYTES', async () => {
+    const { platform, fileUri } = await addFileOfSize(MAX_PROJECT_MEDIA_BYTES + 1);
+
+    await expect(fileUri).rejects.toThrow(ValidationError);
+    expect(platform.fileSystem.listFilePaths()).toEqual([]);
+  });
+});

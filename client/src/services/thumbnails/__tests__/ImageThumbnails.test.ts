@@ -1,0 +1,23 @@
+import { decodePng, encodePng } from '../../../../test/mediaFiles';
+import { openTestProject } from '../../../../test/openTestProject';
+
+const RED = [255, 0, 0, 255];
+const BLUE = [0, 0, 255, 255];
+
+async function createThumbnailUrl(imageBytes) {
+  const { services, files } = await openTestProject();
+  return services.imageThumbnails.getUrl(files.getPath(await files.addBytes(imageBytes, 'png')));
+}
+
+describe('ImageThumbnails', () => {
+  it('enlarges a small image without blending neighbouring pixels', async () => {
+    const url = await createThumbnailUrl(encodePng(2, 1, (x) => (x === 0 ? RED : BLUE)));
+
+    const { width, getPixel } = decodePng(Buffer.from(url.split(',')[1], 'base64'));
+    expect([width, getPixel(127, 0), getPixel(128, 0)]).toEqual([256, RED, BLUE]);
+  });
+
+  it('rejects a file that is not an image', async () => {
+    await expect(createThumbnailUrl(Buffer.from('text'))).rejects.toThrow('cannot decode image');
+  });
+});
