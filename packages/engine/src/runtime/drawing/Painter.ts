@@ -1,6 +1,7 @@
 import { BLACK, BlendMode, type Color, type DrawList, Font } from '../drawList';
 import type { Bounds } from '../geometry/Box';
 import { GameError } from '../script/GameError';
+import type { Primitive } from './primitives';
 
 const DEFAULT_FONT_SIZE = 16;
 
@@ -23,6 +24,8 @@ export class Painter {
   textAnchorX = 0;
   /** The fraction of a text's height that lies above its position. */
   textAnchorY = 0;
+  /** The shape between `draw_primitive_begin` and `draw_primitive_end`. */
+  primitive: Primitive | undefined = undefined;
   private blendMode = BlendMode.Normal;
 
   requireTarget(): DrawList {

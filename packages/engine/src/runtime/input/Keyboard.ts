@@ -29,6 +29,7 @@ export class Keyboard {
     this.hasTransitions = true;
     if (type === 'keyUp') {
       if (this.downKeyCodes.delete(keyCode)) this.keyCodes.released.add(keyCode);
+      if (!this.keyCodes.pressed.has(keyCode)) this.keyCodes.held.delete(keyCode);
     } else if (!this.downKeyCodes.has(keyCode)) {
       this.downKeyCodes.add(keyCode);
       this.keyCodes.pressed.add(keyCode);

@@ -11,10 +11,17 @@ export type Swipe = Exclude<SwipeDirection, 'any'>;
 /** One touch, in view pixels. */
 interface Touch extends Point {
   readonly pointerId: number;
+  /** The lowest number, from 0, that no other touch had when this one began. */
+  readonly fingerIndex: number;
   readonly start: Point;
   isPressed: boolean;
   isReleased: boolean;
   hasSwiped: boolean;
+}
+
+function isInPhase({ isPressed, isReleased }: Touch, phase: InputPhase): boolean {
+  if (phase === 'held') return isPressed || !isReleased;
+  return phase === 'pressed' ? isPressed : isReleased;
 }
 
 function getSwipe(deltaX: number, deltaY: number): Swipe {
@@ -48,8 +55,10 @@ export class Touchscreen {
 
     this.position = { x, y };
     if (type === 'pointerDown') {
+      let fingerIndex = 0;
+      while (this.findFingerPosition(fingerIndex)) fingerIndex++;
       const flags = { isPressed: true, isReleased: false, hasSwiped: false };
-      this.touches.push({ pointerId, x, y, start: { x, y }, ...flags });
+      this.touches.push({ pointerId, fingerIndex, x, y, start: { x, y }, ...flags });
     } else if (touch !== undefined) {
       Object.assign(touch, { x, y, isReleased: type === 'pointerUp' });
       this.detectSwipe(touch, SWIPE_DISTANCE * pointSize);
@@ -62,14 +71,19 @@ export class Touchscreen {
 
   /** Returns the position of each touch in `phase`. One shorter than a tick is in all three. */
   listPositions(phase: InputPhase): readonly Point[] {
-    switch (phase) {
-      case 'pressed':
-        return this.touches.filter((touch) => touch.isPressed).map((touch) => touch.start);
-      case 'held':
-        return this.touches;
-      case 'released':
-        return this.touches.filter((touch) => touch.isReleased);
-    }
+    const touches = this.touches.filter((touch) => isInPhase(touch, phase));
+    return phase === 'pressed' ? touches.map((touch) => touch.start) : touches;
+  }
+
+  /** Returns the position of a numbered finger, if it is on the screen or left it in this tick. */
+  findFingerPosition(fingerIndex: number): Point | undefined {
+    return this.touches.find((touch) => touch.fingerIndex === fingerIndex);
+  }
+
+  isFingerInPhase(fingerIndex: number, phase: InputPhase): boolean {
+    return this.touches.some(
+      (touch) => touch.fingerIndex === fingerIndex && isInPhase(touch, phase),
+    );
   }
 
   /** Ignores the current touches from now on. */

@@ -13,8 +13,11 @@ function getRoomPoint({ view, scene3d }: Room, viewPoint: Point): Point {
 }
 
 /** Returns the pointer in the coordinates of `instance`: the screen's for a HUD object. */
-export function getPointerPosition({ room, touchscreen }: Game, instance: Instance): Point {
-  const { position } = touchscreen;
+export function getPointerPosition(
+  { room, touchscreen }: Game,
+  instance: Instance,
+  position = touchscreen.position,
+): Point {
   return instance.type.definition.isHud ? position : getRoomPoint(room, position);
 }
 

@@ -2,6 +2,7 @@ import type { Game } from '../../Game';
 import {
   type Builtin,
   declareNumbers,
+  defineAlias,
   defineConstant,
   defineFunction,
   defineVariable,
@@ -18,6 +19,23 @@ function declareViewNumber(
 
 function setViewSize(game: Game, property: 'width' | 'height', size: number): void {
   game.room.view[property] = Math.max(1, Math.min(MAX_VIEW_SIZE, size));
+}
+
+/** A game knows the screen only in view pixels, so all the classic names give the view's size. */
+function defineScreenSizeGetters(dimension: 'width' | 'height'): Builtin[] {
+  const getter = defineFunction({
+    name: `display_get_gui_${dimension}`,
+    parameters: [],
+    returns: 'number',
+    call: (game) => game.room.view[dimension],
+    description: `Returns the ${dimension} of the screen in a Draw HUD event.`,
+    example: `middle = display_get_gui_${dimension}() / 2;`,
+  });
+  return [
+    getter,
+    defineAlias(`display_get_${dimension}`, getter),
+    defineAlias(`window_get_${dimension}`, getter),
+  ];
 }
 
 export const VIEW_BUILTINS: readonly Builtin[] = [
@@ -74,22 +92,8 @@ export const VIEW_BUILTINS: readonly Builtin[] = [
     value: 0,
     description: 'The number of the view, as in view_xview[view_current]. It is always 0.',
   }),
-  defineFunction({
-    name: 'display_get_gui_width',
-    parameters: [],
-    returns: 'number',
-    call: (game) => game.room.view.width,
-    description: 'Returns the width of the screen in a Draw HUD event.',
-    example: 'middle = display_get_gui_width() / 2;',
-  }),
-  defineFunction({
-    name: 'display_get_gui_height',
-    parameters: [],
-    returns: 'number',
-    call: (game) => game.room.view.height,
-    description: 'Returns the height of the screen in a Draw HUD event.',
-    example: 'middle = display_get_gui_height() / 2;',
-  }),
+  ...defineScreenSizeGetters('width'),
+  ...defineScreenSizeGetters('height'),
   defineFunction({
     name: 'shake_camera',
     parameters: declareNumbers('strength', 'seconds'),
