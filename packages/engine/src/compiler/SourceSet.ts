@@ -1,3 +1,4 @@
+import type { CodeLocation } from '@spritefold/core';
 import {
   getSourceLine,
   parseExpression,
@@ -11,7 +12,9 @@ import { type ErrorDescription, getErrorMessage } from '../runtime/script/errorM
 import type { ErrorSite, SourceOrigin } from '../runtime/script/GameError';
 import type { MappedSource } from '../runtime/script/sourceMap';
 
-export type Fragment = StatementOf<'fragment'>;
+const DECLARATION_PATTERN = /globalvar|enum|function|#define|#macro/;
+
+type Fragment = StatementOf<'fragment'>;
 
 /** A fault in a project's code that is found before it runs. It always has a site. */
 export type CompileProblem = ErrorDescription & ErrorSite;
@@ -22,10 +25,14 @@ export class SourceSet {
   readonly declarations: SourceDeclaration[] = [];
   readonly syntaxProblems: SourceProblem[] = [];
 
+  /** A text that `isSelected` rejects is parsed only if it may declare something. */
+  constructor(private readonly isSelected: (location: CodeLocation) => boolean) {}
+
   /** After a syntax error, the fragment is empty. */
   addProgram(origin: SourceOrigin, text: string): Fragment {
     const sourceId = this.sources.push({ origin, text }) - 1;
-    const { tree, problem } = parseProgram(text);
+    const isNeeded = this.isSelected(origin.location) || DECLARATION_PATTERN.test(text);
+    const { tree, problem } = parseProgram(isNeeded ? text : '');
     if (problem) this.syntaxProblems.push({ ...problem, sourceId });
     tree?.declarations.forEach((declaration) =>
       this.declarations.push({ ...declaration, sourceId }),

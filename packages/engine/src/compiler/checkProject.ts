@@ -1,4 +1,4 @@
-import { listObjectVariables, type Project } from '@spritefold/core';
+import { type CodeLocation, listObjectVariables, type Project } from '@spritefold/core';
 import {
   type CheckedFunction,
   checkFunction,
@@ -35,9 +35,15 @@ function listProblems(sourceSet: SourceSet, scope: ProjectScope): CompileProblem
   );
 }
 
-/** Parses and checks all code of `project`, without generating JavaScript. */
-export function checkProject(project: Project): CheckedProject {
-  const sourceSet = new SourceSet();
+/**
+ * Parses and checks the code of `project`, without generating JavaScript. An editor passes
+ * `isSelected` to get only the problems of some locations, which is much faster.
+ */
+export function checkProject(
+  project: Project,
+  isSelected: (location: CodeLocation) => boolean = () => true,
+): CheckedProject {
+  const sourceSet = new SourceSet(isSelected);
   const parsedScripts = project.scripts.map(({ id, name, code }) =>
     sourceSet.addProgram({ location: { kind: 'script', scriptId: id }, scriptName: name }, code),
   );
@@ -59,6 +65,6 @@ export function checkProject(project: Project): CheckedProject {
   );
   const roomStartCodes = parsedRooms.map((fragment) => checkFunction(scope, [fragment]));
 
-  const problems = listProblems(sourceSet, scope);
+  const problems = listProblems(sourceSet, scope).filter(({ location }) => isSelected(location));
   return { problems, scope, sources: sourceSet.sources, scripts, objectEvents, roomStartCodes };
 }

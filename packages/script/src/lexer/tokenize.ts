@@ -4,15 +4,17 @@ import { KEYWORDS, type Token, type TokenKind } from './token';
 // Includes the zero-width space, which text copied from web pages often contains.
 const WHITESPACE_PATTERN = /[\s\u200b]*/y;
 
+/** The most frequent kinds come first, so the symbol pattern must exclude `//` and `.5`. */
 const TOKEN_PATTERNS: readonly { kind: TokenKind; pattern: RegExp }[] = [
+  {
+    kind: 'symbol',
+    pattern:
+      /[(){}\],;?~—–−]|\[[|?#@]?|\.(?!\d)|<<=?|>>=?|<>|([-+&|^])\1|(?!\/\/)[-+*/%&|^<>=!:]=?/y,
+  },
   { kind: 'identifier', pattern: /[A-Za-z_]\w*/y },
   { kind: 'number', pattern: /(?:\$|0x)[\dA-Fa-f]+|\d+(?:\.(?![A-Za-z_])\d*)?|\.\d+/y },
   { kind: 'comment', pattern: /(?:\/\/|#(?:end)?region\b)[^\r\n]*/y },
   { kind: 'keyword', pattern: /#(?:define|macro)\b/y },
-  {
-    kind: 'symbol',
-    pattern: /<<=?|>>=?|<>|&&|\|\||\^\^|\+\+|--|\[[|?#@]|[-+*/%&|^<>=!:]=?|[(){}[\],;.?~]/y,
-  },
 ];
 
 /** Returns the offset after the match of the sticky `pattern` at `start`, or `start` if none. */

@@ -15,6 +15,10 @@ const CANONICAL_SYMBOLS: ReadonlyMap<string, string> = new Map([
   ['mod', '%'],
   ['<>', '!='],
   [':=', '='],
+  // Phone keyboards and web pages substitute these dashes.
+  ['—', '--'],
+  ['–', '-'],
+  ['−', '-'],
 ]);
 
 /** Unwinds the parser to its entry point, which returns `problem`. */

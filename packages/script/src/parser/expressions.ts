@@ -125,15 +125,20 @@ function readIndex(stream: TokenStream, owner: Expression): Expression | undefin
   // In classic GML, `a[]` means `a[0]`.
   const isEmpty = opening.text === '[' && stream.peekSymbol() === ']';
   const zero: Expression = { kind: 'literal', value: 0, ...stream.getRangeFrom(opening) };
-  const indices = [isEmpty ? zero : readExpression(stream)];
+  const indices = [isEmpty ? zero : readListItem(stream)];
   const hasSecondIndex = entry.indexCounts.includes(2) && stream.peekSymbol() === ',';
   if (hasSecondIndex || !entry.indexCounts.includes(1)) {
     stream.expect(',');
-    indices.push(readExpression(stream));
+    indices.push(readListItem(stream));
   }
   stream.expectClosing(']', opening);
   const range = stream.getRangeFrom(owner);
   return { kind: 'index', owner, collection: entry.collection, indices, ...range };
+}
+
+/** A list is a nesting level of its own, which keeps nested `map` calls within Hermes' limit. */
+function readListItem(stream: TokenStream): Expression {
+  return stream.parseNested(() => readExpression(stream));
 }
 
 /** Reads an opening bracket and comma-separated expressions. A trailing comma is allowed. */
@@ -141,7 +146,7 @@ function readList(stream: TokenStream, closingSymbol: string): Expression[] {
   const opening = stream.next();
   const expressions: Expression[] = [];
   while (stream.peekSymbol() !== closingSymbol && !stream.isAtEnd()) {
-    expressions.push(readExpression(stream));
+    expressions.push(readListItem(stream));
     if (!stream.accept(',')) break;
   }
   stream.expectClosing(closingSymbol, opening);

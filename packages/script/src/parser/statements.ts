@@ -80,8 +80,13 @@ function readStatement(stream: TokenStream): Statement {
       return { kind: 'while', condition: subject, body: readBody(stream), ...range };
     }
     case 'repeat':
-    case 'after':
       return { kind: keyword, ...readHeader(stream), body: readBody(stream) };
+    case 'after':
+      return {
+        kind: keyword,
+        ...readHeader(stream),
+        body: stream.parseNested(() => readBody(stream)),
+      };
     case 'with': {
       const header = readHeader(stream);
       stream.accept('do');
@@ -92,7 +97,7 @@ function readStatement(stream: TokenStream): Statement {
     case 'for':
       return readFor(stream);
     case 'switch':
-      return readSwitch(stream);
+      return stream.parseNested(() => readSwitch(stream));
     case 'break':
     case 'continue':
       return { kind: keyword, ...stream.getRangeFrom(stream.next()) };

@@ -11,6 +11,7 @@ describe('control flow', () => {
     ['Pascal style', 'if n = 0 then begin while n < 3 do n := n + 1 end'],
     ['no semicolons', 'n = 1\nif n > 0 n += 1\n++n'],
     ['an empty var and an empty index', 'var; a[] = 3; n = a[0];'],
+    ['typographic dashes', 'n = 5 – 1; n—;'],
     ['a semicolon before else', 'if (n) { n = 1 }; else n = 3'],
     ['a semicolon that ends a for header', 'for (i = 0; i < 3; i += 1;) n += 1'],
   ])('runs %s', (_name, code) => {

@@ -1,3 +1,4 @@
+import { interpolateColors } from '../../drawing/paints';
 import { getBlue, getGreen, getRed, packColor, parseHexColor } from '../../drawList';
 import {
   type BuiltinFamily,
@@ -74,9 +75,7 @@ function getHue(color: number): number {
 }
 
 function mergeColors(first: number, second: number, amount: number): number {
-  const mergeChannel = (getChannel: (color: number) => number) =>
-    getChannel(first) + (getChannel(second) - getChannel(first)) * amount;
-  return createRgbColor(mergeChannel(getRed), mergeChannel(getGreen), mergeChannel(getBlue));
+  return interpolateColors(first, second, Math.min(Math.max(amount, 0), 1));
 }
 
 const COMPONENTS = [

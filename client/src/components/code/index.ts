@@ -1,0 +1,3 @@
+export * from './CodeText';
+export * from './highlighting';
+export * from './useResourceNames';
