@@ -1,3 +1,6 @@
+// Keeps Node's fetch, through which CanvasKit loads files. Expo's needs its native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
