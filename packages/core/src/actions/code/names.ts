@@ -11,7 +11,7 @@ import type { FormatCall } from '../definition';
 
 // Built-ins are defined in the engine, which core cannot import. An engine test checks that these
 // two cover the name of every built-in variable.
-const BUILTIN_NAME_PATTERN = /^(background|bbox|image|keyboard|mouse|room|sprite|view)_/;
+const BUILTIN_NAME_PATTERN = /^(background|bbox|image|keyboard|mouse|room|sprite|view)_[a-z]+$/;
 const BUILTIN_NAMES: ReadonlySet<string> = new Set(
   `x y z xstart ystart xprevious yprevious speed direction hspeed vspeed gravity gravity_direction
    friction depth visible solid id object_index mask_index instance_count alarm room score lives
