@@ -1,5 +1,3 @@
-import './support/registerPackageLoader';
-
 import { defineConfig } from '@playwright/test';
 
 import { findChromium, PREVIEW_PORT, REPOSITORY_DIRECTORY } from './support/environment';
@@ -10,7 +8,6 @@ export default defineConfig({
   testDir: 'tests',
   outputDir: 'test-results',
   globalSetup: './support/buildPreview.ts',
-  build: { external: ['**/packages/**'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
