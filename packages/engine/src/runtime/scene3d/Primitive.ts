@@ -49,10 +49,6 @@ export class Primitive {
     return Math.max(-min[0], -min[1], -min[2], max[0], max[1], max[2]) <= MAX_COORDINATE;
   }
 
-  isOpaqueIn(frameIndex: number): boolean {
-    return this.lastFrameIndex >= frameIndex && this.material.alpha === 1;
-  }
-
   isFlat(): boolean {
     const { mesh, x1, y1, z1, x2, y2, z2 } = this.shape;
     return mesh.kind === 'flat' || x1 === x2 || y1 === y2 || z1 === z2;

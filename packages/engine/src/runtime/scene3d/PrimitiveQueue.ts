@@ -43,17 +43,20 @@ export class PrimitiveQueue {
     };
   }
 
-  addShape(shape: Shape, material: Material): void {
+  /** For `candidate` and the result, see `DepthSorter.addPrimitive`. */
+  addShape(shape: Shape, material: Material, candidate?: Primitive): Primitive | undefined {
     this.countFaces(shape.mesh.faces.length);
     if (!this.isSortingEnabled) {
       const layer = this.hasSortedPrimitives ? this.overlay : this.backdrop;
       layer.push(new Primitive(shape, material));
-    } else if (this.isRecordingPersistent) {
-      this.sorter.addPersistentPrimitive(shape, material);
-    } else {
-      this.sorter.addPrimitive(shape, material);
-      this.hasSortedPrimitives = true;
+      return undefined;
     }
+    if (this.isRecordingPersistent) {
+      this.sorter.addPersistentPrimitive(shape, material);
+      return undefined;
+    }
+    this.hasSortedPrimitives = true;
+    return this.sorter.addPrimitive(shape, material, candidate);
   }
 
   addBillboard(billboard: Billboard, texels: TexelRange, material: Material): void {

@@ -10,6 +10,7 @@ import type { Billboard } from './geometry/billboard';
 import type { Mesh } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
 import { Ground } from './Ground';
+import { InstanceBlockCache } from './InstanceBlockCache';
 import { getInstanceBillboard, getInstanceBlock } from './instanceShapes';
 import type { Fragment } from './ordering/fragment';
 import { findGroundPoint, findOwnersAt } from './picking';
@@ -57,6 +58,7 @@ export class Scene3d {
   isCullingEnabled = false;
   /** Whether this frame has pushed a transform for the 2D drawing that goes over the scene. */
   hasOverlayTransform = false;
+  private readonly instanceBlocks = new InstanceBlockCache();
   private cameraSetting: CameraSetting = { kind: 'overview', hasPerspective: true };
   private hiddenInstance: SceneInstance | undefined = undefined;
   private fog: Fog | undefined = undefined;
@@ -131,10 +133,18 @@ export class Scene3d {
       return;
     }
     // Its back faces are culled, so that a follow camera that enters a wall sees out of it.
-    this.queue.addShape(
-      getInstanceBlock(instance, sprite),
-      this.createMaterial(texture, color, alpha, instance, this.isLightingEnabled, true),
+    const material = this.createMaterial(
+      texture,
+      color,
+      alpha,
+      instance,
+      this.isLightingEnabled,
+      true,
     );
+    const cachedBlock = this.instanceBlocks.findBlock(instance, sprite);
+    const shape = cachedBlock ? cachedBlock.shape : getInstanceBlock(instance, sprite);
+    const block = this.queue.addShape(shape, material, cachedBlock);
+    if (block && block !== cachedBlock) this.instanceBlocks.setBlock(instance, sprite, block);
   }
 
   /** Adds a square, centred on `x, y, z`, that faces the camera. */

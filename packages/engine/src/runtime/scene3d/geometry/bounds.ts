@@ -9,27 +9,17 @@ export interface Bounds {
   readonly max: Vector;
 }
 
-export function createEmptyBounds(): Bounds {
-  return { min: [Infinity, Infinity, Infinity], max: [-Infinity, -Infinity, -Infinity] };
-}
-
-export function extendBounds({ min, max }: Bounds, x: number, y: number, z: number): void {
-  if (x < min[0]) min[0] = x;
-  if (x > max[0]) max[0] = x;
-  if (y < min[1]) min[1] = y;
-  if (y > max[1]) max[1] = y;
-  if (z < min[2]) min[2] = z;
-  if (z > max[2]) max[2] = z;
-}
-
 export function getUnionBounds(items: readonly { bounds: Bounds }[]): Bounds {
-  const union = createEmptyBounds();
-  for (let index = 0; index < items.length; index++) {
-    const { min, max } = items[index].bounds;
-    extendBounds(union, min[0], min[1], min[2]);
-    extendBounds(union, max[0], max[1], max[2]);
+  const min: Vector = [Infinity, Infinity, Infinity];
+  const max: Vector = [-Infinity, -Infinity, -Infinity];
+  for (let index = 0, count = items.length; index < count; index++) {
+    const { min: itemMin, max: itemMax } = items[index].bounds;
+    for (let axis = 0; axis < 3; axis++) {
+      if (itemMin[axis] < min[axis]) min[axis] = itemMin[axis];
+      if (itemMax[axis] > max[axis]) max[axis] = itemMax[axis];
+    }
   }
-  return union;
+  return { min, max };
 }
 
 export function getCenter({ min, max }: Bounds): Vector {

@@ -1,5 +1,5 @@
 import { FACE_VERTEX_STRIDE } from '../../drawList';
-import { type Bounds, createEmptyBounds, extendBounds } from './bounds';
+import type { Bounds } from './bounds';
 import type { Plane } from './plane';
 import { classifyPolygon, clipPolygon, type Polygon, type Side } from './polygon';
 import type { Vector } from './vector';
@@ -54,23 +54,32 @@ export function clipFace(face: Face, plane: Plane): Face {
   return { surface: face.surface, polygon: applyPlane(face, plane, clipPolygon) };
 }
 
+/** Every cut calls this twice, so it keeps the limits in local variables. */
 export function getFaceBounds(faces: readonly Face[]): Bounds {
-  const bounds = createEmptyBounds();
+  let minX = Infinity;
+  let minY = Infinity;
+  let minZ = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  let maxZ = -Infinity;
   for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
     const { surface, polygon } = faces[faceIndex];
     const { originX, originY, originZ, uAxisX, uAxisY, uAxisZ, vAxisX, vAxisY, vAxisZ } = surface;
-    for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
+    for (let index = 0, length = polygon.length; index < length; index += FACE_VERTEX_STRIDE) {
       const u = polygon[index];
       const v = polygon[index + 1];
-      extendBounds(
-        bounds,
-        originX + u * uAxisX + v * vAxisX,
-        originY + u * uAxisY + v * vAxisY,
-        originZ + u * uAxisZ + v * vAxisZ,
-      );
+      const x = originX + u * uAxisX + v * vAxisX;
+      const y = originY + u * uAxisY + v * vAxisY;
+      const z = originZ + u * uAxisZ + v * vAxisZ;
+      if (x < minX) minX = x;
+      if (y < minY) minY = y;
+      if (z < minZ) minZ = z;
+      if (x > maxX) maxX = x;
+      if (y > maxY) maxY = y;
+      if (z > maxZ) maxZ = z;
     }
   }
-  return bounds;
+  return { min: [minX, minY, minZ], max: [maxX, maxY, maxZ] };
 }
 
 /** Returns the mean of the corners of `face`. */

@@ -19,7 +19,7 @@ export interface Mesh {
   readonly faces: readonly MeshFace[];
 }
 
-const UNIT_SQUARE: Polygon = [0, 0, 0, 1, 0, 0, 1, 1, 0, 0, 1, 0];
+export const UNIT_SQUARE: Polygon = [0, 0, 0, 1, 0, 0, 1, 1, 0, 0, 1, 0];
 
 function createSquare(origin: ReadonlyVec3, uAxis: ReadonlyVec3, vAxis: ReadonlyVec3): MeshFace {
   return { origin, uAxis, vAxis, polygon: UNIT_SQUARE };

@@ -3,7 +3,8 @@ import { mat4, type ReadonlyMat4 } from 'gl-matrix';
 import { FACE_VERTEX_STRIDE } from '../../drawList';
 import type { Bounds } from './bounds';
 import type { Face } from './face';
-import type { Mesh } from './meshes';
+import { type Mesh, UNIT_SQUARE } from './meshes';
+import type { Polygon } from './polygon';
 import { hashPoint, type Vector } from './vector';
 
 /** A face whose mesh square would cover less than this, in square room pixels, is left out. */
@@ -113,6 +114,15 @@ export function getShapeBounds(shape: Shape): Bounds {
   return { min, max };
 }
 
+function scalePolygon(unitPolygon: Polygon, { u1, v1, u2, v2 }: TexelRange): Polygon {
+  const polygon = unitPolygon.slice();
+  for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
+    polygon[index] = u1 + polygon[index] * (u2 - u1);
+    polygon[index + 1] = v1 + polygon[index + 1] * (v2 - v1);
+  }
+  return polygon;
+}
+
 /**
  * Returns the faces of `shape` in the order of its mesh, without those that have no area. A moving
  * primitive needs this in every frame, so the vector arithmetic is written out.
@@ -124,6 +134,7 @@ export function createShapeFaces(shape: Shape): Face[] {
   const { u1, v1 } = shape;
   const uSize = shape.u2 - u1;
   const vSize = shape.v2 - v1;
+  const square = scalePolygon(UNIT_SQUARE, shape);
   const meshFaces = shape.mesh.faces;
   const faces: Face[] = [];
 
@@ -147,11 +158,7 @@ export function createShapeFaces(shape: Shape): Face[] {
     const cornerX = xx * origin[0] + yx * origin[1] + zx * origin[2] + matrix[12];
     const cornerY = xy * origin[0] + yy * origin[1] + zy * origin[2] + matrix[13];
     const cornerZ = xz * origin[0] + yz * origin[1] + zz * origin[2] + matrix[14];
-    const polygon = unitPolygon.slice();
-    for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
-      polygon[index] = u1 + polygon[index] * uSize;
-      polygon[index + 1] = v1 + polygon[index + 1] * vSize;
-    }
+    const polygon = unitPolygon === UNIT_SQUARE ? square : scalePolygon(unitPolygon, shape);
     const surface = {
       originX: cornerX - (ux * u1) / uSize - (vx * v1) / vSize,
       originY: cornerY - (uy * u1) / uSize - (vy * v1) / vSize,

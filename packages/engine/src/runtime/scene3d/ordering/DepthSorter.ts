@@ -2,7 +2,7 @@ import type { Camera } from '../camera/camera';
 import { areShapesEqual, hashShape, type Shape } from '../geometry/shape';
 import { type Material, Primitive } from '../Primitive';
 import { type BspNode, buildTree, encloseInSlab } from './bspTree';
-import { createWholeFragment, getTotalFaceCount } from './fragment';
+import { createWholeFragment, getFragmentFaces, getTotalFaceCount } from './fragment';
 import { linkNeighbors } from './linkNeighbors';
 import { traverseTree, type VisitFragment } from './traverseTree';
 
@@ -45,24 +45,28 @@ export class DepthSorter {
   private persistentCount = 0;
   private addedCount = 0;
 
-  /** Adds a primitive to the current frame. */
-  addPrimitive(shape: Shape, material: Material): void {
+  /**
+   * Adds a primitive to the current frame, and returns it unless it is out of range. `candidate`
+   * may be an earlier result for the same `shape` object, which saves looking it up.
+   */
+  addPrimitive(shape: Shape, material: Material, candidate?: Primitive): Primitive | undefined {
+    if (candidate?.isInTree && this.reusePrimitive(candidate, material)) return candidate;
+
     const hash = hashShape(shape);
     const known = this.treePrimitivesByHash.get(hash) ?? this.previousUncachedByHash.get(hash);
-    if (known && known.lastFrameIndex < this.frameIndex && areShapesEqual(known.shape, shape)) {
-      known.material = material;
-      known.lastFrameIndex = this.frameIndex;
-      known.drawIndex = this.addedCount++;
-      if (known.isInTree) return;
-      this.uncachedByHash.set(hash, known);
-      this.stationaryPrimitives.push(known);
-      return;
+    if (known && areShapesEqual(known.shape, shape) && this.reusePrimitive(known, material)) {
+      if (!known.isInTree) {
+        this.uncachedByHash.set(hash, known);
+        this.stationaryPrimitives.push(known);
+      }
+      return known;
     }
 
     const isOpeningFrame = this.frameIndex < OPENING_FRAME_COUNT;
     const queue = isOpeningFrame ? this.stationaryPrimitives : this.movingPrimitives;
     const primitive = this.queuePrimitive(shape, material, queue);
     if (primitive) this.uncachedByHash.set(hash, primitive);
+    return primitive;
   }
 
   /** Adds a primitive that depends on the camera, and so never joins the tree. */
@@ -102,6 +106,15 @@ export class DepthSorter {
     this.uncachedByHash = new Map();
   }
 
+  /** Returns false if this frame already shows `primitive`. */
+  private reusePrimitive(primitive: Primitive, material: Material): boolean {
+    if (primitive.lastFrameIndex >= this.frameIndex) return false;
+    primitive.material = material;
+    primitive.lastFrameIndex = this.frameIndex;
+    primitive.drawIndex = this.addedCount++;
+    return true;
+  }
+
   private queuePrimitive(shape: Shape, material: Material, queue: Primitive[]) {
     const primitive = new Primitive(shape, material);
     if (!primitive.isWithinRange()) return undefined;
@@ -112,6 +125,7 @@ export class DepthSorter {
   }
 
   private rebuildTree(): void {
+    for (const primitive of this.treePrimitives) primitive.isInTree = false;
     const primitives = this.treePrimitives
       .filter((primitive) => primitive.lastFrameIndex >= this.frameIndex)
       .concat(this.stationaryPrimitives);
@@ -124,7 +138,7 @@ export class DepthSorter {
 
     const fragments = primitives.map(createWholeFragment);
     const budget = BASE_BUDGET + BUDGET_PER_FACE * getTotalFaceCount(fragments);
-    const tree = buildTree(fragments, budget);
+    const tree = buildTree(fragments, getFragmentFaces, budget);
     this.tree = tree && encloseInSlab(tree);
     this.treePrimitives = primitives;
     this.stationaryPrimitives = [];

@@ -3,7 +3,7 @@ import { BILLBOARD_MESH } from '../geometry/meshes';
 import { createAxisPlane } from '../geometry/plane';
 import { chooseSplitter } from './chooseSplitter';
 import { compareCoplanar, type Fragment, getTotalFaceCount } from './fragment';
-import { partitionFragments, type Splitter } from './partition';
+import { partitionFragments, type SelectFaces, type Splitter } from './partition';
 
 const MAX_DEPTH = 96;
 
@@ -42,6 +42,7 @@ function getBudgetWeight(fragments: readonly Fragment[]): number {
  */
 export function buildTree(
   fragments: readonly Fragment[],
+  selectFaces: SelectFaces,
   budget: number,
   depth = 0,
 ): BspNode | undefined {
@@ -53,7 +54,7 @@ export function buildTree(
   }
 
   const splitter = chooseSplitter(fragments, bounds);
-  const { front, back, coplanar, cost } = partitionFragments(fragments, splitter);
+  const { front, back, coplanar, cost } = partitionFragments(fragments, splitter, selectFaces);
   const frontWeight = getBudgetWeight(front);
   const backWeight = getBudgetWeight(back);
   const budgetPerFace = (budget - cost) / (frontWeight + backWeight || 1);
@@ -61,8 +62,8 @@ export function buildTree(
     bounds,
     splitter,
     fragments: coplanar.sort(compareCoplanar),
-    front: buildTree(front, budgetPerFace * frontWeight, depth + 1),
-    back: buildTree(back, budgetPerFace * backWeight, depth + 1),
+    front: buildTree(front, selectFaces, budgetPerFace * frontWeight, depth + 1),
+    back: buildTree(back, selectFaces, budgetPerFace * backWeight, depth + 1),
   };
 }
 

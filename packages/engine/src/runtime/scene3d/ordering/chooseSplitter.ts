@@ -14,29 +14,34 @@ const SIMPLE_FACE_COUNT = 6;
 const MIN_OVERHANG = 1;
 
 function findMax<Item>(items: readonly Item[], getValue: (item: Item) => number): Item {
-  const values = items.map(getValue);
-  return items[values.indexOf(values.reduce((a, b) => (a > b ? a : b)))];
+  let maxItem = items[0];
+  let maxValue = -Infinity;
+  for (let index = 0; index < items.length; index++) {
+    const value = getValue(items[index]);
+    if (value <= maxValue) continue;
+    maxItem = items[index];
+    maxValue = value;
+  }
+  return maxItem;
 }
 
 function getOtherBounds(fragments: readonly Fragment[], excluded: Fragment): Bounds {
   return getUnionBounds(fragments.filter((fragment) => fragment !== excluded));
 }
 
-/** Returns the plane of the face of `source` that is turned most toward the other fragments. */
-function findFaceSplitter(fragments: readonly Fragment[], source: Fragment): Splitter {
-  const center = getCenter(getOtherBounds(fragments, source));
-  const planes = getFragmentFaces(source).map((face) => face.surface.plane);
+/** Returns the plane of the face of `source` that is turned most toward `otherBounds`. */
+function findFaceSplitter(source: Fragment, otherBounds: Bounds): Splitter {
+  const faces = getFragmentFaces(source);
   // A primitive without area has no faces. Any plane that touches it removes it from the group.
-  if (planes.length === 0) planes.push(createAxisPlane(0, source.bounds.min[0]));
-  return {
-    plane: findMax(planes, (plane) => getSignedDistance(plane, center)),
-    extractsFaces: true,
-  };
+  if (faces.length === 0)
+    return { plane: createAxisPlane(0, source.bounds.min[0]), extractsFaces: true };
+  const center = getCenter(otherBounds);
+  const face = findMax(faces, ({ surface }) => getSignedDistance(surface.plane, center));
+  return { plane: face.surface.plane, extractsFaces: true };
 }
 
-/** Returns a plane that cuts off a part of `source` that lies beyond all the other fragments. */
-function findTrimmingSplitter(fragments: readonly Fragment[], source: Fragment) {
-  const { min, max } = getOtherBounds(fragments, source);
+/** Returns a plane that cuts off a part of `source` that lies beyond the given bounds. */
+function findTrimmingSplitter(source: Fragment, { min, max }: Bounds): Splitter | undefined {
   for (let axis = 2; axis >= 0; axis--) {
     if (source.bounds.max[axis] > max[axis] + MIN_OVERHANG) {
       return { plane: createAxisPlane(axis, max[axis]), extractsFaces: false };
@@ -51,8 +56,12 @@ function findTrimmingSplitter(fragments: readonly Fragment[], source: Fragment) 
 /** Returns the plane by which to divide two or more `fragments`, whose union is `bounds`. */
 export function chooseSplitter(fragments: readonly Fragment[], bounds: Bounds): Splitter {
   if (fragments.length === 2) {
-    const splitter = findSeparatingSplitter(fragments[0].bounds, fragments[1].bounds);
-    if (splitter) return splitter;
+    const simplerIndex = getFaceCount(fragments[0]) < getFaceCount(fragments[1]) ? 0 : 1;
+    const simpler = fragments[simplerIndex];
+    const otherBounds = fragments[1 - simplerIndex].bounds;
+    return (
+      findSeparatingSplitter(simpler.bounds, otherBounds) ?? findFaceSplitter(simpler, otherBounds)
+    );
   }
 
   const axisSplitter = findAxisSplitter(fragments, bounds);
@@ -61,14 +70,15 @@ export function chooseSplitter(fragments: readonly Fragment[], bounds: Bounds): 
   if (fragments.length > SMALL_GROUP_SIZE) {
     // Every plane would cut a fragment that spans the group, such as a sky, so it goes first.
     const largest = findMax(fragments, (fragment) => getSurfaceArea(fragment.bounds));
+    const otherBounds = getOtherBounds(fragments, largest);
     const spansGroup = getSurfaceArea(largest.bounds) > getSurfaceArea(bounds) / 2;
     if (spansGroup && getFaceCount(largest) <= SIMPLE_FACE_COUNT) {
-      return findFaceSplitter(fragments, largest);
+      return findFaceSplitter(largest, otherBounds);
     }
-    const splitter = (spansGroup && findTrimmingSplitter(fragments, largest)) || axisSplitter;
+    const splitter = (spansGroup && findTrimmingSplitter(largest, otherBounds)) || axisSplitter;
     if (splitter) return splitter;
   }
 
   const simplest = findMax(fragments, (fragment) => -getFaceCount(fragment));
-  return findFaceSplitter(fragments, simplest);
+  return findFaceSplitter(simplest, getOtherBounds(fragments, simplest));
 }

@@ -2,7 +2,7 @@ import { getMaxDistance, getMinDistance } from '../geometry/bounds';
 import { classifyFace, clipFace, type Face } from '../geometry/face';
 import { flipPlane, type Plane, PLANE_TOLERANCE } from '../geometry/plane';
 import { Side } from '../geometry/polygon';
-import { createPartialFragment, type Fragment, getFragmentFaces } from './fragment';
+import { createPartialFragment, type Fragment } from './fragment';
 
 export interface Splitter {
   readonly plane: Plane;
@@ -13,7 +13,10 @@ export interface Splitter {
   readonly extractsFaces: boolean;
 }
 
-export interface Partition {
+/** Returns the faces of a fragment that its parts keep when it is cut. */
+export type SelectFaces = (fragment: Fragment) => readonly Face[];
+
+interface Partition {
   readonly front: Fragment[];
   readonly back: Fragment[];
   readonly coplanar: Fragment[];
@@ -25,8 +28,12 @@ function addPart(output: Fragment[], { primitive }: Fragment, faces: readonly Fa
   if (faces.length > 0) output.push(createPartialFragment(primitive, faces));
 }
 
-function splitFragment(fragment: Fragment, plane: Plane, partition: Partition): void {
-  const faces = getFragmentFaces(fragment);
+function splitFragment(
+  fragment: Fragment,
+  faces: readonly Face[],
+  plane: Plane,
+  partition: Partition,
+): void {
   const flippedPlane = flipPlane(plane);
   const frontFaces: Face[] = [];
   const backFaces: Face[] = [];
@@ -56,7 +63,11 @@ function splitFragment(fragment: Fragment, plane: Plane, partition: Partition): 
 }
 
 /** Sorts `fragments` by their side of the plane, and cuts those that it crosses. */
-export function partitionFragments(fragments: readonly Fragment[], splitter: Splitter): Partition {
+export function partitionFragments(
+  fragments: readonly Fragment[],
+  splitter: Splitter,
+  selectFaces: SelectFaces,
+): Partition {
   const { plane, extractsFaces } = splitter;
   const clearance = extractsFaces ? PLANE_TOLERANCE : -PLANE_TOLERANCE;
   const partition: Partition = { front: [], back: [], coplanar: [], cost: 0 };
@@ -68,7 +79,7 @@ export function partitionFragments(fragments: readonly Fragment[], splitter: Spl
     if (isCoplanar) partition.coplanar.push(fragment);
     else if (minDistance >= clearance) partition.front.push(fragment);
     else if (maxDistance <= -clearance) partition.back.push(fragment);
-    else splitFragment(fragment, plane, partition);
+    else splitFragment(fragment, selectFaces(fragment), plane, partition);
   }
   return partition;
 }

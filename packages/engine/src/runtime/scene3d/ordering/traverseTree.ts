@@ -1,9 +1,10 @@
 import type { Camera } from '../camera/camera';
+import { getVisibleFaces } from '../camera/faceVisibility';
 import { cullBounds, getFullMask, OUTSIDE } from '../camera/frustum';
 import { getFaceCenter } from '../geometry/face';
 import { getSignedDistance } from '../geometry/plane';
 import { type BspNode, buildTree } from './bspTree';
-import { compareCoplanar, type Fragment, getFragmentFaces, getTotalFaceCount } from './fragment';
+import { compareCoplanar, type Fragment, getTotalFaceCount } from './fragment';
 import { partitionFragments } from './partition';
 
 /** The `buildTree` budget of one frame, which the moving fragments share by their face counts. */
@@ -42,6 +43,11 @@ export function traverseTree(traversal: Traversal): void {
     return fragment.primitive.lastFrameIndex >= frameIndex;
   }
 
+  /** What is cut for this frame alone needs only the faces that its camera sees. */
+  function selectFaces(fragment: Fragment) {
+    return getVisibleFaces(fragment, eye, frameIndex);
+  }
+
   function visitInOrder(fragments: readonly Fragment[], parentMask: number): void {
     for (let index = 0; index < fragments.length; index++) {
       const fragment = fragments[index];
@@ -54,7 +60,7 @@ export function traverseTree(traversal: Traversal): void {
     const parts: (Fragment & { depth: number })[] = [];
     for (const fragment of fragments.filter(isShown)) {
       const { primitive, bounds } = fragment;
-      for (const face of getFragmentFaces(fragment)) {
+      for (const face of selectFaces(fragment)) {
         const depth = getSignedDistance(depthPlane, getFaceCenter(face));
         parts.push({ primitive, bounds, faces: [face], depth });
       }
@@ -91,11 +97,11 @@ export function traverseTree(traversal: Traversal): void {
     if (!node?.splitter || clipMask === OUTSIDE) {
       const resident = node && clipMask !== OUTSIDE ? node.fragments.filter(isShown) : NO_FRAGMENTS;
       const budget = budgetPerFace * getTotalFaceCount(moving);
-      visitStaticNode(buildTree(moving.concat(resident), budget), fullMask);
+      visitStaticNode(buildTree(moving.concat(resident), selectFaces, budget), fullMask);
       return;
     }
 
-    const { front, back, coplanar } = partitionFragments(moving, node.splitter);
+    const { front, back, coplanar } = partitionFragments(moving, node.splitter, selectFaces);
     const isEyeInFront = getSignedDistance(node.splitter.plane, eye) > 0;
     visitNode(isEyeInFront ? node.back : node.front, isEyeInFront ? back : front, clipMask);
     if (coplanar.length === 0) visitInOrder(node.fragments, clipMask);

@@ -5,8 +5,8 @@ import {
   FACE_VERTEX_STRIDE,
 } from '../../drawList';
 import type { Camera } from '../camera/camera';
+import { isCoveredByNeighbor, showsBackFaces } from '../camera/faceVisibility';
 import { clipToFrustum } from '../camera/frustum';
-import { containsPoint } from '../geometry/bounds';
 import type { Surface } from '../geometry/face';
 import { PLANE_TOLERANCE } from '../geometry/plane';
 import type { Polygon } from '../geometry/polygon';
@@ -75,13 +75,12 @@ export function createFragmentDrawer(settings: FrameSettings): VisitFragment {
   function drawFaces(fragment: Fragment, clipMask: number, isFront: boolean): void {
     const { material } = fragment.primitive;
     const faces = getFragmentFaces(fragment);
-    const neighbors = isFront && !fragment.faces ? fragment.primitive.neighbors : undefined;
     for (let index = 0; index < faces.length; index++) {
       const { surface } = faces[index];
       const { plane } = surface;
       const eyeDistance = plane.x * eyeX + plane.y * eyeY + plane.z * eyeZ - plane.offset;
       if ((isFront ? eyeDistance : -eyeDistance) <= PLANE_TOLERANCE) continue;
-      if (neighbors?.[index]?.isOpaqueIn(frameIndex)) continue;
+      if (isFront && isCoveredByNeighbor(fragment, index, frameIndex)) continue;
 
       const face = clipMask === 0 ? faces[index] : clipToFrustum(frustum, faces[index], clipMask);
       if (!face) continue;
@@ -95,12 +94,7 @@ export function createFragmentDrawer(settings: FrameSettings): VisitFragment {
   }
 
   return (fragment, clipMask) => {
-    const { shape, material, bounds } = fragment.primitive;
-    const { kind } = shape.mesh;
-    const showsBackFaces =
-      kind === 'flat' ||
-      (!material.cullsBackFaces && (kind === 'open' || containsPoint(bounds, eye)));
-    if (showsBackFaces) drawFaces(fragment, clipMask, false);
+    if (showsBackFaces(fragment.primitive, eye)) drawFaces(fragment, clipMask, false);
     drawFaces(fragment, clipMask, true);
   };
 }

@@ -1,0 +1,43 @@
+import type { ReadonlyVec3 } from 'gl-matrix';
+
+import { containsPoint } from '../geometry/bounds';
+import type { Face } from '../geometry/face';
+import { getSignedDistance, PLANE_TOLERANCE } from '../geometry/plane';
+import { type Fragment, getFragmentFaces } from '../ordering/fragment';
+import type { Primitive } from '../Primitive';
+
+/** Tells whether the back of any face of a primitive may be visible from `eye`. */
+export function showsBackFaces({ shape, material, bounds }: Primitive, eye: ReadonlyVec3): boolean {
+  const { kind } = shape.mesh;
+  if (kind === 'flat') return true;
+  return !material.cullsBackFaces && (kind === 'open' || containsPoint(bounds, eye));
+}
+
+/** Tells whether the front of a face is hidden by the block next to it. */
+export function isCoveredByNeighbor(
+  fragment: Fragment,
+  faceIndex: number,
+  frameIndex: number,
+): boolean {
+  const neighbor = fragment.faces ? undefined : fragment.primitive.neighbors?.[faceIndex];
+  return (
+    neighbor !== undefined && neighbor.lastFrameIndex >= frameIndex && neighbor.material.alpha === 1
+  );
+}
+
+/** Returns the faces of `fragment` that a frame can show from `eye`. */
+export function getVisibleFaces(
+  fragment: Fragment,
+  eye: ReadonlyVec3,
+  frameIndex: number,
+): readonly Face[] {
+  const faces = getFragmentFaces(fragment);
+  if (showsBackFaces(fragment.primitive, eye)) return faces;
+  const visibleFaces: Face[] = [];
+  for (let index = 0; index < faces.length; index++) {
+    const isFacingEye = getSignedDistance(faces[index].surface.plane, eye) > PLANE_TOLERANCE;
+    if (isFacingEye && !isCoveredByNeighbor(fragment, index, frameIndex))
+      visibleFaces.push(faces[index]);
+  }
+  return visibleFaces;
+}
