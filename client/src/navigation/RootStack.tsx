@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ScreenBoundary } from '../components/app/ScreenBoundary';
+import { ExportScreen } from '../screens/ExportScreen';
 import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
@@ -26,6 +27,7 @@ export function RootStack() {
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="ProjectHub" component={ProjectHubScreen} />
       <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ResourceList" component={ResourceListScreen} />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
     </Stack.Navigator>

@@ -6,6 +6,8 @@ import { createProjectListStore, type ProjectListStore } from '../stores/project
 import { createProjectStore, type ProjectStore } from '../stores/projectStore';
 import { ImageCodec } from './images/ImageCodec';
 import { openStorage, type StorageServices } from './openStorage';
+import { GameExporter } from './packages/GameExporter';
+import { PackageImporter } from './packages/PackageImporter';
 import { createTextPainterLoader } from './play/createTextPainterLoader';
 import { SummaryUpdater } from './projects/SummaryUpdater';
 import { createRoomPngRenderer } from './thumbnails/createRoomPngRenderer';
@@ -19,6 +21,8 @@ export interface AppServices extends StorageServices {
   imageThumbnails: ImageThumbnails;
   roomThumbnails: RoomThumbnails;
   loadTextPainter: () => Promise<TextPainter>;
+  gameExporter: GameExporter;
+  packageImporter: PackageImporter;
   projectStore: ProjectStore;
   projectListStore: ProjectListStore;
 }
@@ -36,6 +40,8 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     imageThumbnails: new ImageThumbnails(fileSystem, thumbnailFiles, imageCodec),
     loadTextPainter: createTextPainterLoader(platform, storage.temporaryFiles),
     roomThumbnails: new RoomThumbnails(thumbnailFiles, renderRoomPng),
+    gameExporter: new GameExporter(fileSystem, storage.temporaryFiles),
+    packageImporter: new PackageImporter(platform, storage, imageCodec),
     projectStore: createProjectStore(storage),
     projectListStore: createProjectListStore(
       storage,

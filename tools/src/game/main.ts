@@ -2,6 +2,7 @@ import { describePackageError, PackageError } from '@spritefold/core';
 import { Command, CommanderError } from 'commander';
 
 import { EXIT_STATUS_BAD_INPUT } from './exitStatus';
+import { addExportCommand } from './exportCommand';
 import { addParseCommand } from './parseCommand';
 import { addRunCommand } from './runCommand';
 
@@ -24,4 +25,5 @@ process.chdir(process.env.INIT_CWD ?? '.');
 const program = new Command('npm run game --').exitOverride();
 addRunCommand(program);
 addParseCommand(program);
+addExportCommand(program);
 program.parseAsync().catch(reportFailure);

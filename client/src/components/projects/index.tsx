@@ -3,6 +3,8 @@ import type { ProjectSummary } from '@spritefold/core';
 import { useCallback, useState } from 'react';
 
 import { useProjectList } from '../../stores/useProjectList';
+import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
+import { usePackageImport } from '../packageImport/usePackageImport';
 import { Button, EmptyState, filterByName } from '../shared';
 import { FirstGameState } from './FirstGameState';
 import { NewProjectDialog } from './NewProjectDialog';
@@ -23,7 +25,7 @@ export function Projects() {
   const [query, setQuery] = useState<string>();
   const [isCreating, setIsCreating] = useState(false);
   const [menu, setMenu] = useState<{ summary: ProjectSummary; isOpen: boolean }>();
-  const importPackage = () => undefined;
+  const { importPackage, dialogProps: importDialogProps } = usePackageImport(editProject);
 
   if (status === 'loading') return <ProjectsSkeleton />;
   if (status === 'failed') {
@@ -66,6 +68,7 @@ export function Projects() {
         onCreated={editProject}
         onClose={() => setIsCreating(false)}
       />
+      <ImportProgressDialog {...importDialogProps} />
       {menu && <ProjectMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
     </>
   );

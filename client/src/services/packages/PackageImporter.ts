@@ -1,0 +1,96 @@
+import {
+  createStageOptions,
+  type GamePackage,
+  openPackage,
+  type RandomAccessFile,
+  type Size,
+  sumFileSizes,
+  throwIfCancelled,
+  trackProgress,
+  type TransferOptions,
+  verifyPackageMedia,
+} from '@spritefold/core';
+
+import type { PlatformServices } from '../../platform';
+import type { ImageCodec } from '../images/ImageCodec';
+import type { StorageServices } from '../openStorage';
+import { createDeviceFile } from './deviceFiles';
+
+/** The fractions of an import's progress at which its first two stages end. */
+const EXTRACTION_END = 0.7;
+const VERIFICATION_END = 0.95;
+
+export class PackageImporter {
+  constructor(
+    private readonly platform: Pick<PlatformServices, 'fileSystem' | 'audioDevice'>,
+    private readonly storage: StorageServices,
+    private readonly imageCodec: ImageCodec,
+  ) {}
+
+  /**
+   * Stores the package in `archive` as a new project, and resolves to its id. Media is extracted
+   * and checked in a temporary directory first, so a failure, a cancellation or a kill leaves no
+   * project. Rejects with a `PackageError`, a `CancellationError` or the storage's own error.
+   */
+  async importPackage(archive: RandomAccessFile, options: TransferOptions = {}): Promise<string> {
+    const { temporaryFiles, projectLibrary } = this.storage;
+    const { project, mediaFiles } = await openPackage(archive);
+
+    return temporaryFiles.runWithDirectory(async (directory) => {
+      await this.extractMedia(
+        mediaFiles,
+        directory,
+        createStageOptions(options, 0, EXTRACTION_END),
+      );
+      await verifyPackageMedia(
+        project,
+        {
+          measureImage: (fileUri) => this.measureImage(`${directory}/${fileUri}`),
+          isSoundPlayable: (fileUri) => this.isSoundPlayable(`${directory}/${fileUri}`),
+        },
+        createStageOptions(options, EXTRACTION_END, VERIFICATION_END),
+      );
+
+      const countFiles = trackProgress(
+        mediaFiles.size,
+        createStageOptions(options, VERIFICATION_END, 1),
+      );
+      throwIfCancelled(options);
+      return projectLibrary.addProject(project, async (fileUri, destinationPath) => {
+        await this.platform.fileSystem.moveFile(`${directory}/${fileUri}`, destinationPath);
+        countFiles(1);
+      });
+    });
+  }
+
+  private async extractMedia(
+    mediaFiles: GamePackage['mediaFiles'],
+    directory: string,
+    options: TransferOptions,
+  ): Promise<void> {
+    const { fileSystem } = this.platform;
+    const countBytes = trackProgress(sumFileSizes(mediaFiles.values()), options);
+    await fileSystem.createDirectory(`${directory}/media`);
+    for (const [fileUri, file] of mediaFiles) {
+      const writeChunk = await createDeviceFile(fileSystem, `${directory}/${fileUri}`);
+      await file.copyTo(async (chunk) => {
+        await writeChunk(chunk);
+        countBytes(chunk.length);
+      });
+    }
+  }
+
+  private async measureImage(path: string): Promise<Size | undefined> {
+    const image = await this.imageCodec.loadImage(path);
+    if (!image) return undefined;
+    const size = { width: image.width(), height: image.height() };
+    image.dispose();
+    return size;
+  }
+
+  private async isSoundPlayable(path: string): Promise<boolean> {
+    const player = await this.platform.audioDevice.loadPlayer(path).catch(() => undefined);
+    player?.release();
+    return player !== undefined;
+  }
+}
