@@ -2,6 +2,10 @@ import * as skia from '@shopify/react-native-skia';
 
 import type { PlatformServices } from '../platform';
 import type { TextPainter } from '../rendering';
+import {
+  type ActionClipboardStore,
+  createActionClipboardStore,
+} from '../stores/actionClipboardStore';
 import { createProjectListStore, type ProjectListStore } from '../stores/projectListStore';
 import { createProjectStore, type ProjectStore } from '../stores/projectStore';
 import { ImageCodec } from './images/ImageCodec';
@@ -23,6 +27,7 @@ export interface AppServices extends StorageServices {
   loadTextPainter: () => Promise<TextPainter>;
   gameExporter: GameExporter;
   packageImporter: PackageImporter;
+  actionClipboardStore: ActionClipboardStore;
   projectStore: ProjectStore;
   projectListStore: ProjectListStore;
 }
@@ -42,6 +47,7 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     roomThumbnails: new RoomThumbnails(thumbnailFiles, renderRoomPng),
     gameExporter: new GameExporter(fileSystem, storage.temporaryFiles),
     packageImporter: new PackageImporter(platform, storage, imageCodec),
+    actionClipboardStore: createActionClipboardStore(),
     projectStore: createProjectStore(storage),
     projectListStore: createProjectListStore(
       storage,

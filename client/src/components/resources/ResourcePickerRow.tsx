@@ -7,11 +7,12 @@ import { ResourcePicture } from './ResourcePicture';
 
 interface ResourcePickerRowProps extends ResourceChoiceProps {
   label: string;
+  description?: string;
   footer?: ReactNode;
 }
 
 /** A row of a `RowGroup` that shows the chosen resource and opens the picker. */
-export function ResourcePickerRow({ label, ...pickerProps }: ResourcePickerRowProps) {
+export function ResourcePickerRow({ label, description, ...pickerProps }: ResourcePickerRowProps) {
   const { type, selectedId, noneLabel = 'Choose…' } = pickerProps;
   const [isOpen, setIsOpen] = useState(false);
   const resource = useResource(type, selectedId);
@@ -20,6 +21,7 @@ export function ResourcePickerRow({ label, ...pickerProps }: ResourcePickerRowPr
     <>
       <ListRow
         title={label}
+        description={description}
         value={resource?.name ?? noneLabel}
         trailing={
           <>

@@ -12,8 +12,9 @@ interface ChipProps extends Pick<TouchableProps, 'onLongPress' | 'onLayout'> {
   label?: string;
   icon?: IconName;
   trailing?: ReactNode;
-  /** When given, the chip is one of several tabs; otherwise it is a button. */
+  /** When given, the chip has `selectionRole`; otherwise it is a button. */
   isSelected?: boolean;
+  selectionRole?: 'tab' | 'radio';
   /** A dashed outline, for a chip that adds something. */
   isDashed?: boolean;
   onPress: () => void;
@@ -25,6 +26,7 @@ export function Chip({
   icon,
   trailing,
   isSelected,
+  selectionRole = 'tab',
   isDashed,
   onPress,
   ...touchableProps
@@ -33,9 +35,10 @@ export function Chip({
   const color = isSelected ? 'background' : 'textPrimary';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'tab'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       label={label}
-      aria-selected={isSelected}
+      aria-selected={selectionRole === 'tab' ? isSelected : undefined}
+      aria-checked={selectionRole === 'radio' ? isSelected : undefined}
       onPress={() => onPress()}
       style={styles.target}
       {...touchableProps}

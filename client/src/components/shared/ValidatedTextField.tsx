@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 export interface ValidatedTextFieldProps extends Omit<
   TextFieldProps,
-  'value' | 'error' | 'onChangeText' | 'onBlur'
+  'value' | 'onChangeText' | 'onBlur'
 > {
   value: string;
   /** Returns the message to show, or undefined when `text` is valid. */
@@ -46,7 +46,7 @@ export function ValidatedTextField({
     <TextField
       {...fieldProps}
       value={draft?.text ?? value}
-      error={error}
+      error={error ?? fieldProps.error}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
     />

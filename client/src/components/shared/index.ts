@@ -8,6 +8,7 @@ export * from './Button';
 export * from './Card';
 export * from './Checkerboard';
 export * from './Chip';
+export * from './ChoiceField';
 export * from './ColorField';
 export * from './Dialog';
 export * from './Divider';
