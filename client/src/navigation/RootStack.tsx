@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ScreenBoundary } from '../components/app/ScreenBoundary';
 import { ExportScreen } from '../screens/ExportScreen';
+import { CodeEditorScreen } from '../screens/CodeEditorScreen';
 import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
@@ -30,6 +31,7 @@ export function RootStack() {
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ResourceList" component={ResourceListScreen} />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
+      <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />
     </Stack.Navigator>
   );
 }

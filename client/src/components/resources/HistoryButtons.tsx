@@ -1,14 +1,10 @@
 import { Keyboard } from 'react-native';
 
-import { getOpenedProject } from '../../stores/projectStore';
-import { useProjectStore } from '../../stores/useProject';
+import { useEditHistory } from '../../stores/useEditHistory';
 import { IconButton } from '../shared';
 
 export function HistoryButtons() {
-  const canUndo = useProjectStore((state) => getOpenedProject(state).history.undoStack.length > 0);
-  const canRedo = useProjectStore((state) => getOpenedProject(state).history.redoStack.length > 0);
-  const undoEdit = useProjectStore((state) => state.undoEdit);
-  const redoEdit = useProjectStore((state) => state.redoEdit);
+  const { canUndo, canRedo, undoEdit, redoEdit } = useEditHistory();
 
   // A focused field shows what was typed, not the stored value, until it loses focus.
   function runAfterBlur(command: () => void): void {

@@ -1,4 +1,5 @@
 export { findCodeMentions } from './codeMentions';
+export { listCodeSources } from './codeSources';
 export * from './findReferences';
 export * from './mediaUris';
 export type { ResourceReference } from './resourceReference';

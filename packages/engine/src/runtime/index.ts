@@ -1,5 +1,6 @@
 export type * from './builtins/definition';
 export * from './builtins/registry';
+export * from './builtins/usage';
 export * from './drawList';
 export * from './Game';
 export type * from './GameDefinition';

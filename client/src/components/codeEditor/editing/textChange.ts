@@ -1,0 +1,41 @@
+import type { SourceRange } from '@spritefold/script';
+
+/** Replaces a range of the old code with `text`. */
+export interface TextChange extends SourceRange {
+  text: string;
+}
+
+/** Returns the greatest length up to `maxLength` for which `isEqual` holds, by bisection. */
+function findCommonLength(maxLength: number, isEqual: (length: number) => boolean): number {
+  let low = 0;
+  let high = maxLength;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (isEqual(middle)) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/**
+ * Returns the change from `oldCode` to `newCode`. Among repeated characters a change could be at
+ * several offsets; it is then taken to start no later than `caretOffset`.
+ */
+export function findTextChange(
+  oldCode: string,
+  newCode: string,
+  caretOffset = Infinity,
+): TextChange {
+  const sharedLength = Math.min(oldCode.length, newCode.length);
+  const start = findCommonLength(Math.min(sharedLength, caretOffset), (length) =>
+    newCode.startsWith(oldCode.slice(0, length)),
+  );
+  const suffixLength = findCommonLength(sharedLength - start, (length) =>
+    newCode.endsWith(oldCode.slice(-length)),
+  );
+  return {
+    start,
+    end: oldCode.length - suffixLength,
+    text: newCode.slice(start, newCode.length - suffixLength),
+  };
+}

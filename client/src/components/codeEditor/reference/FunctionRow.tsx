@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  BORDER_WIDTH,
+  CORNER_RADIUS,
+  createThemedStyles,
+  SCREEN_PADDING,
+  SPACING,
+} from '../../../theme';
+import { CodeText, SYNTAX_COLORS } from '../../code';
+import { AppText, IconButton, Touchable } from '../../shared';
+import type { Snippet } from '../editing/typing';
+import type { ReferenceEntry } from './statementEntries';
+
+interface FunctionRowProps {
+  entry: ReferenceEntry;
+  onInsert: (snippet: Snippet) => void;
+}
+
+export function FunctionRow({ entry, onInsert }: FunctionRowProps) {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { name, kind, usage, description, example, snippet } = entry;
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <Touchable
+          label={`${usage}. ${description}`}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.texts}
+        >
+          <AppText variant="codeSmall" color="textSecondary">
+            <AppText variant="code" color={SYNTAX_COLORS[kind]}>
+              {name}
+            </AppText>
+            {usage.slice(name.length)}
+          </AppText>
+          <AppText variant="caption">{description}</AppText>
+        </Touchable>
+        <IconButton
+          icon="plus"
+          label={`Insert ${name}`}
+          variant="secondary"
+          color="accent"
+          onPress={() => onInsert(snippet)}
+        />
+      </View>
+      {isExpanded && example !== undefined && (
+        <View style={styles.example}>
+          <AppText variant="caption" color="textSecondary">
+            Example
+          </AppText>
+          <ScrollView horizontal>
+            <CodeText code={example} selectable />
+          </ScrollView>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    gap: SPACING.sm,
+    marginHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomColor: colors.border,
+  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  example: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,23 @@
+import { Sheet } from '../../shared';
+import type { Snippet } from '../editing/typing';
+import { FunctionList } from './FunctionList';
+
+interface FunctionSheetProps {
+  isOpen: boolean;
+  onInsert: (snippet: Snippet) => void;
+  onClose: () => void;
+}
+
+export function FunctionSheet({ isOpen, onInsert, onClose }: FunctionSheetProps) {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      layout="list"
+      title="Functions"
+      subtitle="Tap one for an example, or + to insert it."
+      onClose={onClose}
+    >
+      <FunctionList onInsert={onInsert} />
+    </Sheet>
+  );
+}
