@@ -43,20 +43,17 @@ export class PrimitiveQueue {
     };
   }
 
-  /** For `candidate` and the result, see `DepthSorter.addPrimitive`. */
-  addShape(shape: Shape, material: Material, candidate?: Primitive): Primitive | undefined {
+  addShape(shape: Shape, material: Material): void {
     this.countFaces(shape.mesh.faces.length);
     if (!this.isSortingEnabled) {
       const layer = this.hasSortedPrimitives ? this.overlay : this.backdrop;
       layer.push(new Primitive(shape, material));
-      return undefined;
-    }
-    if (this.isRecordingPersistent) {
+    } else if (this.isRecordingPersistent) {
       this.sorter.addPersistentPrimitive(shape, material);
-      return undefined;
+    } else {
+      this.sorter.addPrimitive(shape, material);
+      this.hasSortedPrimitives = true;
     }
-    this.hasSortedPrimitives = true;
-    return this.sorter.addPrimitive(shape, material, candidate);
   }
 
   addBillboard(billboard: Billboard, texels: TexelRange, material: Material): void {

@@ -1,4 +1,4 @@
-import type { Rectangle } from '@spritefold/core';
+import type { Rectangle, Size } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
 import { toAlpha, toColor } from '../drawing/paints';
@@ -10,20 +10,12 @@ import type { Billboard } from './geometry/billboard';
 import type { Mesh } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
 import { Ground } from './Ground';
-import { InstanceBlockCache } from './InstanceBlockCache';
 import { getInstanceBillboard, getInstanceBlock } from './instanceShapes';
 import type { Fragment } from './ordering/fragment';
 import { findGroundPoint, findOwnersAt } from './picking';
 import type { Material } from './Primitive';
 import { PrimitiveQueue } from './PrimitiveQueue';
-import type {
-  Appearance,
-  CameraSetting,
-  SceneInstance,
-  SceneRoom,
-  SceneSprite,
-  Texture,
-} from './sceneInputs';
+import type { Appearance, CameraSetting, SceneInstance, SceneSprite, Texture } from './sceneInputs';
 import { createFragmentDrawer } from './shading/createFragmentDrawer';
 import type { Fog } from './shading/fog';
 import { Lighting } from './shading/Lighting';
@@ -58,7 +50,6 @@ export class Scene3d {
   isCullingEnabled = false;
   /** Whether this frame has pushed a transform for the 2D drawing that goes over the scene. */
   hasOverlayTransform = false;
-  private readonly instanceBlocks = new InstanceBlockCache();
   private cameraSetting: CameraSetting = { kind: 'overview', hasPerspective: true };
   private hiddenInstance: SceneInstance | undefined = undefined;
   private fog: Fog | undefined = undefined;
@@ -66,7 +57,7 @@ export class Scene3d {
   private hasUnfoggedPrimitives = false;
   private lastFrame: { camera: Camera; fragments: Fragment[] } | undefined = undefined;
 
-  constructor(private readonly room: SceneRoom) {
+  constructor(private readonly room: Size) {
     this.ground = new Ground(room);
   }
 
@@ -133,18 +124,10 @@ export class Scene3d {
       return;
     }
     // Its back faces are culled, so that a follow camera that enters a wall sees out of it.
-    const material = this.createMaterial(
-      texture,
-      color,
-      alpha,
-      instance,
-      this.isLightingEnabled,
-      true,
+    this.queue.addShape(
+      getInstanceBlock(instance, sprite),
+      this.createMaterial(texture, color, alpha, instance, this.isLightingEnabled, true),
     );
-    const cachedBlock = this.instanceBlocks.findBlock(instance, sprite);
-    const shape = cachedBlock ? cachedBlock.shape : getInstanceBlock(instance, sprite);
-    const block = this.queue.addShape(shape, material, cachedBlock);
-    if (block && block !== cachedBlock) this.instanceBlocks.setBlock(instance, sprite, block);
   }
 
   /** Adds a square, centred on `x, y, z`, that faces the camera. */

@@ -10,15 +10,6 @@ export interface Texture {
   height: number;
 }
 
-export interface SceneRoom {
-  width: number;
-  height: number;
-  /** The colour of the sky. The caller fills the view with it. */
-  backgroundColor: Color;
-  /** The room's background, which covers the ground. */
-  ground?: { texture: Texture; isTiled: boolean };
-}
-
 /** What a scene reads of an instance. */
 export interface SceneInstance {
   readonly x: number;

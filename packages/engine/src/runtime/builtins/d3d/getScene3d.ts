@@ -14,5 +14,5 @@ export function getSceneForDrawing(game: Game): Scene3d {
   if (scene.queue.isRecordingPersistent) return scene;
   game.painter.requireTarget();
   if (!game.painter.isDrawingHud) return scene;
-  throw new GameError('requiresDrawEvent', 'a 3D primitive was added while isDrawingHud');
+  throw new GameError('requiresWorldDrawEvent', 'a 3D primitive was added while isDrawingHud');
 }

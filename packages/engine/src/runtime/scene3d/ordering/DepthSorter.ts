@@ -45,28 +45,24 @@ export class DepthSorter {
   private persistentCount = 0;
   private addedCount = 0;
 
-  /**
-   * Adds a primitive to the current frame, and returns it unless it is out of range. `candidate`
-   * may be an earlier result for the same `shape` object, which saves looking it up.
-   */
-  addPrimitive(shape: Shape, material: Material, candidate?: Primitive): Primitive | undefined {
-    if (candidate?.isInTree && this.reusePrimitive(candidate, material)) return candidate;
-
+  /** Adds a primitive to the current frame. */
+  addPrimitive(shape: Shape, material: Material): void {
     const hash = hashShape(shape);
     const known = this.treePrimitivesByHash.get(hash) ?? this.previousUncachedByHash.get(hash);
-    if (known && areShapesEqual(known.shape, shape) && this.reusePrimitive(known, material)) {
-      if (!known.isInTree) {
-        this.uncachedByHash.set(hash, known);
-        this.stationaryPrimitives.push(known);
-      }
-      return known;
+    if (known && known.lastFrameIndex < this.frameIndex && areShapesEqual(known.shape, shape)) {
+      known.material = material;
+      known.lastFrameIndex = this.frameIndex;
+      known.drawIndex = this.addedCount++;
+      if (known.isInTree) return;
+      this.uncachedByHash.set(hash, known);
+      this.stationaryPrimitives.push(known);
+      return;
     }
 
     const isOpeningFrame = this.frameIndex < OPENING_FRAME_COUNT;
     const queue = isOpeningFrame ? this.stationaryPrimitives : this.movingPrimitives;
     const primitive = this.queuePrimitive(shape, material, queue);
     if (primitive) this.uncachedByHash.set(hash, primitive);
-    return primitive;
   }
 
   /** Adds a primitive that depends on the camera, and so never joins the tree. */
@@ -106,15 +102,6 @@ export class DepthSorter {
     this.uncachedByHash = new Map();
   }
 
-  /** Returns false if this frame already shows `primitive`. */
-  private reusePrimitive(primitive: Primitive, material: Material): boolean {
-    if (primitive.lastFrameIndex >= this.frameIndex) return false;
-    primitive.material = material;
-    primitive.lastFrameIndex = this.frameIndex;
-    primitive.drawIndex = this.addedCount++;
-    return true;
-  }
-
   private queuePrimitive(shape: Shape, material: Material, queue: Primitive[]) {
     const primitive = new Primitive(shape, material);
     if (!primitive.isWithinRange()) return undefined;
@@ -125,7 +112,6 @@ export class DepthSorter {
   }
 
   private rebuildTree(): void {
-    for (const primitive of this.treePrimitives) primitive.isInTree = false;
     const primitives = this.treePrimitives
       .filter((primitive) => primitive.lastFrameIndex >= this.frameIndex)
       .concat(this.stationaryPrimitives);
