@@ -53,3 +53,9 @@ export function paintFaces(faces, width, height) {
   }
   return colors;
 }
+
+/** Returns the smallest and the largest value of one property of the corners of `faces`. */
+export function getCornerRange(faces, property) {
+  const values = faces.flatMap((face) => face.corners.map((corner) => corner[property]));
+  return [Math.min(...values), Math.max(...values)].map((value) => Number(value.toFixed(3)) + 0);
+}

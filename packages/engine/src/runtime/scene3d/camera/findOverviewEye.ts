@@ -5,6 +5,9 @@ import { getCorners } from '../geometry/bounds';
 import { createVector } from '../geometry/vector';
 import type { Lens, Orientation } from './camera';
 
+/** The fraction of the view that the area may span. */
+const FILL_RATIO = 0.95;
+
 /** Returns the position nearest to `area` from which all of it is in view, up to `height`. */
 export function findOverviewEye(
   area: Rectangle,
@@ -31,8 +34,8 @@ export function findOverviewEye(
     };
   }
 
-  const horizontal = fitAxis(right, lens.tangentX);
-  const vertical = fitAxis(up, lens.tangentY);
+  const horizontal = fitAxis(right, lens.tangentX * FILL_RATIO);
+  const vertical = fitAxis(up, lens.tangentY * FILL_RATIO);
   const eye = createVector();
   vec3.scaleAndAdd(eye, eye, right, horizontal.alongAxis);
   vec3.scaleAndAdd(eye, eye, up, vertical.alongAxis);

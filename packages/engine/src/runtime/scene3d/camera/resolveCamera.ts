@@ -23,7 +23,7 @@ const MIN_NEAR_DISTANCE = 0.1;
 const UP: ReadonlyVec3 = [0, 0, 1];
 
 /** From the south-east, so that a block shows three differently lit faces. */
-const ANGLED_OVERVIEW = { fieldOfView: 36, direction: getUnitVector(112, -42) };
+const ANGLED_OVERVIEW = { fieldOfView: 36, direction: getUnitVector(106, -50) };
 
 /** From so far above that the perspective is imperceptible. */
 const FLAT_OVERVIEW = { fieldOfView: 1, direction: getUnitVector(90, -90) };

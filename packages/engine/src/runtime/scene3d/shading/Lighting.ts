@@ -5,7 +5,7 @@ import type { Surface } from '../geometry/face';
 import { createVector, getUnitVector } from '../geometry/vector';
 
 const COLOR_COUNT = 2 ** 24;
-const DEFAULT_AMBIENT_COLOR = packColor(80, 80, 80);
+const DEFAULT_AMBIENT_COLOR = packColor(120, 120, 120);
 
 interface DirectionalLight {
   /** A unit vector that points at the light. */
@@ -79,7 +79,8 @@ export class Lighting {
       const { toLight, color: lightColor } = this.activeLights[index];
       const cosine = plane.x * toLight[0] + plane.y * toLight[1] + plane.z * toLight[2];
       // Half-Lambert shading, with which a corner is also visible on the side away from the light.
-      const strength = (1 + normalSign * cosine) / 2;
+      const wrappedCosine = (1 + normalSign * cosine) / 2;
+      const strength = wrappedCosine * wrappedCosine;
       red += getRed(lightColor) * strength;
       green += getGreen(lightColor) * strength;
       blue += getBlue(lightColor) * strength;
