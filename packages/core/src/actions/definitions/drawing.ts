@@ -7,6 +7,7 @@ import {
   defineOpacity,
   definePixels,
   defineResource,
+  defineToggle,
 } from './parameterFactories';
 import {
   formatCoordinates,
@@ -116,12 +117,17 @@ export const DRAWING_ACTIONS = [
     icon: 'rectangle-outline',
     description: 'Draw a rectangle between two corners.',
     keywords: ['box', 'square', 'panel', 'shape'],
-    parameters: { ...defineCorners(-16, -16, 16, 16), style: STYLE_PARAMETER },
+    parameters: {
+      ...defineCorners(-16, -16, 16, 16),
+      style: STYLE_PARAMETER,
+      isRounded: defineToggle('Round corners', false),
+    },
     ...DRAWING_FIELDS,
     summary: 'Draw a {style} rectangle from {x1} {y1} to {x2} {y2}',
     generateCode: (context) => {
       const corners = formatCoordinates(context, ...CORNER_NAMES);
-      return `${context.formatCall('draw_rectangle', ...corners, context.args.style)};`;
+      const functionName = context.values.isRounded ? 'draw_roundrect' : 'draw_rectangle';
+      return `${context.formatCall(functionName, ...corners, context.args.style)};`;
     },
   }),
   defineAction({
@@ -179,17 +185,18 @@ export const DRAWING_ACTIONS = [
     type: 'drawHealthBar',
     label: 'Health bar',
     icon: 'battery-70',
-    description: 'Draw a bar that goes from green to red as it empties.',
+    description: 'Draw a bar that turns red as it empties.',
     keywords: ['energy', 'meter', 'progress', 'hud'],
     parameters: {
       amount: defineNumber('Amount', 'health', { help: 'From 0, empty, to 100, full.' }),
+      color: defineColor('#7CC955', 'Colour when full'),
       ...defineCorners(16, 80, 136, 92),
     },
     ...HUD_DRAWING_FIELDS,
     summary: 'Draw a bar for {amount} from {x1} {y1} to {x2} {y2}',
     generateCode: (context) => {
       const corners = formatCoordinates(context, ...CORNER_NAMES);
-      const style = 'c_black, c_red, c_lime, 0, true, true';
+      const style = `c_black, c_red, ${context.args.color}, 0, true, true`;
       return `${context.formatCall('draw_healthbar', ...corners, context.args.amount, style)};`;
     },
   }),

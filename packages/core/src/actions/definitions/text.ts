@@ -83,13 +83,30 @@ export const TEXT_ACTIONS = [
     label: 'Text size',
     icon: 'format-size',
     description: 'Choose the size of the text drawn after this.',
-    keywords: ['font', 'big', 'small'],
+    keywords: ['big', 'small'],
     parameters: {
       size: defineNumber('Size', 24, { unit: 'pixels', range: { min: 8, max: 96, step: 2 } }),
     },
     eventRequirement: DRAW_REQUIREMENT,
     summary: 'Write text at size {size}',
     generateCode: ({ args, formatCall }) => `${formatCall('draw_set_font_size', args.size)};`,
+  }),
+  defineAction({
+    type: 'setTextFont',
+    label: 'Font',
+    icon: 'format-font',
+    description: 'Choose the font of the text drawn after this.',
+    keywords: ['bold', 'style', 'typeface'],
+    parameters: {
+      font: defineChoice('Font', [
+        { value: 'bold', label: 'Bold', code: 'font_bold' },
+        { value: 'regular', label: 'Regular', code: 'font_regular' },
+        { value: 'monospace', label: 'Typewriter', code: 'font_monospace' },
+      ]),
+    },
+    eventRequirement: DRAW_REQUIREMENT,
+    summary: 'Write text in the {font} font',
+    generateCode: ({ args, formatCall }) => `${formatCall('draw_set_font', args.font)};`,
   }),
   defineAction({
     type: 'setTextAlignment',

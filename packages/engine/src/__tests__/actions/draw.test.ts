@@ -1,6 +1,7 @@
 import { createAction } from '@spritefold/core';
 
 import { startActionGame } from '../../../test/actionGame';
+import { Font } from '../../runtime/drawList';
 
 /** Runs `actions` in the Draw event of the player, who is at 96, 96. */
 function drawFrame(actions, options = {}) {
@@ -45,6 +46,12 @@ describe('pictures and shapes', () => {
     const command = findLastCommand('drawRectangle', [createAction('drawRectangle')]);
 
     expect(command).toMatchObject({ x: 80, y: 80, strokeWidth: 0 });
+  });
+
+  it('drawRectangle can round its corners', () => {
+    const action = createAction('drawRectangle', { isRounded: true });
+
+    expect(findLastCommand('drawRectangle', [action]).cornerRadius).toBeGreaterThan(0);
   });
 
   it('drawCircle draws an outline when hollow', () => {
@@ -115,6 +122,12 @@ describe('text', () => {
     const actions = [createAction('setTextSize', { size: 40 }), createAction('drawText')];
 
     expect(findLastCommand('drawText', actions).fontSize).toBe(40);
+  });
+
+  it('setTextFont changes the font of what follows', () => {
+    const actions = [createAction('setTextFont', { font: 'monospace' }), createAction('drawText')];
+
+    expect(findLastCommand('drawText', actions).font).toBe(Font.Monospace);
   });
 
   it('setTextAlignment anchors what follows', () => {
