@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 
 const FACTORY_METHODS = [
   [Skia, ['Paint', 'PictureRecorder', 'MakeVertices']],
-  [Skia.Image, ['MakeImageFromEncoded']],
+  [Skia.Image, ['MakeImage', 'MakeImageFromEncoded']],
   [Skia.Shader, ['MakeColor', 'MakeBlend']],
   [Skia.ColorFilter, ['MakeMatrix']],
   [Skia.Path, ['Polygon']],

@@ -7,8 +7,10 @@ import type * as ReactNativeSkia from '@shopify/react-native-skia';
 export type SkiaModule = Pick<
   typeof ReactNativeSkia,
   | 'Skia'
+  | 'AlphaType'
   | 'BlendMode'
   | 'ClipOp'
+  | 'ColorType'
   | 'FilterMode'
   | 'MipmapMode'
   | 'PaintStyle'

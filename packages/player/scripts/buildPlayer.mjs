@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { stripBuiltinHelp } from './stripBuiltinHelp.mjs';
+
 const PACKAGE_DIRECTORY = path.dirname(import.meta.dirname);
 const OUTPUT_PATH = path.join(PACKAGE_DIRECTORY, 'generated', 'playerSource.json');
 
@@ -31,6 +33,7 @@ const { outputFiles, metafile } = await build({
   minify: true,
   format: 'iife',
   target: 'es2020',
+  plugins: [stripBuiltinHelp],
   metafile: true,
   write: false,
 });
