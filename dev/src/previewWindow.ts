@@ -15,6 +15,8 @@ declare global {
     isPhotoAccessDenied?: boolean;
     /** Set by the frame or a test, to make every write fail. */
     isStorageFull?: boolean;
+    /** Set by a test that runs its own content server. */
+    contentUrl?: string;
     /** Set by a test: returns the projects to store before the app starts. */
     takeSeedProjects?: () => Promise<SeedProject[]>;
     /** Returns what the database holds, the most recently modified project first. */

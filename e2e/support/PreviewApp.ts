@@ -64,6 +64,10 @@ export class PreviewApp {
     return this.getButton(name).tap();
   }
 
+  selectTab(name) {
+    return this.page.getByRole('tab', { name, exact: true }).tap();
+  }
+
   getField(name) {
     return this.page.getByRole('textbox', { name, exact: true });
   }

@@ -1,12 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ScreenBoundary } from '../components/app/ScreenBoundary';
+import { BrowserScreen } from '../screens/BrowserScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { CodeEditorScreen } from '../screens/CodeEditorScreen';
 import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { NewsArticleScreen } from '../screens/NewsArticleScreen';
 import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
 import { ProjectHubScreen } from '../screens/ProjectHubScreen';
+import { ReleaseNotesScreen } from '../screens/ReleaseNotesScreen';
 import { ResourceListScreen } from '../screens/ResourceListScreen';
 import { useIsDarkTheme } from '../theme';
 import type { RouteParams } from './routes';
@@ -26,6 +29,9 @@ export function RootStack() {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="NewsArticle" component={NewsArticleScreen} />
+      <Stack.Screen name="ReleaseNotes" component={ReleaseNotesScreen} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="ProjectHub" component={ProjectHubScreen} />
       <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />

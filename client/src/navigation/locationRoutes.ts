@@ -8,7 +8,7 @@ import {
 
 import type { RouteName, RouteParams } from './routes';
 
-type Route = { [Name in RouteName]: { name: Name; params: RouteParams[Name] } }[RouteName];
+export type Route = { [Name in RouteName]: { name: Name; params: RouteParams[Name] } }[RouteName];
 
 /** Returns the editor that shows `location`. `line` applies if that is the Code editor. */
 export function getLocationRoute(

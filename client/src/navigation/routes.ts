@@ -3,11 +3,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { CodeLocation, Orientation, ResourceType } from '@spritefold/core';
+import type { CodeLocation, NewsItem, Orientation, ResourceType } from '@spritefold/core';
 
 /** Every route from `ProjectHub` on works on the open project. */
 export type RouteParams = {
   Home: undefined;
+  NewsArticle: { item: NewsItem };
+  ReleaseNotes: undefined;
+  Browser: { title: string; url: string };
   ProjectHub: undefined;
   GameSettings: undefined;
   ResourceList: { resourceType: ResourceType };

@@ -6,8 +6,12 @@ import {
   type ActionClipboardStore,
   createActionClipboardStore,
 } from '../stores/actionClipboardStore';
+import { type ContentStores, createContentStores } from '../stores/createContentStores';
 import { createProjectListStore, type ProjectListStore } from '../stores/projectListStore';
 import { createProjectStore, type ProjectStore } from '../stores/projectStore';
+import { createTutorialStore, type TutorialStore } from '../stores/tutorialStore';
+import type { ContentApi } from './content/ContentApi';
+import { HttpContentApi } from './content/HttpContentApi';
 import { ImageCodec } from './images/ImageCodec';
 import { openStorage, type StorageServices } from './openStorage';
 import { GameExporter } from './packages/GameExporter';
@@ -18,9 +22,10 @@ import { createRoomPngRenderer } from './thumbnails/createRoomPngRenderer';
 import { ImageThumbnails } from './thumbnails/ImageThumbnails';
 import { RoomThumbnails } from './thumbnails/RoomThumbnails';
 import { ThumbnailFiles } from './thumbnails/ThumbnailFiles';
+import { TutorialProgressRepository } from './tutorials/TutorialProgressRepository';
 
 /** The services and stores that live as long as the app. */
-export interface AppServices extends StorageServices {
+export interface AppServices extends StorageServices, ContentStores {
   imageCodec: ImageCodec;
   imageThumbnails: ImageThumbnails;
   roomThumbnails: RoomThumbnails;
@@ -30,14 +35,23 @@ export interface AppServices extends StorageServices {
   actionClipboardStore: ActionClipboardStore;
   projectStore: ProjectStore;
   projectListStore: ProjectListStore;
+  tutorialStore: TutorialStore;
 }
 
-export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
+export async function createAppServices(
+  platform: PlatformServices,
+  contentApi: ContentApi = new HttpContentApi(platform.contentUrl),
+): Promise<AppServices> {
   const { fileSystem } = platform;
   const storage = await openStorage(platform);
   const imageCodec = new ImageCodec(skia.Skia, fileSystem);
   const thumbnailFiles = new ThumbnailFiles(fileSystem, storage.temporaryFiles);
   const renderRoomPng = createRoomPngRenderer(skia, fileSystem);
+  const packageImporter = new PackageImporter(platform, storage, imageCodec);
+  const projectListStore = createProjectListStore(
+    storage,
+    new SummaryUpdater(storage, fileSystem, renderRoomPng),
+  );
 
   return {
     ...storage,
@@ -46,12 +60,17 @@ export async function createAppServices(platform: PlatformServices): Promise<App
     loadTextPainter: createTextPainterLoader(platform, storage.temporaryFiles),
     roomThumbnails: new RoomThumbnails(thumbnailFiles, renderRoomPng),
     gameExporter: new GameExporter(fileSystem, storage.temporaryFiles),
-    packageImporter: new PackageImporter(platform, storage, imageCodec),
+    packageImporter,
     actionClipboardStore: createActionClipboardStore(),
     projectStore: createProjectStore(storage),
-    projectListStore: createProjectListStore(
-      storage,
-      new SummaryUpdater(storage, fileSystem, renderRoomPng),
-    ),
+    projectListStore,
+    tutorialStore: await createTutorialStore(new TutorialProgressRepository(storage.database)),
+    ...createContentStores({
+      api: contentApi,
+      database: storage.database,
+      settingsStorage: platform.settingsStorage,
+      packageImporter,
+      projectListStore,
+    }),
   };
 }

@@ -57,6 +57,6 @@ export async function createStandIns(): Promise<PlatformServices> {
     openSystemSettings: async () => {
       getHostWindow().isPhotoAccessDenied = false;
     },
-    contentUrl: process.env.EXPO_PUBLIC_CONTENT_URL ?? 'http://localhost:3000',
+    contentUrl: window.contentUrl ?? process.env.EXPO_PUBLIC_CONTENT_URL ?? 'http://localhost:3000',
   };
 }

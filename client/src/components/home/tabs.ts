@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import { Learn } from '../learn';
+import { News } from '../news';
 import { Projects } from '../projects';
 import type { IconName } from '../shared';
 
@@ -16,5 +18,12 @@ export const HOME_TABS: readonly HomeTab[] = [
     icon: 'controller-classic-outline',
     selectedIcon: 'controller-classic',
     Content: Projects,
+  },
+  { label: 'Learn', icon: 'school-outline', selectedIcon: 'school', Content: Learn },
+  {
+    label: 'News',
+    icon: 'newspaper-variant-outline',
+    selectedIcon: 'newspaper-variant',
+    Content: News,
   },
 ];

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { capitalizeText } from '../../text/formatting';
 import { Header } from '../shared';
+import { TutorialCard } from '../tutorial';
 import { HistoryButtons } from './HistoryButtons';
 import { PlayButton } from './PlayButton';
 import { ResourceMenu } from './ResourceMenu';
@@ -34,6 +35,7 @@ export function EditorHeader({ type, resource, details = [], children }: EditorH
           </>
         )}
       </Header>
+      <TutorialCard />
       <ResourceMenu
         isOpen={isMenuOpen}
         type={type}

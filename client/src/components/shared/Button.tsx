@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader announces, when `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -23,6 +25,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -35,7 +38,7 @@ export function Button({
   const contentColor = BUTTON_CONTENT_COLORS[variant];
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}

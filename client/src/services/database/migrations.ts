@@ -6,6 +6,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       name TEXT NOT NULL,
       format_version INTEGER NOT NULL,
       settings_json TEXT NOT NULL,
+      tutorial_json TEXT,
       created_at INTEGER NOT NULL,
       modified_at INTEGER NOT NULL,
       thumbnail_uri TEXT,
@@ -33,6 +34,32 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       name TEXT NOT NULL,
       json TEXT NOT NULL,
       PRIMARY KEY (project_id, name)
+    )`,
+    `CREATE TABLE tutorial_progress (
+      project_id TEXT NOT NULL PRIMARY KEY,
+      json TEXT NOT NULL
+    )`,
+    `CREATE TABLE news_items (
+      id TEXT NOT NULL PRIMARY KEY,
+      position INTEGER NOT NULL,
+      date TEXT NOT NULL,
+      title TEXT NOT NULL,
+      body TEXT NOT NULL,
+      link TEXT,
+      is_read INTEGER NOT NULL
+    )`,
+    `CREATE TABLE catalog_items (
+      id TEXT NOT NULL PRIMARY KEY,
+      position INTEGER NOT NULL,
+      title TEXT NOT NULL,
+      level TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      size_bytes INTEGER NOT NULL,
+      package_key TEXT NOT NULL
+    )`,
+    `CREATE TABLE catalog_downloads (
+      item_id TEXT NOT NULL PRIMARY KEY,
+      project_id TEXT NOT NULL
     )`,
   ],
 ];

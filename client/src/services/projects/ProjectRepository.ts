@@ -11,7 +11,13 @@ import { type InstanceRow, readInstanceRows } from './instanceRows';
 import { buildContentStatements } from './resourceRows';
 
 /** Every table, other than `projects`, that has a `project_id` column. */
-const PROJECT_CONTENT_TABLES = ['resources', 'room_instances', 'saved_values'];
+const PROJECT_CONTENT_TABLES = [
+  'resources',
+  'room_instances',
+  'saved_values',
+  'tutorial_progress',
+  'catalog_downloads',
+];
 
 export interface StoredProjectSummary extends ProjectSummary {
   /** False when the project changed after its thumbnail and size were computed. */
@@ -32,6 +38,7 @@ interface ProjectRow {
   name: string;
   format_version: number;
   settings_json: string;
+  tutorial_json: string | null;
 }
 
 interface ResourceRow {
@@ -74,7 +81,7 @@ export class ProjectRepository {
 
   async loadProject(projectId: string): Promise<Project> {
     const [projectRow] = await this.database.queryRows<ProjectRow | undefined>(
-      'SELECT name, format_version, settings_json FROM projects WHERE id = ?',
+      'SELECT name, format_version, settings_json, tutorial_json FROM projects WHERE id = ?',
       [projectId],
     );
     if (!projectRow) throw new Error(`no project has id ${projectId}`);
@@ -100,17 +107,21 @@ export class ProjectRepository {
         instances: readInstanceRows(instanceRowsByRoomId.get(room.id) ?? []),
       })),
       scripts: parseResources(resourceRows, 'scripts'),
+      ...(projectRow.tutorial_json !== null && { tutorial: JSON.parse(projectRow.tutorial_json) }),
     };
   }
 
   insertProject(projectId: string, project: Project): Promise<void> {
     const now = Date.now();
-    const { name, formatVersion, settings } = project;
+    const { name, formatVersion, settings, tutorial } = project;
+    const settingsJson = JSON.stringify(settings);
+    const tutorialJson = tutorial ? JSON.stringify(tutorial) : null;
     return this.database.executeBatch([
       {
-        sql: `INSERT INTO projects (id, name, format_version, settings_json, created_at, modified_at)
-          VALUES (?, ?, ?, ?, ?, ?)`,
-        parameters: [projectId, name, formatVersion, JSON.stringify(settings), now, now],
+        sql: `INSERT INTO projects
+          (id, name, format_version, settings_json, tutorial_json, created_at, modified_at)
+          VALUES (?, ?, ?, ?, ?, ?, ?)`,
+        parameters: [projectId, name, formatVersion, settingsJson, tutorialJson, now, now],
       },
       ...buildContentStatements(projectId, undefined, project),
     ]);

@@ -1,0 +1,56 @@
+import type { CatalogItem } from '@spritefold/core';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppServices } from '../../services/AppServicesContext';
+import { showToast } from '../../stores/feedbackStore';
+import { SPACING } from '../../theme';
+import { useOpenProject } from '../projects/useOpenProject';
+import { AppText } from '../shared';
+import { Cover } from './Cover';
+import { DownloadButton } from './DownloadButton';
+import { ItemStatus } from './ItemStatus';
+
+interface CatalogRowProps {
+  item: CatalogItem;
+  /** The row is below its large cover, so it has no thumbnail. */
+  isFeatured?: boolean;
+}
+
+export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
+  const { catalogStore, downloadStore } = useAppServices();
+  const projectId = useStore(catalogStore, (state) => state.projectIdsByItemId.get(item.id));
+  const download = useStore(downloadStore, (state) => state.downloadsByItemId.get(item.id));
+  const { editProject } = useOpenProject();
+
+  async function downloadItem(): Promise<void> {
+    const isImported = await downloadStore.getState().downloadItem(item);
+    if (isImported) showToast(`“${item.title}” is in your projects`);
+  }
+
+  return (
+    <View style={styles.row}>
+      {!isFeatured && <Cover item={item} style={styles.thumbnail} />}
+      <View style={styles.labels}>
+        <AppText variant="heading" numberOfLines={3}>
+          {item.title}
+        </AppText>
+        <ItemStatus item={item} download={download} />
+      </View>
+      <DownloadButton
+        title={item.title}
+        download={download}
+        isFeatured={isFeatured}
+        onDownload={downloadItem}
+        onCancel={() => downloadStore.getState().cancelDownload(item.id)}
+        onOpen={projectId === undefined ? undefined : () => editProject(projectId)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  thumbnail: { width: 72, height: 64, borderRadius: 4 },
+  labels: { flex: 1, gap: SPACING.xs },
+});

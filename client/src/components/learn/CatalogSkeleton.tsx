@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { Skeleton } from '../shared';
+
+export function CatalogSkeleton() {
+  return (
+    <>
+      <Skeleton style={styles.filters} />
+      <Skeleton style={styles.featuredItem} />
+      <Skeleton style={styles.row} />
+      <Skeleton style={styles.row} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { width: 220, height: 40 },
+  featuredItem: { height: 232 },
+  row: { height: 88 },
+});

@@ -1,0 +1,37 @@
+import type { CatalogItem } from '@spritefold/core';
+import { Image } from 'expo-image';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { usePlatform } from '../../platform/PlatformContext';
+import { getCoverUrl } from '../../services/content/contentUrls';
+import { createThemedStyles } from '../../theme';
+import { Icon } from '../shared';
+
+interface CoverProps {
+  item: CatalogItem;
+  /** Sets the size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows an icon until the picture has loaded, and when it cannot be loaded. */
+export function Cover({ item, style }: CoverProps) {
+  const styles = useStyles();
+  const uri = getCoverUrl(usePlatform().contentUrl, item.id);
+  // The disk cache never revalidates, so the key changes when the item is revised.
+  const cacheKey = `${uri}#${item.sizeBytes}`;
+  return (
+    <View style={[styles.cover, style]}>
+      <Icon name="controller-classic-outline" size={32} color="textSecondary" />
+      <Image source={{ uri, cacheKey }} alt="" style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

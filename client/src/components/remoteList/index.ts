@@ -1,0 +1,2 @@
+export * from './ListErrorState';
+export * from './RefreshableTab';

@@ -1,0 +1,33 @@
+import { findTutorialCheckLocation, type Project, type TutorialCheck } from '@spritefold/core';
+
+import { getLocationRoute, type Route } from '../../navigation/locationRoutes';
+
+/** Returns a string that is equal for two routes when they edit the same thing. */
+function getEditorKey(route: Route): string {
+  switch (route.name) {
+    case 'ObjectEditor':
+      return `object:${route.params.objectId}`;
+    case 'CodeEditor': {
+      const { location } = route.params;
+      return location.kind === 'script' ? `script:${location.scriptId}` : route.name;
+    }
+    default:
+      return route.name;
+  }
+}
+
+/** Returns the screen on which the learner meets `check`; undefined if that is `currentRoute`. */
+export function findStepRoute(
+  project: Project,
+  check: TutorialCheck,
+  currentRoute: Route,
+): Route | undefined {
+  if (check.kind === 'gamePlayed') {
+    return { name: 'Play', params: { orientation: project.settings.orientation } };
+  }
+  const location = findTutorialCheckLocation(project, check);
+  const route: Route = location
+    ? getLocationRoute(project, location)
+    : { name: 'ProjectHub', params: undefined };
+  return getEditorKey(route) === getEditorKey(currentRoute) ? undefined : route;
+}

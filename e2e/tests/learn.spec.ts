@@ -1,0 +1,105 @@
+import { expect, FAILED_REQUEST_PATTERN, test } from '../support/contentFixtures';
+import { readContentProject } from '../support/seeds';
+
+test.beforeEach(async ({ app, expectedConsoleErrors }) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+  await app.launchApp();
+});
+
+async function openCatalog(app) {
+  await app.selectTab('Learn');
+  await app.getButton('Download Fox Run').waitFor();
+}
+
+async function downloadSample(app) {
+  await openCatalog(app);
+  await app.tapButton('Download Fox Run');
+  await app.getButton('Open Fox Run').waitFor();
+}
+
+test('acceptance 12: a downloaded sample appears in Projects with its resources', async ({
+  app,
+}) => {
+  await downloadSample(app);
+
+  await app.selectTab('Projects');
+
+  await expect(app.getButton('Play Fox Run')).toBeVisible();
+  expect(await app.readStoredProjects()).toEqual([
+    readContentProject('samples/platformer').project,
+  ]);
+});
+
+for (const [fault, expectedMessage] of [
+  ['timeout', 'Download failed'],
+  ['serverError', 'Download failed'],
+  ['cutConnection', 'Download failed'],
+  ['captivePortal', 'Download failed'],
+  ['notFound', 'No longer available'],
+]) {
+  test(`a download leaves Retry and no project after the fault ${fault}`, async ({
+    app,
+    network,
+  }) => {
+    await openCatalog(app);
+    network.fault = fault;
+
+    await app.tapButton('Download Fox Run');
+
+    await app.getButton('Retry Fox Run').waitFor({ timeout: 30_000 });
+    await expect(app.getText(expectedMessage)).toBeVisible();
+    expect(await app.readStoredProjects()).toEqual([]);
+  });
+}
+
+test('Cancel stops a download in progress', async ({ app, network }) => {
+  await openCatalog(app);
+  network.fault = 'timeout';
+  await app.tapButton('Download Fox Run');
+  await app.getText('40%').waitFor();
+
+  await app.tapButton('Cancel Fox Run');
+
+  await expect(app.getButton('Download Fox Run')).toBeVisible();
+});
+
+test('Retry loads the catalogue after a failure', async ({ app, network }) => {
+  network.fault = 'captivePortal';
+  await app.selectTab('Learn');
+  await app.getButton('Retry').waitFor();
+  network.fault = undefined;
+
+  await app.tapButton('Retry');
+
+  await expect(app.getButton('Download Fox Run')).toBeVisible();
+});
+
+test('the Tutorials filter hides the samples', async ({ app }) => {
+  await openCatalog(app);
+
+  await app.selectTab('Tutorials');
+
+  await expect(app.getButton('Download Fox Run')).toBeHidden();
+  await expect(app.getButton('Download Your first platformer')).toBeVisible();
+});
+
+test('a bug report is sent with the app version filled in', async ({ app, page }) => {
+  await openCatalog(app);
+  await app.tapButton('Report a bug');
+  const form = page.getByTitle('Web page').contentFrame();
+  await expect(form.getByLabel('App version')).toHaveValue(/^\d+\.\d+\.\d+ \(\d+\)$/);
+
+  await form.getByLabel('What went wrong?').fill('The fox falls through the floor.');
+  await form.getByRole('button', { name: 'Send report' }).tap();
+
+  await expect(form.getByRole('heading', { name: 'Thank you' })).toBeVisible();
+});
+
+test('Release notes open without a connection', async ({ app, network }) => {
+  network.fault = 'serverError';
+  await app.selectTab('Learn');
+
+  await app.tapButton('Release notes');
+
+  await expect(app.getText('New in 1.0.0')).toBeVisible();
+});
