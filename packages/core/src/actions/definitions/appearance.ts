@@ -156,16 +156,19 @@ export const APPEARANCE_ACTIONS = [
     label: 'Show or hide',
     icon: 'eye-off-outline',
     description: 'Hide an instance or show it again. Hidden instances still collide.',
-    keywords: ['visible', 'invisible', 'appear'],
+    keywords: ['visible', 'invisible', 'appear', 'blink'],
     parameters: {
       visibility: defineChoice('Make it', [
         { value: 'hidden', label: 'Hidden', code: 'false' },
         { value: 'visible', label: 'Visible', code: 'true' },
-        { value: 'toggled', label: 'Blink', code: '!visible' },
+        { value: 'toggled', label: 'The opposite', code: '!visible' },
       ]),
     },
     supportsAppliesTo: true,
-    summary: 'Make {target} {visibility}',
+    summary: ({ values }) =>
+      values.visibility === 'toggled'
+        ? 'Switch {target} between hidden and visible'
+        : 'Make {target} {visibility}',
     generateCode: ({ args }) => `visible = ${args.visibility};`,
   }),
   defineSetter({
