@@ -1,6 +1,9 @@
 import type { Project } from '@spritefold/core';
 
 import type { AssetModule } from '../starter';
+import foxPreview from '../starter/sprites/characters/fox_idle_preview.png';
+import heroPreview from '../starter/sprites/characters/hero_down_preview.png';
+import wallPreview from '../starter/sprites/tiles/brick_wall_preview.png';
 import { MEDIA as MEDIA_3D } from './3d/media';
 import project3d from './3d/project.json';
 import { MEDIA as PLATFORMER_MEDIA } from './platformer/media';
@@ -13,8 +16,8 @@ export interface ProjectTemplate {
   key: string;
   label: string;
   description: string;
-  /** A Material Design icon name. */
-  icon: string;
+  /** Enlarged already, so that a list shows it without blur. */
+  picture: AssetModule;
   project: Project;
   /** The bundled file for each `fileUri` in `project`. */
   media: Readonly<Record<string, AssetModule>>;
@@ -26,7 +29,7 @@ export const PROJECT_TEMPLATES: readonly ProjectTemplate[] = [
     key: 'platformer',
     label: 'Platformer',
     description: 'Run, jump and collect coins.',
-    icon: 'run-fast',
+    picture: foxPreview,
     project: platformerProject as Project,
     media: PLATFORMER_MEDIA,
   },
@@ -34,7 +37,7 @@ export const PROJECT_TEMPLATES: readonly ProjectTemplate[] = [
     key: 'top-down',
     label: 'Top-down',
     description: 'Dodge a ghost on the way to the treasure.',
-    icon: 'gamepad-outline',
+    picture: heroPreview,
     project: topDownProject as Project,
     media: TOP_DOWN_MEDIA,
   },
@@ -42,7 +45,7 @@ export const PROJECT_TEMPLATES: readonly ProjectTemplate[] = [
     key: '3d',
     label: '3D',
     description: 'Walk through a maze in first person.',
-    icon: 'cube-outline',
+    picture: wallPreview,
     project: project3d as Project,
     media: MEDIA_3D,
   },
