@@ -53,6 +53,7 @@ export function CodeWorkspace({ location, code, initialLine }: CodeWorkspaceProp
 
   function handleInsert(snippet: Snippet): void {
     setIsListOpen(false);
+    if (!editing.hasSelection) moveCaret(code.length);
     editing.insertText(snippet);
     setFocusRequestCount(focusRequestCount + 1);
   }

@@ -10,10 +10,12 @@ import { applyTyping, type EditedCode, insertSnippet, type Snippet } from './edi
 /** A native input moves its caret when it receives new text, so a request must outlast that. */
 const SELECTION_REQUEST_DURATION_MS = 120;
 
-const START: SourceRange = { start: 0, end: 0 };
+/** The selection until the caret is first placed. */
+const NO_SELECTION: SourceRange = { start: 0, end: 0 };
 
 export interface CodeEditing {
   selection: SourceRange;
+  hasSelection: boolean;
   /** True while the input must take `selection`. Otherwise the input is left to keep its own. */
   isSelectionRequested: boolean;
   handleChangeText: (text: string) => void;
@@ -27,9 +29,9 @@ export interface CodeEditing {
 /** Edits `code`, the text at `location`. Each change is saved at once, valid or not. */
 export function useCodeEditing(location: CodeLocation, code: string): CodeEditing {
   const applyEdit = useApplyEdit();
-  const [state, setState] = useState({ selection: START, isSelectionRequested: false });
+  const [state, setState] = useState({ selection: NO_SELECTION, isSelectionRequested: false });
   // Several input events can arrive before the next render, so handlers read these values.
-  const latestRef = useRef({ code, selection: START, isSelectionRequested: false });
+  const latestRef = useRef({ code, selection: NO_SELECTION, isSelectionRequested: false });
   /** Typing that continues at `caretOffset` belongs to the same undo step. */
   const typingRunRef = useRef<{ mergeKey: string; caretOffset: number }>(undefined);
 
@@ -79,6 +81,7 @@ export function useCodeEditing(location: CodeLocation, code: string): CodeEditin
 
   return {
     ...state,
+    hasSelection: state.selection !== NO_SELECTION,
     moveCaret,
 
     handleChangeText(text) {

@@ -28,7 +28,7 @@ export function getBuiltinSnippet(builtin: Builtin): Snippet {
     : { before: `${name}()` };
 }
 
-function createCompletions(kind: NameKind, names: readonly string[]): Completion[] {
+export function createCompletions(kind: NameKind, names: readonly string[]): Completion[] {
   return names.map((name) => ({ name, kind, snippet: { before: name } }));
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   BORDER_WIDTH,
@@ -52,9 +52,7 @@ export function FunctionRow({ entry, onInsert }: FunctionRowProps) {
           <AppText variant="caption" color="textSecondary">
             Example
           </AppText>
-          <ScrollView horizontal>
-            <CodeText code={example} selectable />
-          </ScrollView>
+          <CodeText code={example} selectable />
         </View>
       )}
     </View>

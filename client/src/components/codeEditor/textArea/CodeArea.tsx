@@ -71,17 +71,17 @@ export function CodeArea({
     );
   }, [code, lineStarts, firstIndex, endIndex, tokenCache, resourceNames, colors]);
 
-  const { selection } = editing;
+  const { selection, hasSelection } = editing;
   const caretTop = VERTICAL_PADDING + getLineIndex(lineStarts, selection.start) * lineHeight;
   const caretLeft = countColumns(getLinePrefix(code, selection.start)) * characterWidth;
   const { revealRange: revealRow } = vertical;
   const { revealRange: revealColumn } = horizontal;
   useEffect(() => {
     // Scrolling while a range is selected would fight the finger that drags its handle.
-    if (selection.start !== selection.end) return;
+    if (!hasSelection || selection.start !== selection.end) return;
     revealRow(caretTop, caretTop + lineHeight, lineHeight);
     revealColumn(caretLeft, caretLeft, SPACING.xxl);
-  }, [selection, caretTop, caretLeft, lineHeight, revealRow, revealColumn]);
+  }, [selection, hasSelection, caretTop, caretLeft, lineHeight, revealRow, revealColumn]);
 
   const inputSize = {
     width: Math.max(

@@ -7,6 +7,7 @@ import { useEditHistory } from '../../../stores/useEditHistory';
 import { useProjectGetter } from '../../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SPACING } from '../../../theme';
 import { IconButton } from '../../shared';
+import { suggestArguments } from '../editing/argumentSuggestions';
 import { findCompletions, listVariableNames } from '../editing/completions';
 import { findEnclosingCall } from '../editing/enclosingCall';
 import { getLineSuffix } from '../editing/lines';
@@ -62,7 +63,7 @@ export function KeyboardToolbar({ code, editing, tokenCache }: KeyboardToolbarPr
         ) : (
           <>
             <CompletionKeys
-              completions={call ? [] : STATEMENT_ENTRIES}
+              completions={call ? suggestArguments(getProject(), call) : STATEMENT_ENTRIES}
               onSelect={({ snippet }) => editing.insertText(snippet)}
             />
             <IconButton

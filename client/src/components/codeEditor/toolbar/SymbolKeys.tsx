@@ -1,3 +1,6 @@
+import { View } from 'react-native';
+
+import { BORDER_WIDTH, createThemedStyles, SPACING } from '../../../theme';
 import { AppText, Icon } from '../../shared';
 import { INDENTATION } from '../editing/typing';
 import { KeyRow } from './KeyRow';
@@ -11,6 +14,7 @@ interface SymbolKeysProps {
 }
 
 export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
+  const styles = useStyles();
   return (
     <>
       <KeyRow>
@@ -23,6 +27,7 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
           <Icon name="keyboard-tab" size={20} />
         </ToolbarKey>
       </KeyRow>
+      <View style={styles.divider} />
       <ToolbarKey label="Move left" onPress={() => onMoveCaret(-1)}>
         <Icon name="chevron-left" />
       </ToolbarKey>
@@ -32,3 +37,7 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
     </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  divider: { width: BORDER_WIDTH, marginRight: SPACING.xs, backgroundColor: colors.inputBorder },
+}));

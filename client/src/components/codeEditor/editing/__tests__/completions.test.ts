@@ -1,6 +1,7 @@
 import { buildObject, buildProject, buildScript, buildSprite } from '@spritefold/core/test';
 import { tokenize } from '@spritefold/script';
 
+import { suggestArguments } from '../argumentSuggestions';
 import { findCompletions, listVariableNames } from '../completions';
 import { findEnclosingCall } from '../enclosingCall';
 
@@ -37,6 +38,18 @@ describe('findCompletions', () => {
     const { completions } = findCompletions(PROJECT, [], tokenize(code), code.length);
 
     expect(completions[0].snippet).toEqual({ before: 'clamp(', after: ')' });
+  });
+});
+
+describe('suggestArguments', () => {
+  it.each([
+    ['instance_create(', 'x'],
+    ['instance_create(x, y, ', 'fox'],
+    ['keyboard_check(', 'vk_left'],
+  ])('follows %s with %s', (code, expected) => {
+    const suggestions = suggestArguments(PROJECT, findEnclosingCall(tokenize(code)));
+
+    expect(suggestions.map(({ name }) => name)).toContain(expected);
   });
 });
 

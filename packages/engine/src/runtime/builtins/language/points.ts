@@ -17,6 +17,14 @@ export const POINTS_FAMILY: BuiltinFamily = {
   title: 'Points and directions',
   builtins: [
     definePureFunction({
+      name: 'point_direction',
+      parameters: declareNumbers('x1', 'y1', 'x2', 'y2'),
+      returns: 'number',
+      description: 'The direction from the first point to the second: 0 is right and 90 is up.',
+      example: 'aim = point_direction(0, 0, 0, -10); // 90',
+      call: (x1, y1, x2, y2) => getDirection(x2 - x1, y2 - y1),
+    }),
+    definePureFunction({
       name: 'point_distance',
       parameters: declareNumbers('x1', 'y1', 'x2', 'y2'),
       returns: 'number',
@@ -31,14 +39,6 @@ export const POINTS_FAMILY: BuiltinFamily = {
       description: 'The distance between two points in 3D.',
       example: 'gap = point_distance_3d(0, 0, 0, 2, 3, 6); // 7',
       call: (x1, y1, z1, x2, y2, z2) => Math.hypot(x2 - x1, y2 - y1, z2 - z1),
-    }),
-    definePureFunction({
-      name: 'point_direction',
-      parameters: declareNumbers('x1', 'y1', 'x2', 'y2'),
-      returns: 'number',
-      description: 'The direction from the first point to the second: 0 is right and 90 is up.',
-      example: 'aim = point_direction(0, 0, 0, -10); // 90',
-      call: (x1, y1, x2, y2) => getDirection(x2 - x1, y2 - y1),
     }),
     definePureFunction({
       name: 'lengthdir_x',
