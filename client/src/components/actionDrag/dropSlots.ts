@@ -1,0 +1,44 @@
+import type { ActionPosition } from '@spritefold/core';
+
+const EDGE_ZONE_HEIGHT = 56;
+/** In points per second. */
+const MAX_EDGE_SCROLL_SPEED = 900;
+
+/** A gap in the displayed event. */
+export type ListPosition = Omit<ActionPosition, 'eventKey'>;
+
+/** Where a dragged action can land. Coordinates are relative to the list's content. */
+export interface DropSlot {
+  position: ListPosition;
+  /** The number of blocks around `position`. */
+  depth: number;
+  /** The index of the row that follows the slot. */
+  rowIndex: number;
+  /** True when that row is a placeholder, which the gap covers instead of displacing. */
+  coversRow: boolean;
+  /** True for the slot that the dragged action came from. */
+  isOrigin: boolean;
+  top: number;
+  /** The card top that selects this slot. Slots that share `top` differ in it. */
+  anchorY: number;
+}
+
+export function findNearestSlot(slots: readonly DropSlot[], y: number): DropSlot | undefined {
+  'worklet';
+  let nearestSlot: DropSlot | undefined;
+  for (const slot of slots) {
+    if (!nearestSlot || Math.abs(slot.anchorY - y) < Math.abs(nearestSlot.anchorY - y))
+      nearestSlot = slot;
+  }
+  return nearestSlot;
+}
+
+/** Returns points per second: negative near the top edge, positive near the bottom, else 0. */
+export function getEdgeScrollSpeed(pointerY: number, viewportHeight: number): number {
+  'worklet';
+  const zoneHeight = Math.min(EDGE_ZONE_HEIGHT, viewportHeight / 4);
+  const topDepth = Math.max(0, zoneHeight - pointerY);
+  const bottomDepth = Math.max(0, pointerY - (viewportHeight - zoneHeight));
+  const fraction = Math.max(-1, Math.min(1, (bottomDepth - topDepth) / zoneHeight));
+  return fraction * Math.abs(fraction) * MAX_EDGE_SCROLL_SPEED;
+}

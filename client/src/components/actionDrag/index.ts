@@ -1,0 +1,3 @@
+export * from './ActionDragProvider';
+export * from './DragSource';
+export * from './dropSlots';

@@ -1,0 +1,96 @@
+import {
+  type Action,
+  type ActionChanges,
+  findMissingValue,
+  type GameEvent,
+  generateActionsText,
+  getActionDefinition,
+  updateAction,
+} from '@spritefold/core';
+
+import { useApplyEdit, useProject } from '../../stores/useProject';
+import { Banner, SwitchRow } from '../shared';
+import { getActionScope, getSubjectObjectId } from './actionScope';
+import { AppliesToField } from './AppliesToField';
+import { CodePanel } from './CodePanel';
+import type { ActionProblem, FormState } from './formState';
+import { ParameterGroup } from './ParameterGroup';
+import { groupParameters } from './parameterGroups';
+
+export interface ActionFieldsProps {
+  objectId: string;
+  event: GameEvent;
+  action: Action;
+  problem?: ActionProblem;
+  onOtherwiseChange: (action: Action, hasOtherwise: boolean) => void;
+}
+
+export function ActionFields({
+  objectId,
+  event,
+  action,
+  problem,
+  onOtherwiseChange,
+}: ActionFieldsProps) {
+  const applyEdit = useApplyEdit();
+  const code = useProject((project) => generateActionsText(project, [action]));
+  const missingPrompt = useProject((project) => findMissingValue(project, action)?.prompt);
+  const has3dRoom = useProject((project) => project.rooms.some((room) => room.is3d));
+  const definition = getActionDefinition(action.type);
+  const scope = getActionScope(objectId, event, action.id);
+
+  function changeAction(changes: ActionChanges, mergeKey?: string): void {
+    applyEdit((project) => updateAction(project, objectId, action.id, changes), mergeKey);
+  }
+
+  const form: FormState = {
+    action,
+    problem,
+    subjectObjectId: getSubjectObjectId(action, scope),
+    setValue: (name, value, mergeKey) => changeAction({ params: { [name]: value } }, mergeKey),
+  };
+
+  return (
+    <>
+      {definition.requires3d && !has3dRoom && (
+        <Banner tone="warning" message="This needs a 3D room. Turn on 3D in a room’s settings." />
+      )}
+      {groupParameters(definition.parameters).map((parameters) => (
+        <ParameterGroup key={parameters[0].name} parameters={parameters} form={form} />
+      ))}
+      {problem && problem.paramName === undefined && (
+        <Banner tone="error" message={problem.message} />
+      )}
+      {definition.structure === 'condition' && (
+        <SwitchRow
+          isFlush
+          label="Otherwise"
+          description="Add a second list of actions, for all other times."
+          value={action.elseChildren !== undefined}
+          onChange={(hasOtherwise) => onOtherwiseChange(action, hasOtherwise)}
+        />
+      )}
+      {definition.supportsAppliesTo && (
+        <AppliesToField
+          appliesTo={action.appliesTo}
+          otherObjectId={scope.otherObjectId}
+          onChange={(appliesTo) => changeAction({ appliesTo })}
+        />
+      )}
+      {definition.relativeDescription !== undefined && (
+        <SwitchRow
+          isFlush
+          label="Relative"
+          description={definition.relativeDescription}
+          value={action.relative}
+          onChange={(relative) => changeAction({ relative })}
+        />
+      )}
+      {missingPrompt === undefined ? (
+        <CodePanel title="The same in code" code={code} />
+      ) : (
+        <Banner tone="info" message={`${missingPrompt}. Until then, this action does nothing.`} />
+      )}
+    </>
+  );
+}

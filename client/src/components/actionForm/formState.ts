@@ -1,0 +1,22 @@
+import type { Action, ActionParameter, ActionParamValue } from '@spritefold/core';
+
+/** A fault in the code or expressions of one action, in the user's words. */
+export interface ActionProblem {
+  message: string;
+  /** Absent when the fault cannot be traced to one parameter. */
+  paramName?: string;
+}
+
+/** What every control of an action's form reads and changes. */
+export interface FormState {
+  action: Action;
+  problem?: ActionProblem;
+  /** The object whose variables the action sees; undefined when it is not known. */
+  subjectObjectId?: string;
+  setValue: (paramName: string, value: ActionParamValue, mergeKey?: string) => void;
+}
+
+export interface ParameterFieldProps {
+  parameter: ActionParameter;
+  form: FormState;
+}

@@ -1,0 +1,36 @@
+import { getActionDefinition } from '@spritefold/core';
+
+import { createThemedStyles } from '../../theme';
+import { getIconName } from '../actionAppearance';
+import { AppText, Card } from '../shared';
+import { ActionSentence } from './ActionSentence';
+import { CardContent } from './CardContent';
+import type { OutlineRow } from './outline';
+
+interface ReadOnlyRowProps {
+  row: OutlineRow;
+}
+
+/** A dimmed row that takes no touches. */
+export function ReadOnlyRow({ row }: ReadOnlyRowProps) {
+  const styles = useStyles();
+  if (row.kind === 'placeholder') return <AppText color="textSecondary">No actions</AppText>;
+
+  const isAction = row.kind === 'action';
+  const icon = isAction ? getIconName(getActionDefinition(row.action.type)) : 'call-split';
+  return (
+    <Card accessible style={styles.card}>
+      <CardContent icon={icon} color="inputBorder">
+        {isAction ? (
+          <ActionSentence action={row.action} color="textSecondary" textColor="textSecondary" />
+        ) : (
+          <AppText color="textSecondary">Otherwise</AppText>
+        )}
+      </CardContent>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { backgroundColor: colors.background },
+}));

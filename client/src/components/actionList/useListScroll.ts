@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import {
+  type AnimatedRef,
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedRef,
+  useScrollOffset,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** The mounted range moves in steps of this height, and extends at least as far past each edge. */
+const PAGE_HEIGHT = 480;
+
+export interface ListScroll {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
+  /** The part of the content whose rows are mounted. */
+  mountedRange: { top: number; bottom: number };
+}
+
+// FlatList would unmount the dragged row, and its gesture with it, during a long edge scroll.
+export function useListScroll(): ListScroll {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const windowHeight = useWindowDimensions().height;
+  const [pageIndex, setPageIndex] = useState(0);
+
+  useAnimatedReaction(
+    () => Math.floor(scrollOffset.get() / PAGE_HEIGHT),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
+    },
+  );
+
+  const mountedRange = {
+    top: (pageIndex - 1) * PAGE_HEIGHT,
+    bottom: (pageIndex + 2) * PAGE_HEIGHT + windowHeight,
+  };
+  return { scrollRef, scrollOffset, mountedRange };
+}

@@ -1,0 +1,80 @@
+import type { ActionDefinition } from '@spritefold/core';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
+import { AppText } from '../shared';
+import { type AddActionHandler, PaletteTile } from './PaletteTile';
+
+const TILE_GAP = SPACING.sm;
+const MIN_TILE_WIDTH = 74;
+const TILE_HEIGHT = 68;
+/** The visible part of the last column, which shows that the grid scrolls sideways. */
+const PARTIAL_COLUMN_FRACTION = 0.35;
+const MAX_HEIGHT_FRACTION = 0.21;
+
+interface PaletteGridProps {
+  definitions: readonly ActionDefinition[];
+  onAdd: AddActionHandler;
+}
+
+/** Scrolls sideways, which leaves an upward swipe free to drag a tile. */
+export function PaletteGrid({ definitions, onAdd }: PaletteGridProps) {
+  const { width, height, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_PADDING;
+  const availableHeight = (height - useKeyboardHeight()) * MAX_HEIGHT_FRACTION;
+
+  const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);
+  const visibleColumnCount =
+    Math.floor(fittingColumnCount - PARTIAL_COLUMN_FRACTION) + PARTIAL_COLUMN_FRACTION;
+  const size = {
+    width: Math.floor(availableWidth / visibleColumnCount) - TILE_GAP,
+    height: TILE_HEIGHT * scale,
+  };
+  const rowCount = Math.max(1, Math.floor(availableHeight / (size.height + TILE_GAP)));
+  const columns = Array.from({ length: Math.ceil(definitions.length / rowCount) }, (_, index) =>
+    definitions.slice(index * rowCount, (index + 1) * rowCount),
+  );
+
+  return (
+    <View style={{ height: rowCount * (size.height + TILE_GAP) }}>
+      <FlatList
+        horizontal
+        data={columns}
+        keyExtractor={([first]) => first.type}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <AppText color="textSecondary" style={styles.emptyText}>
+            No action matches. Try another word.
+          </AppText>
+        }
+        renderItem={({ item: column }) => (
+          <View style={styles.column}>
+            {column.map((definition) => (
+              <PaletteTile
+                key={definition.type}
+                definition={definition}
+                size={size}
+                onAdd={onAdd}
+              />
+            ))}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingTop: TILE_GAP,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: SCREEN_PADDING - TILE_GAP,
+  },
+  column: { gap: TILE_GAP, paddingRight: TILE_GAP },
+  emptyText: { flex: 1, alignSelf: 'center', textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import { type ActionDefinition, createAction } from '@spritefold/core';
+import { StyleSheet } from 'react-native';
+
+import { CORNER_RADIUS, getTint, SPACING, useColors } from '../../theme';
+import { getGroupColor, getIconName } from '../actionAppearance';
+import { DragSource, type ListPosition } from '../actionDrag';
+import { AppText, Icon } from '../shared';
+
+/** `position` is absent when the tile was tapped. */
+export type AddActionHandler = (type: string, position?: ListPosition) => void;
+
+interface PaletteTileProps {
+  definition: ActionDefinition;
+  size: { width: number; height: number };
+  onAdd: AddActionHandler;
+}
+
+export function PaletteTile({ definition, size, onAdd }: PaletteTileProps) {
+  const { type, label, description, group, requires3d } = definition;
+  const color = getGroupColor(group);
+  const backgroundColor = getTint(useColors()[color]);
+  return (
+    <DragSource
+      kind="tile"
+      label={`Add ${label}`}
+      accessibilityHint={description}
+      getAction={() => createAction(type)}
+      onPress={() => onAdd(type)}
+      onDrop={(position) => onAdd(type, position)}
+      style={[styles.tile, size, { backgroundColor }]}
+    >
+      <Icon name={getIconName(definition)} size={24} color={color} />
+      <AppText variant="caption" numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+      {requires3d && (
+        <AppText variant="captionStrong" color={color} style={styles.badge}>
+          3D
+        </AppText>
+      )}
+    </DragSource>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 2,
+    borderRadius: CORNER_RADIUS,
+  },
+  label: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
+  badge: { position: 'absolute', top: 1, right: SPACING.xs, fontSize: 10 },
+});

@@ -1,0 +1,56 @@
+import { describeEvent, findMissingValue, flattenActions } from '@spritefold/core';
+import { StyleSheet, View } from 'react-native';
+
+import { useProject } from '../../stores/useProject';
+import { getIconName } from '../actionAppearance';
+import { ResourcePicture } from '../resources';
+import { Chip, Icon } from '../shared';
+import type { ActionProblems } from './actionProblems';
+import type { EventEntry } from './eventEntries';
+
+interface EventChipProps {
+  entry: EventEntry;
+  problems: ActionProblems;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function EventChip({
+  entry: { event, owner },
+  problems,
+  isSelected,
+  onPress,
+}: EventChipProps) {
+  const project = useProject((currentProject) => currentProject);
+  const description = describeEvent(project, event);
+  const { label, objectId } = description;
+  const needsAttention = flattenActions(event.actions).some(
+    (action) => problems.has(action.id) || (!action.disabled && findMissingValue(project, action)),
+  );
+  const notes = [owner && 'inherited', needsAttention && 'needs attention'].filter(Boolean);
+
+  return (
+    <View style={owner && styles.inheritedChip}>
+      <Chip
+        text={label}
+        label={[label, ...notes].join(', ')}
+        icon={getIconName(description)}
+        isSelected={isSelected}
+        isDashed={owner !== undefined}
+        trailing={
+          <>
+            {objectId && <ResourcePicture type="objects" id={objectId} height={20} />}
+            {needsAttention && (
+              <Icon name="alert-circle" size={16} color={isSelected ? 'background' : 'error'} />
+            )}
+          </>
+        }
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inheritedChip: { opacity: 0.75 },
+});

@@ -1,0 +1,44 @@
+import {
+  type Action,
+  type GameObject,
+  getActionSources,
+  type Project,
+  flattenActions,
+} from '@spritefold/core';
+import { checkProject, type CompileProblem } from '@spritefold/engine';
+
+import type { ActionProblem } from '../actionForm';
+
+/** Keyed by action id. */
+export type ActionProblems = ReadonlyMap<string, ActionProblem>;
+
+function describeProblem(
+  action: Action,
+  problem: CompileProblem,
+  paramName?: string,
+): ActionProblem {
+  const { message, line, lineText, lineRange } = problem;
+  if (action.type === 'runCode') return { message: `Line ${line}: ${message}` };
+  // Only a syntax error names its parameter. Any other problem points into the generated code.
+  const faultyText = lineText.slice(lineRange.start, lineRange.end);
+  const source = getActionSources(action).find(({ text }) => text.includes(faultyText));
+  return { message, paramName: paramName ?? source?.paramName };
+}
+
+/** Returns the first problem of each action of `object` that has one. */
+export function findActionProblems(project: Project, object: GameObject): ActionProblems {
+  const actions = object.events.flatMap((event) => flattenActions(event.actions));
+  const problems = new Map<string, ActionProblem>();
+  const checked = checkProject(
+    project,
+    (location) => location.kind === 'action' && location.objectId === object.id,
+  );
+  for (const problem of checked.problems) {
+    const { location } = problem;
+    if (location.kind !== 'action' || location.objectId !== object.id) continue;
+    const action = actions.find(({ id }) => id === location.actionId);
+    if (action && !problems.has(action.id))
+      problems.set(action.id, describeProblem(action, problem, location.paramName));
+  }
+  return problems;
+}

@@ -1,0 +1,125 @@
+import { type EventTrigger, type GameObject, getEventKey } from '@spritefold/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApplyEdit, useProject } from '../../stores/useProject';
+import { MAX_CONTENT_WIDTH } from '../../theme';
+import { ActionDragProvider } from '../actionDrag';
+import { ActionList, EditableRow, ReadOnlyRow } from '../actionList';
+import { ActionPalette, type PaletteMode } from '../actionPalette';
+import { EventPicker } from '../eventPicker';
+import { ActionSheets } from './ActionSheets';
+import { EventChips } from './EventChips';
+import { listEventEntries } from './eventEntries';
+import { EventToolbar } from './EventToolbar';
+import { InheritedEventPanel } from './InheritedEventPanel';
+import { ListEmptyState } from './ListEmptyState';
+import { ensureEvent } from './objectEdits';
+import { SettingsCard } from './SettingsCard';
+import { useActionCommands } from './useActionCommands';
+import { useObjectReport } from './useObjectReport';
+
+interface ObjectEditorProps {
+  object: GameObject;
+  initialEventKey?: string;
+  /** An action of that event, whose form opens at once. */
+  initialActionId?: string;
+}
+
+export function ObjectEditor({ object, initialEventKey, initialActionId }: ObjectEditorProps) {
+  const project = useProject((currentProject) => currentProject);
+  const applyEdit = useApplyEdit();
+  const { problems, isInGame } = useObjectReport(object);
+  const [selectedKey, setSelectedKey] = useState(initialEventKey);
+  const [isAddingEvent, setIsAddingEvent] = useState(false);
+  const [paletteMode, setPaletteMode] = useState<PaletteMode>('browsing');
+
+  const entries = listEventEntries(project, object);
+  const entry = entries.find(({ eventKey }) => eventKey === selectedKey) ?? entries.at(0);
+  const { commands, selection, insertionBranch, scrollRequest } = useActionCommands(
+    object.id,
+    entry?.event,
+    initialActionId,
+    setSelectedKey,
+  );
+  const startAddingEvent = () => setIsAddingEvent(true);
+
+  function addEvent(trigger: EventTrigger): void {
+    applyEdit((currentProject) => ensureEvent(currentProject, object.id, trigger));
+    setSelectedKey(getEventKey(trigger));
+  }
+
+  return (
+    <View style={styles.editor}>
+      {paletteMode !== 'searching' && <SettingsCard object={object} isInGame={isInGame} />}
+      <EventChips
+        entries={entries}
+        selectedKey={entry?.eventKey}
+        problems={problems}
+        onSelect={setSelectedKey}
+        onAdd={startAddingEvent}
+      />
+      {entry && (
+        <EventToolbar
+          object={object}
+          entry={entry}
+          commands={commands}
+          onSelectEvent={setSelectedKey}
+        />
+      )}
+      <ActionDragProvider>
+        <ActionList
+          key={entry?.eventKey}
+          actions={entry?.event.actions}
+          insertionBranch={insertionBranch}
+          scrollRequest={scrollRequest}
+          emptyState={
+            !entry?.owner && <ListEmptyState onAddEvent={entry ? undefined : startAddingEvent} />
+          }
+          renderRow={(row) =>
+            entry && !entry.owner ? (
+              <EditableRow
+                row={row}
+                eventKind={entry.event.kind}
+                errorMessage={problems.get(row.key)?.message}
+                commands={commands}
+              />
+            ) : (
+              <ReadOnlyRow row={row} />
+            )
+          }
+        />
+        {entry?.owner ? (
+          <InheritedEventPanel objectId={object.id} event={entry.event} owner={entry.owner} />
+        ) : (
+          <ActionPalette
+            mode={paletteMode}
+            onModeChange={setPaletteMode}
+            onAdd={commands.addAction}
+          />
+        )}
+      </ActionDragProvider>
+      {entry && selection && (
+        <ActionSheets
+          object={object}
+          event={entry.event}
+          selection={selection}
+          problems={problems}
+          commands={commands}
+        />
+      )}
+      <EventPicker
+        isOpen={isAddingEvent}
+        title="Add event"
+        subtitle="An event says when its actions run."
+        events={object.events}
+        onSelect={addEvent}
+        onClose={() => setIsAddingEvent(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});

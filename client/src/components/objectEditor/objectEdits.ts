@@ -1,0 +1,158 @@
+import {
+  type Action,
+  type ActionPosition,
+  addEvent,
+  cloneAction,
+  createInitialActions,
+  type EventTrigger,
+  findActionPosition,
+  findResource,
+  flattenActions,
+  type GameEvent,
+  getActionDefinition,
+  getActionResourceReferences,
+  getEventKey,
+  insertAction,
+  moveAction,
+  type Project,
+  removeAction,
+  updateResource,
+} from '@spritefold/core';
+
+import type { ListPosition } from '../actionDrag';
+import type { BranchReference } from '../actionList';
+
+// Each edit here combines several of core's, so that they are one undo step.
+
+export function findAction(
+  actions: readonly Action[],
+  actionId: string | undefined,
+): Action | undefined {
+  return flattenActions(actions).find(({ id }) => id === actionId);
+}
+
+function listEvents(project: Project, objectId: string): GameEvent[] {
+  return findResource(project, 'objects', objectId)?.events ?? [];
+}
+
+function findEvent(
+  project: Project,
+  objectId: string,
+  trigger: EventTrigger,
+): GameEvent | undefined {
+  return listEvents(project, objectId).find((event) => getEventKey(event) === getEventKey(trigger));
+}
+
+/** Returns the end of `parent`, or of `actions` if there is no such branch. */
+function getEndPosition(actions: readonly Action[], parent?: BranchReference): ListPosition {
+  const block = findAction(actions, parent?.actionId);
+  const list =
+    parent?.branch === 'elseChildren' ? block?.elseChildren : block && (block.children ?? []);
+  return list ? { parent, index: list.length } : { index: actions.length };
+}
+
+/** Returns the event in which an action of `type` works best, for an object that has none. */
+export function getDefaultTrigger(type: string): EventTrigger {
+  const { eventRequirement, structure } = getActionDefinition(type);
+  return {
+    kind: eventRequirement?.eventKinds[0] ?? (structure === 'condition' ? 'step' : 'create'),
+  };
+}
+
+/** Adds the event, with its initial actions, unless the object has it. */
+export function ensureEvent(project: Project, objectId: string, trigger: EventTrigger): Project {
+  if (findEvent(project, objectId, trigger)) return project;
+  return addEvent(project, objectId, trigger, createInitialActions(trigger.kind));
+}
+
+/** Without `index`, it stands for the end of `parent`, or of the event. */
+export interface ActionDestination extends Partial<ListPosition> {
+  trigger: EventTrigger;
+}
+
+function resolvePosition(
+  project: Project,
+  objectId: string,
+  { trigger, parent, index }: ActionDestination,
+): ActionPosition {
+  const eventKey = getEventKey(trigger);
+  if (index !== undefined) return { eventKey, parent, index };
+  const actions = findEvent(project, objectId, trigger)?.actions ?? [];
+  return { eventKey, ...getEndPosition(actions, parent) };
+}
+
+/** Adds the destination's event if the object lacks it. */
+export function insertActions(
+  project: Project,
+  objectId: string,
+  destination: ActionDestination,
+  actions: readonly Action[],
+): Project {
+  let result = ensureEvent(project, objectId, destination.trigger);
+  const position = resolvePosition(result, objectId, destination);
+  actions.forEach((action, offset) => {
+    result = insertAction(
+      result,
+      objectId,
+      { ...position, index: position.index + offset },
+      action,
+    );
+  });
+  return result;
+}
+
+/** Adds the destination's event if the object lacks it. */
+export function relocateAction(
+  project: Project,
+  objectId: string,
+  actionId: string,
+  destination: ActionDestination,
+): Project {
+  const result = ensureEvent(project, objectId, destination.trigger);
+  return moveAction(result, objectId, actionId, resolvePosition(result, objectId, destination));
+}
+
+/** Gives `condition` an empty Otherwise branch, or removes its branch with the actions in it. */
+export function setOtherwiseBranch(
+  project: Project,
+  objectId: string,
+  condition: Action,
+  hasOtherwise: boolean,
+): Project {
+  const object = findResource(project, 'objects', objectId);
+  const position = object && findActionPosition(object, condition.id);
+  if (!position) return project;
+  const { elseChildren = [], ...fields } = condition;
+  const replacement = hasOtherwise ? { ...fields, elseChildren } : fields;
+  return insertAction(
+    removeAction(project, objectId, condition.id),
+    objectId,
+    position,
+    replacement,
+  );
+}
+
+export function replaceEventActions(
+  project: Project,
+  objectId: string,
+  eventKey: string,
+  actions: Action[],
+): Project {
+  const events = listEvents(project, objectId).map((event) =>
+    getEventKey(event) === eventKey ? { ...event, actions } : event,
+  );
+  return updateResource(project, 'objects', objectId, { events });
+}
+
+/** Returns copies with new ids, in which a resource that `project` lacks is left to be chosen. */
+export function cloneForPasting(project: Project, actions: readonly Action[]): Action[] {
+  const clones = actions.map(cloneAction);
+  for (const clone of flattenActions(clones)) {
+    for (const { resourceType, resourceId, paramName } of getActionResourceReferences(clone)) {
+      if (findResource(project, resourceType, resourceId)) continue;
+      if (paramName === undefined) clone.appliesTo = '';
+      else clone.params = { ...clone.params, [paramName]: '' };
+    }
+  }
+  return clones;
+}

@@ -1,0 +1,17 @@
+import { ObjectEditor } from '../components/objectEditor';
+import { EditorHeader, RemovedState } from '../components/resources';
+import { Screen } from '../components/shared';
+import type { ScreenProps } from '../navigation/routes';
+import { useResource } from '../stores/useProject';
+
+export function ObjectEditorScreen({ route }: ScreenProps<'ObjectEditor'>) {
+  const { objectId, eventKey, actionId } = route.params;
+  const object = useResource('objects', objectId);
+  if (!object) return <RemovedState noun="object" />;
+  return (
+    <Screen>
+      <EditorHeader type="objects" resource={object} />
+      <ObjectEditor object={object} initialEventKey={eventKey} initialActionId={actionId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { buildAction, buildObject } from '@spritefold/core/test';
+
+import { expect, test } from '../support/fixtures';
+import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
+import { readContentProject } from '../support/seeds';
+import { getPoint } from '../support/TouchScreen';
+
+/** Opens an object of the platformer sample, or `newObject` added to it. */
+async function openSampleObject(page, app, name, newObject) {
+  const { project, media } = readContentProject('samples/platformer');
+  const objects = newObject ? [newObject, ...project.objects] : project.objects;
+  await app.launchProject({ ...project, objects }, media);
+  await app.openResource('object', name);
+  return new ObjectEditorScreen(page, app);
+}
+
+function buildFox(events = []) {
+  return buildObject({ id: 'fox', spriteId: 'sprite-fox-idle', events });
+}
+
+test('an event with nested actions', async ({ page, app, touch }) => {
+  const editor = await openSampleObject(page, app, 'player');
+  await editor.getTab('Collision with enemy').tap();
+  await app.captureScreen('object-actions');
+
+  await touch.pressFinger(app.getButton('Add Set motion'));
+  const { x, y } = await getPoint(editor.list);
+  await touch.moveFinger({ x: x + 40, y: y - 30 });
+  await expect(editor.gap).toHaveCSS('opacity', '1');
+  await app.captureScreen('object-drag');
+  await touch.cancelTouches();
+
+  await app.tapButton('View as code');
+  await app.captureScreen('object-event-code');
+  await editor.closeSheet('Close');
+  await app.tapButton('Event options');
+  await app.captureScreen('object-event-menu');
+  await editor.closeSheet('Close');
+  await page
+    .getByRole('button', { name: /^Options for/ })
+    .first()
+    .tap();
+  await app.captureScreen('object-action-menu');
+  await editor.closeSheet('Close');
+  await app.tapButton('Object settings');
+  await app.captureScreen('object-settings');
+  await editor.closeSheet();
+  await app.tapButton('Search actions');
+  await app.getField('Search actions').fill('sound');
+  await app.captureScreen('object-palette-search');
+});
+
+test('a new object and the event picker', async ({ page, app }) => {
+  const editor = await openSampleObject(page, app, 'fox', buildFox());
+  await app.captureScreen('object-empty');
+  await app.tapButton('New event');
+  await app.captureScreen('object-event-picker');
+  await app.tapButton('Collision');
+  await app.captureScreen('object-event-collision');
+  await editor.closeSheet('slime');
+  await app.captureScreen('object-event-empty');
+  await app.tapButton('New event');
+  await app.tapButton('Key/Button');
+  await app.captureScreen('object-event-key');
+});
+
+test('action forms', async ({ page, app }) => {
+  const editor = await openSampleObject(page, app, 'fox', buildFox());
+  await app.tapButton('Add Set motion');
+  await app.getField('Direction').fill('225');
+  await app.tapButton('Hide keyboard');
+  await app.captureScreen('action-form-direction');
+  await app.getField('Speed').fill('randon(4)');
+  await app.getText('Did you mean').last().waitFor();
+  await app.captureScreen('action-form-invalid');
+  await app.tapButton('Choose a variable or calculation for Speed');
+  await app.captureScreen('action-form-calculations');
+  await app.tapButton('choose(-2, 2)');
+  await editor.closeSheet();
+
+  await app.tapButton('Add Platformer');
+  await app.captureScreen('action-form-behaviour');
+  await editor.closeSheet();
+  await editor.getTab('Main actions').tap();
+  await app.tapButton('Add Particles');
+  await app.captureScreen('action-form-color');
+  await editor.closeSheet();
+  await editor.getTab('Control actions').tap();
+  await app.tapButton('Add If variable');
+  await app.captureScreen('action-form-condition');
+  await app.tapButton('Variable: Choose…');
+  await app.captureScreen('action-form-variables');
+  await app.tapButton('vspeed');
+  await editor.closeSheet();
+  await app.captureScreen('object-insertion-point');
+});
+
+test('marked actions', async ({ page, app }) => {
+  const actions = [
+    buildAction('addComment', { text: 'Get ready before the first tick.' }),
+    buildAction('playSound'),
+    buildAction('setMotion', { direction: 'random(360', speed: 4 }),
+    buildAction('moveTopDown'),
+    buildAction('setTint', { color: '#FF8800' }, { disabled: true }),
+    buildAction('runCode', { code: 'var range = 160;\nif (x > range) {\n  speed = 2;\n}' }),
+    buildAction('repeatActions', { count: 3 }, { children: [] }),
+  ];
+  await openSampleObject(page, app, 'fox', buildFox([{ kind: 'create', actions }]));
+  await app.tapButton('Hide the palette');
+  await app.captureScreen('object-marked-actions');
+});
+
+test('an inherited event', async ({ page, app }) => {
+  const editor = await openSampleObject(page, app, 'slime');
+  await editor.getTab('Destroy, inherited').tap();
+  await app.captureScreen('object-inherited');
+  await app.tapButton('Override');
+  await app.captureScreen('object-override');
+});
