@@ -7,6 +7,7 @@ import { CodeEditorScreen } from '../screens/CodeEditorScreen';
 import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { NewsArticleScreen } from '../screens/NewsArticleScreen';
+import { ObjectEditorScreen } from '../screens/ObjectEditorScreen';
 import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
 import { ProjectHubScreen } from '../screens/ProjectHubScreen';
 import { ReleaseNotesScreen } from '../screens/ReleaseNotesScreen';
@@ -36,6 +37,11 @@ export function RootStack() {
       <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ResourceList" component={ResourceListScreen} />
+      <Stack.Screen
+        name="ObjectEditor"
+        component={ObjectEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
       <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />
     </Stack.Navigator>
