@@ -110,9 +110,11 @@ export class PreviewApp {
   async captureScreen(name, { isLoadingState = false } = {}) {
     if (!isLoadingState)
       await expect(this.page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
-    await this.page.waitForFunction(() =>
-      [...document.images].every((image) => image.complete || !image.checkVisibility()),
-    );
+    await this.page.waitForFunction(() => {
+      // A lazy image that is scrolled out of view would never complete.
+      for (const image of document.images) image.loading = 'eager';
+      return [...document.images].every((image) => image.complete);
+    });
     const directory = join(REPOSITORY_DIRECTORY, 'screenshots', test.info().project.name);
     await this.page.screenshot({ path: join(directory, `${name}.png`) });
   }
