@@ -1,6 +1,7 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 
 import { createMemoryFile, listMediaUris, openPackage, readAllBytes, writePackage } from '../src';
+import { listZipFiles } from '../src/package/zipArchive';
 
 /** Zips `files` as a desktop tool does, with compression. A path that ends in `/` is a directory. */
 export async function buildZip(files, options = {}) {
@@ -28,9 +29,17 @@ export async function writePackageBytes(project, media = buildMedia(project), op
   return new Uint8Array(Buffer.concat(chunks));
 }
 
+async function readFiles(files) {
+  const contents = {};
+  for (const [path, file] of files) contents[path] = Buffer.from(await readAllBytes(file));
+  return contents;
+}
+
+export async function readZip(bytes) {
+  return readFiles(await listZipFiles(createMemoryFile(bytes)));
+}
+
 export async function readPackageBytes(bytes) {
   const { project, mediaFiles } = await openPackage(createMemoryFile(bytes));
-  const media = {};
-  for (const [uri, file] of mediaFiles) media[uri] = Buffer.from(await readAllBytes(file));
-  return { project, media };
+  return { project, media: await readFiles(mediaFiles) };
 }

@@ -3,3 +3,4 @@ export * from './builders';
 export * from './builtins';
 export * from './editArbitraries';
 export * from './errors';
+export { applyGeneratedEdit } from './generatedEdits';

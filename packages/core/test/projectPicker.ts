@@ -1,4 +1,5 @@
 import * as core from '../src';
+import { listActionContexts } from '../src/references/actionContexts';
 
 /** Thrown when an edit needs an item from a list that is empty. */
 export class EmptyListError extends Error {}
@@ -20,8 +21,8 @@ export function createPicker(project, indexes) {
     return { object, event, eventKey: core.getEventKey(event) };
   }
   function pickAction() {
-    const { object, event } = pickEvent();
-    return { object, actionId: pickItem(core.flattenActions(event.actions)).id };
+    const { object, action } = pickItem(listActionContexts(project));
+    return { object, actionId: action.id };
   }
   function pickPosition(object) {
     const event = pickItem(object.events);
@@ -40,7 +41,7 @@ export function createPicker(project, indexes) {
     ]);
   }
   function pickInstances() {
-    const room = pickItem(project.rooms);
+    const room = pickItem(project.rooms.filter(({ instances }) => instances.length > 0));
     return [room.id, [pickItem(room.instances).id, pickItem(room.instances).id]];
   }
   const pickScope = () =>

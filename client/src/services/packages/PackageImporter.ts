@@ -1,6 +1,7 @@
 import {
   createStageOptions,
   type GamePackage,
+  type MediaInspector,
   openPackage,
   type RandomAccessFile,
   type Size,
@@ -16,9 +17,15 @@ import type { ImageCodec } from '../images/ImageCodec';
 import type { StorageServices } from '../openStorage';
 import { createDeviceFile } from './deviceFiles';
 
-/** The fractions of an import's progress at which its first two stages end. */
-const EXTRACTION_END = 0.7;
-const VERIFICATION_END = 0.95;
+/** Divides an import's progress among its stages, roughly by their duration. */
+function createStages(options: TransferOptions) {
+  return {
+    opening: createStageOptions(options, 0, 0.05),
+    extraction: createStageOptions(options, 0.05, 0.7),
+    verification: createStageOptions(options, 0.7, 0.95),
+    storing: createStageOptions(options, 0.95, 1),
+  };
+}
 
 export class PackageImporter {
   constructor(
@@ -34,28 +41,19 @@ export class PackageImporter {
    */
   async importPackage(archive: RandomAccessFile, options: TransferOptions = {}): Promise<string> {
     const { temporaryFiles, projectLibrary } = this.storage;
-    const { project, mediaFiles } = await openPackage(archive);
+    const stages = createStages(options);
+    const { project, mediaFiles } = await openPackage(archive, stages.opening);
 
     return temporaryFiles.runWithDirectory(async (directory) => {
-      await this.extractMedia(
-        mediaFiles,
-        directory,
-        createStageOptions(options, 0, EXTRACTION_END),
-      );
-      await verifyPackageMedia(
-        project,
-        {
-          measureImage: (fileUri) => this.measureImage(`${directory}/${fileUri}`),
-          isSoundPlayable: (fileUri) => this.isSoundPlayable(`${directory}/${fileUri}`),
-        },
-        createStageOptions(options, EXTRACTION_END, VERIFICATION_END),
-      );
+      await this.extractMedia(mediaFiles, directory, stages.extraction);
+      const inspector: MediaInspector = {
+        measureImage: (fileUri) => this.measureImage(`${directory}/${fileUri}`),
+        isSoundPlayable: (fileUri) => this.isSoundPlayable(`${directory}/${fileUri}`),
+      };
+      await verifyPackageMedia(project, inspector, stages.verification);
 
-      const countFiles = trackProgress(
-        mediaFiles.size,
-        createStageOptions(options, VERIFICATION_END, 1),
-      );
       throwIfCancelled(options);
+      const countFiles = trackProgress(mediaFiles.size, stages.storing);
       return projectLibrary.addProject(project, async (fileUri, destinationPath) => {
         await this.platform.fileSystem.moveFile(`${directory}/${fileUri}`, destinationPath);
         countFiles(1);

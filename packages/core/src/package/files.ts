@@ -1,3 +1,5 @@
+import { trackProgress, type TransferOptions } from './transfer';
+
 /** Receives a file's bytes in order. The next chunk waits for the returned promise. */
 export type WriteChunk = (chunk: Uint8Array) => Promise<void> | void;
 
@@ -20,12 +22,17 @@ export function createMemoryFile(bytes: Uint8Array): RandomAccessFile {
   };
 }
 
-export async function readAllBytes(file: SequentialFile): Promise<Uint8Array> {
+export async function readAllBytes(
+  file: SequentialFile,
+  options: TransferOptions = {},
+): Promise<Uint8Array> {
+  const countBytes = trackProgress(file.sizeBytes, options);
   const bytes = new Uint8Array(file.sizeBytes);
   let offset = 0;
   await file.copyTo((chunk) => {
     bytes.set(chunk, offset);
     offset += chunk.length;
+    countBytes(chunk.length);
   });
   return bytes;
 }

@@ -5,6 +5,7 @@ import { assertProjectJsonSize } from '../validation/jsonSize';
 import { type RandomAccessFile, readAllBytes, type SequentialFile, sumFileSizes } from './files';
 import { checkPackageContent, PackageError } from './PackageError';
 import { PROJECT_FILE_NAME, readProjectJson } from './projectJson';
+import type { TransferOptions } from './transfer';
 import { listZipFiles } from './zipArchive';
 
 export interface GamePackage {
@@ -44,12 +45,15 @@ function findMediaFiles(project: Project, files: FilesByPath, rootDirectory: str
 }
 
 /** Like `openPackage`, for a package that is already unpacked. Paths are separated by `/`. */
-export async function openPackageFiles(files: FilesByPath): Promise<GamePackage> {
+export async function openPackageFiles(
+  files: FilesByPath,
+  options: TransferOptions = {},
+): Promise<GamePackage> {
   const rootDirectory = findRootDirectory(files);
   const projectFile = files.get(rootDirectory + PROJECT_FILE_NAME);
   if (!projectFile) throw new PackageError('missingProject', `${PROJECT_FILE_NAME} does not exist`);
   checkPackageContent(() => assertProjectJsonSize(projectFile.sizeBytes));
-  const project = readProjectJson(await readAllBytes(projectFile));
+  const project = readProjectJson(await readAllBytes(projectFile, options));
   return { project, mediaFiles: findMediaFiles(project, files, rootDirectory) };
 }
 
@@ -57,6 +61,9 @@ export async function openPackageFiles(files: FilesByPath): Promise<GamePackage>
  * Reads and validates the project in a zip archive, at its root or inside a directory. Files that
  * the project does not use are never read. Rejects with a `PackageError`.
  */
-export async function openPackage(archive: RandomAccessFile): Promise<GamePackage> {
-  return openPackageFiles(await listZipFiles(archive));
+export async function openPackage(
+  archive: RandomAccessFile,
+  options: TransferOptions = {},
+): Promise<GamePackage> {
+  return openPackageFiles(await listZipFiles(archive), options);
 }

@@ -7,7 +7,13 @@ import {
 } from '../actions';
 import { type Action, MAX_ACTION_NESTING_DEPTH, type Project } from '../model';
 import { ValidationError } from './ValidationError';
-import { assertId, assertWithinLimit, formatValue, requireResource } from './values';
+import {
+  assertId,
+  assertWithinLimit,
+  formatValue,
+  requireResource,
+  runWithErrorPrefix,
+} from './values';
 
 /** `depth` is 1 for an action in an event's own list. */
 export function assertActionDepth(depth: number): void {
@@ -47,8 +53,10 @@ function assertValidAction(project: Project, action: Action): void {
       `action "${action.id}" has a branch that a ${definition.structure} cannot hold`,
     );
   }
-  for (const { resourceType, resourceId } of getActionResourceReferences(action)) {
-    requireResource(project, resourceType, resourceId);
+  for (const { resourceType, resourceId, paramName } of getActionResourceReferences(action)) {
+    runWithErrorPrefix(`${paramName ?? 'appliesTo'} of action "${action.id}"`, () =>
+      requireResource(project, resourceType, resourceId),
+    );
   }
 }
 

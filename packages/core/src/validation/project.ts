@@ -9,8 +9,7 @@ import { assertFields, SettingsRules } from './fieldRules';
 import { assertProjectJsonSize, getProjectJsonSize, measureJson } from './jsonSize';
 import { assertNameLength } from './names';
 import { assertResourceCount, assertValidResource } from './resources';
-import { catchValidationError, ValidationError } from './ValidationError';
-import { assertUnique, assertWithinLimit, requireResource } from './values';
+import { assertUnique, assertWithinLimit, requireResource, runWithErrorPrefix } from './values';
 import { assertValidVariables } from './variables';
 
 export function assertValidSettings(project: Project): void {
@@ -41,11 +40,10 @@ export function assertValidProject(project: Project): void {
   for (const type of RESOURCE_TYPES) assertResourceCount(type, getResources(project, type).length);
   for (const type of RESOURCE_TYPES) {
     getResources(project, type).forEach((resource, index) => {
-      const error = catchValidationError(() => assertValidResource(project, type, resource));
-      if (error) throw new ValidationError(error.code, `${type}[${index}]: ${error.message}`);
+      runWithErrorPrefix(`${type}[${index}]`, () => assertValidResource(project, type, resource));
     });
   }
-  assertValidSettings(project);
+  runWithErrorPrefix('settings', () => assertValidSettings(project));
   assertUniqueIds(project);
   assertProjectJsonSize(getProjectJsonSize(project));
 }

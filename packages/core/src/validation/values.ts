@@ -9,7 +9,7 @@ import {
   type ResourceType,
   type TypedResource,
 } from '../model';
-import { ValidationError, type ValidationErrorCode } from './ValidationError';
+import { catchValidationError, ValidationError, type ValidationErrorCode } from './ValidationError';
 
 const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,63}$/;
 
@@ -20,6 +20,12 @@ export const MEDIA_URI_PATTERN = /^media\/\w[\w.-]{0,99}$/;
 export function formatValue(value: unknown): string {
   if (typeof value === 'string') return `"${value}"`;
   return typeof value === 'object' && value !== null ? '(an object)' : String(value);
+}
+
+/** Runs `assertion`, and starts the message of its `ValidationError` with `description`. */
+export function runWithErrorPrefix(description: string, assertion: () => void): void {
+  const error = catchValidationError(assertion);
+  if (error) throw new ValidationError(error.code, `${description}: ${error.message}`);
 }
 
 export function assertId(id: string): void {

@@ -6,6 +6,9 @@ import { encodeSolidPng, encodeToneWav } from '../../../../test/mediaFiles';
 import { createAppServices } from '../../createAppServices';
 import { openStorage } from '../../openStorage';
 
+// Several tests repeat a whole import for each point at which it can stop.
+jest.setTimeout(60_000);
+
 const project = buildProject({ sprites: [buildSprite()], sounds: [buildSound()] });
 const media = { 'media/sprite1.png': encodeSolidPng(), 'media/sound1.wav': encodeToneWav() };
 

@@ -19,6 +19,9 @@ import {
   PackageError,
 } from '..';
 
+// Several tests read hundreds of archives.
+jest.setTimeout(60_000);
+
 const project = buildProject({ sprites: [buildSprite()], sounds: [buildSound()] });
 const media = buildMedia(project);
 const files = { 'project.json': JSON.stringify(project), ...media };
@@ -150,25 +153,21 @@ describe('a file past a size limit', () => {
 it.each([
   ['stored', () => writePackageBytes(project)],
   ['compressed', () => buildZip(files)],
-])(
-  'a mutated %s package reads the same or gives a PackageError',
-  async (_, buildBytes) => {
-    const bytes = await buildBytes();
-    const mutationArbitrary = fc.tuple(fc.noBias(fc.nat(bytes.length - 1)), fc.nat(255));
+])('a mutated %s package reads the same or gives a PackageError', async (_, buildBytes) => {
+  const bytes = await buildBytes();
+  const mutationArbitrary = fc.tuple(fc.noBias(fc.nat(bytes.length - 1)), fc.nat(255));
 
-    const property = fc.asyncProperty(
-      fc.array(mutationArbitrary, { minLength: 1, maxLength: 3 }),
-      async (mutations) => {
-        const mutatedBytes = bytes.slice();
-        for (const [offset, value] of mutations) mutatedBytes[offset] = value;
+  const property = fc.asyncProperty(
+    fc.array(mutationArbitrary, { minLength: 1, maxLength: 3 }),
+    async (mutations) => {
+      const mutatedBytes = bytes.slice();
+      for (const [offset, value] of mutations) mutatedBytes[offset] = value;
 
-        const result = await readPackageBytes(mutatedBytes).catch((error) => error);
+      const result = await readPackageBytes(mutatedBytes).catch((error) => error);
 
-        if (!(result instanceof PackageError)) expect(result).toEqual({ project, media });
-      },
-    );
+      if (!(result instanceof PackageError)) expect(result).toEqual({ project, media });
+    },
+  );
 
-    await fc.assert(property, { seed: 3, numRuns: 500 });
-  },
-  60_000,
-);
+  await fc.assert(property, { seed: 3, numRuns: 500 });
+});
