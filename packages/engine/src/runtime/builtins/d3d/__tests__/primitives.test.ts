@@ -1,7 +1,7 @@
 import { buildCodeEvent } from '@spritefold/core/test';
 
 import { startGame } from '../../../../../test';
-import { findTopFace, getCornerRange } from '../../../../../test/scene3d/drawnFaces';
+import { findTopFace } from '../../../../../test/scene3d/drawnFaces';
 import { build3dProject, runDrawCode, start3dGame } from '../../../../../test/scene3d/game3d';
 import { NO_TEXTURE, packColor, WHITE } from '../../../drawList';
 import { BUILTINS } from '../../registry';
