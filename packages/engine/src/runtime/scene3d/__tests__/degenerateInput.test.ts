@@ -90,6 +90,19 @@ describe('thousands of primitives', () => {
     expectDrawableFaces(renderFrame(scene, moved));
   });
 
+  it('limits the cuts of moving solids that pass through a dense tree', () => {
+    const [stationary, moving] = [1, 2].map(
+      (seed) => buildIntersectingSolids(seed, 300).primitives,
+    );
+    const scene = buildScene();
+    renderFrame(scene, stationary);
+    const stationaryFaceCount = renderFrame(scene, stationary).length;
+
+    const faces = renderFrame(scene, [...stationary, ...moving]);
+
+    expect(faces.length).toBeLessThan(2 * stationaryFaceCount);
+  });
+
   it('draws one face for each of 3,000 billboards in one spot', () => {
     const driver = start3dGame({
       startCode: 'repeat (3000) d3d_draw_billboard(320 + random(9), 180 + random(9), 0, 32, 32)',

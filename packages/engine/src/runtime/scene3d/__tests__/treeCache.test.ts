@@ -43,6 +43,10 @@ describe('the cached tree', () => {
     expect(countBuilds(30, (frameIndex) => (frameIndex < 10 ? MAZE.slice(0, 1) : MAZE))).toBe(2);
   });
 
+  it('is rebuilt once when most of a level disappears', () => {
+    expect(countBuilds(30, (frameIndex) => (frameIndex < 10 ? MAZE : MAZE.slice(0, 1)))).toBe(2);
+  });
+
   it('eventually takes in a block that has stopped moving', () => {
     const buildCount = countBuilds(30, (frameIndex) => [
       { box: buildBox(100, 0, 0) },

@@ -24,8 +24,8 @@ const OPENING_FRAME_COUNT = 2;
  *
  * Games add their primitives again in every frame, so the sorter recognizes the shapes that it has
  * seen and keeps them in a cached BSP tree. Other primitives are inserted during each traversal.
- * A primitive that disappears is only skipped, and one that stops moving joins the tree once
- * inserting it frame after frame has cost as much as a rebuild.
+ * A primitive that disappears is only skipped, until half of the tree has gone. One that stops
+ * moving joins the tree once inserting it frame after frame has cost as much as a rebuild.
  */
 export class DepthSorter {
   /** How many times the cached tree has been built. */
@@ -81,11 +81,8 @@ export class DepthSorter {
 
   /** Visits the visible fragments of the current frame from back to front. */
   sortFrame(camera: Camera, visitFragment: VisitFragment): void {
-    const stationaryCount = this.stationaryPrimitives.length;
-    const treeCount = this.treePrimitives.length;
-    const buildCost = BUILD_COST_IN_FRAMES * (treeCount + stationaryCount);
-    this.avoidableInsertionCount += stationaryCount;
-    if (stationaryCount > treeCount || this.avoidableInsertionCount > buildCost) this.rebuildTree();
+    this.avoidableInsertionCount += this.stationaryPrimitives.length;
+    if (this.shouldRebuildTree()) this.rebuildTree();
 
     const uncachedPrimitives = this.movingPrimitives.concat(this.stationaryPrimitives);
     const movingFragments = uncachedPrimitives.map(createWholeFragment);
@@ -109,6 +106,17 @@ export class DepthSorter {
     primitive.drawIndex = this.addedCount++;
     queue.push(primitive);
     return primitive;
+  }
+
+  private shouldRebuildTree(): boolean {
+    const treeCount = this.treePrimitives.length;
+    const stationaryCount = this.stationaryPrimitives.length;
+    const shownTreeCount = this.addedCount - stationaryCount - this.movingPrimitives.length;
+    return (
+      stationaryCount > treeCount ||
+      shownTreeCount < treeCount / 2 ||
+      this.avoidableInsertionCount > BUILD_COST_IN_FRAMES * (treeCount + stationaryCount)
+    );
   }
 
   private rebuildTree(): void {

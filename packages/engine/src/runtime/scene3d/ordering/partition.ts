@@ -1,6 +1,6 @@
-import { getMaxDistance, getMinDistance } from '../geometry/bounds';
+import { getCenter, getMaxDistance, getMinDistance } from '../geometry/bounds';
 import { classifyFace, clipFace, type Face } from '../geometry/face';
-import { flipPlane, type Plane, PLANE_TOLERANCE } from '../geometry/plane';
+import { flipPlane, getSignedDistance, type Plane, PLANE_TOLERANCE } from '../geometry/plane';
 import { Side } from '../geometry/polygon';
 import { createPartialFragment, type Fragment } from './fragment';
 
@@ -80,6 +80,16 @@ export function partitionFragments(
     else if (minDistance >= clearance) partition.front.push(fragment);
     else if (maxDistance <= -clearance) partition.back.push(fragment);
     else splitFragment(fragment, selectFaces(fragment), plane, partition);
+  }
+  return partition;
+}
+
+/** Sorts `fragments` by the side that their centre is on. It cuts nothing, so it is not exact. */
+export function partitionByCenter(fragments: readonly Fragment[], plane: Plane): Partition {
+  const partition: Partition = { front: [], back: [], coplanar: [], cost: 0 };
+  for (const fragment of fragments) {
+    const isInFront = getSignedDistance(plane, getCenter(fragment.bounds)) > 0;
+    (isInFront ? partition.front : partition.back).push(fragment);
   }
   return partition;
 }

@@ -5,11 +5,14 @@ import { getFaceCenter } from '../geometry/face';
 import { getSignedDistance } from '../geometry/plane';
 import { type BspNode, buildTree } from './bspTree';
 import { compareCoplanar, type Fragment, getTotalFaceCount } from './fragment';
-import { partitionFragments } from './partition';
+import { partitionByCenter, partitionFragments } from './partition';
 
 /** The `buildTree` budget of one frame, which the moving fragments share by their face counts. */
 const FRAME_BUDGET = 4000;
-const MIN_BUDGET_PER_FACE = 2;
+const MIN_BUDGET_PER_FACE = 0.25;
+
+/** Past this sum of `Partition.cost`, moving fragments descend the tree without being cut. */
+const MAX_DESCENT_COST = 20_000;
 
 const NO_FRAGMENTS: readonly Fragment[] = [];
 
@@ -38,6 +41,7 @@ export function traverseTree(traversal: Traversal): void {
     (fragment) => cullBounds(frustum, fragment.bounds, fullMask) !== OUTSIDE,
   );
   const budgetPerFace = MIN_BUDGET_PER_FACE + FRAME_BUDGET / getTotalFaceCount(movingFragments);
+  let descentCost = 0;
 
   function isShown(fragment: Fragment): boolean {
     return fragment.primitive.lastFrameIndex >= frameIndex;
@@ -101,7 +105,11 @@ export function traverseTree(traversal: Traversal): void {
       return;
     }
 
-    const { front, back, coplanar } = partitionFragments(moving, node.splitter, selectFaces);
+    const { front, back, coplanar, cost } =
+      descentCost < MAX_DESCENT_COST
+        ? partitionFragments(moving, node.splitter, selectFaces)
+        : partitionByCenter(moving, node.splitter.plane);
+    descentCost += cost;
     const isEyeInFront = getSignedDistance(node.splitter.plane, eye) > 0;
     visitNode(isEyeInFront ? node.back : node.front, isEyeInFront ? back : front, clipMask);
     if (coplanar.length === 0) visitInOrder(node.fragments, clipMask);
