@@ -58,6 +58,27 @@ function getAppearance(
   };
 }
 
+function defineCappedShapeFunction(
+  shape: 'cylinder' | 'cone',
+  documentation: { description: string; example: string },
+): Builtin {
+  return defineFunction({
+    name: `d3d_draw_${shape}`,
+    parameters: [...SHAPE_PARAMETERS, CLOSED, STEPS],
+    returns: 'void',
+    ...documentation,
+    call: (game, self, x1, y1, z1, x2, y2, z2, texture, hRepeat, vRepeat, ...meshValues) => {
+      const [isClosed = true, stepCount = DEFAULT_STEP_COUNT] = meshValues;
+      const box = sortCorners({ x1, y1, z1, x2, y2, z2 });
+      getSceneForDrawing(game).addPrimitive(
+        getRoundMesh({ shape, stepCount, isClosed }),
+        shape === 'cone' ? { ...box, z1, z2 } : box,
+        getAppearance(game, self, texture, hRepeat, vRepeat),
+      );
+    },
+  });
+}
+
 export const PRIMITIVE_BUILTINS: readonly Builtin[] = [
   defineFunction({
     name: 'd3d_draw_block',
@@ -100,61 +121,15 @@ export const PRIMITIVE_BUILTINS: readonly Builtin[] = [
         getAppearance(game, self, texture, hRepeat, vRepeat),
       ),
   }),
-  defineFunction({
-    name: 'd3d_draw_cylinder',
-    parameters: [...SHAPE_PARAMETERS, CLOSED, STEPS],
-    returns: 'void',
+  defineCappedShapeFunction('cylinder', {
     description:
       'Draws an upright cylinder that fills the box between two corners. With closed set to false it is a tube; steps is its number of sides.',
     example: 'd3d_draw_cylinder(x - 16, y - 16, 0, x + 16, y + 16, 64, sky, 2, 1, true, 12);',
-    call: (
-      game,
-      self,
-      x1,
-      y1,
-      z1,
-      x2,
-      y2,
-      z2,
-      texture,
-      hRepeat,
-      vRepeat,
-      isClosed = true,
-      stepCount = DEFAULT_STEP_COUNT,
-    ) =>
-      getSceneForDrawing(game).addPrimitive(
-        getRoundMesh({ shape: 'cylinder', stepCount, isClosed }),
-        sortCorners({ x1, y1, z1, x2, y2, z2 }),
-        getAppearance(game, self, texture, hRepeat, vRepeat),
-      ),
   }),
-  defineFunction({
-    name: 'd3d_draw_cone',
-    parameters: [...SHAPE_PARAMETERS, CLOSED, STEPS],
-    returns: 'void',
+  defineCappedShapeFunction('cone', {
     description:
       'Draws a cone with its base at height z1 and its tip at z2. With 4 steps it is a pyramid.',
     example: 'd3d_draw_cone(x - 16, y - 16, 0, x + 16, y + 16, 48);',
-    call: (
-      game,
-      self,
-      x1,
-      y1,
-      z1,
-      x2,
-      y2,
-      z2,
-      texture,
-      hRepeat,
-      vRepeat,
-      isClosed = true,
-      stepCount = DEFAULT_STEP_COUNT,
-    ) =>
-      getSceneForDrawing(game).addPrimitive(
-        getRoundMesh({ shape: 'cone', stepCount, isClosed }),
-        { ...sortCorners({ x1, y1, z1, x2, y2, z2 }), z1, z2 },
-        getAppearance(game, self, texture, hRepeat, vRepeat),
-      ),
   }),
   defineFunction({
     name: 'd3d_draw_ellipsoid',

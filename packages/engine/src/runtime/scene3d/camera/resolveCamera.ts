@@ -31,7 +31,7 @@ const FLAT_OVERVIEW = { fieldOfView: 1, direction: getUnitVector(90, -90) };
 /** The height that the angled overview includes, as a fraction of the area's shorter side. */
 const OVERVIEW_HEIGHT_RATIO = 0.15;
 
-export interface CameraContext {
+interface CameraContext {
   view: Size;
   /** The part of the room that an `overview` camera shows. */
   overviewArea: Rectangle;

@@ -6,7 +6,7 @@ import { createVector, type Vector } from './vector';
 const MIN_STEP_COUNT = 3;
 const MAX_STEP_COUNT = 48;
 
-export interface RoundMeshOptions {
+interface RoundMeshOptions {
   shape: 'cylinder' | 'cone' | 'ellipsoid';
   /** The number of sides. It is rounded, and clamped to the supported range. */
   stepCount: number;

@@ -6,7 +6,7 @@ import type { Splitter } from './partition';
 /** How many fragments a plane must separate to make up for cutting one of the same weight. */
 const CUT_PENALTY = 3;
 
-export interface ScoredSplitter extends Splitter {
+interface ScoredSplitter extends Splitter {
   /** Positive if the plane separates more than it cuts. */
   readonly score: number;
 }
