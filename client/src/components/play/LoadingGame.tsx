@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useProject } from '../../stores/useProject';
-import { SPACING } from '../../theme';
+import { createThemedStyles, SPACING } from '../../theme';
 import { AppText, ProgressBar } from '../shared';
 import { PlayControls } from './PlayControls';
 
@@ -10,10 +10,11 @@ interface LoadingGameProps {
 }
 
 export function LoadingGame({ fraction }: LoadingGameProps) {
+  const styles = useStyles();
   const title = useProject((project) => project.settings.title);
   return (
     <View aria-busy style={styles.container}>
-      <AppText variant="headline" color="onScrim" numberOfLines={2} style={styles.title}>
+      <AppText variant="headline" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
       <View style={styles.progress}>
@@ -24,14 +25,15 @@ export function LoadingGame({ fraction }: LoadingGameProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
     padding: SPACING.xxl,
+    backgroundColor: colors.background,
   },
   title: { textAlign: 'center' },
   progress: { width: 200 },
-});
+}));

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { PlayProblem } from '../../services/play/loadPlaySession';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../theme';
+import { CodeText } from '../code';
 import { AppText } from '../shared';
 
 /** A longer start of a line is cut off, so that the faulty part stays in view. */
@@ -14,17 +15,19 @@ export function ProblemCodeLine({ problem }: { problem: PlayProblem }) {
   if (!lineText?.trim() || !lineRange) return null;
 
   const prefix = lineText.slice(0, lineRange.start).trimStart();
+  const visiblePrefix =
+    prefix.length > MAX_PREFIX_LENGTH ? `…${prefix.slice(-MAX_PREFIX_LENGTH)}` : prefix;
   return (
     <View style={styles.line}>
       <AppText variant="codeSmall" color="textSecondary">
         {line}
       </AppText>
       <AppText variant="codeSmall" numberOfLines={3} style={styles.code}>
-        {prefix.length > MAX_PREFIX_LENGTH ? `…${prefix.slice(-MAX_PREFIX_LENGTH)}` : prefix}
+        <CodeText code={visiblePrefix} />
         <AppText variant="codeSmall" color="error" style={styles.faultyCode}>
           {lineText.slice(lineRange.start, lineRange.end)}
         </AppText>
-        {lineText.slice(lineRange.end)}
+        <CodeText code={lineText.slice(lineRange.end)} />
       </AppText>
     </View>
   );

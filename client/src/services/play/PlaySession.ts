@@ -1,8 +1,6 @@
 import type { SkImage, SkPicture } from '@shopify/react-native-skia';
 import {
   describeGameError,
-  drawCollisionBoxes,
-  DrawList,
   type ErrorDescription,
   findInstanceIdAt,
   type Game,
@@ -15,11 +13,15 @@ import { createStore } from 'zustand/vanilla';
 import { disposeTextures, type FramePictures } from '../../rendering';
 import type { GameAudio } from '../audio/GameAudio';
 import {
+  createDebuggerOverlay,
   createDebuggerSnapshot,
   type DebuggerOptions,
   type DebuggerSnapshot,
 } from './debuggerSnapshot';
 import type { SavedValues } from './SavedValues';
+
+/** Skia's view ignores a picture that arrives mid-draw, so the last one is presented again. */
+const REDRAW_DELAY_FRAMES = 10;
 
 const UNMEASURED_SCREEN: GameScreen = {
   width: 1,
@@ -62,11 +64,18 @@ export class PlaySession {
   start(presentPicture: (picture: SkPicture) => void): void {
     if (this.frameRequestId !== undefined) return;
     const { runner } = this;
+    let picture: SkPicture | undefined;
+    let idleFrameCount = 0;
     const runFrame = (timeMs: number) => {
       this.frameRequestId = requestAnimationFrame(runFrame);
-      if (!runner.advanceFrame(timeMs)) return;
-      presentPicture(this.resources.pictures.recordPicture(runner.drawList));
-      this.publishGameState();
+      if (runner.advanceFrame(timeMs)) {
+        idleFrameCount = 0;
+        picture = this.resources.pictures.recordPicture(runner.drawList);
+        presentPicture(picture);
+        this.publishGameState();
+      } else if (picture && ++idleFrameCount === REDRAW_DELAY_FRAMES) {
+        presentPicture(picture);
+      }
     };
     runner.start();
     this.frameRequestId = requestAnimationFrame(runFrame);
@@ -156,12 +165,7 @@ export class PlaySession {
       this.store.setState({ snapshot: undefined });
       return;
     }
-    const overlay = new DrawList();
-    drawCollisionBoxes(runner.game, overlay, {
-      showsAll: debuggerOptions.showsCollisionBoxes,
-      selectedId: debuggerOptions.selectedInstanceId,
-    });
-    runner.setViewOverlay(overlay);
+    runner.setViewOverlay(createDebuggerOverlay(runner.game, debuggerOptions));
     const snapshot = createDebuggerSnapshot(runner, this.resources.savedValues, debuggerOptions);
     this.store.setState({ snapshot });
   }

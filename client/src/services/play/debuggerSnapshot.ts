@@ -1,5 +1,9 @@
 import {
   ALL_INSTANCES,
+  drawCollisionBoxes,
+  DrawList,
+  type Game,
+  GameError,
   type GameRunner,
   type InspectedInstance,
   type InspectedVariable,
@@ -34,6 +38,18 @@ export interface DebuggerSnapshot {
   logLines: string[];
 }
 
+/** Groups the instances by object. Small groups come first, so the player precedes the walls. */
+function summarizeInstances(game: Game): InstanceSummary[] {
+  const groups = new Map<string, InstanceSummary[]>();
+  for (const { id, type, x, y } of game.room.instances.listActive(ALL_INSTANCES)) {
+    const objectName = type.definition.name;
+    const group = groups.get(objectName) ?? [];
+    group.push({ id, objectName, x, y });
+    groups.set(objectName, group);
+  }
+  return [...groups.values()].sort((first, second) => first.length - second.length).flat();
+}
+
 export function createDebuggerSnapshot(
   { game, tickCount, measuredTicksPerSecond }: GameRunner,
   savedValues: SavedValues,
@@ -44,9 +60,7 @@ export function createDebuggerSnapshot(
     ticksPerSecond: Math.round(measuredTicksPerSecond),
     canStep: game.state.kind === 'running',
     showsCollisionBoxes,
-    instances: game.room.instances
-      .listActive(ALL_INSTANCES)
-      .map(({ id, type, x, y }) => ({ id, objectName: type.definition.name, x, y })),
+    instances: summarizeInstances(game),
     selectedInstance:
       selectedInstanceId === undefined ? undefined : inspectInstance(game, selectedInstanceId),
     globalVariables: inspectGlobals(game),
@@ -55,4 +69,18 @@ export function createDebuggerSnapshot(
       .map(([name, value]) => ({ name, text: JSON.stringify(value) })),
     logLines: [...game.debugLog.lines],
   };
+}
+
+/** Returns the collision boxes to draw over a paused game, as many as a draw list holds. */
+export function createDebuggerOverlay(game: Game, options: DebuggerOptions): DrawList {
+  const overlay = new DrawList();
+  try {
+    drawCollisionBoxes(game, overlay, {
+      showsAll: options.showsCollisionBoxes,
+      selectedId: options.selectedInstanceId,
+    });
+  } catch (error) {
+    if (!(error instanceof GameError && error.code === 'tooManyDrawCommands')) throw error;
+  }
+  return overlay;
 }

@@ -49,14 +49,12 @@ export interface PlayLoadOptions {
 
 async function createSession(
   { definition, source }: CompiledGame,
+  savedValues: SavedValues,
   options: PlayLoadOptions,
 ): Promise<PlaySession> {
-  const { platform, database, projectId, files, onProgress, onWarning } = options;
+  const { platform, files, onProgress, onWarning } = options;
   const { textureUris, sounds, settings } = definition;
   const textPainter = await options.loadTextPainter();
-  const savedValues = await SavedValues.load(database, projectId, () =>
-    onWarning('The game’s values weren’t saved. Free some space on your phone.'),
-  );
   const loadData = createMediaDataLoader(skia, platform.fileSystem, files.directory);
   const textures = await loadTextures(skia, textureUris, loadData, (loadedCount) =>
     onProgress(loadedCount / textureUris.length),
@@ -84,11 +82,16 @@ async function createSession(
 
 /** Compiles a project and loads its media. The caller disposes of the session. */
 export async function loadPlaySession(options: PlayLoadOptions): Promise<PlayLoadResult> {
-  const { project, roomId: firstRoomId = project.settings.firstRoomId } = options;
+  const { database, projectId, project, onWarning } = options;
+  // Waiting for this first lets the loading state appear before compilation blocks the thread.
+  const savedValues = await SavedValues.load(database, projectId, () =>
+    onWarning('The game’s values weren’t saved. Free some space on your phone.'),
+  );
+  const firstRoomId = options.roomId ?? project.settings.firstRoomId;
   const compiled = compileProject({ ...project, settings: { ...project.settings, firstRoomId } });
   if (compiled.problems) return { status: 'failed', problems: compiled.problems };
   try {
-    return { status: 'ready', session: await createSession(compiled, options) };
+    return { status: 'ready', session: await createSession(compiled, savedValues, options) };
   } catch (error) {
     if (!(error instanceof TextureError)) throw error;
     return { status: 'failed', problems: [describeTextureError(error, project)] };

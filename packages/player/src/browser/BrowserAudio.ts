@@ -1,5 +1,7 @@
 import type { AudioOutput, SoundDefinition } from '@spritefold/engine/runtime';
 
+const MAX_EFFECT_PLAYBACK_COUNT = 64;
+
 interface EffectPlayback {
   soundIndex: number;
   source: AudioBufferSourceNode;
@@ -75,7 +77,7 @@ export class BrowserAudio implements AudioOutput {
 
   private playEffect(soundIndex: number, volume: number, isLooping: boolean): void {
     const buffer = this.effectBuffers.get(soundIndex);
-    if (!buffer) return;
+    if (!buffer || this.effectPlaybacks.size >= MAX_EFFECT_PLAYBACK_COUNT) return;
     const source = new AudioBufferSourceNode(this.context, { buffer, loop: isLooping });
     const gain = new GainNode(this.context, { gain: volume });
     const playback = { soundIndex, source, gain };

@@ -17,7 +17,7 @@ canvas {
 ${panel} {
   position: fixed; inset: 0; display: grid; gap: 20px; place-content: safe center;
   justify-items: center; padding: 24px; overflow: auto; overflow-wrap: anywhere;
-  background: #17171ae6; text-align: center;
+  background: #17171ae6; backdrop-filter: blur(8px); text-align: center;
 }
 ${panel}[hidden] { display: none; }
 ${panel} > * { margin: 0; max-width: 36rem; }

@@ -1,7 +1,4 @@
-import { spawnSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { decodePng, encodeSolidPng } from '@spritefold/client/test/mediaFiles';
 import {
@@ -14,22 +11,11 @@ import {
   buildSprite,
 } from '@spritefold/core/test';
 
-const REPOSITORY_DIRECTORY = join(__dirname, '../../../..');
+import { setUpGameCommand } from '../../../test/gameCommand';
+
 const SPRITE_COLOR = [200, 30, 30, 255];
 
-let directory;
-
-beforeEach(() => {
-  directory = mkdtempSync(join(tmpdir(), 'game-command-'));
-});
-
-afterEach(() => rmSync(directory, { recursive: true }));
-
-function writeFile(relativePath, content) {
-  const path = join(directory, relativePath);
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, content);
-}
+const { getPath, writeFile, runGameCommand } = setUpGameCommand();
 
 /** Writes to `game/` a project whose room holds one ball with `events`. */
 function writeProject(events = []) {
@@ -45,11 +31,6 @@ function writeProject(events = []) {
   });
   writeFile('game/project.json', JSON.stringify(project));
   writeFile('game/media/picture.png', encodeSolidPng({ color: SPRITE_COLOR }));
-}
-
-function runGameCommand(argumentText) {
-  const command = `npm run --silent --prefix "${REPOSITORY_DIRECTORY}" game -- ${argumentText}`;
-  return spawnSync(command, { cwd: directory, encoding: 'utf8', shell: true });
 }
 
 describe('game run', () => {
@@ -103,7 +84,7 @@ describe('game run', () => {
 
     runGameCommand('run game --ticks 1 --screenshot frame.png');
 
-    const { width, height, getPixel } = decodePng(readFileSync(join(directory, 'frame.png')));
+    const { width, height, getPixel } = decodePng(readFileSync(getPath('frame.png')));
     expect([width, height, getPixel(5, 5)]).toEqual([320, 200, SPRITE_COLOR]);
   });
 

@@ -107,8 +107,9 @@ export class GameRunner {
   /** `event` is in screen points. */
   handlePointer(event: PointerInputEvent): void {
     const { dialog } = this;
-    // Touches that began before a dialog opened still have to end.
-    if (!dialog || event.type !== 'pointerDown') this.input.handlePointer(event);
+    // Touches that began before a dialog or a pause still have to end.
+    const isEnding = event.type === 'pointerUp' || event.type === 'pointerCancel';
+    if (isEnding || (!dialog && !this.isPaused)) this.input.handlePointer(event);
     dialog?.handlePointer(event);
     this.isFrameStale = true;
   }

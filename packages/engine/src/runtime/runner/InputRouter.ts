@@ -22,14 +22,15 @@ export class InputRouter {
 
   constructor(private readonly convertToViewPoint: (point: ScreenPoint) => ScreenPoint) {}
 
-  /** `event` is in screen points. A pointer whose `pointerDown` did not come here is ignored. */
+  /** `event` is in screen points. A hovering mouse moves without a `pointerDown`. */
   handlePointer(event: PointerInputEvent): void {
     const { type, pointerId } = event;
     if (type === 'pointerDown') this.assignPointer(event);
 
     const padTouch = this.padTouches.get(pointerId);
-    if (padTouch) padTouch.keyCodes = findPadKeyCodes(this.padLayout, padTouch.zone, event);
-    if (this.gamePointerIds.has(pointerId)) {
+    if (padTouch) {
+      padTouch.keyCodes = findPadKeyCodes(this.padLayout, padTouch.zone, event);
+    } else if (type === 'pointerMove' || this.gamePointerIds.has(pointerId)) {
       this.events.push({ ...event, ...this.convertToViewPoint(event) });
     }
 

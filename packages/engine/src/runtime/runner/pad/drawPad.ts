@@ -3,8 +3,8 @@ import type { ScreenPoint } from '../screen';
 import { getPadLabel } from './padKeys';
 import type { PadButton, PadLayout } from './padLayout';
 
-const IDLE_STYLE = { fillAlpha: 0.34, ringAlpha: 0.6, ringWidth: 2 };
-const HELD_STYLE = { fillAlpha: 0.62, ringAlpha: 1, ringWidth: 3 };
+const IDLE_STYLE = { fillAlpha: 0.42, ringAlpha: 0.7, ringWidth: 2 };
+const HELD_STYLE = { fillAlpha: 0.7, ringAlpha: 1, ringWidth: 3 };
 
 const ARROW_HALF_WIDTH = 3.5;
 const ARROW_STROKE_WIDTH = 3;
