@@ -7,6 +7,7 @@ import { useProject, useResource } from '../../stores/useProject';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { EditorHeader } from '../resources';
 import { Button, Header, IconButton } from '../shared';
+import { TutorialCard } from '../tutorial';
 import { describeLocation } from './codeLocations';
 
 /** In a narrower window, Check shows only its icon, to leave room for the title. */
@@ -46,7 +47,12 @@ export function CodeHeader({ location, onOpenList, onCheck }: CodeHeaderProps) {
         {buttons}
       </EditorHeader>
     );
-  return texts && <Header {...texts}>{buttons}</Header>;
+  return (
+    <>
+      {texts && <Header {...texts}>{buttons}</Header>}
+      <TutorialCard />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -96,7 +96,8 @@ export function declareNames(
     const { kind, name, sourceId } = declaration;
     const scope = new FunctionScope(project, { sourceId });
     if (kind === 'globalvar') {
-      project.globalNames.add(name);
+      // Actions rely on built-in variables, so `globalvar score` must not hide that one.
+      if (project.builtins.get(name)?.kind !== 'variable') project.globalNames.add(name);
     } else if (project.enums.has(name) || project.macros.has(name)) {
       scope.reject('duplicateName', declaration, { name });
     } else if (kind === 'enum') {

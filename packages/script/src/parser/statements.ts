@@ -1,20 +1,8 @@
 import { readBracketedDeclarators, readDeclarators } from './declarations';
-import { readExpression, readUnary } from './expressions';
-import type { BinaryOperator, Statement, SwitchCase } from './syntaxTree';
+import { readExpression } from './expressions';
+import { readAssignmentOrCall, readReturn } from './simpleStatements';
+import type { Statement, SwitchCase } from './syntaxTree';
 import type { TokenStream } from './TokenStream';
-
-const COMPOUND_OPERATORS: readonly BinaryOperator[] = [
-  '+',
-  '-',
-  '*',
-  '/',
-  '%',
-  '&',
-  '|',
-  '^',
-  '<<',
-  '>>',
-];
 
 /** Reads statements up to one of `endSymbols`, a `#define` line or the end of the source. */
 export function readStatements(stream: TokenStream, endSymbols: string[]): Statement[] {
@@ -76,8 +64,7 @@ function readStatement(stream: TokenStream): Statement {
       return readIf(stream);
     case 'while': {
       const { subject, ...range } = readHeader(stream);
-      stream.accept('do');
-      return { kind: 'while', condition: subject, body: readBody(stream), ...range };
+      return { kind: 'while', condition: subject, body: readLoopBody(stream), ...range };
     }
     case 'repeat':
       return { kind: keyword, ...readHeader(stream), body: readBody(stream) };
@@ -87,13 +74,11 @@ function readStatement(stream: TokenStream): Statement {
         ...readHeader(stream),
         body: stream.parseNested(() => readBody(stream)),
       };
-    case 'with': {
-      const header = readHeader(stream);
-      stream.accept('do');
-      return { kind: 'with', ...header, body: readBody(stream) };
-    }
+    case 'with':
+      return { kind: keyword, ...readHeader(stream), body: readLoopBody(stream) };
     case 'do':
-      return readDoUntil(stream);
+      stream.next();
+      return readUntil(stream, readBody(stream));
     case 'for':
       return readFor(stream);
     case 'switch':
@@ -129,9 +114,14 @@ function readIf(stream: TokenStream): Statement {
   return { kind: 'if', condition: subject, body, elseBody, ...range };
 }
 
-function readDoUntil(stream: TokenStream): Statement {
-  stream.next();
+/** Reads the body of `while` or `with`. A `do` before it starts a loop only if `until` follows. */
+function readLoopBody(stream: TokenStream): Statement[] {
+  const hasDo = stream.accept('do');
   const body = readBody(stream);
+  return hasDo && stream.peekSymbol() === 'until' ? [readUntil(stream, body)] : body;
+}
+
+function readUntil(stream: TokenStream, body: Statement[]): Statement {
   const keyword = stream.expect('until');
   const condition = readExpression(stream);
   return { kind: 'doUntil', body, condition, ...stream.getRangeFrom(keyword) };
@@ -170,17 +160,6 @@ function readSwitch(stream: TokenStream): Statement {
   return { kind: 'switch', ...header, cases };
 }
 
-const EXPRESSION_KEYWORDS = ['self', 'other', 'global', 'true', 'false', 'not'];
-
-function readReturn(stream: TokenStream): Statement {
-  const keyword = stream.next();
-  const { kind, text } = stream.peek();
-  const isAtStatement = kind === 'keyword' && !EXPRESSION_KEYWORDS.includes(text);
-  const hasValue = !isAtStatement && !['', ';', '}'].includes(text);
-  const value = hasValue ? readExpression(stream) : undefined;
-  return { kind: 'return', value, ...stream.getRangeFrom(keyword) };
-}
-
 /** Records a project-wide declaration, and returns the statements that run in its place. */
 function readDeclaration(stream: TokenStream): Statement[] {
   const keyword = stream.next().text;
@@ -205,37 +184,4 @@ function readDeclaration(stream: TokenStream): Statement[] {
     stream.declarations.push({ kind: 'macro', ...identifier, value: readExpression(stream) });
   }
   return [];
-}
-
-const TARGET_START_SYMBOLS = ['(', '++', '--', 'self', 'other', 'global'];
-
-function readAssignmentOrCall(stream: TokenStream): Statement {
-  const first = stream.peek();
-  if (first.kind !== 'identifier' && !TARGET_START_SYMBOLS.includes(stream.peekSymbol())) {
-    stream.rejectToken(stream.isAtEnd() ? 'expectedStatement' : 'unexpectedToken');
-  }
-
-  const target = readUnary(stream);
-  const range = stream.getRangeFrom(first);
-  if (target.kind === 'call') return { kind: 'call', call: target, ...range };
-  if (target.kind === 'update') {
-    const value = { kind: 'literal', value: 1, ...range } as const;
-    return {
-      kind: 'assignment',
-      target: target.target,
-      operator: target.operator,
-      value,
-      ...range,
-    };
-  }
-
-  const symbol = stream.peekSymbol();
-  const operator = COMPOUND_OPERATORS.find((candidate) => `${candidate}=` === symbol);
-  if (!operator && symbol !== '=') {
-    if (stream.peek().kind === 'invalid') stream.rejectToken('invalidCharacter');
-    stream.reject('expectedAssignment', range, { name: first.text, actual: symbol });
-  }
-  stream.next();
-  const value = readExpression(stream);
-  return { kind: 'assignment', target, operator, value, ...stream.getRangeFrom(first) };
 }

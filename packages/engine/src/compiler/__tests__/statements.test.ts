@@ -112,6 +112,10 @@ describe('declarations', () => {
     expect(runCode('return SIZE;', { scripts: { settings: '#macro SIZE 4 * 8' } })).toBe(32);
   });
 
+  it('keeps a built-in variable that globalvar names', () => {
+    expect(runCode('globalvar lives; return lives;')).toBe(3);
+  });
+
   it('makes a globalvar name the global in every script', () => {
     expect(
       runCode('coins = 3; return global.coins;', { scripts: { setup: 'globalvar coins;' } }),
