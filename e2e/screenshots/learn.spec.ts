@@ -1,4 +1,4 @@
-import { FAILED_REQUEST_PATTERN, test } from '../support/contentFixtures';
+import { DOWNLOAD_TIMEOUT_MS, FAILED_REQUEST_PATTERN, test } from '../support/contentFixtures';
 
 test.beforeEach(async ({ app, expectedConsoleErrors }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
@@ -34,7 +34,8 @@ for (const tab of ['Learn', 'News']) {
 test('downloads', async ({ app, network }) => {
   await app.selectTab('Learn');
   await app.tapButton('Download Fox Run');
-  await app.getButton('Open Fox Run').waitFor();
+  await app.getButton('Open Fox Run').waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await app.captureScreen('learn-downloaded');
   network.fault = 'serverError';
   await app.tapButton('Download Your first platformer');
   await app.getText('Download failed').waitFor();

@@ -1,14 +1,29 @@
 import { test } from '../support/fixtures';
-import { readContentProject } from '../support/seeds';
+import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
+import { TutorialCard } from '../support/TutorialCard';
 
-test('the tutorial card', async ({ app, page }) => {
-  const { project, media } = readContentProject('tutorials/actions-to-code');
-  await app.launchProject(project, media);
+test('the tutorial card over the Object editor', async ({ app, page }) => {
+  const card = new TutorialCard(page, app);
+  await card.launchTutorial('first-game');
+  await app.captureScreen('tutorial-hub');
+  await app.tapButton('Take me there');
+  await app.tapButton('New event');
+  await new ObjectEditorScreen(page, app).closeSheet('Step');
+  await app.captureScreen('tutorial-step-done');
+  await app.tapButton('Next');
   await app.captureScreen('tutorial-step');
-  await page.getByRole('button', { name: /^Step 1 of/ }).tap();
+  await card.title.tap();
   await app.captureScreen('tutorial-collapsed');
-  await page.getByRole('button', { name: /^Step 1 of/ }).tap();
-  for (let index = 0; index < project.tutorial.steps.length; index++)
-    await app.tapButton('Skip step');
+});
+
+test('the tutorial card over the Code editor', async ({ app, page }) => {
+  const card = new TutorialCard(page, app);
+  await card.launchTutorial('actions-to-code');
+  await card.skipSteps(4);
+  await app.tapButton('Take me there');
+  await app.getField('Code').tap();
+  await app.captureScreen('tutorial-typing');
+  await app.tapButton('Back');
+  await card.skipSteps(3);
   await app.captureScreen('tutorial-complete');
 });

@@ -13,6 +13,7 @@ async function sendFirstHalf(response, targetUrl) {
 }
 
 const FAULT_HANDLERS = {
+  // The second half never arrives.
   timeout: sendFirstHalf,
   serverError: (response) => sendResponse(response, 503, 'text/plain', 'Unavailable'),
   notFound: (response) => sendResponse(response, 404, 'text/plain', 'Not found'),

@@ -48,6 +48,9 @@ export const test = appTest.extend<{ network: FaultProxy }, { contentServerUrl: 
   ],
 });
 
+/** Covers the import of a sample's media files on a slow machine. */
+export const DOWNLOAD_TIMEOUT_MS = 60_000;
+
 /** What Chromium logs for every request that fails. */
 export const FAILED_REQUEST_PATTERN = /Failed to load resource/;
 

@@ -1,5 +1,15 @@
-import { expect, FAILED_REQUEST_PATTERN, test } from '../support/contentFixtures';
+import { readPackageBytes } from '@spritefold/core/test';
+
+import {
+  DOWNLOAD_TIMEOUT_MS,
+  expect,
+  FAILED_REQUEST_PATTERN,
+  test,
+} from '../support/contentFixtures';
+import { exportGame } from '../support/packages';
 import { readContentProject } from '../support/seeds';
+
+const SAMPLE = readContentProject('samples/platformer');
 
 test.beforeEach(async ({ app, expectedConsoleErrors }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
@@ -14,7 +24,7 @@ async function openCatalog(app) {
 async function downloadSample(app) {
   await openCatalog(app);
   await app.tapButton('Download Fox Run');
-  await app.getButton('Open Fox Run').waitFor();
+  await app.getButton('Open Fox Run').waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
 }
 
 test('acceptance 12: a downloaded sample appears in Projects with its resources', async ({
@@ -25,9 +35,24 @@ test('acceptance 12: a downloaded sample appears in Projects with its resources'
   await app.selectTab('Projects');
 
   await expect(app.getButton('Play Fox Run')).toBeVisible();
-  expect(await app.readStoredProjects()).toEqual([
-    readContentProject('samples/platformer').project,
-  ]);
+  expect(await app.readStoredProjects()).toEqual([SAMPLE.project]);
+});
+
+test('a downloaded sample is exported offline with all its media', async ({
+  app,
+  page,
+  context,
+}) => {
+  await downloadSample(app);
+  await context.setOffline(true);
+  await app.openProject('Fox Run');
+
+  const { bytes } = await exportGame(app, page);
+
+  const { media } = await readPackageBytes(bytes);
+  for (const [fileUri, expectedBytes] of Object.entries(SAMPLE.media)) {
+    expect(expectedBytes.equals(media[fileUri]), fileUri).toBe(true);
+  }
 });
 
 for (const [fault, expectedMessage] of [
@@ -46,7 +71,7 @@ for (const [fault, expectedMessage] of [
 
     await app.tapButton('Download Fox Run');
 
-    await app.getButton('Retry Fox Run').waitFor({ timeout: 30_000 });
+    await app.getButton('Retry Fox Run').waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
     await expect(app.getText(expectedMessage)).toBeVisible();
     expect(await app.readStoredProjects()).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import type { CatalogItem } from '@spritefold/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppServices } from '../../services/AppServicesContext';
@@ -10,6 +10,11 @@ import { AppText } from '../shared';
 import { Cover } from './Cover';
 import { DownloadButton } from './DownloadButton';
 import { ItemStatus } from './ItemStatus';
+
+/** In a narrower window the thumbnail shrinks, to leave room for the title. */
+const MIN_WIDE_WINDOW_WIDTH = 360;
+/** Fits a long word. With less room, the button moves to a line of its own. */
+const MIN_TITLE_WIDTH = 100;
 
 interface CatalogRowProps {
   item: CatalogItem;
@@ -22,6 +27,8 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
   const projectId = useStore(catalogStore, (state) => state.projectIdsByItemId.get(item.id));
   const download = useStore(downloadStore, (state) => state.downloadsByItemId.get(item.id));
   const { editProject } = useOpenProject();
+  const { width, fontScale } = useWindowDimensions();
+  const thumbnailStyle = width < MIN_WIDE_WINDOW_WIDTH ? styles.smallThumbnail : styles.thumbnail;
 
   async function downloadItem(): Promise<void> {
     const isImported = await downloadStore.getState().downloadItem(item);
@@ -30,8 +37,8 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
 
   return (
     <View style={styles.row}>
-      {!isFeatured && <Cover item={item} style={styles.thumbnail} />}
-      <View style={styles.labels}>
+      {!isFeatured && <Cover item={item} style={thumbnailStyle} />}
+      <View style={[styles.labels, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText variant="heading" numberOfLines={3}>
           {item.title}
         </AppText>
@@ -50,7 +57,15 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   thumbnail: { width: 72, height: 64, borderRadius: 4 },
+  smallThumbnail: { width: 48, height: 48, borderRadius: 4 },
   labels: { flex: 1, gap: SPACING.xs },
 });
