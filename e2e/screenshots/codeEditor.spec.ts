@@ -1,4 +1,6 @@
 import {
+  buildCodeEvent,
+  buildInstance,
   buildObject,
   buildProject,
   buildRoom,
@@ -54,6 +56,25 @@ test('an empty script', async ({ app }) => {
   await app.captureScreen('code-no-problems');
   await app.tapButton('Run at room start');
   await app.captureScreen('code-choose-room');
+});
+
+test('the failing line of a Code action', async ({ app, page }) => {
+  const line = 'if (place_meeting(x + hspeed, y + vspeed, player)) image_blend = c_red;\n';
+  const events = [buildCodeEvent('step', `${line.repeat(120)}x += sped;\n${line.repeat(30)}`)];
+  await app.launchProject(
+    buildProject({
+      objects: [buildObject({ id: 'player', events })],
+      rooms: [buildRoom({ instances: [buildInstance({ objectId: 'player' })] })],
+    }),
+  );
+  await app.tapButton('Play');
+  await app.tapButton('Go to the action');
+  await page.getByText('150', { exact: true }).waitFor();
+  await app.captureScreen('code-failing-line');
+  await app.getField('Code').press('ArrowDown');
+  await page.keyboard.press('End');
+  await page.keyboard.type(' draw_set_color(');
+  await app.captureScreen('code-long-line');
 });
 
 test('the function list', async ({ app, page }) => {

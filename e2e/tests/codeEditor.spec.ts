@@ -1,4 +1,11 @@
-import { buildProject, buildScript } from '@spritefold/core/test';
+import {
+  buildCodeEvent,
+  buildInstance,
+  buildObject,
+  buildProject,
+  buildRoom,
+  buildScript,
+} from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
 
@@ -131,6 +138,22 @@ test('only the lines near the viewport of a 2,000-line script are styled', async
 
   await expect(styledStrings.last()).toHaveText('"line 1999"');
   expect(await styledStrings.count()).toBeLessThan(150);
+});
+
+test('Go to the action scrolls a Code action to its failing line', async ({ app, page }) => {
+  const code = `${'y = x;\n'.repeat(79)}x += sped;`;
+  await app.launchProject(
+    buildProject({
+      objects: [buildObject({ events: [buildCodeEvent('step', code)] })],
+      rooms: [buildRoom({ instances: [buildInstance()] })],
+    }),
+  );
+  await app.tapButton('Play');
+
+  await app.tapButton('Go to the action');
+
+  await expect(app.getField('Code')).toHaveValue(code);
+  await expect(page.getByText('80', { exact: true })).toBeInViewport();
 });
 
 test('a script that nothing calls can be run at room start', async ({ app }) => {

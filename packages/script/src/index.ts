@@ -10,7 +10,6 @@ export * from './lexer/token';
 export * from './lexer/tokenize';
 export * from './parser/parse';
 export type * from './parser/syntaxTree';
-export { MAX_NESTING_DEPTH } from './parser/TokenStream';
 export type * from './problem';
 export * from './signatures';
 export * from './sourceLine';

@@ -22,7 +22,9 @@ export class FunctionScope {
   private localCount = 0;
   private locals = new Map<string, LocalVariable>();
   /** The locals that have a value on every path to the code being checked. */
-  private readonly assignedLocals: LocalVariable[] = [];
+  private readonly assignedLocals = new Set<LocalVariable>();
+  /** Those of `assignedLocals` that the innermost branch added. */
+  private branchLocals: LocalVariable[] = [];
 
   constructor(
     readonly project: ProjectScope,
@@ -60,7 +62,7 @@ export class FunctionScope {
   findLocal(name: string, range: SourceRange): CheckedExpression | undefined {
     const variable = this.locals.get(name);
     if (!variable) return undefined;
-    const isAssigned = this.assignedLocals.includes(variable);
+    const isAssigned = this.assignedLocals.has(variable);
     return { kind: 'local', name, variable, isAssigned, site: this.getSite(range) };
   }
 
@@ -70,14 +72,19 @@ export class FunctionScope {
     if ('variable' in root && !operator) {
       this.project.types.addConstraint(root.variable, root === target ? value : 'array');
     }
-    if (target.kind === 'local' && !target.isAssigned) this.assignedLocals.push(target.variable);
+    if (target.kind === 'local' && !target.isAssigned) {
+      this.assignedLocals.add(target.variable);
+      this.branchLocals.push(target.variable);
+    }
   }
 
   /** Checks code that may not run, so its assignments do not count afterwards. */
   checkBranch<Result>(check: () => Result): Result {
-    const assignedCount = this.assignedLocals.length;
+    const outerLocals = this.branchLocals;
+    this.branchLocals = [];
     const result = check();
-    this.assignedLocals.length = assignedCount;
+    this.branchLocals.forEach((variable) => this.assignedLocals.delete(variable));
+    this.branchLocals = outerLocals;
     return result;
   }
 

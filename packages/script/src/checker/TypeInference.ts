@@ -2,6 +2,9 @@ import { MAX_ARGUMENT_COUNT } from '../runtimeContract';
 import type { CheckedExpression, StaticType, TypeVariable } from './checkedTree';
 import { inferType, joinTypes } from './types';
 
+/** Real code settles in a few passes. Past this many, every type becomes unknown. */
+const MAX_PASS_COUNT = 50;
+
 export interface ScriptType {
   arguments: TypeVariable[];
   result: TypeVariable;
@@ -42,19 +45,23 @@ export class TypeInference {
   /** Call this once all code of the project is checked. */
   inferTypes(): void {
     if (this.hasIndirectCalls) this.scriptTypes.forEach((script) => this.widenArguments(script));
-    let hasChanged = true;
-    while (hasChanged) {
-      hasChanged = false;
-      for (const { variable, source } of this.constraints) {
-        const type = joinTypes(
-          variable.type,
-          typeof source === 'string' ? source : inferType(source),
-        );
-        hasChanged ||= type !== variable.type;
-        variable.type = type;
-      }
-      // Alternating the direction lets a long chain settle in two passes, whichever way it runs.
+    for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
+      if (!this.applyConstraints()) return;
+      // Alternating the direction lets a long chain settle quickly, whichever way it runs.
       this.constraints.reverse();
     }
+    this.constraints.forEach(({ variable }) => (variable.type = 'unknown'));
+  }
+
+  /** Returns whether any type changed. */
+  private applyConstraints(): boolean {
+    let hasChanged = false;
+    for (const { variable, source } of this.constraints) {
+      const sourceType = typeof source === 'string' ? source : inferType(source);
+      const type = joinTypes(variable.type, sourceType);
+      hasChanged ||= type !== variable.type;
+      variable.type = type;
+    }
+    return hasChanged;
   }
 }

@@ -4,6 +4,9 @@ import { findSuggestion } from '../suggestion';
 import type { CheckedExpression } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
 
+/** A suggestion takes a search of all names, and nobody reads this many problems. */
+const MAX_SUGGESTION_COUNT = 200;
+
 /** Returns the counts that `signature` accepts if `argumentCount` is not among them. */
 function findExpectedCount(
   { parameters }: FunctionSignature,
@@ -21,6 +24,9 @@ function rejectUnknownFunction(
   call: ExpressionOf<'call'>,
 ): CheckedExpression {
   const { name } = call.callee;
+  if (scope.project.problems.length >= MAX_SUGGESTION_COUNT) {
+    return scope.reject('unknownFunction', call.callee, { name });
+  }
   const builtinNames = [...scope.project.builtins.values()]
     .filter((signature) => signature.kind === 'function')
     .map((signature) => signature.name);

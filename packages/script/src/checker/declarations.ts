@@ -71,9 +71,11 @@ function declareScript(
   const { name, sourceId } = declaration;
   const existingHandle = scope.project.findResource('scripts', name)?.handle;
   // An owner that was already replaced is no longer in `scripts`.
-  const ownerHandle = owner && !hasStatements(owner) ? scripts.indexOf(owner) : -1;
+  const ownerHandle = owner ? scripts.indexOf(owner) : -1;
   const replacesOwner =
-    ownerHandle >= 0 && (declaration.kind === 'define' || existingHandle === ownerHandle);
+    ownerHandle >= 0 &&
+    (declaration.kind === 'define' || existingHandle === ownerHandle) &&
+    !hasStatements(scripts[ownerHandle]);
 
   if (existingHandle !== undefined && !replacesOwner) {
     scope.reject('duplicateName', declaration, { name });

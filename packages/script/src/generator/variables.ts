@@ -3,7 +3,7 @@ import { generateNameArgument, generateNumber } from './conversions';
 import type { FunctionContext } from './FunctionContext';
 import { getVariableKey } from '../runtimeContract';
 
-export type PlainVariable = CheckedExpressionOf<
+type PlainVariable = CheckedExpressionOf<
   'local' | 'argument' | 'globalVariable' | 'instanceVariable'
 >;
 

@@ -3,7 +3,7 @@ import { tokenize } from '../lexer/tokenize';
 import type { Problem, ProblemDetails, SourceRange, SyntaxProblemCode } from '../problem';
 import type { Declaration, Identifier } from './syntaxTree';
 
-export const MAX_NESTING_DEPTH = 200;
+const MAX_NESTING_DEPTH = 200;
 
 const CANONICAL_SYMBOLS: ReadonlyMap<string, string> = new Map([
   ['begin', '{'],

@@ -1,9 +1,9 @@
 import type { SourceRange } from '../problem';
 
-export type ArithmeticOperator = '+' | '-' | '*' | '/' | 'div' | '%';
-export type BitwiseOperator = '&' | '|' | '^' | '<<' | '>>';
-export type ComparisonOperator = '==' | '!=' | '<' | '<=' | '>' | '>=';
-export type LogicalOperator = '&&' | '||' | '^^';
+type ArithmeticOperator = '+' | '-' | '*' | '/' | 'div' | '%';
+type BitwiseOperator = '&' | '|' | '^' | '<<' | '>>';
+type ComparisonOperator = '==' | '!=' | '<' | '<=' | '>' | '>=';
+type LogicalOperator = '&&' | '||' | '^^';
 export type BinaryOperator =
   ArithmeticOperator | BitwiseOperator | ComparisonOperator | LogicalOperator;
 export type UnaryOperator = '-' | '+' | '!' | '~';

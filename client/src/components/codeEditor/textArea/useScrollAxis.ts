@@ -13,11 +13,14 @@ export function useScrollAxis(axis: 'x' | 'y', onOffsetChange?: (offset: number)
   const [viewportSize, setViewportSize] = useState(0);
   const [contentSize, setContentSize] = useState(0);
 
-  /** Scrolls as little as needed to show the content from `start` to `end`, with `margin`. */
+  /** Shows the content from `start` to `end`: with `margin` if it is near, or else centred. */
   const revealRange = useCallback(
     (start: number, end: number, margin: number) => {
       if (viewportSize === 0) return;
-      const fittingMargin = Math.max(0, Math.min(margin, (viewportSize - (end - start)) / 2));
+      const centeringMargin = Math.max(0, (viewportSize - (end - start)) / 2);
+      const isFar =
+        end < offsetRef.current - margin || start > offsetRef.current + viewportSize + margin;
+      const fittingMargin = isFar ? centeringMargin : Math.min(margin, centeringMargin);
       const minOffset = Math.min(end + fittingMargin, contentSize) - viewportSize;
       const offset = Math.max(Math.min(offsetRef.current, start - fittingMargin), minOffset, 0);
       if (offset === offsetRef.current) return;

@@ -2,10 +2,10 @@ import { GameError } from './GameError';
 import type { ScriptValue } from './values';
 
 /** The most values in one array or data structure. */
-export const MAX_ARRAY_LENGTH = 1_000_000;
+const MAX_ARRAY_LENGTH = 1_000_000;
 
 /** The most cells that a game may hold, and the most that it may allocate in one tick. */
-export const MAX_CELL_COUNT = 16_000_000;
+const MAX_CELL_COUNT = 16_000_000;
 
 // A cell is 8 bytes, the size of one array element.
 const CELLS_PER_CONTAINER = 8;

@@ -2,7 +2,7 @@ import { MAX_CALL_DEPTH } from '@spritefold/script';
 
 import { GameError } from './GameError';
 
-export const TICK_TIMEOUT_MS = 5000;
+const TICK_TIMEOUT_MS = 5000;
 
 /** Reading the clock costs more than a short event, so only one call in this many reads it. */
 const CALLS_PER_TIMEOUT_CHECK = 64;

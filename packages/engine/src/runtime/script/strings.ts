@@ -2,7 +2,7 @@ import { GameError } from './GameError';
 import { requireFinite } from './numbers';
 import type { ScriptValue } from './values';
 
-export const MAX_STRING_LENGTH = 1_000_000;
+const MAX_STRING_LENGTH = 1_000_000;
 
 /** Deeper arrays, and so arrays that contain themselves, are shown as `[...]`. */
 const MAX_FORMAT_DEPTH = 8;
