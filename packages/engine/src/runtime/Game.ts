@@ -94,6 +94,7 @@ export class Game {
       this.script.startTick([]);
       this.startRun();
       this.applyTransitions();
+      this.sounds.endTick();
     });
     this.catchErrors(() => this.frameRecorder.recordFrame(false));
   }
@@ -116,6 +117,7 @@ export class Game {
       else this.frameRecorder.recordFrame(true);
       this.messages.showAll();
       this.applyTransitions();
+      this.sounds.endTick();
     });
   }
 

@@ -119,8 +119,20 @@ describe('a runaway game', () => {
     expectErrorCode(() => startScene({ cell }), 'callDepthExceeded');
   });
 
-  it('stops when too many pairs overlap', () => {
-    const cell = { positions: Array(700).fill([0, 0]), events: { 'collision:cell': '' } };
+  it.each(['step', 'draw'])('stops when many %s events together take 5 seconds', (kind) => {
+    const cell = { positions: Array(10_000).fill([0, 0]), events: { [kind]: 'age = 1;' } };
+
+    expectErrorCode(() => startScene({ cell }, {}, createFastClock()).runTicks(1), 'infiniteLoop');
+  });
+
+  it('stops before a position becomes infinite', () => {
+    const driver = startWithStep('hspeed = power(10, 308);');
+
+    expectErrorCode(() => driver.runTicks(2), 'numberTooLarge');
+  });
+
+  it.each([false, true])('stops when too many pairs overlap, with solid %s', (solid) => {
+    const cell = { solid, positions: Array(700).fill([0, 0]), events: { 'collision:cell': '' } };
 
     expectErrorCode(() => startScene({ cell }).runTicks(1), 'tooManyCollisions');
   });

@@ -18,7 +18,7 @@ export interface Contact {
 /** Two ids modulo this fit in one double. Live instances are never this many creations apart. */
 const KEY_RADIX = 2 ** 26;
 
-export function compareContacts(left: Contact, right: Contact): number {
+function compareContacts(left: Contact, right: Contact): number {
   return left.first.id - right.first.id || left.second.id - right.second.id;
 }
 
@@ -64,10 +64,16 @@ export class ContactTracker {
     }
   }
 
+  /** Returns the contacts in creation order. */
+  getSortedContacts(): Contact[] {
+    const contacts = sortNearlySorted(this.contacts, compareContacts, this.sortedCount);
+    this.sortedCount = contacts.length;
+    return contacts;
+  }
+
   /** Calls `shouldKeep` for each contact in creation order, and forgets those that it rejects. */
   retainContacts(shouldKeep: (contact: Contact) => boolean): void {
-    const { contacts } = this;
-    sortNearlySorted(contacts, compareContacts, this.sortedCount);
+    const contacts = this.getSortedContacts();
     const count = contacts.length;
     let keptCount = 0;
     for (let index = 0; index < count; index++) {
@@ -107,7 +113,9 @@ export class ContactTracker {
       const otherCount = spatialIndex.collectOwners(instance.box, others, 0);
       for (let otherIndex = 0; otherIndex < otherCount; otherIndex++) {
         const other = others[otherIndex];
-        if (other !== instance) this.getContact(instance, other);
+        // Two awake instances of one group find each other, and once is enough.
+        const isDuplicate = group === otherGroup && other.isAwake && other.id <= instance.id;
+        if (!isDuplicate) this.getContact(instance, other);
       }
     }
   }

@@ -1,8 +1,8 @@
-import { type Bounds, Box } from '../geometry/Box';
+import { Box } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import { ALL_INSTANCES, FIRST_INSTANCE_ID } from '../handles';
 import type { Instance } from '../instances/Instance';
-import { findInBounds } from '../instances/InstanceGroup';
+import type { InstanceGroup } from '../instances/InstanceGroup';
 import type { Room } from '../rooms/Room';
 
 /**
@@ -11,15 +11,52 @@ import type { Room } from '../rooms/Room';
  */
 export type QueryTarget = number | 'solid';
 
-/** Reused by `findOverlapsAt`, which scripts call many times per tick. */
 const probe = new Box(undefined);
 
-/** Returns a superset of the instances of `target` that are within `bounds`. */
-function findCandidates(room: Room, self: Instance, bounds: Bounds, target: QueryTarget) {
-  if (target === 'solid') return findInBounds(self.group.layer.blocking.solidGroups, bounds);
-  if (target === ALL_INSTANCES) return findInBounds(self.group.layer.groups, bounds);
-  if (target >= FIRST_INSTANCE_ID) return room.instances.listActive(target);
-  return findInBounds(room.instances.listGroups(target), bounds);
+function listTargetGroups(
+  room: Room,
+  self: Instance,
+  target: QueryTarget,
+): readonly InstanceGroup[] {
+  if (target === 'solid') return self.group.layer.blocking.solidGroups;
+  return target === ALL_INSTANCES ? self.group.layer.groups : room.instances.listGroups(target);
+}
+
+/**
+ * Writes the matches to the start of `room.queryBuffer`, and returns their count. For `'solid'`, a
+ * one-way solid matches only if its top is at or below `minOneWayTop`.
+ */
+function collectOverlaps(
+  room: Room,
+  self: Instance,
+  box: Box,
+  target: QueryTarget,
+  excluded: Instance | undefined,
+  minOneWayTop: number,
+): number {
+  const buffer = room.queryBuffer;
+  let candidateCount = 0;
+  if (typeof target === 'number' && target >= FIRST_INSTANCE_ID) {
+    for (const instance of room.instances.list(target)) buffer[candidateCount++] = instance;
+  } else {
+    const groups = listTargetGroups(room, self, target);
+    for (let index = groups.length - 1; index >= 0; index--) {
+      candidateCount = groups[index].getSpatialIndex().collectOwners(box, buffer, candidateCount);
+    }
+  }
+
+  let count = 0;
+  for (let index = 0; index < candidateCount; index++) {
+    const instance = buffer[index];
+    if (instance === excluded || (target === 'solid' && !isObstacle(instance, minOneWayTop)))
+      continue;
+    if (doBoxesOverlap(box, instance.getBox())) buffer[count++] = instance;
+  }
+  return count;
+}
+
+function isObstacle({ isSolid, type, box }: Instance, minOneWayTop: number): boolean {
+  return isSolid && (!type.definition.isOneWay || box.top >= minOneWayTop);
 }
 
 /** Returns the instances of `target`, in no defined order, that overlap `box`, except `excluded`. */
@@ -30,22 +67,26 @@ export function findOverlaps(
   target: QueryTarget,
   excluded?: Instance,
 ): Instance[] {
-  const instances = findCandidates(room, self, box, target);
-  const candidateCount = instances.length;
-  let count = 0;
-  for (let index = 0; index < candidateCount; index++) {
-    const instance = instances[index];
-    const isTarget = instance !== excluded && (instance.isSolid || target !== 'solid');
-    if (isTarget && doBoxesOverlap(box, instance.getBox())) instances[count++] = instance;
-  }
-  if (count !== candidateCount) instances.length = count;
-  return instances;
+  return room.queryBuffer.slice(0, collectOverlaps(room, self, box, target, excluded, -Infinity));
 }
 
 /**
- * Returns the other instances of `target` that `self` would overlap at `x, y`. For `'solid'`, a
- * one-way solid counts only if `self` is now above it.
+ * Counts the other instances of `target` that `self` would overlap at `x, y`, without allocating.
+ * For `'solid'`, a one-way solid counts only if `self` is now above it.
  */
+export function countOverlapsAt(
+  room: Room,
+  self: Instance,
+  x: number,
+  y: number,
+  target: QueryTarget,
+): number {
+  const box = self.getBox();
+  probe.copyAt(box, x, y);
+  return collectOverlaps(room, self, probe, target, self, box.bottom);
+}
+
+/** Returns the instances that `countOverlapsAt` counts. */
 export function findOverlapsAt(
   room: Room,
   self: Instance,
@@ -53,13 +94,6 @@ export function findOverlapsAt(
   y: number,
   target: QueryTarget,
 ): Instance[] {
-  const box = self.getBox();
-  probe.copyShape(box);
-  probe.moveTo(x, y);
-  const instances = findOverlaps(room, self, probe, target, self);
-  return target === 'solid' && instances.length > 0 ? rejectPassable(instances, box) : instances;
-}
-
-function rejectPassable(solids: Instance[], box: Box): Instance[] {
-  return solids.filter((solid) => !solid.type.definition.isOneWay || box.bottom <= solid.box.top);
+  const count = countOverlapsAt(room, self, x, y, target);
+  return count === 0 ? [] : room.queryBuffer.slice(0, count);
 }

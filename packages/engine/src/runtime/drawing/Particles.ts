@@ -3,7 +3,7 @@ import type { Bounds } from '../geometry/Box';
 import type { Clock } from '../timing/Clock';
 
 /** Past this, the oldest bursts end early. */
-export const MAX_PARTICLE_COUNT = 10_000;
+const MAX_PARTICLE_COUNT = 10_000;
 
 const LIFETIME_SECONDS = 0.6;
 const MAX_SIZE = 6;

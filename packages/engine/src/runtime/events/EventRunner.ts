@@ -4,6 +4,9 @@ import type { Instance } from '../instances/Instance';
 import type { ObjectEvent } from '../instances/ObjectType';
 import type { Watchdog } from '../script/Watchdog';
 
+/** Many events can overrun the tick's timeout without any loop in their code. */
+const EVENTS_PER_TIMEOUT_CHECK = 128;
+
 /** Calls event handlers, and knows which one is running. */
 export class EventRunner {
   runningEvent: ObjectEvent | undefined = undefined;
@@ -13,6 +16,7 @@ export class EventRunner {
   pendingTransition: Transition | undefined = undefined;
   /** Whether the game was paused when the tick began. */
   isWorldPaused = false;
+  private eventsUntilTimeoutCheck = EVENTS_PER_TIMEOUT_CHECK;
 
   constructor(private readonly watchdog: Watchdog) {}
 
@@ -34,6 +38,7 @@ export class EventRunner {
 
   /** Runs an event of the tick unconditionally. No other event may be running. */
   run(event: ObjectEvent, self: Instance, other: Instance): void {
+    if (--this.eventsUntilTimeoutCheck === 0) this.checkTimeout();
     this.runningEvent = event;
     event.handler(self, other);
   }
@@ -57,8 +62,14 @@ export class EventRunner {
       const event = instance.type.stepEvent;
       if (event === undefined || instance.isRemoved) continue;
       if (isWorldPaused && !instance.type.definition.isHud) continue;
+      if (--this.eventsUntilTimeoutCheck === 0) this.checkTimeout();
       this.runningEvent = event;
       event.handler(instance, instance);
     }
+  }
+
+  private checkTimeout(): void {
+    this.eventsUntilTimeoutCheck = EVENTS_PER_TIMEOUT_CHECK;
+    this.watchdog.checkTimeout();
   }
 }

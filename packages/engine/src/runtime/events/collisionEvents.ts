@@ -1,5 +1,4 @@
-import { sortNearlySorted } from '../collections/sortNearlySorted';
-import { compareContacts, type Contact, type ContactTracker } from '../collisions/ContactTracker';
+import type { Contact, ContactTracker } from '../collisions/ContactTracker';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 import type { SolidHit } from '../motion/SolidMotion';
@@ -31,18 +30,14 @@ function runSolidEvents(
   tracker: ContactTracker,
   hits: readonly SolidHit[],
 ): void {
-  const contacts: Contact[] = [];
   for (const hit of hits) {
     const contact = tracker.getContact(hit.instance, hit.solid);
-    if (contact.solidHits === undefined) {
-      contact.solidHits = [hit];
-      contacts[contacts.length] = contact;
-    } else {
-      contact.solidHits.push(hit);
-    }
+    if (contact.solidHits === undefined) contact.solidHits = [hit];
+    else contact.solidHits.push(hit);
   }
-  for (const contact of sortNearlySorted(contacts, compareContacts)) {
-    if (!contact.first.isRemoved && !contact.second.isRemoved) runTouchingEvents(events, contact);
+  for (const contact of tracker.getSortedContacts()) {
+    const { first, second, solidHits } = contact;
+    if (solidHits && !first.isRemoved && !second.isRemoved) runTouchingEvents(events, contact);
   }
   for (const hit of hits) {
     if (!hit.solid.isRemoved) removeInwardSpeed(hit.instance, hit);

@@ -6,13 +6,13 @@ export function runTimerEvents(events: EventRunner, layer: Layer): void {
   for (const timer of layer.timerQueue.advance()) {
     const { instance, callback } = timer;
     const timers = instance.getTimers();
-    if (!timers.isPending(timer)) continue;
+    if (!timers.beginFiring(timer)) continue;
     if (callback === undefined) {
       events.dispatch(instance.type.alarmEvents[timer.key], instance);
     } else if (events.canReceiveEvents(instance)) {
       events.runningEvent = undefined;
       callback();
     }
-    timers.finishTimer(timer);
+    timers.endFiring();
   }
 }

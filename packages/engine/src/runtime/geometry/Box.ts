@@ -27,10 +27,17 @@ export function quantizeCoordinate(coordinate: number): number {
 
 /** A rectangle that may be rotated. Its `Bounds` enclose it and are quantized. */
 export class Box<Owner = unknown> implements Bounds {
+  // What a query reads comes first: Hermes stores an object's first five properties inline.
   left = 0;
   top = 0;
   right = 0;
   bottom = 0;
+
+  // The box's node in a cell's linked list. Only `SpatialGrid` writes these.
+  next: Box<Owner> | undefined = undefined;
+  previous: Box<Owner> | undefined = undefined;
+  grid: SpatialGrid<Owner> | undefined = undefined;
+  cellIndex = 0;
 
   // The bounds relative to the position given to `moveTo`.
   offsetLeft = 0;
@@ -47,13 +54,11 @@ export class Box<Owner = unknown> implements Bounds {
   cosine = 1;
   sine = 0;
 
-  // The box's node in a cell's linked list. Only `SpatialGrid` writes these.
-  grid: SpatialGrid<Owner> | undefined = undefined;
-  cellIndex = 0;
-  next: Box<Owner> | undefined = undefined;
-  previous: Box<Owner> | undefined = undefined;
+  readonly owner: Owner;
 
-  constructor(readonly owner: Owner) {}
+  constructor(owner: Owner) {
+    this.owner = owner;
+  }
 
   /** Scales `rectangle` about the position, then rotates it anticlockwise. Call `moveTo` next. */
   setShape(rectangle: Rectangle, scaleX: number, scaleY: number, degrees: number): void {
@@ -90,15 +95,17 @@ export class Box<Owner = unknown> implements Bounds {
     this.bottom = quantizedY + this.offsetBottom;
   }
 
-  /** Call `moveTo` next. */
-  copyShape(source: Box): void {
-    this.offsetLeft = source.offsetLeft;
-    this.offsetTop = source.offsetTop;
-    this.offsetRight = source.offsetRight;
-    this.offsetBottom = source.offsetBottom;
+  /** Makes this box test for overlaps as `source` would at `x, y`. It does not copy the offsets. */
+  copyAt(source: Box, x: number, y: number): void {
+    const quantizedX = x + ROUNDING_BIAS - ROUNDING_BIAS;
+    const quantizedY = y + ROUNDING_BIAS - ROUNDING_BIAS;
+    this.left = quantizedX + source.offsetLeft;
+    this.top = quantizedY + source.offsetTop;
+    this.right = quantizedX + source.offsetRight;
+    this.bottom = quantizedY + source.offsetBottom;
+    if (source.isAxisAligned && this.isAxisAligned) return;
     this.isEmpty = source.isEmpty;
     this.isAxisAligned = source.isAxisAligned;
-    if (source.isAxisAligned) return;
     this.halfWidth = source.halfWidth;
     this.halfHeight = source.halfHeight;
     this.cosine = source.cosine;

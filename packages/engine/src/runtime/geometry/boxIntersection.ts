@@ -1,4 +1,4 @@
-import type { Box, Point } from './Box';
+import type { Bounds, Box, Point } from './Box';
 
 /** Contact with a rotated box cannot be exact, so a shallower overlap counts as touching. */
 const ROTATED_OVERLAP_TOLERANCE = 1e-4;
@@ -41,6 +41,31 @@ function getProjectedRadius(box: Box, { x, y }: Point): number {
   );
 }
 
+/** The case of `sweepBox` that motion runs for every blocked instance, written out for speed. */
+function sweepBoundsAlongAxis(
+  box: Bounds,
+  obstacle: Bounds,
+  directionX: number,
+  directionY: number,
+): Sweep | undefined {
+  let firstDistance: number;
+  let secondDistance: number;
+  if (directionY === 0) {
+    if (box.top >= obstacle.bottom || box.bottom <= obstacle.top) return undefined;
+    firstDistance = (obstacle.left - box.right) * directionX;
+    secondDistance = (obstacle.right - box.left) * directionX;
+  } else {
+    if (box.left >= obstacle.right || box.right <= obstacle.left) return undefined;
+    firstDistance = (obstacle.top - box.bottom) * directionY;
+    secondDistance = (obstacle.bottom - box.top) * directionY;
+  }
+  const isForward = firstDistance < secondDistance;
+  const entryDistance = isForward ? firstDistance : secondDistance;
+  const exitDistance = isForward ? secondDistance : firstDistance;
+  const isAhead = entryDistance >= 0;
+  return { entryDistance, exitDistance, normalX: -directionX, normalY: -directionY, isAhead };
+}
+
 /**
  * The separating axis test for `box` moving along the unit vector `directionX, directionY`.
  * Returns undefined if it overlaps `obstacle` nowhere on that line, forwards or backwards.
@@ -51,9 +76,13 @@ export function sweepBox(
   directionX: number,
   directionY: number,
 ): Sweep | undefined {
-  if (box.isEmpty || obstacle.isEmpty) return undefined;
   const isExact = box.isAxisAligned && obstacle.isAxisAligned;
-  const axes = isExact ? SCREEN_AXES : [...listAxes(obstacle), ...listAxes(box)];
+  const sum = directionX + directionY;
+  const isAlongAxis = directionX * directionY === 0 && (sum === 1 || sum === -1);
+  if (isExact && isAlongAxis) return sweepBoundsAlongAxis(box, obstacle, directionX, directionY);
+  if (box.isEmpty || obstacle.isEmpty) return undefined;
+
+  const axes = isExact ? SCREEN_AXES : listAxes(obstacle).concat(listAxes(box));
   const tolerance = isExact ? 0 : ROTATED_OVERLAP_TOLERANCE;
   const offsetX = (obstacle.left + obstacle.right - box.left - box.right) / 2;
   const offsetY = (obstacle.top + obstacle.bottom - box.top - box.bottom) / 2;

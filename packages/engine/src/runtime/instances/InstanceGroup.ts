@@ -1,6 +1,7 @@
 import type { Bounds } from '../geometry/Box';
 import { SpatialIndex } from '../geometry/SpatialIndex';
 import type { Layer } from '../rooms/Layer';
+import { createOverflowError } from '../script/numbers';
 import type { Instance } from './Instance';
 import { InstanceList } from './InstanceList';
 import { updateShape } from './instanceShape';
@@ -106,12 +107,14 @@ export class InstanceGroup {
     let instance = this.firstChanged;
     this.firstChanged = undefined;
     while (instance !== undefined) {
-      const { box, nextChanged } = instance;
+      const { x, y, box, nextChanged } = instance;
+      // Cheaper than `Number.isFinite`: only a finite number times 0 is 0.
+      if ((x + y) * 0 !== 0) throw createOverflowError();
       if (instance.isShapeChanged) {
         updateShape(instance);
         this.indexInstance(instance);
       } else {
-        box.moveTo(instance.x, instance.y);
+        box.moveTo(x, y);
         box.grid?.updateCell(box);
       }
       instance.isChanged = false;

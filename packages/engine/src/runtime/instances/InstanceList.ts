@@ -49,7 +49,8 @@ export class InstanceList {
   }
 
   private compactItems(): void {
-    this.replaceItems(this.items.filter((instance) => !instance.isRemoved));
+    if (this.needsRebuild) this.rebuildItems();
+    else this.replaceItems(this.items.filter((instance) => !instance.isRemoved));
   }
 
   private rebuildItems(): void {

@@ -1,67 +1,92 @@
-import { FIRST_INSTANCE_ID } from '../handles';
+import { type Bounds, getBoundsDistance } from '../geometry/Box';
 import type { Instance } from './Instance';
 import type { InstanceGroup } from './InstanceGroup';
 import type { InstanceRegistry } from './InstanceRegistry';
 
-/** A group of up to this many instances is scanned instead of searched by area. */
-const MAX_SCAN_COUNT = 32;
+/** Up to this many instances are scanned instead of searched by area. */
+const MAX_SCAN_COUNT = 16;
 
-function getSquaredDistance(instance: Instance, x: number, y: number): number {
-  const deltaX = instance.x - x;
-  const deltaY = instance.y - y;
-  return deltaX * deltaX + deltaY * deltaY;
+interface Search {
+  /** The area from which `measure` gives the squared distance. */
+  readonly origin: Bounds;
+  readonly measure: (instance: Instance) => number;
+  best: Instance | undefined;
+  bestMeasure: number;
 }
 
-/** `sign` is 1 for the nearest and -1 for the furthest. A tie goes to the older instance. */
-function findByDistance(instances: readonly Instance[], x: number, y: number, sign: number) {
-  let best: Instance | undefined;
-  let bestScore = Infinity;
+function createSearch(origin: Bounds, measure: Search['measure']): Search {
+  return { origin, measure, best: undefined, bestMeasure: Infinity };
+}
+
+/** A tie goes to the older instance. */
+function scanInstances(search: Search, instances: readonly Instance[]): void {
+  const { measure } = search;
+  let { best, bestMeasure } = search;
   for (let index = instances.length - 1; index >= 0; index--) {
     const instance = instances[index];
-    const score = sign * getSquaredDistance(instance, x, y);
-    if (score > bestScore || instance.isRemoved) continue;
-    if (score === bestScore && best !== undefined && best.id < instance.id) continue;
-    best = instance;
-    bestScore = score;
+    if (instance.isRemoved) continue;
+    const value = measure(instance);
+    if (value < bestMeasure || (value === bestMeasure && best && instance.id < best.id)) {
+      best = instance;
+      bestMeasure = value;
+    }
   }
-  return best;
+  search.best = best;
+  search.bestMeasure = bestMeasure;
 }
 
-/** Searches squares of growing size around the point. */
-function findNearestInGroup(group: InstanceGroup, x: number, y: number): Instance | undefined {
+/** Searches areas of growing size, until nothing outside the area can be nearer. */
+function searchGroup(search: Search, group: InstanceGroup): void {
   const { count } = group.members;
   if (count > MAX_SCAN_COUNT) {
     const spatialIndex = group.getSpatialIndex();
+    const { left, top, right, bottom } = search.origin;
     const { width, height } = group.layer.size;
     const meanSpacing = Math.sqrt((width * height) / count);
     for (let radius = meanSpacing; radius < (width + height) / 4; radius *= 2) {
       const reach = radius + group.maxBoxOffset;
-      const bounds = { left: x - reach, top: y - reach, right: x + reach, bottom: y + reach };
+      const area = {
+        left: left - reach,
+        top: top - reach,
+        right: right + reach,
+        bottom: bottom + reach,
+      };
       const candidates: Instance[] = [];
-      spatialIndex.collectOwners(bounds, candidates, 0);
-      const nearest = findByDistance(candidates, x, y, 1);
-      if (nearest && getSquaredDistance(nearest, x, y) < radius * radius) return nearest;
+      spatialIndex.collectOwners(area, candidates, 0);
+      scanInstances(search, candidates);
+      if (search.bestMeasure < radius * radius) return;
     }
   }
-  return findByDistance(group.members.getItems(), x, y, 1);
+  scanInstances(search, group.members.getItems());
 }
 
-/** Distances are measured to an instance's position, not to its box. */
+function runSearch(
+  search: Search,
+  instances: InstanceRegistry,
+  handle: number,
+): Instance | undefined {
+  if (instances.count(handle) <= MAX_SCAN_COUNT) scanInstances(search, instances.list(handle));
+  else for (const group of instances.listGroups(handle)) searchGroup(search, group);
+  return search.best;
+}
+
+/** `sign` is 1 to find the nearest position, and -1 the furthest. */
+function createPointSearch(x: number, y: number, sign: number): Search {
+  return createSearch({ left: x, top: y, right: x, bottom: y }, (instance) => {
+    const deltaX = instance.x - x;
+    const deltaY = instance.y - y;
+    return sign * (deltaX * deltaX + deltaY * deltaY);
+  });
+}
+
+/** Measures to the positions of instances, not to their boxes. */
 export function findNearest(
   instances: InstanceRegistry,
   handle: number,
   x: number,
   y: number,
 ): Instance | undefined {
-  if (handle >= FIRST_INSTANCE_ID || instances.count(handle) <= MAX_SCAN_COUNT) {
-    return findByDistance(instances.list(handle), x, y, 1);
-  }
-  const candidates: Instance[] = [];
-  for (const group of instances.listGroups(handle)) {
-    const nearest = findNearestInGroup(group, x, y);
-    if (nearest) candidates[candidates.length] = nearest;
-  }
-  return findByDistance(candidates, x, y, 1);
+  return runSearch(createPointSearch(x, y, 1), instances, handle);
 }
 
 export function findFurthest(
@@ -70,5 +95,21 @@ export function findFurthest(
   x: number,
   y: number,
 ): Instance | undefined {
-  return findByDistance(instances.list(handle), x, y, -1);
+  const search = createPointSearch(x, y, -1);
+  scanInstances(search, instances.list(handle));
+  return search.best;
+}
+
+/** Returns the other instance whose box is nearest to that of `self`. */
+export function findNearestBox(
+  instances: InstanceRegistry,
+  handle: number,
+  self: Instance,
+): Instance | undefined {
+  const box = self.getBox();
+  const search = createSearch(box, (other) => {
+    const distance = other === self ? Infinity : getBoundsDistance(box, other.getBox());
+    return distance * distance;
+  });
+  return runSearch(search, instances, handle);
 }

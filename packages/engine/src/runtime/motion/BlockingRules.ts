@@ -49,8 +49,12 @@ export class BlockingRules {
   /** Returns the solids within `bounds` that block `instance`. */
   findBlockers(instance: Instance, bounds: Bounds): Instance[] {
     const candidates = findInBounds(this.listBlockingGroups(instance), bounds);
-    if (candidates.length === 0) return candidates;
-    return candidates.filter((candidate) => candidate.isSolid && candidate !== instance);
+    // Usually every candidate blocks, and on Hermes `filter` would cost more than the query.
+    for (let index = candidates.length - 1; index >= 0; index--) {
+      const candidate = candidates[index];
+      if (!candidate.isSolid || candidate === instance) candidates.splice(index, 1);
+    }
+    return candidates;
   }
 
   /** Returns the instances within `bounds` that `solid` blocks. */

@@ -2,6 +2,7 @@ import { getSine } from '../geometry/angles';
 import { type Box, getSweptBounds, type Point, quantizeCoordinate } from '../geometry/Box';
 import { doBoxesOverlap, type Normal } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
+import { createLimitError, MAX_CONTACT_COUNT } from '../limits';
 import type { BlockingRules } from './BlockingRules';
 import { findHit, findShortestExit } from './sweeps';
 
@@ -27,6 +28,13 @@ function isRiding(rider: Instance, solid: Instance): boolean {
   if (rider.verticalSpeed < 0 || (rider.verticalSpeed === 0 && !isPulledDown)) return false;
   const hit = findHit(rider.getBox(), solid, 0, 1);
   return hit !== undefined && hit.entryDistance < MAX_RIDER_GAP;
+}
+
+function overlapsAny(box: Box, instances: readonly Instance[]): boolean {
+  for (let index = instances.length - 1; index >= 0; index--) {
+    if (doBoxesOverlap(box, instances[index].box)) return true;
+  }
+  return false;
 }
 
 /** Moves the solids and the instances that they block, for one tick of one layer. */
@@ -60,7 +68,7 @@ export class SolidMotion {
       instance.setPosition(instance.x + horizontalSpeed, instance.y + verticalSpeed);
       return;
     }
-    if (blockers.some((solid) => doBoxesOverlap(box, solid.box))) {
+    if (overlapsAny(box, blockers)) {
       this.pushOutOfSolids(instance);
       blockers = undefined;
     }
@@ -177,6 +185,9 @@ export class SolidMotion {
   }
 
   private recordHit(instance: Instance, solid: Instance, normalX: number, normalY: number): void {
-    this.hits[this.hits.length] = { instance, solid, normalX, normalY };
+    const hitCount = this.hits.length;
+    if (hitCount >= MAX_CONTACT_COUNT)
+      throw createLimitError('tooManyCollisions', MAX_CONTACT_COUNT);
+    this.hits[hitCount] = { instance, solid, normalX, normalY };
   }
 }

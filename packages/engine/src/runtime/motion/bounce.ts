@@ -1,7 +1,7 @@
 import type { RoomSide } from '@spritefold/core';
 
 import type { Contact } from '../collisions/ContactTracker';
-import { findOverlapsAt, type QueryTarget } from '../collisions/queries';
+import { countOverlapsAt, type QueryTarget } from '../collisions/queries';
 import type { Game } from '../Game';
 import { sweepBox } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
@@ -49,7 +49,7 @@ function bounceOffContact(instance: Instance, { first, second, solidHits }: Cont
 function bounceAhead(room: Room, instance: Instance, target: QueryTarget): void {
   const { x, y, horizontalSpeed, verticalSpeed } = instance;
   const isBlocked = (deltaX: number, deltaY: number) =>
-    findOverlapsAt(room, instance, x + deltaX, y + deltaY, target).length > 0;
+    countOverlapsAt(room, instance, x + deltaX, y + deltaY, target) > 0;
   const isBlockedX = isBlocked(horizontalSpeed, 0);
   const isBlockedY = isBlocked(0, verticalSpeed);
   const hitsCorner = !isBlockedX && !isBlockedY && isBlocked(horizontalSpeed, verticalSpeed);

@@ -1,4 +1,4 @@
-import { findOverlapsAt } from '../collisions/queries';
+import { countOverlapsAt } from '../collisions/queries';
 import type { Game } from '../Game';
 import type { Instance } from '../instances/Instance';
 
@@ -23,6 +23,6 @@ export function moveToRandomPosition(
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
     const x = getRandomCoordinate(game, -offsetLeft, width - offsetRight, cellWidth);
     const y = getRandomCoordinate(game, -offsetTop, height - offsetBottom, cellHeight);
-    if (findOverlapsAt(game.room, self, x, y, 'solid').length === 0) return self.setPosition(x, y);
+    if (countOverlapsAt(game.room, self, x, y, 'solid') === 0) return self.setPosition(x, y);
   }
 }

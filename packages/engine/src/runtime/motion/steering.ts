@@ -1,4 +1,4 @@
-import { findOverlapsAt, type QueryTarget } from '../collisions/queries';
+import { countOverlapsAt, type QueryTarget } from '../collisions/queries';
 import { getCosine, getDirection, getSine, normalizeDegrees } from '../geometry/angles';
 import type { Point } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
@@ -33,7 +33,7 @@ function getPointAhead({ x, y }: Point, degrees: number, distance: number): Poin
 }
 
 function isFree({ room, instance, obstacles }: StepRequest, { x, y }: Point): boolean {
-  return findOverlapsAt(room, instance, x, y, obstacles).length === 0;
+  return countOverlapsAt(room, instance, x, y, obstacles) === 0;
 }
 
 function getGoalDistance({ instance, goal }: StepRequest): number {

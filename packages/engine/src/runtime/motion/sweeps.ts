@@ -36,19 +36,19 @@ export function findShortestExit(
   findOverlaps: OverlapFinder,
 ): Exit {
   const probe = new Box(undefined);
-  probe.copyShape(instance.getBox());
   const exits = directions.map((direction) => ({ direction, distance: 0 }));
 
   // Always extending the shortest candidate avoids searching along a whole floor of tiles.
   for (;;) {
     const exit = exits.reduce((best, other) => (other.distance < best.distance ? other : best));
     const { x, y } = exit.direction;
-    probe.moveTo(instance.x + x * exit.distance, instance.y + y * exit.distance);
+    probe.copyAt(instance.getBox(), instance.x + x * exit.distance, instance.y + y * exit.distance);
     const obstacles = findOverlaps(probe);
     if (obstacles.length === 0) return exit;
+    const minStep = Math.max(COORDINATE_QUANTUM, exit.distance * Number.EPSILON);
     exit.distance += obstacles.reduce(
       (distance, { box }) => Math.max(distance, sweepBox(probe, box, x, y)?.exitDistance ?? 0),
-      COORDINATE_QUANTUM,
+      minStep,
     );
   }
 }

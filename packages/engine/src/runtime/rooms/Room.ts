@@ -1,5 +1,6 @@
 import { Particles } from '../drawing/Particles';
 import type { GameDefinition, RoomDefinition } from '../GameDefinition';
+import type { Instance } from '../instances/Instance';
 import { InstanceRegistry } from '../instances/InstanceRegistry';
 import type { Resources } from '../Resources';
 import { Scene3d } from '../scene3d/Scene3d';
@@ -18,6 +19,8 @@ export class Room {
   readonly particles: Particles;
   /** Undefined in a 2D room. */
   readonly scene3d: Scene3d | undefined;
+  /** Where collision queries collect their matches, so that they need not allocate. */
+  readonly queryBuffer: Instance[] = [];
   ticksPerSecond: number;
   /** Set by `pause_game`. From the next tick on, only the HUD layer runs. */
   isPaused = false;

@@ -29,7 +29,8 @@ export class Animation {
   /** Returns `image_index`. A value set beyond the last frame wraps around in the next tick. */
   getPosition(): number {
     if (this.clock.tickCount === this.startTick) return this.startPosition;
-    const position = this.getUnwrappedPosition() % this.frameCount;
+    // An enormous speed overflows to a remainder of NaN.
+    const position = this.getUnwrappedPosition() % this.frameCount || 0;
     return position < 0 ? position + this.frameCount : position;
   }
 

@@ -11,6 +11,7 @@ const IDLE_ALARM = -1;
 export class InstanceTimers {
   private readonly timersByKey = new Map<number, Timer>();
   private nextCallKey: number = ALARM_COUNT;
+  private firingKey: number | undefined = undefined;
 
   /** Without a `queue` the timers are suspended, and each `dueTick` is the time remaining. */
   constructor(
@@ -21,7 +22,8 @@ export class InstanceTimers {
   /** Returns the ticks remaining: 0 during the alarm's event, and -1 when it is idle. */
   getAlarm(alarmIndex: number): number {
     const timer = this.timersByKey.get(alarmIndex);
-    return timer === undefined ? IDLE_ALARM : timer.dueTick - this.getCurrentTick();
+    if (timer !== undefined) return timer.dueTick - this.getCurrentTick();
+    return alarmIndex === this.firingKey ? 0 : IDLE_ALARM;
   }
 
   /** A `tickCount` of 0 or less cancels the alarm. */
@@ -36,13 +38,16 @@ export class InstanceTimers {
     this.startTimer(this.nextCallKey++, tickCount, callback);
   }
 
-  /** Returns false once `timer` has been cancelled, replaced or suspended. */
-  isPending(timer: Timer): boolean {
-    return this.timersByKey.get(timer.key) === timer;
+  /** Begins running a due `timer`. Returns false if it was cancelled, replaced or suspended. */
+  beginFiring(timer: Timer): boolean {
+    if (this.timersByKey.get(timer.key) !== timer) return false;
+    this.timersByKey.delete(timer.key);
+    this.firingKey = timer.key;
+    return true;
   }
 
-  finishTimer(timer: Timer): void {
-    if (this.isPending(timer)) this.timersByKey.delete(timer.key);
+  endFiring(): void {
+    this.firingKey = undefined;
   }
 
   /** Moves the timers to `queue`, or suspends them, keeping the time that remains. */

@@ -27,6 +27,20 @@ it('starts a half-second effect ten times when it is fired ten times in a second
   );
 });
 
+it('starts one sound at most 12 times in a tick, without holding back others', () => {
+  const calls = listCalls(startWithCode('repeat (1000) sound_play(beep); sound_play(theme);'));
+
+  expect(calls).toEqual([...Array(12).fill('play beep'), 'play theme']);
+});
+
+it('sends only the last volume of a tick', () => {
+  const { host } = startWithCode(
+    'repeat (1000) sound_volume(beep, random(1)); sound_volume(beep, 1);',
+  );
+
+  expect(host.audioCalls).toEqual([{ type: 'setVolume', soundIndex: 0, volume: 1 }]);
+});
+
 it('plays one music track at a time', () => {
   expect(listCalls(startWithCode('sound_play(theme); sound_play(finale);'))).toEqual([
     'play theme',

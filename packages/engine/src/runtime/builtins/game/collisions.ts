@@ -1,4 +1,4 @@
-import { findOverlaps, findOverlapsAt } from '../../collisions/queries';
+import { countOverlapsAt, findOverlaps, findOverlapsAt } from '../../collisions/queries';
 import type { Game } from '../../Game';
 import { type Box, getBoundsDistance } from '../../geometry/Box';
 import {
@@ -8,6 +8,7 @@ import {
   doesLineOverlapBox,
 } from '../../geometry/shapes';
 import { ALL_INSTANCES, NO_INSTANCE } from '../../handles';
+import { findNearestBox } from '../../instances/findNearest';
 import { compareCreationOrder, type Instance } from '../../instances/Instance';
 import { destroyInstance } from '../../instances/lifecycle';
 import { type Builtin, defineFunction } from '../definition';
@@ -41,13 +42,8 @@ function findInEllipse(
 }
 
 function getDistanceToObject(game: Game, self: Instance, object: number): number {
-  const box = self.getBox();
-  let distance = NO_DISTANCE;
-  for (const other of game.listInstances(object)) {
-    if (other === self || other.isRemoved) continue;
-    distance = Math.min(distance, getBoundsDistance(box, other.getBox()));
-  }
-  return distance;
+  const other = findNearestBox(game.room.instances, object, self);
+  return other === undefined ? NO_DISTANCE : getBoundsDistance(self.getBox(), other.getBox());
 }
 
 export const COLLISION_FUNCTIONS: readonly Builtin[] = [
@@ -55,7 +51,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     name: 'place_meeting',
     parameters: [...POINT, OBJECT],
     returns: 'boolean',
-    call: (game, self, x, y, object) => findOverlapsAt(game.room, self, x, y, object).length > 0,
+    call: (game, self, x, y, object) => countOverlapsAt(game.room, self, x, y, object) > 0,
     description: 'Whether this instance would overlap an object if it were at a position.',
     example: 'if (place_meeting(x, y + 1, wall)) vspeed = -10;',
   }),
@@ -63,7 +59,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     name: 'place_free',
     parameters: POINT,
     returns: 'boolean',
-    call: (game, self, x, y) => findOverlapsAt(game.room, self, x, y, 'solid').length === 0,
+    call: (game, self, x, y) => countOverlapsAt(game.room, self, x, y, 'solid') === 0,
     description:
       'Whether this instance would overlap no solid at a position. A one-way solid counts only from above.',
     example: 'if (place_free(x + 4, y)) x += 4;',
@@ -73,7 +69,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     parameters: [...POINT, { ...OBJECT, isOptional: true }],
     returns: 'boolean',
     call: (game, self, x, y, object) =>
-      findOverlapsAt(game.room, self, x, y, object ?? ALL_INSTANCES).length === 0,
+      countOverlapsAt(game.room, self, x, y, object ?? ALL_INSTANCES) === 0,
     description: 'Whether this instance would overlap no other instance at a position.',
     example: 'if (place_empty(x + 32, y)) x += 32;',
   }),

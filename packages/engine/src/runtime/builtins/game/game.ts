@@ -22,7 +22,10 @@ function saveValue({ host }: Game, _self: Instance, name: string, value: ScriptV
 export const GAME_BUILTINS: readonly Builtin[] = [
   defineVariable({
     name: 'score',
-    ...declareGameNumber((game) => game.scoreboard, 'score'),
+    type: 'number',
+    scope: 'game',
+    get: (game) => game.scoreboard.score,
+    set: (game, _self, score) => (game.scoreboard.score = score),
     description: 'The player’s score. It carries over from room to room.',
     example: 'score += 10;',
   }),

@@ -43,6 +43,15 @@ describe('an alarm', () => {
     expect(listFiringTicks(events)).toEqual([]);
   });
 
+  it('does not fire again when its event changes the object', () => {
+    const driver = startScene({
+      egg: { events: { create: 'alarm[0] = 1;', 'alarm:0': 'instance_change(bird, false);' } },
+      bird: { positions: [], events: { 'alarm:0': LOG_TICK } },
+    });
+
+    expect(driver.runTicks(5).debugMessages).toEqual([]);
+  });
+
   it('fires in the creation order of instances, not in the order of setting', () => {
     const events = { 'alarm:0': 'show_debug_message(object_get_name(object_index));' };
     const room = { startCode: 'second.alarm[0] = 1; first.alarm[0] = 1;' };

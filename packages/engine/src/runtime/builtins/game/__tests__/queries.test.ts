@@ -104,6 +104,20 @@ describe('a query', () => {
       { seed: 4, numRuns: 10 },
     );
   });
+
+  it('of distance_to_object among many instances agrees with a scan', () => {
+    const code = `
+      repeat (100) with (instance_create(irandom(640), irandom(360), coin)) image_xscale = random(2);
+      with (coin) {
+        var gap = 1000000;
+        with (coin) if (id != other.id) gap = min(gap, distance_to_object(other));
+        score += distance_to_object(coin) == gap;
+      }`;
+
+    expect(evaluateInScene(code, 'score', { coin: { spriteId: 'narrow', positions: [] } })).toBe(
+      100,
+    );
+  });
 });
 
 describe('a move', () => {
