@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from '../shared';
 import { useDragController } from './ActionDragProvider';
 import type { ListPosition } from './dropSlots';
 
-const DRAG_THRESHOLD = 6;
+const DRAG_THRESHOLD = 8;
 
 interface Activation {
   configurePan: (pan: PanGesture) => PanGesture;
@@ -51,6 +51,15 @@ export function DragSource({
   const sourceId = useId();
   const hasDraggedRef = useRef(false);
 
+  function beginTouch(): void {
+    hasDraggedRef.current = false;
+  }
+
+  function handlePress(): void {
+    // With a mouse, the release that ends a drag is also a press.
+    if (!hasDraggedRef.current) onPress();
+  }
+
   function startDrag(startX: number, grabOffsetY: number): void {
     hasDraggedRef.current = true;
     setActiveDrag({ action: getAction(), isNew: kind === 'tile', startX, grabOffsetY });
@@ -71,6 +80,7 @@ export function DragSource({
   }, [session, sourceId, setActiveDrag]);
 
   const pan = Gesture.Pan()
+    .onBegin(() => scheduleOnRN(beginTouch))
     .onStart(({ absoluteX, absoluteY, y }) => {
       const viewport = measure(viewportRef);
       if (!viewport || session.get()) return;
@@ -92,11 +102,7 @@ export function DragSource({
   return (
     <GestureDetector gesture={configurePan(pan)} touchAction={touchAction}>
       <View collapsable={false} style={containerStyle}>
-        <Touchable
-          {...touchableProps}
-          onPressIn={() => (hasDraggedRef.current = false)}
-          onPress={() => hasDraggedRef.current || onPress()}
-        />
+        <Touchable {...touchableProps} onPress={handlePress} />
       </View>
     </GestureDetector>
   );

@@ -1,7 +1,6 @@
 import type { ActionDefinition } from '@spritefold/core';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from '../shared';
 import { type AddActionHandler, PaletteTile } from './PaletteTile';
@@ -11,19 +10,19 @@ const MIN_TILE_WIDTH = 74;
 const TILE_HEIGHT = 68;
 /** The visible part of the last column, which shows that the grid scrolls sideways. */
 const PARTIAL_COLUMN_FRACTION = 0.35;
-const MAX_HEIGHT_FRACTION = 0.21;
 
 interface PaletteGridProps {
   definitions: readonly ActionDefinition[];
+  /** The grid has as many rows as fit in this height, and at least one. */
+  maxHeight: number;
   onAdd: AddActionHandler;
 }
 
 /** Scrolls sideways, which leaves an upward swipe free to drag a tile. */
-export function PaletteGrid({ definitions, onAdd }: PaletteGridProps) {
-  const { width, height, fontScale } = useWindowDimensions();
+export function PaletteGrid({ definitions, maxHeight, onAdd }: PaletteGridProps) {
+  const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_PADDING;
-  const availableHeight = (height - useKeyboardHeight()) * MAX_HEIGHT_FRACTION;
 
   const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);
   const visibleColumnCount =
@@ -32,7 +31,7 @@ export function PaletteGrid({ definitions, onAdd }: PaletteGridProps) {
     width: Math.floor(availableWidth / visibleColumnCount) - TILE_GAP,
     height: TILE_HEIGHT * scale,
   };
-  const rowCount = Math.max(1, Math.floor(availableHeight / (size.height + TILE_GAP)));
+  const rowCount = Math.max(1, Math.floor(maxHeight / (size.height + TILE_GAP)));
   const columns = Array.from({ length: Math.ceil(definitions.length / rowCount) }, (_, index) =>
     definitions.slice(index * rowCount, (index + 1) * rowCount),
   );

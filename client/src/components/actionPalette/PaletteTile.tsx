@@ -1,5 +1,5 @@
 import { type ActionDefinition, createAction } from '@spritefold/core';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, getTint, SPACING, useColors } from '../../theme';
 import { getGroupColor, getIconName } from '../actionAppearance';
@@ -30,9 +30,11 @@ export function PaletteTile({ definition, size, onAdd }: PaletteTileProps) {
       style={[styles.tile, size, { backgroundColor }]}
     >
       <Icon name={getIconName(definition)} size={24} color={color} />
-      <AppText variant="caption" numberOfLines={2} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.labelArea}>
+        <AppText variant="caption" numberOfLines={2} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
       {requires3d && (
         <AppText variant="captionStrong" color={color} style={styles.badge}>
           3D
@@ -45,11 +47,12 @@ export function PaletteTile({ definition, size, onAdd }: PaletteTileProps) {
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
+    paddingTop: 10,
+    paddingBottom: 2,
     paddingHorizontal: 2,
     borderRadius: CORNER_RADIUS,
   },
+  labelArea: { flex: 1, justifyContent: 'center' },
   label: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
   badge: { position: 'absolute', top: 1, right: SPACING.xs, fontSize: 10 },
 });

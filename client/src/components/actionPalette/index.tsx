@@ -16,21 +16,20 @@ import { GroupTabs } from './GroupTabs';
 import { PaletteGrid } from './PaletteGrid';
 import type { AddActionHandler } from './PaletteTile';
 
-export type PaletteMode = 'collapsed' | 'browsing' | 'searching';
+type PaletteMode = 'collapsed' | 'browsing' | 'searching';
 
 interface ActionPaletteProps {
-  mode: PaletteMode;
-  onModeChange: (mode: PaletteMode) => void;
+  maxGridHeight: number;
   onAdd: AddActionHandler;
 }
 
 /** Every action, by group or by search, to tap or to drag into the list. */
 export const ActionPalette = memo(function ActionPalette({
-  mode,
-  onModeChange,
+  maxGridHeight,
   onAdd,
 }: ActionPaletteProps) {
   const styles = useStyles();
+  const [mode, setMode] = useState<PaletteMode>('browsing');
   const [group, setGroup] = useState<ActionGroup>('move');
   const [query, setQuery] = useState('');
   const isCollapsed = mode === 'collapsed';
@@ -43,7 +42,7 @@ export const ActionPalette = memo(function ActionPalette({
   function showGroup(nextGroup: ActionGroup): void {
     setGroup(nextGroup);
     setQuery('');
-    onModeChange('browsing');
+    setMode('browsing');
   }
 
   useBackButton(() => showGroup(group), mode === 'searching');
@@ -68,18 +67,23 @@ export const ActionPalette = memo(function ActionPalette({
             icon="magnify"
             label="Search actions"
             color="textSecondary"
-            onPress={() => onModeChange('searching')}
+            onPress={() => setMode('searching')}
           />
           <IconButton
             icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
             label={isCollapsed ? 'Show the palette' : 'Hide the palette'}
             color="textSecondary"
-            onPress={() => onModeChange(isCollapsed ? 'browsing' : 'collapsed')}
+            onPress={() => setMode(isCollapsed ? 'browsing' : 'collapsed')}
           />
         </View>
       )}
       {!isCollapsed && (
-        <PaletteGrid key={`${group}/${query}`} definitions={definitions} onAdd={onAdd} />
+        <PaletteGrid
+          key={`${group}/${query}`}
+          definitions={definitions}
+          maxHeight={maxGridHeight}
+          onAdd={onAdd}
+        />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { describeEvent, findMissingValue, flattenActions } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useProject } from '../../stores/useProject';
 import { getIconName } from '../actionAppearance';
@@ -21,11 +22,13 @@ export function EventChip({
   isSelected,
   onPress,
 }: EventChipProps) {
-  const project = useProject((currentProject) => currentProject);
-  const description = describeEvent(project, event);
+  const description = useProject(useShallow((project) => describeEvent(project, event)));
   const { label, objectId } = description;
-  const needsAttention = flattenActions(event.actions).some(
-    (action) => problems.has(action.id) || (!action.disabled && findMissingValue(project, action)),
+  const needsAttention = useProject((project) =>
+    flattenActions(event.actions).some(
+      (action) =>
+        problems.has(action.id) || (!action.disabled && findMissingValue(project, action)),
+    ),
   );
   const notes = [owner && 'inherited', needsAttention && 'needs attention'].filter(Boolean);
 

@@ -69,11 +69,6 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingLeft: SCREEN_PADDING,
-    marginTop: SPACING.xs,
-  },
+  row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   chips: { flexDirection: 'row', gap: SPACING.sm, paddingRight: SCREEN_PADDING },
 });

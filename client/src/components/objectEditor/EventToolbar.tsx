@@ -8,6 +8,7 @@ import {
 } from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
 import { SCREEN_PADDING, SPACING } from '../../theme';
@@ -29,8 +30,7 @@ interface EventToolbarProps {
 /** Says when the selected event runs, and holds the commands that apply to all of it. */
 export function EventToolbar({ object, entry, commands, onSelectEvent }: EventToolbarProps) {
   const { eventKey, event, owner } = entry;
-  const label = useProject((project) => describeEvent(project, event).label);
-  const explanation = useProject((project) => describeEvent(project, event).explanation);
+  const { label, explanation } = useProject(useShallow((project) => describeEvent(project, event)));
   const applyEdit = useApplyEdit();
   const applyUndoableEdit = useUndoableEdit();
   const { copiedActions, copyActions } = useActionClipboard();

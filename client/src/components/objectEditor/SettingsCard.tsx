@@ -1,5 +1,4 @@
 import type { GameObject } from '@spritefold/core';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useResource } from '../../stores/useProject';
@@ -7,15 +6,14 @@ import { SCREEN_PADDING, SPACING } from '../../theme';
 import { ResourcePicture } from '../resources';
 import { AppText, Card, Icon, rowStyles, Touchable } from '../shared';
 import { PlacementHint } from './PlacementHint';
-import { SettingsSheet } from './SettingsSheet';
 
 interface SettingsCardProps {
   object: GameObject;
   isInGame: boolean;
+  onPress: () => void;
 }
 
-export function SettingsCard({ object, isInGame }: SettingsCardProps) {
-  const [isOpen, setIsOpen] = useState(false);
+export function SettingsCard({ object, isInGame, onPress }: SettingsCardProps) {
   const sprite = useResource('sprites', object.spriteId);
   const parent = useResource('objects', object.parentId);
   const summary = [
@@ -34,7 +32,7 @@ export function SettingsCard({ object, isInGame }: SettingsCardProps) {
       <Touchable
         label="Object settings"
         accessibilityHint={summary}
-        onPress={() => setIsOpen(true)}
+        onPress={onPress}
         style={[rowStyles.row, styles.row]}
       >
         <ResourcePicture type="objects" id={object.id} height={44} padding={2} hasCheckerboard />
@@ -47,7 +45,6 @@ export function SettingsCard({ object, isInGame }: SettingsCardProps) {
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       {!isInGame && <PlacementHint objectId={object.id} />}
-      <SettingsSheet isOpen={isOpen} object={object} onClose={() => setIsOpen(false)} />
     </Card>
   );
 }

@@ -21,8 +21,9 @@ function describeProblem(
   if (action.type === 'runCode') return { message: `Line ${line}: ${message}` };
   // Only a syntax error names its parameter. Any other problem points into the generated code.
   const faultyText = lineText.slice(lineRange.start, lineRange.end);
-  const source = getActionSources(action).find(({ text }) => text.includes(faultyText));
-  return { message, paramName: paramName ?? source?.paramName };
+  const sources = getActionSources(action).filter(({ text }) => text.includes(faultyText));
+  const tracedName = sources.length === 1 ? sources[0].paramName : undefined;
+  return { message, paramName: paramName ?? tracedName };
 }
 
 /** Returns the first problem of each action of `object` that has one. */

@@ -1,12 +1,12 @@
 import { type EventTrigger, type GameObject, getEventKey } from '@spritefold/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
 import { MAX_CONTENT_WIDTH } from '../../theme';
 import { ActionDragProvider } from '../actionDrag';
 import { ActionList, EditableRow, ReadOnlyRow } from '../actionList';
-import { ActionPalette, type PaletteMode } from '../actionPalette';
+import { ActionPalette } from '../actionPalette';
 import { EventPicker } from '../eventPicker';
 import { ActionSheets } from './ActionSheets';
 import { EventChips } from './EventChips';
@@ -15,9 +15,13 @@ import { EventToolbar } from './EventToolbar';
 import { InheritedEventPanel } from './InheritedEventPanel';
 import { ListEmptyState } from './ListEmptyState';
 import { ensureEvent } from './objectEdits';
-import { SettingsCard } from './SettingsCard';
+import { ObjectSettings } from './ObjectSettings';
 import { useActionCommands } from './useActionCommands';
 import { useObjectReport } from './useObjectReport';
+
+/** Below this height, as above the keyboard, the settings card shrinks to a button. */
+const MIN_HEIGHT_FOR_CARD = 480;
+const PALETTE_HEIGHT_FRACTION = 0.24;
 
 interface ObjectEditorProps {
   object: GameObject;
@@ -32,7 +36,8 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
   const { problems, isInGame } = useObjectReport(object);
   const [selectedKey, setSelectedKey] = useState(initialEventKey);
   const [isAddingEvent, setIsAddingEvent] = useState(false);
-  const [paletteMode, setPaletteMode] = useState<PaletteMode>('browsing');
+  const windowHeight = useWindowDimensions().height;
+  const [height, setHeight] = useState(windowHeight);
 
   const entries = listEventEntries(project, object);
   const entry = entries.find(({ eventKey }) => eventKey === selectedKey) ?? entries.at(0);
@@ -50,15 +55,19 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
   }
 
   return (
-    <View style={styles.editor}>
-      {paletteMode !== 'searching' && <SettingsCard object={object} isInGame={isInGame} />}
-      <EventChips
-        entries={entries}
-        selectedKey={entry?.eventKey}
-        problems={problems}
-        onSelect={setSelectedKey}
-        onAdd={startAddingEvent}
-      />
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      style={styles.editor}
+    >
+      <ObjectSettings object={object} isInGame={isInGame} isCompact={height < MIN_HEIGHT_FOR_CARD}>
+        <EventChips
+          entries={entries}
+          selectedKey={entry?.eventKey}
+          problems={problems}
+          onSelect={setSelectedKey}
+          onAdd={startAddingEvent}
+        />
+      </ObjectSettings>
       {entry && (
         <EventToolbar
           object={object}
@@ -93,8 +102,8 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
           <InheritedEventPanel objectId={object.id} event={entry.event} owner={entry.owner} />
         ) : (
           <ActionPalette
-            mode={paletteMode}
-            onModeChange={setPaletteMode}
+            maxGridHeight={height * PALETTE_HEIGHT_FRACTION}
+
             onAdd={commands.addAction}
           />
         )}

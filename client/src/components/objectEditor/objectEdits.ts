@@ -3,6 +3,7 @@ import {
   type ActionPosition,
   addEvent,
   cloneAction,
+  createAction,
   createInitialActions,
   type EventTrigger,
   findActionPosition,
@@ -13,6 +14,7 @@ import {
   getActionResourceReferences,
   getEventKey,
   insertAction,
+  listInheritedEvents,
   moveAction,
   type Project,
   removeAction,
@@ -43,6 +45,12 @@ function findEvent(
   return listEvents(project, objectId).find((event) => getEventKey(event) === getEventKey(trigger));
 }
 
+function inheritsEvent(project: Project, objectId: string, trigger: EventTrigger): boolean {
+  const object = findResource(project, 'objects', objectId);
+  const inherited = object ? listInheritedEvents(project, object) : [];
+  return inherited.some(({ item }) => getEventKey(item) === getEventKey(trigger));
+}
+
 /** Returns the end of `parent`, or of `actions` if there is no such branch. */
 function getEndPosition(actions: readonly Action[], parent?: BranchReference): ListPosition {
   const block = findAction(actions, parent?.actionId);
@@ -59,10 +67,13 @@ export function getDefaultTrigger(type: string): EventTrigger {
   };
 }
 
-/** Adds the event, with its initial actions, unless the object has it. */
+/** Adds the event unless the object has it. One that it inherits keeps the parent's behaviour. */
 export function ensureEvent(project: Project, objectId: string, trigger: EventTrigger): Project {
   if (findEvent(project, objectId, trigger)) return project;
-  return addEvent(project, objectId, trigger, createInitialActions(trigger.kind));
+  const actions = inheritsEvent(project, objectId, trigger)
+    ? [createAction('callParentEvent')]
+    : createInitialActions(trigger.kind);
+  return addEvent(project, objectId, trigger, actions);
 }
 
 /** Without `index`, it stands for the end of `parent`, or of the event. */

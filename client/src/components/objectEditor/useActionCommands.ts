@@ -84,7 +84,8 @@ export function useActionCommands(
     function insertAndReveal(actions: readonly Action[], position?: ListPosition): boolean {
       const destination = {
         trigger: getTrigger(actions[0]),
-        ...(position ?? { parent: insertionBranch }),
+        // A new event may start with actions of its own, which a dropped action must follow.
+        ...((kind && position) ?? { parent: insertionBranch }),
       };
       scrollToAction(actions[0]);
       return applyEdit((project) => insertActions(project, objectId, destination, actions));
