@@ -1,4 +1,5 @@
-import { type Color, type DrawList, WHITE } from '../drawList';
+import { drawBackgroundImage } from '../drawing/drawBackgroundImage';
+import type { Color, DrawList } from '../drawList';
 import type { RoomDefinition } from '../GameDefinition';
 import type { Bounds } from '../geometry/Box';
 import { NO_RESOURCE } from '../handles';
@@ -37,34 +38,10 @@ export class Backdrop {
     this.y += this.verticalSpeed;
   }
 
-  /** Draws the image, in room coordinates, where it shows within `bounds`. */
   drawImage(list: DrawList, bounds: Bounds): void {
     if (this.backgroundIndex === NO_RESOURCE || !this.isVisible) return;
-    const { tile, fitsHeight } = this.resources.getBackground(this.backgroundIndex);
-    const { textureIndex, width, height } = this.resources.getBackgroundFrame(this.backgroundIndex);
-    const repeatsVertically = tile && !fitsHeight;
-    const scaleY = repeatsVertically ? 1 : this.room.height / height;
-    const scaleX = tile ? scaleY : this.room.width / width;
-
-    // A stretched image repeats only once it scrolls, since repeating blends its opposite edges.
-    if (!tile && this.x === 0 && this.y === 0) {
-      list.drawTransformedImage(textureIndex, scaleX, 0, 0, scaleY, 0, 0, WHITE, 1);
-      return;
-    }
-    const top = repeatsVertically ? bounds.top : 0;
-    const bottom = repeatsVertically ? bounds.bottom : this.room.height;
-    list.pushTransform(scaleX, 0, 0, scaleY, 0, 0);
-    list.drawTiledImage(
-      textureIndex,
-      bounds.left / scaleX,
-      top / scaleY,
-      (bounds.right - bounds.left) / scaleX,
-      (bottom - top) / scaleY,
-      (this.x / scaleX) % width,
-      (this.y / scaleY) % height,
-      WHITE,
-      1,
-    );
-    list.popState();
+    const background = this.resources.getBackground(this.backgroundIndex);
+    const image = this.resources.getBackgroundFrame(this.backgroundIndex);
+    drawBackgroundImage(list, image, background, this.room, bounds, this);
   }
 }
