@@ -15,6 +15,8 @@ export type RouteParams = {
   GameSettings: undefined;
   ResourceList: { resourceType: ResourceType };
   SpriteEditor: { spriteId: string };
+  /** Without `spriteId`, draws a new sprite. Without `frameIndex`, appends a frame. */
+  PixelEditor: { spriteId?: string; frameIndex?: number };
   SoundEditor: { soundId: string };
   BackgroundEditor: { backgroundId: string };
   /** With `actionId`, opens that action's form. */
