@@ -1,6 +1,7 @@
 export type * from './builtins/definition';
 export * from './builtins/registry';
 export * from './builtins/usage';
+export { drawBackgroundImage } from './drawing/drawBackgroundImage';
 export * from './drawList';
 export * from './Game';
 export type * from './GameDefinition';
