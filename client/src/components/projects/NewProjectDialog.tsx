@@ -1,4 +1,5 @@
-import { createProject, type Orientation } from '@spritefold/core';
+import type { ProjectTemplate } from '@spritefold/content/templates';
+import { createProject, type Orientation, renameProject, updateSettings } from '@spritefold/core';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -9,6 +10,7 @@ import { OrientationField } from '../gameSettings/OrientationField';
 import { NameDialog } from '../shared';
 import { getInitialRoomSize } from './initialRoomSize';
 import { getDefaultName, getProjectNameError } from './projectNames';
+import { TemplateField } from './TemplateField';
 
 interface NewProjectDialogProps {
   isOpen: boolean;
@@ -20,12 +22,15 @@ export function NewProjectDialog({ isOpen, onCreated, onClose }: NewProjectDialo
   const { projectLibrary } = useAppServices();
   const summaries = useProjectList((state) => state.summaries);
   const screenSize = useWindowDimensions();
+  const [template, setTemplate] = useState<ProjectTemplate>();
   const [orientation, setOrientation] = useState<Orientation>('landscape');
 
   async function addProject(name: string): Promise<void> {
     try {
-      const project = createProject(name, orientation, getInitialRoomSize(screenSize, orientation));
-      onCreated(await projectLibrary.addProject(project, async () => undefined));
+      const project = template
+        ? updateSettings(renameProject(template.project, name), { title: name })
+        : createProject(name, orientation, getInitialRoomSize(screenSize, orientation));
+      onCreated(await projectLibrary.addBundledProject(project, template?.media ?? {}));
     } catch (error) {
       showError('The project wasn’t created', error);
     }
@@ -41,7 +46,8 @@ export function NewProjectDialog({ isOpen, onCreated, onClose }: NewProjectDialo
       onConfirm={addProject}
       onClose={onClose}
     >
-      <OrientationField value={orientation} onChange={setOrientation} />
+      <TemplateField value={template} onChange={setTemplate} />
+      {!template && <OrientationField value={orientation} onChange={setOrientation} />}
     </NameDialog>
   );
 }

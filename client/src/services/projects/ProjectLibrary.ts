@@ -1,6 +1,6 @@
 import { generateId, listMediaUris, type Project, renameProject } from '@spritefold/core';
 
-import type { BundledAssets, FileSystem } from '../../platform';
+import type { AssetModule, BundledAssets, FileSystem } from '../../platform';
 import { discardEntry, listIfExists } from '../files/directories';
 import { ProjectFiles } from './ProjectFiles';
 import type { ProjectRepository } from './ProjectRepository';
@@ -52,6 +52,16 @@ export class ProjectLibrary {
       await discardEntry(this.fileSystem, files.directory);
       throw error;
     }
+  }
+
+  /** Stores a project whose media files, by `fileUri`, are bundled with the app. */
+  addBundledProject(
+    project: Project,
+    media: Readonly<Record<string, AssetModule>>,
+  ): Promise<string> {
+    return this.addProject(project, (fileUri, destinationPath) =>
+      this.bundledAssets.copyAsset(media[fileUri], destinationPath),
+    );
   }
 
   async loadProject(id: string): Promise<LoadedProject> {
