@@ -1,8 +1,6 @@
 import type { GameSettings } from '@spritefold/core';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme';
-import { NumberField, RowGroup, SwitchRow } from '../shared';
+import { FieldRow, NumberField, RowGroup, SwitchRow } from '../shared';
 
 interface ScoreSettingsProps {
   settings: GameSettings;
@@ -12,13 +10,12 @@ interface ScoreSettingsProps {
 export function ScoreSettings({ settings, onChange }: ScoreSettingsProps) {
   return (
     <RowGroup>
-      <View style={styles.fields}>
+      <FieldRow>
         <NumberField
           label="Start score"
           isInteger
           value={settings.startScore}
           onChange={(startScore, mergeKey) => onChange({ startScore }, mergeKey)}
-          style={styles.field}
         />
         <NumberField
           label="Start lives"
@@ -26,9 +23,8 @@ export function ScoreSettings({ settings, onChange }: ScoreSettingsProps) {
           minimum={0}
           value={settings.startLives}
           onChange={(startLives, mergeKey) => onChange({ startLives }, mergeKey)}
-          style={styles.field}
         />
-      </View>
+      </FieldRow>
       <SwitchRow
         label="Show the score"
         value={settings.showScore}
@@ -42,8 +38,3 @@ export function ScoreSettings({ settings, onChange }: ScoreSettingsProps) {
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
-  field: { flex: 1 },
-});

@@ -11,7 +11,7 @@ interface FormFieldProps {
   error?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Puts a label above a control, and its hint or error below. */

@@ -14,6 +14,7 @@ export * from './Dialog';
 export * from './Divider';
 export * from './EmptyState';
 export * from './FeedbackProvider';
+export * from './FieldRow';
 export * from './filterByName';
 export * from './FormField';
 export * from './FormScrollView';

@@ -1,20 +1,22 @@
 import type { VariableDeclaration, VariableValue } from '@spritefold/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
-import { AppText, IconButton, rowStyles } from '../shared';
+import { AppText, rowStyles } from '../shared';
 import { VariableValueField } from './VariableValueField';
 
 interface VariableRowProps {
   variable: VariableDeclaration;
   onChange: (value: VariableValue, mergeKey: string) => void;
-  onRemove: () => void;
+  /** The button at the trailing edge. */
+  children: ReactNode;
 }
 
 export function VariableRow({
   variable: { name, initialValue },
   onChange,
-  onRemove,
+  children,
 }: VariableRowProps) {
   return (
     <View style={[rowStyles.row, styles.row]}>
@@ -28,12 +30,7 @@ export function VariableRow({
         onChange={onChange}
         style={styles.column}
       />
-      <IconButton
-        icon="trash-can-outline"
-        label={`Delete variable ${name}`}
-        color="textSecondary"
-        onPress={onRemove}
-      />
+      {children}
     </View>
   );
 }

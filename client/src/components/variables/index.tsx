@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 
 import { useApplyEdit } from '../../stores/useProject';
-import { FormField, ListRow, RowGroup } from '../shared';
+import { FormField, IconButton, ListRow, RowGroup } from '../shared';
 import { NewVariableDialog } from './NewVariableDialog';
 import { VariableRow } from './VariableRow';
 
@@ -41,8 +41,14 @@ export function VariableList({ scope, variables }: VariableListProps) {
                 mergeKey,
               )
             }
-            onRemove={() => applyEdit((project) => removeVariable(project, scope, variable.name))}
-          />
+          >
+            <IconButton
+              icon="trash-can-outline"
+              label={`Delete variable ${variable.name}`}
+              color="textSecondary"
+              onPress={() => applyEdit((project) => removeVariable(project, scope, variable.name))}
+            />
+          </VariableRow>
         ))}
         <ListRow
           title="Add variable"

@@ -1,0 +1,74 @@
+import type { GameObject } from '@spritefold/core';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import {
+  BORDER_WIDTH,
+  CORNER_RADIUS,
+  createThemedStyles,
+  SCREEN_PADDING,
+  SPACING,
+} from '../../theme';
+import { ResourcePicture } from '../resources';
+import { AppText, Touchable } from '../shared';
+
+const ITEM_WIDTH = 74;
+/** This many items fit on the narrowest phone. */
+const MIN_VISIBLE_ITEM_COUNT = 4;
+
+interface ObjectTrayProps {
+  objects: readonly GameObject[];
+  selectedId: string | undefined;
+  onSelect: (objectId: string) => void;
+}
+
+export function ObjectTray({ objects, selectedId, onSelect }: ObjectTrayProps) {
+  const styles = useStyles();
+  const [initialIndex] = useState(() => objects.findIndex(({ id }) => id === selectedId));
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label="Object to place"
+      data={objects}
+      extraData={selectedId}
+      initialScrollIndex={Math.max(0, initialIndex - MIN_VISIBLE_ITEM_COUNT + 1)}
+      getItemLayout={(_data, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.items}
+      renderItem={({ item }) => (
+        <Touchable
+          role="radio"
+          label={item.name}
+          aria-checked={item.id === selectedId}
+          onPress={() => onSelect(item.id)}
+          style={styles.item}
+        >
+          <View style={[styles.tile, item.id === selectedId && styles.selectedTile]}>
+            <ResourcePicture type="objects" id={item.id} height={40} />
+          </View>
+          <AppText variant="codeSmall" numberOfLines={1} style={styles.name}>
+            {item.name}
+          </AppText>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  items: { paddingHorizontal: SCREEN_PADDING - SPACING.xs },
+  item: { width: ITEM_WIDTH, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  tile: {
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.background,
+  },
+  selectedTile: { borderWidth: 2, borderColor: colors.accent },
+  name: { fontSize: 12, textAlign: 'center' },
+}));

@@ -1,0 +1,82 @@
+import { MAX_ROOM_SIZE, type Room, updateResource } from '@spritefold/core';
+
+import { useEditorNavigation } from '../../navigation/useEditorNavigation';
+import { useApplyEdit } from '../../stores/useProject';
+import { formatCount } from '../../text/formatting';
+import { ResourcePickerRow, UsedByRow } from '../resources';
+import { Button, ColorField, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
+import { SizeFields } from './SizeFields';
+import { ViewSettings } from './ViewSettings';
+
+interface RoomSettingsSheetProps {
+  isOpen: boolean;
+  room: Room;
+  onClose: () => void;
+}
+
+export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetProps) {
+  const applyEdit = useApplyEdit();
+  const { openLocation } = useEditorNavigation();
+  const startCode = room.startCode.trim();
+
+  function changeRoom(changes: Partial<Room>, mergeKey?: string): void {
+    applyEdit((project) => updateResource(project, 'rooms', room.id, changes), mergeKey);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="Room settings"
+      subtitle={room.name}
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <SizeFields labels={['Width', 'Height']} size={room} onChange={changeRoom}>
+          <NumberField
+            label="Grid"
+            isInteger
+            minimum={1}
+            maximum={MAX_ROOM_SIZE}
+            value={room.gridSize}
+            onChange={(gridSize, mergeKey) => changeRoom({ gridSize }, mergeKey)}
+          />
+        </SizeFields>
+        <ResourcePickerRow
+          label="Background"
+          type="backgrounds"
+          noneLabel="None"
+          selectedId={room.backgroundId}
+          onSelect={(backgroundId) => changeRoom({ backgroundId })}
+        />
+        <ResourcePickerRow
+          label="Music"
+          type="sounds"
+          noneLabel="None"
+          selectedId={room.musicId}
+          onSelect={(musicId) => changeRoom({ musicId })}
+        />
+        <SwitchRow
+          label="3D mode"
+          description="Solid objects stand up as walls, and the background is the ground."
+          value={room.is3d}
+          onChange={(is3d) => changeRoom({ is3d })}
+        />
+      </RowGroup>
+      <ViewSettings room={room} onChange={changeRoom} />
+      <RowGroup>
+        <ListRow
+          title="Start code"
+          value={startCode === '' ? 'None' : formatCount(startCode.split('\n').length, 'line')}
+          onPress={() => openLocation({ kind: 'roomStartCode', roomId: room.id })}
+        />
+        <UsedByRow resource={room} />
+      </RowGroup>
+      <ColorField
+        label={room.is3d ? 'Sky colour' : 'Colour'}
+        value={room.backgroundColor}
+        onChange={(backgroundColor, mergeKey) => changeRoom({ backgroundColor }, mergeKey)}
+      />
+    </Sheet>
+  );
+}

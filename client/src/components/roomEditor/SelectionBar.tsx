@@ -1,0 +1,67 @@
+import type { Rectangle, Size } from '@spritefold/core';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { clampNumber, getCenter } from '../../editing/room/geometry';
+import type { RoomSession } from '../../editing/room/RoomSession';
+import { useResource } from '../../stores/useProject';
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { AppText, IconButton } from '../shared';
+import { FloatingCard } from './FloatingCard';
+
+const BAR_WIDTH = 256;
+const BAR_HEIGHT = MIN_TARGET_SIZE + 2 * BORDER_WIDTH;
+const MARGIN = SPACING.sm;
+
+/** Above the selection if there is room and else below it, and always inside the viewport. */
+function getBarPosition(area: Rectangle, viewport: Size): { left: number; top: number } {
+  const topIfAbove = area.y - MARGIN - BAR_HEIGHT;
+  const top = topIfAbove >= MARGIN ? topIfAbove : area.y + area.height + MARGIN;
+  return {
+    left: clampNumber(
+      getCenter(area).x - BAR_WIDTH / 2,
+      MARGIN,
+      viewport.width - BAR_WIDTH - MARGIN,
+    ),
+    top: clampNumber(top, MARGIN, viewport.height - BAR_HEIGHT - MARGIN),
+  };
+}
+
+interface SelectionBarProps {
+  session: RoomSession;
+  onOpenDetails: () => void;
+}
+
+export function SelectionBar({ session, onOpenDetails }: SelectionBarProps) {
+  const selection = useStore(session.store, (state) => state.selection);
+  const area = useStore(session.store, (state) => state.selectionArea);
+  const instance = selection.at(0);
+  const object = useResource('objects', instance?.objectId);
+  if (!area || !instance) return null;
+
+  return (
+    <FloatingCard style={[styles.bar, getBarPosition(area, session.camera.viewport)]}>
+      <AppText variant="codeSmall" numberOfLines={2} style={styles.label}>
+        {selection.length > 1
+          ? `${selection.length} selected`
+          : `${object?.name} ${instance.x},\u00A0${instance.y}`}
+      </AppText>
+      <IconButton icon="pencil-outline" label="Edit selection" onPress={onOpenDetails} />
+      <IconButton
+        icon="content-copy"
+        label="Duplicate selection"
+        onPress={() => session.duplicateSelection()}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete selection"
+        onPress={() => session.removeSelection()}
+      />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: BAR_WIDTH, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  label: { flex: 1 },
+});

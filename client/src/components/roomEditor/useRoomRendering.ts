@@ -1,0 +1,73 @@
+import * as skia from '@shopify/react-native-skia';
+import { DrawList, parseHexColor } from '@spritefold/engine';
+import { useEffect, useState } from 'react';
+
+import type { DrawingResources } from '../../editing/room/drawInstances';
+import { drawRoomFrame } from '../../editing/room/drawRoomFrame';
+import type { RoomSession } from '../../editing/room/RoomSession';
+import { usePlatform } from '../../platform/PlatformContext';
+import { createMediaDataLoader, FramePictures } from '../../rendering';
+import { LazyTextures } from '../../rendering/LazyTextures';
+import { useProject, useProjectFiles } from '../../stores/useProject';
+import { LIGHT_COLORS, useColors } from '../../theme';
+import { usePictureView } from '../play/usePictureView';
+
+interface RoomRendering {
+  nativeID: string;
+  /** True until the images of the first frame have loaded. */
+  isLoading: boolean;
+}
+
+/** Redraws a `SkiaPictureView` whenever the session asks, at most once a frame and without React. */
+export function useRoomRendering(session: RoomSession): RoomRendering {
+  const { fileSystem } = usePlatform();
+  const { directory } = useProjectFiles();
+  const scaling = useProject((project) => project.settings.scaling);
+  const { surfaceVariant } = useColors();
+  const { nativeID, presentPicture } = usePictureView();
+  const [isLoading, setIsLoading] = useState(true);
+
+  useEffect(() => {
+    const textures = new LazyTextures(
+      skia,
+      createMediaDataLoader(skia, fileSystem, directory),
+      requestFrame,
+    );
+    const pictures = new FramePictures({ skia, textures: textures.images, scaling });
+    const list = new DrawList();
+    // Guides lie on the creator's scenery, which does not change with the theme.
+    const resources: DrawingResources = {
+      findTexture: (fileUri) => textures.findTexture(fileUri),
+      surroundColor: parseHexColor(surfaceVariant),
+      accentColor: parseHexColor(LIGHT_COLORS.accent),
+      markerColor: parseHexColor(LIGHT_COLORS.moveActions),
+    };
+    let frameRequest: number | undefined;
+
+    function drawFrame(): void {
+      list.clear();
+      drawRoomFrame(list, session, resources);
+      presentPicture(pictures.recordPicture(list));
+    }
+
+    function requestFrame(): void {
+      frameRequest ??= requestAnimationFrame(() => {
+        frameRequest = undefined;
+        drawFrame();
+      });
+    }
+
+    session.onRedrawNeeded = requestFrame;
+    drawFrame();
+    void textures.waitForLoads().then(() => setIsLoading(false));
+
+    return () => {
+      session.onRedrawNeeded = undefined;
+      if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
+      pictures.dispose();
+      textures.dispose();
+    };
+  }, [session, fileSystem, directory, scaling, surfaceVariant, presentPicture]);
+
+  return { nativeID, isLoading };
+}

@@ -1,0 +1,59 @@
+import type { Point } from './geometry';
+import type { RoomSession } from './RoomSession';
+import { ROOM_TOOLS } from './tools';
+import type { RoomTool, ToolDrag } from './tools/RoomTool';
+import type { TouchListener } from './TouchRecognizer';
+
+/** Routes gestures to the chosen tool or to the camera. A long press erases with any tool. */
+export function createRoomTouchListener(session: RoomSession): TouchListener {
+  const { camera, store } = session;
+  let drag: ToolDrag | undefined;
+
+  function getTool(): RoomTool {
+    return ROOM_TOOLS[store.getState().toolName];
+  }
+
+  /** The bar would have to follow the selection with a React render per frame. */
+  function hideSelectionBar(): void {
+    if (store.getState().selectionArea) store.setState({ selectionArea: undefined });
+  }
+
+  function moveCamera(from: Point, to: Point, zoomFactor: number): void {
+    hideSelectionBar();
+    camera.transformView(from, to, zoomFactor);
+    camera.constrainCenter(session.layout.getContentArea());
+    session.setPreview({});
+  }
+
+  function discardGesture(): void {
+    drag = undefined;
+    session.setPreview({});
+  }
+
+  return {
+    onTap: (point) => getTool().handleTap(session.getToolContext(), camera.convertToRoom(point)),
+    onHold: (point) =>
+      session.setPreview({
+        removalTarget: session.layout.findTopInstance(camera.convertToRoom(point)),
+      }),
+    onLongPress(point) {
+      const tool = session.preview.removalTarget ? ROOM_TOOLS.erase : getTool();
+      tool.handleTap(session.getToolContext(), camera.convertToRoom(point));
+    },
+    onDragStart(point) {
+      hideSelectionBar();
+      drag = getTool().startDrag(session.getToolContext(), camera.convertToRoom(point));
+    },
+    onDragMove(from, to) {
+      if (drag) session.setPreview(drag.moveFinger(camera.convertToRoom(to)));
+      else moveCamera(from, to, 1);
+    },
+    onDragEnd: () => drag?.commitDrag(),
+    onPinch: moveCamera,
+    onCancel: discardGesture,
+    onIdle() {
+      discardGesture();
+      session.publishView();
+    },
+  };
+}

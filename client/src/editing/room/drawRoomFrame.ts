@@ -1,0 +1,100 @@
+import type { Background, Rectangle } from '@spritefold/core';
+import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spritefold/engine';
+
+import { drawGrid, drawOutline } from './drawGuides';
+import { type DrawingResources, drawInstances } from './drawInstances';
+import { getCenter } from './geometry';
+import type { RoomSession } from './RoomSession';
+
+/** In points: the ring of a long press must show around the finger. */
+const REMOVAL_RING_RADIUS = 44;
+
+function drawBackground(
+  list: DrawList,
+  session: RoomSession,
+  background: Background,
+  area: Rectangle,
+  resources: DrawingResources,
+): void {
+  const texture = resources.findTexture(background.fileUri);
+  const bounds = {
+    left: area.x,
+    top: area.y,
+    right: area.x + area.width,
+    bottom: area.y + area.height,
+  };
+  if (texture) drawBackgroundImage(list, texture, background, session.layout.room, bounds);
+}
+
+function drawRoomSurface(
+  list: DrawList,
+  session: RoomSession,
+  area: Rectangle,
+  resources: DrawingResources,
+): void {
+  const { room, background } = session.layout;
+  list.pushClip(0, 0, room.width, room.height);
+  list.drawRectangle(
+    0,
+    0,
+    room.width,
+    room.height,
+    0,
+    FILLED,
+    parseHexColor(room.backgroundColor),
+    1,
+  );
+  if (background) drawBackground(list, session, background, area, resources);
+  if (session.store.getState().isSnapping) drawGrid(list, area, room.gridSize, session.camera.zoom);
+  list.popState();
+}
+
+function drawContent(
+  list: DrawList,
+  { layout, preview, camera, store }: RoomSession,
+  area: Rectangle,
+  resources: DrawingResources,
+): void {
+  const { hiddenIds, addedInstances = [] } = preview;
+  const instances = layout
+    .listInstances(area)
+    .filter(({ id }) => !hiddenIds?.has(id))
+    .concat(addedInstances);
+  drawInstances(list, layout, instances, resources);
+
+  const selectedIds = new Set(store.getState().selection.map(({ id }) => id));
+  for (const instance of instances) {
+    if (selectedIds.has(instance.id))
+      drawOutline(list, layout.appearances.getBox(instance), resources.accentColor, camera.zoom);
+  }
+}
+
+function drawOverlays(
+  list: DrawList,
+  { layout, preview, camera: { zoom } }: RoomSession,
+  { accentColor, markerColor }: DrawingResources,
+): void {
+  if (layout.viewArea) drawOutline(list, layout.viewArea, markerColor, zoom);
+  if (preview.selectionBox) drawOutline(list, preview.selectionBox, accentColor, zoom, 0.15);
+  if (preview.removalTarget) {
+    const { x, y } = getCenter(layout.appearances.getBox(preview.removalTarget));
+    const radius = REMOVAL_RING_RADIUS / zoom;
+    list.drawEllipse(x, y, radius, radius, FILLED, accentColor, 0.5);
+  }
+}
+
+/** Draws what the editor's viewport shows, in points. */
+export function drawRoomFrame(
+  list: DrawList,
+  session: RoomSession,
+  resources: DrawingResources,
+): void {
+  const { viewport, zoom } = session.camera;
+  const area = session.camera.getVisibleArea();
+  list.drawRectangle(0, 0, viewport.width, viewport.height, 0, FILLED, resources.surroundColor, 1);
+  list.pushTransform(zoom, 0, 0, zoom, Math.round(-area.x * zoom), Math.round(-area.y * zoom));
+  drawRoomSurface(list, session, area, resources);
+  drawContent(list, session, area, resources);
+  drawOverlays(list, session, resources);
+  list.popState();
+}

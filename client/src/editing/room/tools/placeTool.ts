@@ -1,0 +1,43 @@
+import { addInstances, createInstance, type RoomInstance } from '@spritefold/core';
+
+import type { Point } from '../geometry';
+import { startMoveDrag } from './moveDrag';
+import { getPlacement } from './placement';
+import type { RoomTool, ToolContext } from './RoomTool';
+
+/** An instance this many times larger than the chosen object is scenery to place it on. */
+const SCENERY_AREA_RATIO = 16;
+
+function findGrabbableInstance(
+  { layout, objectId }: ToolContext,
+  point: Point,
+): RoomInstance | undefined {
+  const instance = layout.findTopInstance(point);
+  if (!instance || objectId === undefined) return instance;
+  const found = layout.appearances.getAppearance(instance.objectId);
+  const chosen = layout.appearances.getAppearance(objectId);
+  const isScenery = found.width * found.height > SCENERY_AREA_RATIO * chosen.width * chosen.height;
+  return isScenery ? undefined : instance;
+}
+
+export function placeInstance(context: ToolContext, objectId: string, point: Point): RoomInstance {
+  const { x, y } = getPlacement(context, objectId, point);
+  const instance = createInstance(objectId, x, y);
+  context.applyEdit((project) => addInstances(project, context.layout.room.id, [instance]));
+  return instance;
+}
+
+/** A tap places the chosen object or selects an instance. A drag moves an instance or the view. */
+export const placeTool: RoomTool = {
+  handleTap(context, point) {
+    const instance = findGrabbableInstance(context, point);
+    context.selectInstances(instance && !context.selection.includes(instance) ? [instance] : []);
+    if (!instance && context.objectId !== undefined && context.layout.isInsideRoom(point)) {
+      placeInstance(context, context.objectId, point);
+    }
+  },
+  startDrag(context, point) {
+    const instance = findGrabbableInstance(context, point);
+    return instance && startMoveDrag(context, instance, point);
+  },
+};
