@@ -12,6 +12,7 @@ import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
 import { ProjectHubScreen } from '../screens/ProjectHubScreen';
 import { ReleaseNotesScreen } from '../screens/ReleaseNotesScreen';
 import { ResourceListScreen } from '../screens/ResourceListScreen';
+import { RoomEditorScreen } from '../screens/RoomEditorScreen';
 import { useIsDarkTheme } from '../theme';
 import type { RouteParams } from './routes';
 
@@ -40,6 +41,11 @@ export function RootStack() {
       <Stack.Screen
         name="ObjectEditor"
         component={ObjectEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="RoomEditor"
+        component={RoomEditorScreen}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
