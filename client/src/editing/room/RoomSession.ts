@@ -18,6 +18,8 @@ import { placeInstance } from './tools/placeTool';
 import type { GesturePreview, ToolContext } from './tools/RoomTool';
 
 const ZOOM_STEPS = [0.5, 1, 2, 4];
+/** A room opens whole unless that makes its cells too small to tap. */
+const MIN_INITIAL_ZOOM = 0.6;
 
 /** What the controls around the canvas show. It changes between gestures, never per frame. */
 export interface RoomSessionState {
@@ -69,7 +71,7 @@ export class RoomSession {
   setViewport(viewport: Size): void {
     const isFirstLayout = this.camera.viewport.width === 0;
     this.camera.viewport = viewport;
-    if (isFirstLayout) this.camera.center = getCenter(getStartView(this.layout.room, viewport));
+    if (isFirstLayout) this.showInitialView();
     this.publishView();
   }
 
@@ -162,6 +164,14 @@ export class RoomSession {
       zoomPercent: Math.round(this.camera.zoom * 100),
       selectionArea: selectionBox && this.camera.convertToViewport(selectionBox),
     });
+  }
+
+  private showInitialView(): void {
+    const { camera, layout } = this;
+    camera.fitArea(layout.getContentArea());
+    if (camera.zoom >= MIN_INITIAL_ZOOM && camera.zoom < 1) return;
+    camera.zoom = 1;
+    camera.center = getCenter(getStartView(layout.room, camera.viewport));
   }
 
   private getSelectedIds(): string[] {
