@@ -65,5 +65,5 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '45%' },
+  value: { flexShrink: 0, maxWidth: '45%' },
 });
