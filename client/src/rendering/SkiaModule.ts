@@ -7,10 +7,8 @@ import type * as ReactNativeSkia from '@shopify/react-native-skia';
 export type SkiaModule = Pick<
   typeof ReactNativeSkia,
   | 'Skia'
-  | 'AlphaType'
   | 'BlendMode'
   | 'ClipOp'
-  | 'ColorType'
   | 'FilterMode'
   | 'MipmapMode'
   | 'PaintStyle'

@@ -25,6 +25,9 @@ const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 const RED_BLUE_TEXTURE = 0;
 const WHITE_TRANSPARENT_TEXTURE = 1;
 
+// CanvasKit is loaded outside Jest's sandbox, and ignores vertex colours of another realm's type.
+globalThis.Float32Array = globalThis.CanvasKit.BLACK.constructor;
+
 function createTexture(leftColor, rightColor) {
   const bytes = encodePng(8, 8, (x) => (x < 4 ? leftColor : rightColor));
   return skia.Skia.Image.MakeImageFromEncoded(skia.Skia.Data.fromBytes(bytes));
