@@ -1,5 +1,6 @@
 import {
   BYTES_PER_MEGABYTE,
+  CHUNK_SIZE_BYTES,
   type Project,
   type RandomAccessFile,
   sumFileSizes,
@@ -15,9 +16,6 @@ import { createPageFile } from './pageFile';
 
 /** Past this much inline media, a page is too slow to open on a phone. */
 export const MAX_INLINE_MEDIA_BYTES = 25 * BYTES_PER_MEGABYTE;
-
-/** Small enough that the interface stays responsive between two chunks. */
-const CHUNK_SIZE_BYTES = 256 * 1024;
 
 export type ExportFormat = 'package' | 'singlePage';
 

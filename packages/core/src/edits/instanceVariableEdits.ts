@@ -37,22 +37,14 @@ export function setInstanceVariable(
   });
 }
 
-/** Replaces the overrides of every instance, in any room, that has some. */
-export function mapOverrides(
-  project: Project,
-  transform: (overrides: VariableDeclaration[], objectId: string) => VariableDeclaration[],
-): Project {
+/** Removes the overrides of variables that an instance's object no longer declares or inherits. */
+export function removeUndeclaredOverrides(project: Project): Project {
   return project.rooms.reduce((result, room) => {
     const instanceIds = room.instances.filter(({ variables }) => variables).map(({ id }) => id);
     return updateInstances(result, room.id, instanceIds, ({ objectId, variables = [] }) =>
-      createOverrideChanges(transform(variables, objectId)),
+      createOverrideChanges(
+        variables.filter(({ name }) => isVariableDeclared(project, objectId, name)),
+      ),
     );
   }, project);
-}
-
-/** Removes the overrides of variables that an instance's object no longer declares or inherits. */
-export function removeUndeclaredOverrides(project: Project): Project {
-  return mapOverrides(project, (overrides, objectId) =>
-    overrides.filter(({ name }) => isVariableDeclared(project, objectId, name)),
-  );
 }

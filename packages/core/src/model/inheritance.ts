@@ -16,7 +16,7 @@ export function listAncestors(project: Project, object: GameObject): GameObject[
 }
 
 /** Returns the children of `object`, their children and so on. */
-export function listDescendants(project: Project, object: GameObject): GameObject[] {
+function listDescendants(project: Project, object: GameObject): GameObject[] {
   const subtree = [object];
   // The loop also visits the children that it appends.
   for (const parent of subtree) {

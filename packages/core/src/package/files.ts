@@ -1,5 +1,8 @@
 import { trackProgress, type TransferOptions } from './transfer';
 
+/** Small enough that the interface stays responsive between two chunks. */
+export const CHUNK_SIZE_BYTES = 256 * 1024;
+
 /** Receives a file's bytes in order. The next chunk waits for the returned promise. */
 export type WriteChunk = (chunk: Uint8Array) => Promise<void> | void;
 

@@ -10,7 +10,13 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/index-native.cjs';
 
-import { type RandomAccessFile, type SequentialFile, sumFileSizes, type WriteChunk } from './files';
+import {
+  CHUNK_SIZE_BYTES,
+  type RandomAccessFile,
+  type SequentialFile,
+  sumFileSizes,
+  type WriteChunk,
+} from './files';
 import { PackageError, type PackageErrorCode } from './PackageError';
 import { trackProgress, type TransferOptions } from './transfer';
 
@@ -21,7 +27,7 @@ const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
  * Only the list of an archive's entries is read at once. This fits that of the largest project,
  * with the metadata entry that macOS adds for each file.
  */
-export const MAX_ENTRY_LIST_BYTES = 64 * 1024 * 1024;
+const MAX_ENTRY_LIST_BYTES = 64 * 1024 * 1024;
 
 const ERROR_CODES_BY_MESSAGE = new Map<string, PackageErrorCode>([
   [ERR_ENCRYPTED, 'encryptedArchive'],
@@ -48,16 +54,31 @@ class RangeReader extends Reader<RandomAccessFile> {
   }
 }
 
+/** Regroups its input into full chunks, because a game has many tiny files and each write is slow. */
 class ChunkWriter extends Writer<void> {
   private readonly writeChunk: WriteChunk;
+  private readonly buffer = new Uint8Array(CHUNK_SIZE_BYTES);
+  private bufferedLength = 0;
 
   constructor(writeChunk: WriteChunk) {
     super();
     this.writeChunk = writeChunk;
   }
 
-  override async writeUint8Array(chunk: Uint8Array): Promise<void> {
-    await this.writeChunk(chunk);
+  override async writeUint8Array(bytes: Uint8Array): Promise<void> {
+    let offset = 0;
+    while (offset < bytes.length) {
+      const part = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES - this.bufferedLength);
+      this.buffer.set(part, this.bufferedLength);
+      this.bufferedLength += part.length;
+      offset += part.length;
+      if (this.bufferedLength === CHUNK_SIZE_BYTES) await this.flushBuffer();
+    }
+  }
+
+  async flushBuffer(): Promise<void> {
+    if (this.bufferedLength > 0) await this.writeChunk(this.buffer.slice(0, this.bufferedLength));
+    this.bufferedLength = 0;
   }
 }
 
@@ -126,4 +147,5 @@ export async function writeZipArchive(
   const zipWriter = new ZipWriter(writer, { ...CODEC_OPTIONS, level: 0, dataDescriptor: false });
   for (const [path, file] of files) await zipWriter.add(path, new RangeReader(file, countBytes));
   await zipWriter.close();
+  await writer.flushBuffer();
 }

@@ -77,6 +77,19 @@ describe('openPackage', () => {
     await expect(readPackageBytes(bytes)).rejects.toMatchObject({ code: 'encryptedArchive' });
   });
 
+  it('refuses a list of entries over 64 MB', async () => {
+    const listBytes = 64 * MEGABYTE + 1;
+    const bytes = Buffer.alloc(listBytes + 22);
+    bytes.write('PK\x01\x02', 0);
+    // The end record, with its two entry counts and the list's size.
+    bytes.write('PK\x05\x06', listBytes);
+    bytes.writeUInt16LE(1, listBytes + 8);
+    bytes.writeUInt16LE(1, listBytes + 10);
+    bytes.writeUInt32LE(listBytes, listBytes + 12);
+
+    await expect(readPackageBytes(bytes)).rejects.toMatchObject({ code: 'tooManyEntries' });
+  });
+
   it('refuses a package that is truncated at any length', async () => {
     const bytes = await writePackageBytes(project);
 
