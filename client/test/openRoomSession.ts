@@ -2,7 +2,7 @@ import { buildObject, buildProject, buildRoom, buildSprite } from '@spritefold/c
 
 import { createRoomTouchListener } from '../src/editing/room/createRoomTouchListener';
 import { RoomSession } from '../src/editing/room/RoomSession';
-import { TouchRecognizer } from '../src/editing/room/TouchRecognizer';
+import { TouchRecognizer } from '../src/editing/TouchRecognizer';
 
 /**
  * Edits a room of 32 × 32 coins and floor tiles in a 640 × 360 viewport. Until the camera moves,

@@ -2,12 +2,12 @@ import type { Rectangle, Size } from '@spritefold/core';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { clampNumber, getCenter } from '../../editing/room/geometry';
+import { clampNumber, getCenter } from '../../editing/geometry';
 import type { RoomSession } from '../../editing/room/RoomSession';
 import { useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { FloatingCard } from '../canvas';
 import { AppText, IconButton } from '../shared';
-import { FloatingCard } from './FloatingCard';
 
 const BAR_WIDTH = 256;
 const BAR_HEIGHT = MIN_TARGET_SIZE + 2 * BORDER_WIDTH;

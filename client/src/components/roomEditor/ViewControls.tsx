@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import type { RoomSession } from '../../editing/room/RoomSession';
 import { SPACING } from '../../theme';
+import { FloatingCard } from '../canvas';
 import { AppText, IconButton, Touchable } from '../shared';
-import { FloatingCard } from './FloatingCard';
 
 interface ViewControlsProps {
   session: RoomSession;

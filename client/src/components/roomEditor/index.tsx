@@ -2,15 +2,16 @@ import type { Room } from '@spritefold/core';
 import { useState } from 'react';
 
 import { useResource } from '../../stores/useProject';
+import { Workspace } from '../canvas';
 import { EditorHeader, RemovedState } from '../resources';
 import { InstanceListSheet } from './InstanceListSheet';
+import { RoomCanvas } from './RoomCanvas';
 import { RoomSettingsSheet } from './RoomSettingsSheet';
 import { SelectionBar } from './SelectionBar';
 import { SelectionSheet } from './SelectionSheet';
 import { ToolPanel } from './ToolPanel';
 import { useRoomSession } from './useRoomSession';
 import { ViewControls } from './ViewControls';
-import { Workspace } from './Workspace';
 
 interface RoomEditorProps {
   roomId: string;
@@ -39,7 +40,10 @@ function ExistingRoomEditor({ room, objectId }: { room: Room; objectId?: string 
         resource={room}
         details={[`${room.width} × ${room.height}`, ...(room.is3d ? ['3D'] : [])]}
       />
-      <Workspace session={session}>
+      <Workspace
+        canvas={<RoomCanvas session={session} />}
+        onResize={(size) => session.setViewport(size)}
+      >
         <ViewControls
           session={session}
           onOpenSettings={() => setSheet('settings')}

@@ -8,7 +8,7 @@ import {
 } from '@spritefold/core';
 
 import { Appearances } from './Appearances';
-import { getUnion, hasOverlap, type Point } from './geometry';
+import { getUnion, hasOverlap, type Point } from '../geometry';
 import { getStartView } from './startView';
 
 const CHUNK_SIZE = 256;

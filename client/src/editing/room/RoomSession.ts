@@ -9,14 +9,15 @@ import {
 } from '@spritefold/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { Camera } from './Camera';
-import { getCenter, getUnion } from './geometry';
+import { Camera } from '../Camera';
+import { getCenter, getUnion } from '../geometry';
 import { RoomLayout } from './RoomLayout';
 import { getStartView } from './startView';
 import type { RoomToolName } from './tools';
 import { placeInstance } from './tools/placeTool';
 import type { GesturePreview, ToolContext } from './tools/RoomTool';
 
+const MAX_ZOOM = 8;
 const ZOOM_STEPS = [0.5, 1, 2, 4];
 /** A room opens whole unless that makes its cells too small to tap. */
 const MIN_INITIAL_ZOOM = 0.6;
@@ -34,7 +35,7 @@ export interface RoomSessionState {
 
 /** One visit to the Room editor: the camera, the chosen tool and object, and the selection. */
 export class RoomSession {
-  readonly camera = new Camera();
+  readonly camera = new Camera(MAX_ZOOM);
   readonly store: StoreApi<RoomSessionState>;
   layout: RoomLayout;
   preview: GesturePreview = {};

@@ -1,8 +1,8 @@
-import type { Point } from './geometry';
+import type { Point } from '../geometry';
+import type { TouchListener } from '../TouchRecognizer';
 import type { RoomSession } from './RoomSession';
 import { ROOM_TOOLS } from './tools';
 import type { RoomTool, ToolDrag } from './tools/RoomTool';
-import type { TouchListener } from './TouchRecognizer';
 
 /** Routes gestures to the chosen tool or to the camera. A long press erases with any tool. */
 export function createRoomTouchListener(session: RoomSession): TouchListener {
@@ -31,21 +31,21 @@ export function createRoomTouchListener(session: RoomSession): TouchListener {
   }
 
   return {
-    onTap: (point) => getTool().handleTap(session.getToolContext(), camera.convertToRoom(point)),
+    onTap: (point) => getTool().handleTap(session.getToolContext(), camera.convertToContent(point)),
     onHold: (point) =>
       session.setPreview({
-        removalTarget: session.layout.findTopInstance(camera.convertToRoom(point)),
+        removalTarget: session.layout.findTopInstance(camera.convertToContent(point)),
       }),
     onLongPress(point) {
       const tool = session.preview.removalTarget ? ROOM_TOOLS.erase : getTool();
-      tool.handleTap(session.getToolContext(), camera.convertToRoom(point));
+      tool.handleTap(session.getToolContext(), camera.convertToContent(point));
     },
     onDragStart(point) {
       hideSelectionBar();
-      drag = getTool().startDrag(session.getToolContext(), camera.convertToRoom(point));
+      drag = getTool().startDrag(session.getToolContext(), camera.convertToContent(point));
     },
     onDragMove(from, to) {
-      if (drag) session.setPreview(drag.moveFinger(camera.convertToRoom(to)));
+      if (drag) session.setPreview(drag.moveFinger(camera.convertToContent(to)));
       else moveCamera(from, to, 1);
     },
     onDragEnd: () => drag?.commitDrag(),

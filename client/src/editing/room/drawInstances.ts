@@ -1,7 +1,7 @@
 import type { Rectangle, RoomInstance, Size } from '@spritefold/core';
 import { type Color, type DrawList, FILLED, WHITE } from '@spritefold/engine';
 
-import { getCenter } from './geometry';
+import { getCenter } from '../geometry';
 import type { RoomLayout } from './RoomLayout';
 
 const INVISIBLE_INSTANCE_ALPHA = 0.45;

@@ -3,7 +3,7 @@ import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spri
 
 import { drawGrid, drawOutline } from './drawGuides';
 import { type DrawingResources, drawInstances } from './drawInstances';
-import { getCenter } from './geometry';
+import { getCenter } from '../geometry';
 import type { RoomSession } from './RoomSession';
 
 /** In points: the ring of a long press must show around the finger. */

@@ -10,7 +10,7 @@ import {
 import fc from 'fast-check';
 
 import { openRoomSession } from '../../../../test/openRoomSession';
-import { hasOverlap } from '../geometry';
+import { hasOverlap } from '../../geometry';
 import { RoomLayout } from '../RoomLayout';
 
 describe('RoomLayout', () => {

@@ -2,7 +2,7 @@ import { buildInstance } from '@spritefold/core/test';
 
 import { openRoomSession } from '../../../../test/openRoomSession';
 import { ROOM_TOOLS } from '../tools';
-import { HOLD_DURATION_MS } from '../TouchRecognizer';
+import { HOLD_DURATION_MS } from '../../TouchRecognizer';
 
 const instances = [buildInstance({ objectId: 'coin', x: 32, y: 32 })];
 const POINT_ON_COIN = { x: 40, y: 40 };
@@ -37,7 +37,7 @@ describe('a pinch', () => {
     recognizer.movePointer(1, { x: 400, y: 200 });
 
     expect(session.camera.zoom).toBe(2);
-    expect(session.camera.convertToRoom({ x: 200, y: 200 })).toEqual({ x: 200, y: 200 });
+    expect(session.camera.convertToContent({ x: 200, y: 200 })).toEqual({ x: 200, y: 200 });
   });
 });
 

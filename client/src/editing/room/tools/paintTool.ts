@@ -1,6 +1,6 @@
 import { addInstances, createInstance, type Rectangle, type RoomInstance } from '@spritefold/core';
 
-import { hasOverlap } from '../geometry';
+import { hasOverlap } from '../../geometry';
 import { getPlacement } from './placement';
 import { createStrokeTool } from './strokeTool';
 

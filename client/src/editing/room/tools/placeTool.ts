@@ -1,6 +1,6 @@
 import { addInstances, createInstance, type RoomInstance } from '@spritefold/core';
 
-import type { Point } from '../geometry';
+import type { Point } from '../../geometry';
 import { startMoveDrag } from './moveDrag';
 import { getPlacement } from './placement';
 import type { RoomTool, ToolContext } from './RoomTool';

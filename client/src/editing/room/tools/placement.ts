@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../../geometry';
 import type { ToolContext } from './RoomTool';
 
 /** Returns where a box starts: on a grid line, or centred in its cell if it is smaller than one. */

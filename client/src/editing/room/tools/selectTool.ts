@@ -1,4 +1,4 @@
-import { spanCorners } from '../geometry';
+import { spanCorners } from '../../geometry';
 import { startMoveDrag } from './moveDrag';
 import type { RoomTool } from './RoomTool';
 

@@ -5,11 +5,13 @@ const DRAG_THRESHOLD = 8;
 export const HOLD_DURATION_MS = 500;
 
 export interface TouchListener {
+  /** The first finger has landed. One of the gestures below follows. */
+  onPress?(point: Point): void;
   onTap(point: Point): void;
   /** A finger has rested. Lifting it makes a long press; anything else cancels it. */
-  onHold(point: Point): void;
+  onHold?(point: Point): void;
   onLongPress(point: Point): void;
-  onDragStart(point: Point): void;
+  onDragStart?(point: Point): void;
   onDragMove(from: Point, to: Point): void;
   onDragEnd(): void;
   onPinch(from: Point, to: Point, zoomFactor: number): void;
@@ -37,9 +39,10 @@ export class TouchRecognizer {
       return;
     }
     this.enterPhase('pressed');
+    this.listener.onPress?.(point);
     this.holdTimer = setTimeout(() => {
       this.enterPhase('held');
-      this.listener.onHold(point);
+      this.listener.onHold?.(point);
     }, HOLD_DURATION_MS);
   }
 
@@ -53,7 +56,7 @@ export class TouchRecognizer {
     if (this.phase !== 'dragging') {
       if (getDistance(previousPoint, point) < DRAG_THRESHOLD) return;
       this.enterPhase('dragging');
-      this.listener.onDragStart(previousPoint);
+      this.listener.onDragStart?.(previousPoint);
     }
     this.pointers.set(pointerId, point);
     this.listener.onDragMove(previousPoint, point);

@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Size } from '@spritefold/core';
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import type { RoomSession } from '../../editing/room/RoomSession';
 import { createThemedStyles } from '../../theme';
-import { RoomCanvas } from './RoomCanvas';
 
 interface WorkspaceProps {
-  session: RoomSession;
+  /** Mounted after the first `onResize`, and only while the screen is in front. */
+  canvas: ReactNode;
+  onResize: (size: Size) => void;
   /** The controls that float over the canvas. */
   children: ReactNode;
 }
 
-export function Workspace({ session, children }: WorkspaceProps) {
+export function Workspace({ canvas, onResize, children }: WorkspaceProps) {
   const styles = useStyles();
   const [hasSize, setHasSize] = useState(false);
   // A covered editor gives up its textures, since Play needs the memory.
@@ -21,13 +22,13 @@ export function Workspace({ session, children }: WorkspaceProps) {
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     if (width === 0 || height === 0) return;
-    session.setViewport({ width, height });
+    onResize({ width, height });
     setHasSize(true);
   }
 
   return (
     <View onLayout={handleLayout} style={styles.workspace}>
-      {hasSize && isFocused && <RoomCanvas session={session} />}
+      {hasSize && isFocused && canvas}
       {children}
     </View>
   );

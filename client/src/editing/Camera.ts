@@ -3,17 +3,18 @@ import type { Rectangle, Size } from '@spritefold/core';
 import { clampNumber, getCenter, type Point } from './geometry';
 
 const MIN_ZOOM = 0.03;
-const MAX_ZOOM = 8;
 /** Fitting leaves this share of the viewport as a margin. */
 const FIT_MARGIN_RATIO = 0.08;
 
-/** Maps between room pixels and the points of the viewport. */
+/** Maps between the pixels of the content, such as a room or a frame, and the points of the viewport. */
 export class Camera {
   viewport: Size = { width: 0, height: 0 };
-  /** Points per room pixel. */
+  /** Points per content pixel. */
   zoom = 1;
-  /** The room position in the middle of the viewport. */
+  /** The content position in the middle of the viewport. */
   center: Point = { x: 0, y: 0 };
+
+  constructor(private readonly maxZoom: number) {}
 
   getVisibleArea(): Rectangle {
     const width = this.viewport.width / this.zoom;
@@ -21,7 +22,7 @@ export class Camera {
     return { x: this.center.x - width / 2, y: this.center.y - height / 2, width, height };
   }
 
-  convertToRoom({ x, y }: Point): Point {
+  convertToContent({ x, y }: Point): Point {
     const area = this.getVisibleArea();
     return { x: area.x + x / this.zoom, y: area.y + y / this.zoom };
   }
@@ -39,9 +40,9 @@ export class Camera {
 
   /** Multiplies the zoom by `zoomFactor`, and moves what was shown at `from` to `to`. */
   transformView(from: Point, to: Point, zoomFactor: number): void {
-    const anchor = this.convertToRoom(from);
-    this.zoom = clampNumber(this.zoom * zoomFactor, MIN_ZOOM, MAX_ZOOM);
-    const shownPoint = this.convertToRoom(to);
+    const anchor = this.convertToContent(from);
+    this.zoom = clampNumber(this.zoom * zoomFactor, MIN_ZOOM, this.maxZoom);
+    const shownPoint = this.convertToContent(to);
     this.center = {
       x: this.center.x + anchor.x - shownPoint.x,
       y: this.center.y + anchor.y - shownPoint.y,
@@ -50,11 +51,11 @@ export class Camera {
 
   fitArea(area: Rectangle): void {
     const zoom = Math.min(this.viewport.width / area.width, this.viewport.height / area.height);
-    this.zoom = clampNumber(zoom * (1 - FIT_MARGIN_RATIO), MIN_ZOOM, MAX_ZOOM);
+    this.zoom = clampNumber(zoom * (1 - FIT_MARGIN_RATIO), MIN_ZOOM, this.maxZoom);
     this.center = getCenter(area);
   }
 
-  /** Keeps the middle of the viewport inside `area`, so that the room cannot be lost. */
+  /** Keeps the middle of the viewport inside `area`, so that the content cannot be lost. */
   constrainCenter({ x, y, width, height }: Rectangle): void {
     this.center = {
       x: clampNumber(this.center.x, x, x + width),

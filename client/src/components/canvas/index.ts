@@ -1,0 +1,3 @@
+export * from './FloatingCard';
+export * from './TouchCanvas';
+export * from './Workspace';
