@@ -35,6 +35,10 @@
       img {
         pointer-events: none;
       }
+      /* Canvases handle their own drags. The browser would take them for scrolling. */
+      [role='img'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>
