@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/react-native-skia',
   '@zip.js',
+  'audio-type',
   'react-error-boundary',
 ];
 
