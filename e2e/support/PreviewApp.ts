@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from './environment';
+import { findControlFaults } from './findControlFaults';
 import { createSeedMedia } from './seeds';
 
 const SAFE_AREA_INSETS = {
@@ -106,7 +107,7 @@ export class PreviewApp {
     return (await this.readStoredProjects())[0];
   }
 
-  /** Saves `screenshots/<device and theme>/<name>.png`. */
+  /** Saves `screenshots/<device and theme>/<name>.png`, and checks the screen's controls. */
   async captureScreen(name, { isLoadingState = false } = {}) {
     if (!isLoadingState)
       await expect(this.page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
@@ -117,6 +118,7 @@ export class PreviewApp {
     });
     const directory = join(REPOSITORY_DIRECTORY, 'screenshots', test.info().project.name);
     await this.page.screenshot({ path: join(directory, `${name}.png`) });
+    expect.soft(await findControlFaults(this.page), `controls of ${name}`).toEqual([]);
   }
 
   private waitForHome() {

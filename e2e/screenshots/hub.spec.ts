@@ -1,0 +1,53 @@
+import { MAX_RESOURCE_COUNT } from '@spritefold/core';
+import { buildObject, buildProject } from '@spritefold/core/test';
+
+import { test } from '../support/fixtures';
+import { readContentProject } from '../support/seeds';
+
+test('a finished game', async ({ app, touch }) => {
+  const { project, media } = readContentProject('samples/platformer');
+  await app.launchProject(project, media);
+  await app.captureScreen('hub');
+
+  await touch.performLongPress(app.getButton('Open object player'));
+  await app.captureScreen('resource-menu');
+  await app.tapButton('Delete');
+  await app.captureScreen('resource-delete');
+  await app.tapButton('Cancel');
+
+  await app.tapButton('See all objects');
+  await app.captureScreen('resource-list');
+  await app.tapButton('Options for slime');
+  await app.tapButton('Used by');
+  await app.captureScreen('resource-used-by');
+  await app.tapButton('Close');
+  await app.tapButton('Options for slime');
+  await app.tapButton('Rename');
+  await app.getField('Name').fill('big slime');
+  await app.captureScreen('resource-rename-invalid');
+});
+
+test('an empty project and its settings', async ({ app }) => {
+  await app.launchProject(buildProject());
+  await app.captureScreen('hub-empty');
+  await app.tapButton('Game settings');
+  await app.captureScreen('settings');
+
+  await app.tapButton('Add variable');
+  await app.getField('Name').fill('coins');
+  await app.captureScreen('settings-new-variable');
+  await app.setDeviceState({ isStorageFull: true });
+  await app.tapButton('Add');
+  await app.getField('Starting value of coins').fill('many');
+  await app.captureScreen('settings-not-saved');
+});
+
+test('a project at the object limit', async ({ app }) => {
+  const objects = Array.from({ length: MAX_RESOURCE_COUNT }, (_, index) =>
+    buildObject({ id: `enemy_with_a_rather_long_name_number_${index}` }),
+  );
+  await app.launchProject(buildProject({ objects }));
+  await app.tapButton('See all objects');
+  await app.tapButton('Add object');
+  await app.captureScreen('resource-limit');
+});
