@@ -10,7 +10,7 @@ interface WorkspaceProps {
   canvas: ReactNode;
   onResize: (size: Size) => void;
   /** The controls that float over the canvas. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Workspace({ canvas, onResize, children }: WorkspaceProps) {

@@ -1,3 +1,4 @@
 export * from './FloatingCard';
+export * from './FrameScheduler';
 export * from './TouchCanvas';
 export * from './Workspace';

@@ -3,13 +3,18 @@ import { Keyboard } from 'react-native';
 import { useEditHistory } from '../../stores/useEditHistory';
 import { IconButton } from '../shared';
 
-export function HistoryButtons() {
+interface HistoryButtonsProps {
+  /** Lets an editor finish its pending edits before it runs Undo or Redo. */
+  runCommand?: (command: () => void) => void;
+}
+
+export function HistoryButtons({ runCommand = (command) => command() }: HistoryButtonsProps) {
   const { canUndo, canRedo, undoEdit, redoEdit } = useEditHistory();
 
   // A focused field shows what was typed, not the stored value, until it loses focus.
   function runAfterBlur(command: () => void): void {
     Keyboard.dismiss();
-    command();
+    runCommand(command);
   }
 
   return (

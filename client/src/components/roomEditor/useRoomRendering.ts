@@ -10,6 +10,7 @@ import { createMediaDataLoader, FramePictures } from '../../rendering';
 import { LazyTextures } from '../../rendering/LazyTextures';
 import { useProject, useProjectFiles } from '../../stores/useProject';
 import { LIGHT_COLORS, useColors } from '../../theme';
+import { FrameScheduler } from '../canvas';
 import { usePictureView } from '../play/usePictureView';
 
 interface RoomRendering {
@@ -28,6 +29,8 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
   const [isLoading, setIsLoading] = useState(true);
 
   useEffect(() => {
+    const scheduler = new FrameScheduler(drawFrame);
+    const requestFrame = () => scheduler.requestFrame();
     const textures = new LazyTextures(
       skia,
       createMediaDataLoader(skia, fileSystem, directory),
@@ -42,19 +45,11 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
       accentColor: parseHexColor(LIGHT_COLORS.accent),
       markerColor: parseHexColor(LIGHT_COLORS.moveActions),
     };
-    let frameRequest: number | undefined;
 
     function drawFrame(): void {
       list.clear();
       drawRoomFrame(list, session, resources);
       presentPicture(pictures.recordPicture(list));
-    }
-
-    function requestFrame(): void {
-      frameRequest ??= requestAnimationFrame(() => {
-        frameRequest = undefined;
-        drawFrame();
-      });
     }
 
     session.onRedrawNeeded = requestFrame;
@@ -63,7 +58,7 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
 
     return () => {
       session.onRedrawNeeded = undefined;
-      if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
+      scheduler.cancelFrame();
       pictures.dispose();
       textures.dispose();
     };

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, CORNER_RADIUS, createThemedStyles, SWATCHES } from '../../theme';
+import { ColorSwatch } from './ColorSwatch';
 import { FormField } from './FormField';
-import { Touchable } from './Touchable';
 import { ValidatedTextField } from './ValidatedTextField';
 
 const HEX_COLOR_PATTERN = /^#?[0-9a-f]{6}$/i;
@@ -24,21 +24,16 @@ export function ColorField({ label, value, onChange }: ColorFieldProps) {
   return (
     <FormField label={label}>
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
-        {SWATCHES.map(({ name, color }) => {
-          const isSelected = color === value.toUpperCase();
-          return (
-            <Touchable
-              key={name}
-              role="radio"
-              label={name}
-              aria-checked={isSelected}
-              onPress={() => onChange(color)}
-              style={[styles.target, isSelected && styles.selectedTarget]}
-            >
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-            </Touchable>
-          );
-        })}
+        {SWATCHES.map(({ name, color }) => (
+          <ColorSwatch
+            key={name}
+            label={name}
+            color={color}
+            isSelected={color === value.toUpperCase()}
+            onPress={() => onChange(color)}
+            style={styles.swatch}
+          />
+        ))}
       </View>
       <ValidatedTextField
         label={`${label} code`}
@@ -55,20 +50,7 @@ export function ColorField({ label, value, onChange }: ColorFieldProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: {
-    width: '12.5%',
-    padding: 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: CORNER_RADIUS + 2,
-  },
-  selectedTarget: { borderColor: colors.accent },
-  swatch: {
-    flexGrow: 1,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    borderRadius: CORNER_RADIUS - 2,
-  },
+  swatch: { width: '12.5%' },
   currentColor: {
     width: 20,
     height: 20,

@@ -10,6 +10,7 @@ export * from './Checkerboard';
 export * from './Chip';
 export * from './ChoiceField';
 export * from './ColorField';
+export * from './ColorSwatch';
 export * from './Dialog';
 export * from './Divider';
 export * from './EmptyState';

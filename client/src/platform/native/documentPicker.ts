@@ -50,6 +50,11 @@ export function createDocumentPicker(fileSystem: FileSystem): DocumentPicker {
         files: [{ uri: document.uri, fileName }],
         destination: 'cachesDirectory',
       });
+      if (copy.status === 'error' && document.size === 0) {
+        // Android cannot copy an empty file, which the caller must still be able to report as empty.
+        await fileSystem.writeFile(path, new Uint8Array());
+        return { path, name };
+      }
       if (copy.status === 'error') {
         throw new Error(`keepLocalCopy failed for ${name}: ${copy.copyError}`);
       }
