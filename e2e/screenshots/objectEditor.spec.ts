@@ -30,13 +30,19 @@ test('an event with nested actions', async ({ page, app, touch }) => {
   await app.captureScreen('object-drag');
   await touch.cancelTouches();
 
+  await touch.pressFinger(editor.getHandle('If vspeed is above 0'));
+  await touch.moveFinger({ x: x + 130, y: y - 30 });
+  await expect(editor.gap).toHaveCSS('opacity', '1');
+  await app.captureScreen('object-drag-block');
+  await touch.cancelTouches();
+
   await app.tapButton('View as code');
   await app.captureScreen('object-event-code');
   await editor.closeSheet('Close');
   await app.tapButton('Event options');
   await app.captureScreen('object-event-menu');
   await editor.closeSheet('Close');
-  await page
+  await editor.list
     .getByRole('button', { name: /^Options for/ })
     .first()
     .tap();
@@ -108,6 +114,17 @@ test('marked actions', async ({ page, app }) => {
   await openSampleObject(page, app, 'fox', buildFox([{ kind: 'create', actions }]));
   await app.tapButton('Hide the palette');
   await app.captureScreen('object-marked-actions');
+});
+
+test('long names and deep nesting', async ({ page, app }) => {
+  const name = 'the_fox_with_an_unusually_long_name_that_fills_a_whole_line';
+  let action = buildAction('createInstance', { object: name });
+  for (let depth = 0; depth < 5; depth++)
+    action = buildAction('repeatActions', {}, { children: [action] });
+  const events = [{ kind: 'collision', param: name, actions: [action] }];
+  await openSampleObject(page, app, name, buildObject({ id: name, events }));
+  await app.tapButton('Hide the palette');
+  await app.captureScreen('object-long-names');
 });
 
 test('an inherited event', async ({ page, app }) => {

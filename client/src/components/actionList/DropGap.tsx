@@ -1,10 +1,11 @@
-import { type Action, getActionDefinition } from '@spritefold/core';
+import { type Action, getActionDefinition, MAX_ACTION_NESTING_DEPTH } from '@spritefold/core';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { CORNER_RADIUS, createThemedStyles, getTint, SCREEN_PADDING, useColors } from '../../theme';
 import { getGroupColor } from '../actionAppearance';
 import { useDragController } from '../actionDrag';
+import { GuideLines } from './GuideLines';
 import { CARD_HEIGHT, getCardLeft, ROW_SPACING } from './listMetrics';
 
 interface DropGapProps {
@@ -22,13 +23,16 @@ export function DropGap({ action }: DropGapProps) {
     return {
       opacity: gap ? 1 : 0,
       zIndex: gap?.coversRow ? 1 : 0,
-      left: getCardLeft(gap?.depth ?? 0),
       transform: [{ translateY: gap?.top ?? 0 }],
     };
   });
+  const indentStyle = useAnimatedStyle(() => ({ width: getCardLeft(slot.get()?.depth ?? 0) }));
 
   return (
     <Animated.View testID="drop-gap" style={[styles.gap, positionStyle]}>
+      <Animated.View style={[styles.indent, indentStyle]}>
+        <GuideLines depth={MAX_ACTION_NESTING_DEPTH} />
+      </Animated.View>
       <View style={[styles.outline, { borderColor: color, backgroundColor: getTint(color) }]} />
     </Animated.View>
   );
@@ -37,13 +41,18 @@ export function DropGap({ action }: DropGapProps) {
 const useStyles = createThemedStyles((colors) => ({
   gap: {
     position: 'absolute',
-    top: ROW_SPACING / 2,
+    top: 0,
+    left: 0,
     right: SCREEN_PADDING,
+    flexDirection: 'row',
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  indent: { overflow: 'hidden' },
   outline: {
+    flex: 1,
     height: CARD_HEIGHT,
+    marginVertical: ROW_SPACING / 2,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: CORNER_RADIUS,

@@ -1,15 +1,12 @@
-import { getActionDefinition } from '@spritefold/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { SCREEN_PADDING, TRANSITION_DURATION_MS, useColors } from '../../theme';
-import { getGroupColor } from '../actionAppearance';
+import { SCREEN_PADDING, TRANSITION_DURATION_MS } from '../../theme';
 import { useDragController } from '../actionDrag';
+import { GuideLines } from './GuideLines';
 import { getCardLeft, ROW_HEIGHT, ROW_SPACING } from './listMetrics';
 import type { OutlineRow } from './outline';
-
-const GUIDE_WIDTH = 3;
 
 interface PositionedRowProps {
   row: OutlineRow;
@@ -30,7 +27,6 @@ export function PositionedRow({
   onHeightChange,
   children,
 }: PositionedRowProps) {
-  const colors = useColors();
   const { slot } = useDragController();
 
   const positionStyle = useAnimatedStyle(() => {
@@ -52,11 +48,7 @@ export function PositionedRow({
         positionStyle,
       ]}
     >
-      {ancestors.map((block, depth) => {
-        const left = (getCardLeft(depth) + getCardLeft(depth + 1) - GUIDE_WIDTH) / 2;
-        const backgroundColor = colors[getGroupColor(getActionDefinition(block.type).group)];
-        return <View key={block.id} style={[styles.guide, { left, backgroundColor }]} />;
-      })}
+      <GuideLines depth={ancestors.length} />
       {children}
     </Animated.View>
   );
@@ -72,5 +64,4 @@ const styles = StyleSheet.create({
     paddingVertical: ROW_SPACING / 2,
   },
   draggedRow: { opacity: 0 },
-  guide: { position: 'absolute', top: 0, bottom: 0, width: GUIDE_WIDTH },
 });

@@ -30,9 +30,11 @@ export function createDropSlots(
   const tops = gaps.map((gap) => rowOffsets[gap.rowIndex]);
   return gaps.map((gap, index) => {
     const top = tops[index];
-    const firstIndex = tops.indexOf(top);
-    const gapCount = tops.lastIndexOf(top) - firstIndex + 1;
-    const fraction = (index - firstIndex + 0.5) / gapCount;
+    let startIndex = index;
+    let endIndex = index + 1;
+    while (tops[startIndex - 1] === top) startIndex--;
+    while (tops[endIndex] === top) endIndex++;
+    const fraction = (index - startIndex + 0.5) / (endIndex - startIndex);
     return { ...gap, top, anchorY: top + (fraction - 0.5) * ROW_HEIGHT };
   });
 }

@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { clamp, scrollTo, useAnimatedReaction, useFrameCallback } from 'react-native-reanimated';
+import {
+  clamp,
+  scrollTo,
+  useAnimatedReaction,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import {
   type ActiveDrag,
@@ -12,6 +18,8 @@ import { getGrabOffset } from './listMetrics';
 import type { ListScroll } from './useListScroll';
 
 const MILLISECONDS_PER_SECOND = 1000;
+/** Lets a finger cross the bottom edge, on its way from the palette, without scrolling. */
+const EDGE_SCROLL_DELAY_MS = 250;
 
 interface DropTrackingOptions {
   drag: ActiveDrag | undefined;
@@ -51,12 +59,19 @@ export function useDropTracking({
     (nearestSlot) => slot.set(nearestSlot),
   );
 
+  const timeAtEdgeMs = useSharedValue(0);
   const edgeScroller = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const elapsedMs = timeSincePreviousFrame ?? 0;
     const speed = getEdgeScrollSpeed(pointer.get().y, viewportHeight);
-    if (!slot.get() || speed === 0) return;
-    const distance = (speed * (timeSincePreviousFrame ?? 0)) / MILLISECONDS_PER_SECOND;
+    const isAtEdge = slot.get() !== undefined && speed !== 0;
+    timeAtEdgeMs.set(isAtEdge ? timeAtEdgeMs.get() + elapsedMs : 0);
+    if (timeAtEdgeMs.get() < EDGE_SCROLL_DELAY_MS) return;
+    const distance = (speed * elapsedMs) / MILLISECONDS_PER_SECOND;
     scrollTo(scrollRef, 0, clamp(scrollOffset.get() + distance, 0, maxScrollOffset), false);
   }, false);
 
-  useEffect(() => edgeScroller.setActive(isDragging), [edgeScroller, isDragging]);
+  useEffect(() => {
+    timeAtEdgeMs.set(0);
+    edgeScroller.setActive(isDragging);
+  }, [edgeScroller, timeAtEdgeMs, isDragging]);
 }

@@ -49,7 +49,7 @@ export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
 
 const styles = StyleSheet.create({
   tabs: { flexGrow: 1, paddingLeft: SPACING.sm },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 3 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
   label: { fontSize: 14 },
   indicator: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: 2, height: 2 },
 });

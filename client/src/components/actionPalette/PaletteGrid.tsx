@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from '../shared';
+import { arrangeColumns } from './arrangeColumns';
 import { type AddActionHandler, PaletteTile } from './PaletteTile';
 
 const TILE_GAP = SPACING.sm;
@@ -25,22 +26,18 @@ export function PaletteGrid({ definitions, maxHeight, onAdd }: PaletteGridProps)
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_PADDING;
 
   const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);
-  const visibleColumnCount =
-    Math.floor(fittingColumnCount - PARTIAL_COLUMN_FRACTION) + PARTIAL_COLUMN_FRACTION;
+  const wholeColumnCount = Math.max(1, Math.floor(fittingColumnCount - PARTIAL_COLUMN_FRACTION));
   const size = {
-    width: Math.floor(availableWidth / visibleColumnCount) - TILE_GAP,
+    width: Math.floor(availableWidth / (wholeColumnCount + PARTIAL_COLUMN_FRACTION)) - TILE_GAP,
     height: TILE_HEIGHT * scale,
   };
   const rowCount = Math.max(1, Math.floor(maxHeight / (size.height + TILE_GAP)));
-  const columns = Array.from({ length: Math.ceil(definitions.length / rowCount) }, (_, index) =>
-    definitions.slice(index * rowCount, (index + 1) * rowCount),
-  );
 
   return (
     <View style={{ height: rowCount * (size.height + TILE_GAP) }}>
       <FlatList
         horizontal
-        data={columns}
+        data={arrangeColumns(definitions, rowCount, wholeColumnCount)}
         keyExtractor={([first]) => first.type}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

@@ -2,7 +2,7 @@ import { describeEvent, findMissingValue, flattenActions } from '@spritefold/cor
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useProject } from '../../stores/useProject';
+import { useProject, useResource } from '../../stores/useProject';
 import { getIconName } from '../actionAppearance';
 import { ResourcePicture } from '../resources';
 import { Chip, Icon } from '../shared';
@@ -24,6 +24,7 @@ export function EventChip({
 }: EventChipProps) {
   const description = useProject(useShallow((project) => describeEvent(project, event)));
   const { label, objectId } = description;
+  const other = useResource('objects', objectId);
   const needsAttention = useProject((project) =>
     flattenActions(event.actions).some(
       (action) =>
@@ -35,14 +36,14 @@ export function EventChip({
   return (
     <View style={owner && styles.inheritedChip}>
       <Chip
-        text={label}
+        text={other?.spriteId ? label.replace(` with ${other.name}`, '') : label}
         label={[label, ...notes].join(', ')}
         icon={getIconName(description)}
         isSelected={isSelected}
         isDashed={owner !== undefined}
         trailing={
           <>
-            {objectId && <ResourcePicture type="objects" id={objectId} height={20} />}
+            {other?.spriteId && <ResourcePicture type="objects" id={other.id} height={20} />}
             {needsAttention && (
               <Icon name="alert-circle" size={16} color={isSelected ? 'background' : 'error'} />
             )}

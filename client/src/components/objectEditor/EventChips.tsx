@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { SCREEN_PADDING, SPACING } from '../../theme';
+import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
 import { Chip } from '../shared';
 import type { ActionProblems } from './actionProblems';
 import { EventChip } from './EventChip';
@@ -16,6 +16,7 @@ interface EventChipsProps {
 }
 
 export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: EventChipsProps) {
+  const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const selectedChipRef = useRef<View>(null);
@@ -34,6 +35,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
   return (
     <View style={styles.row}>
       <Chip text="Event" label="New event" icon="plus" isDashed onPress={onAdd} />
+      {entries.length > 0 && <View style={styles.divider} />}
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -68,7 +70,13 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
-  chips: { flexDirection: 'row', gap: SPACING.sm, paddingRight: SCREEN_PADDING },
-});
+const useStyles = createThemedStyles((colors) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  divider: { width: BORDER_WIDTH, marginLeft: SPACING.sm, backgroundColor: colors.border },
+  chips: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    paddingRight: SCREEN_PADDING,
+  },
+}));

@@ -8,7 +8,6 @@ import {
 } from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
 import { SCREEN_PADDING, SPACING } from '../../theme';
@@ -16,6 +15,7 @@ import { EventPicker } from '../eventPicker';
 import { AppText, IconButton, type MenuItem, MenuSheet } from '../shared';
 import { EventCodeSheet } from './EventCodeSheet';
 import type { EventEntry } from './eventEntries';
+import { explainEvent } from './explainEvent';
 import { useActionClipboard } from './useActionClipboard';
 import type { ActionCommands } from './useActionCommands';
 import { useUndoableEdit } from './useUndoableEdit';
@@ -30,7 +30,8 @@ interface EventToolbarProps {
 /** Says when the selected event runs, and holds the commands that apply to all of it. */
 export function EventToolbar({ object, entry, commands, onSelectEvent }: EventToolbarProps) {
   const { eventKey, event, owner } = entry;
-  const { label, explanation } = useProject(useShallow((project) => describeEvent(project, event)));
+  const label = useProject((project) => describeEvent(project, event).label);
+  const explanation = useProject((project) => explainEvent(project, event));
   const applyEdit = useApplyEdit();
   const applyUndoableEdit = useUndoableEdit();
   const { copiedActions, copyActions } = useActionClipboard();
@@ -118,5 +119,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
     paddingHorizontal: SCREEN_PADDING,
   },
-  explanation: { flex: 1 },
+  explanation: { flex: 1, minWidth: 0 },
 });

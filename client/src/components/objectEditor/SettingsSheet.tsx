@@ -7,8 +7,9 @@ import {
 import { useState } from 'react';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
+import { NewResourceButton } from '../actionForm';
 import { RenameResourceDialog, ResourcePickerRow, UsedByRow } from '../resources';
-import { ListRow, NumberField, RowGroup, Sheet, SwitchRow, Button } from '../shared';
+import { Button, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
 import { VariableList } from '../variables';
 import { InheritedVariables } from './InheritedVariables';
 
@@ -51,6 +52,7 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
           label="Sprite"
           type="sprites"
           noneLabel="No sprite"
+          footer={<NewResourceButton type="sprites" />}
           selectedId={object.spriteId}
           onSelect={(spriteId) => changeObject({ spriteId })}
         />
