@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ScreenBoundary } from '../components/app/ScreenBoundary';
+import { BackgroundEditorScreen } from '../screens/BackgroundEditorScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { CodeEditorScreen } from '../screens/CodeEditorScreen';
@@ -13,6 +14,7 @@ import { ProjectHubScreen } from '../screens/ProjectHubScreen';
 import { ReleaseNotesScreen } from '../screens/ReleaseNotesScreen';
 import { ResourceListScreen } from '../screens/ResourceListScreen';
 import { RoomEditorScreen } from '../screens/RoomEditorScreen';
+import { SpriteEditorScreen } from '../screens/SpriteEditorScreen';
 import { useIsDarkTheme } from '../theme';
 import type { RouteParams } from './routes';
 
@@ -36,6 +38,12 @@ export function RootStack() {
       <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="ProjectHub" component={ProjectHubScreen} />
       <Stack.Screen name="GameSettings" component={GameSettingsScreen} />
+      <Stack.Screen
+        name="SpriteEditor"
+        component={SpriteEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="BackgroundEditor" component={BackgroundEditorScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ResourceList" component={ResourceListScreen} />
       <Stack.Screen

@@ -13,6 +13,7 @@ import { createTutorialStore, type TutorialStore } from '../stores/tutorialStore
 import type { ContentApi } from './content/ContentApi';
 import { HttpContentApi } from './content/HttpContentApi';
 import { ImageCodec } from './images/ImageCodec';
+import { ImageInspector } from './images/ImageInspector';
 import { openStorage, type StorageServices } from './openStorage';
 import { GameExporter } from './packages/GameExporter';
 import { PackageImporter } from './packages/PackageImporter';
@@ -27,6 +28,7 @@ import { TutorialProgressRepository } from './tutorials/TutorialProgressReposito
 /** The services and stores that live as long as the app. */
 export interface AppServices extends StorageServices, ContentStores {
   imageCodec: ImageCodec;
+  imageInspector: ImageInspector;
   imageThumbnails: ImageThumbnails;
   roomThumbnails: RoomThumbnails;
   loadTextPainter: () => Promise<TextPainter>;
@@ -45,6 +47,7 @@ export async function createAppServices(
   const { fileSystem } = platform;
   const storage = await openStorage(platform);
   const imageCodec = new ImageCodec(skia.Skia, fileSystem);
+  const imageInspector = new ImageInspector(fileSystem, imageCodec);
   const thumbnailFiles = new ThumbnailFiles(fileSystem, storage.temporaryFiles);
   const renderRoomPng = createRoomPngRenderer(skia, fileSystem);
   const packageImporter = new PackageImporter(platform, storage, imageCodec);
@@ -56,6 +59,7 @@ export async function createAppServices(
   return {
     ...storage,
     imageCodec,
+    imageInspector,
     imageThumbnails: new ImageThumbnails(fileSystem, thumbnailFiles, imageCodec),
     loadTextPainter: createTextPainterLoader(platform, storage.temporaryFiles),
     roomThumbnails: new RoomThumbnails(thumbnailFiles, renderRoomPng),

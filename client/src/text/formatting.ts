@@ -1,3 +1,4 @@
+import type { Size } from '@spritefold/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -10,6 +11,10 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 export function formatFileSize(sizeBytes: number): string {
   const isUnderMegabyte = sizeBytes < 1024 * 1024;
   return filesize(sizeBytes, { standard: 'jedec', round: isUnderMegabyte ? 0 : 1 });
+}
+
+export function formatSize({ width, height }: Size): string {
+  return `${width} × ${height}`;
 }
 
 /** Returns "just now", "5 minutes ago", "yesterday", "3 Jan" or "28 Dec 2026". */

@@ -1,14 +1,17 @@
 import { getSpriteSize, type ResourceByType, type ResourceType } from '@spritefold/core';
 
-import { capitalizeText, formatCount } from '../../text/formatting';
+import { capitalizeText, formatCount, formatSize } from '../../text/formatting';
 
 const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type]) => string[] } = {
   sprites: (sprite) => {
-    const { width, height } = getSpriteSize(sprite);
-    return [`${width} × ${height}`, formatCount(sprite.frames.length, 'frame')];
+    if (sprite.frames.length === 0) return ['No frames'];
+    return [formatSize(getSpriteSize(sprite)), formatCount(sprite.frames.length, 'frame')];
   },
   sounds: (sound) => [capitalizeText(sound.kind), `${(sound.durationMs / 1000).toFixed(1)} s`],
-  backgrounds: (background) => [background.tile ? 'Tiled' : 'Stretched'],
+  backgrounds: ({ tile, fitsHeight }) => {
+    if (!tile) return ['Stretched'];
+    return [fitsHeight ? 'Fitted to height' : 'Tiled'];
+  },
   objects: (object) => [
     formatCount(object.events.length, 'event'),
     ...(object.solid ? ['Solid'] : []),

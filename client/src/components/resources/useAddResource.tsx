@@ -4,6 +4,7 @@ import {
   createRoom,
   createScript,
   findResource,
+  generateId,
   getUniqueResourceName,
   type ResourceByType,
   type ResourceType,
@@ -14,6 +15,7 @@ import { type ReactNode, useState } from 'react';
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
+import { useImageImport } from '../imageImport';
 import { ResourcePickerSheet } from './ResourcePickerSheet';
 import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
 
@@ -28,6 +30,7 @@ export function useAddResource(): ResourceAdder {
   const getProject = useProjectGetter();
   const applyEdit = useApplyEdit();
   const { openResource } = useEditorNavigation();
+  const { chooseSource, importerElement } = useImageImport();
   const [pendingType, setPendingType] = useState<ResourceType>();
 
   function addAndOpen<Type extends ResourceType>(type: Type, resource: ResourceByType[Type]): void {
@@ -57,6 +60,8 @@ export function useAddResource(): ResourceAdder {
     const capacityError = validateResourceCapacity(project, type);
     if (capacityError) {
       showError(`No room for another ${RESOURCE_TYPE_INFO[type].noun}`, capacityError);
+    } else if (type === 'sprites' || type === 'backgrounds') {
+      chooseSource(`New ${RESOURCE_TYPE_INFO[type].noun}`, { type, id: generateId() });
     } else if (type === 'rooms') {
       addRoom();
     } else if (type === 'scripts') {
@@ -69,15 +74,18 @@ export function useAddResource(): ResourceAdder {
   }
 
   const adderElement = (
-    <ResourcePickerSheet
-      isOpen={pendingType === 'objects'}
-      title="New object"
-      subtitle="Choose how it looks. You can change this later."
-      type="sprites"
-      noneLabel="No sprite"
-      onSelect={addObject}
-      onClose={() => setPendingType(undefined)}
-    />
+    <>
+      <ResourcePickerSheet
+        isOpen={pendingType === 'objects'}
+        title="New object"
+        subtitle="Choose how it looks. You can change this later."
+        type="sprites"
+        noneLabel="No sprite"
+        onSelect={addObject}
+        onClose={() => setPendingType(undefined)}
+      />
+      {importerElement}
+    </>
   );
 
   return { startAdding, adderElement };

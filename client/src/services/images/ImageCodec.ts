@@ -1,47 +1,127 @@
-import { FilterMode, MipmapMode, type Skia, type SkImage } from '@shopify/react-native-skia';
-import type { Size } from '@spritefold/core';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  type SkAnimatedImage,
+  type SkData,
+  type Skia,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import type { Rectangle, Size } from '@spritefold/core';
 
 import type { FileSystem } from '../../platform';
+import type { PixelBuffer } from './opaquePixels';
 
-/** Decodes and resizes images on the CPU. The caller disposes each image that it receives. */
+const ENCODED_FORMATS = { png: ImageFormat.PNG, jpg: ImageFormat.JPEG };
+const JPEG_QUALITY = 90;
+
+export type ImageExtension = keyof typeof ENCODED_FORMATS;
+
+function getBounds(image: SkImage): Rectangle {
+  return { x: 0, y: 0, width: image.width(), height: image.height() };
+}
+
+/** Decodes and encodes images on the CPU. The caller disposes each image that it receives. */
 export class ImageCodec {
   constructor(
     private readonly skia: typeof Skia,
     private readonly fileSystem: FileSystem,
   ) {}
 
-  /** Resolves to undefined if the file is not an image that Skia can decode. */
-  async loadImage(path: string): Promise<SkImage | undefined> {
-    // On a phone, `fromURI` never settles for a missing file.
-    if (!(await this.fileSystem.hasEntry(path))) return undefined;
-    const data = await this.skia.Data.fromURI(await this.fileSystem.getFileUrl(path));
+  /** Resolves to undefined if the file is not an image. It accepts truncated pixel data. */
+  loadImage(path: string): Promise<SkImage | undefined> {
+    return this.decodeFile(path, (data) => this.skia.Image.MakeImageFromEncoded(data));
+  }
+
+  /** A still image has one frame. Resolves to undefined unless the whole first frame decodes. */
+  loadAnimation(path: string): Promise<SkAnimatedImage | undefined> {
+    return this.decodeFile(path, (data) =>
+      this.skia.AnimatedImage.MakeAnimatedImageFromEncoded(data),
+    );
+  }
+
+  /** Resolves to undefined if the file is not an image. A phone decodes only the header. */
+  async measureImage(path: string): Promise<Size | undefined> {
+    const image = await this.loadImage(path);
+    const size = image && { width: image.width(), height: image.height() };
+    image?.dispose();
+    return size;
+  }
+
+  /** Passes the image at `path` to `task`, and disposes of it when `task` settles. */
+  async runWithImage<Result>(
+    path: string,
+    task: (image: SkImage) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const image = await this.loadImage(path);
+    if (!image) throw new Error(`cannot decode image ${path}`);
     try {
-      return this.skia.Image.MakeImageFromEncoded(data) ?? undefined;
+      return await task(image);
     } finally {
-      data.dispose();
+      image.dispose();
     }
   }
 
-  /** Returns `image` as a PNG of `size`. Enlarging keeps pixels sharp; reducing averages them. */
-  encodeResized(image: SkImage, { width, height }: Size): Uint8Array {
+  loadPixels(path: string): Promise<PixelBuffer> {
+    return this.runWithImage(path, (image) => {
+      const size = { width: image.width(), height: image.height() };
+      const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+      const data = image.readPixels(0, 0, { ...size, ...format });
+      if (!data) throw new Error(`cannot read the pixels of ${path}`);
+      return { ...size, data };
+    });
+  }
+
+  /** Returns `image` as a file of `size`. Enlarging keeps pixels sharp; reducing averages them. */
+  encodeResized(image: SkImage, size: Size, extension: ImageExtension = 'png'): Uint8Array {
+    return this.encodeRegion(image, getBounds(image), size, extension);
+  }
+
+  /** Returns `region` of `image` as a PNG file. */
+  encodeCropped(image: SkImage, region: Rectangle): Uint8Array {
+    return this.encodeRegion(image, region, region, 'png');
+  }
+
+  private encodeRegion(
+    image: SkImage,
+    region: Rectangle,
+    { width, height }: Size,
+    extension: ImageExtension,
+  ): Uint8Array {
     const surface = this.skia.Surface.Make(width, height);
     if (!surface) throw new Error(`cannot allocate a ${width}x${height} surface`);
-    const isEnlarged = width >= image.width();
+    const isReduced = width < region.width || height < region.height;
     surface
       .getCanvas()
       .drawImageRectOptions(
         image,
-        { x: 0, y: 0, width: image.width(), height: image.height() },
+        region,
         { x: 0, y: 0, width, height },
-        isEnlarged ? FilterMode.Nearest : FilterMode.Linear,
-        isEnlarged ? MipmapMode.None : MipmapMode.Linear,
+        isReduced ? FilterMode.Linear : FilterMode.Nearest,
+        isReduced ? MipmapMode.Linear : MipmapMode.None,
       );
-    const resizedImage = surface.makeImageSnapshot();
+    const snapshot = surface.makeImageSnapshot();
     try {
-      return resizedImage.encodeToBytes();
+      return snapshot.encodeToBytes(ENCODED_FORMATS[extension], JPEG_QUALITY);
     } finally {
-      resizedImage.dispose();
+      snapshot.dispose();
       surface.dispose();
+    }
+  }
+
+  private async decodeFile<Decoded>(
+    path: string,
+    decodeData: (data: SkData) => Decoded | null,
+  ): Promise<Decoded | undefined> {
+    // On a phone, `fromURI` never settles for a missing file.
+    if (!(await this.fileSystem.hasEntry(path))) return undefined;
+    const data = await this.skia.Data.fromURI(await this.fileSystem.getFileUrl(path));
+    try {
+      return decodeData(data) ?? undefined;
+    } finally {
+      data.dispose();
     }
   }
 }

@@ -57,10 +57,13 @@ export class ProjectFiles {
   /** Removes every media file that is not in `referencedUris`. */
   async removeUnreferencedMedia(referencedUris: readonly string[]): Promise<void> {
     const retainedUris = new Set(referencedUris);
-    for (const entry of await this.listMedia()) {
-      const fileUri = getMediaUri(entry.name);
-      if (!retainedUris.has(fileUri)) await discardEntry(this.fileSystem, this.getPath(fileUri));
-    }
+    const storedUris = (await this.listMedia()).map((entry) => getMediaUri(entry.name));
+    await this.removeMedia(storedUris.filter((fileUri) => !retainedUris.has(fileUri)));
+  }
+
+  /** Neither the project nor its undo history may refer to `fileUris`. */
+  async removeMedia(fileUris: readonly string[]): Promise<void> {
+    for (const fileUri of fileUris) await discardEntry(this.fileSystem, this.getPath(fileUri));
     this.cachedMediaSize = undefined;
   }
 

@@ -36,15 +36,11 @@ export class ImageThumbnails {
     return url;
   }
 
-  private async createThumbnail(imagePath: string): Promise<string> {
-    const image = await this.imageCodec.loadImage(imagePath);
-    if (!image) throw new Error(`cannot decode image ${imagePath}`);
-    try {
+  private createThumbnail(imagePath: string): Promise<string> {
+    return this.imageCodec.runWithImage(imagePath, (image) => {
       const size = getEnlargedSize({ width: image.width(), height: image.height() });
-      if (!size) return await this.fileSystem.getFileUrl(imagePath);
-      return await this.thumbnailFiles.storePng(this.imageCodec.encodeResized(image, size));
-    } finally {
-      image.dispose();
-    }
+      if (!size) return this.fileSystem.getFileUrl(imagePath);
+      return this.thumbnailFiles.storePng(this.imageCodec.encodeResized(image, size));
+    });
   }
 }

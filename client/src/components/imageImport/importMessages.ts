@@ -1,0 +1,53 @@
+import {
+  describeValidationError,
+  ValidationError,
+  type ValidationErrorCode,
+} from '@spritefold/core';
+
+import type { ImageFault, Inspection } from '../../services/images/ImageInspector';
+import type { DialogRequest } from '../../stores/feedbackStore';
+import { formatCount } from '../../text/formatting';
+
+export const PHOTO_ACCESS_DIALOG: DialogRequest = {
+  icon: 'image-lock-outline',
+  title: 'Allow access to your photos',
+  message:
+    'Spritefold isn’t allowed to open your photo library. Turn on access in Settings, or use the starter library.',
+  cancelLabel: 'Not now',
+  confirmLabel: 'Open settings',
+};
+
+function describeLimit(code: ValidationErrorCode): string {
+  return describeValidationError(new ValidationError(code, code));
+}
+
+export const IMAGE_SIZE_LIMIT_MESSAGE = describeLimit('imageTooLarge');
+
+const FAULT_MESSAGES: Record<ImageFault, { cause: string; advice: string }> = {
+  damaged: { cause: 'is damaged', advice: 'Save or download it again, then try once more.' },
+  unsupportedFormat: {
+    cause: 'is damaged, or isn’t a picture that Spritefold can read',
+    advice: 'PNG, JPEG, GIF, WebP and BMP pictures work.',
+  },
+  fileTooLarge: { cause: 'is too large', advice: describeLimit('imageFileTooLarge') },
+  tooManyPixels: { cause: 'is too large', advice: IMAGE_SIZE_LIMIT_MESSAGE },
+};
+
+/** Names each rejected file with its cause, then says what to do about them. */
+export function describeRejectedFiles({ sources, rejectedFiles }: Inspection): DialogRequest {
+  const causes = rejectedFiles.map(
+    ({ name, fault }) => `“${name}” ${FAULT_MESSAGES[fault].cause}.`,
+  );
+  const advice = new Set(rejectedFiles.map(({ fault }) => FAULT_MESSAGES[fault].advice));
+  const pickedCount = sources.length + rejectedFiles.length;
+  const isPartial = sources.length > 0;
+  return {
+    icon: 'image-broken-variant',
+    iconColor: isPartial ? 'warning' : 'error',
+    title: isPartial
+      ? `${sources.length} of ${formatCount(pickedCount, 'picture')} added`
+      : 'Nothing was added',
+    message: `${causes.join('\n')}\n\n${[...advice].join(' ')}`,
+    confirmLabel: 'OK',
+  };
+}

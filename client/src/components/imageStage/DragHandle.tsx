@@ -1,0 +1,89 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+
+import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
+import type { Point, StageLayout } from './stageLayout';
+
+const KNOB_SIZE = 22;
+
+interface DragHandleProps {
+  label: string;
+  shape: 'round' | 'square';
+  layout: StageLayout;
+  /** In image pixels, as are the whole-numbered points that the callbacks receive. */
+  point: Point;
+  /** Runs during a drag, and with undefined when the drag ends. */
+  onPreview: (point: Point | undefined) => void;
+  /** Runs once per drag, unless the system cancels it. */
+  onChange: (point: Point) => void;
+}
+
+/** A knob on a stage. Its owner offers fields that do the same without dragging. */
+export function DragHandle({ label, shape, layout, point, onPreview, onChange }: DragHandleProps) {
+  const styles = useStyles();
+  const { scale, stageSize } = layout;
+  // A point that was typed far outside the image stays within reach.
+  const left = clamp(layout.x + point.x * scale, KNOB_SIZE / 2, stageSize.width - KNOB_SIZE / 2);
+  const top = clamp(layout.y + point.y * scale, KNOB_SIZE / 2, stageSize.height - KNOB_SIZE / 2);
+  const startRef = useRef({ left, top });
+
+  function getDraggedPoint({ translationX, translationY }: PanGestureHandlerEventPayload): Point {
+    return {
+      x: Math.round((startRef.current.left + translationX - layout.x) / scale),
+      y: Math.round((startRef.current.top + translationY - layout.y) / scale),
+    };
+  }
+
+  // On the JavaScript thread, since the knob snaps to pixels and the fields follow it.
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onStart(() => {
+      startRef.current = { left, top };
+    })
+    .onUpdate((event) => onPreview(getDraggedPoint(event)))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) onChange(getDraggedPoint(event));
+      onPreview(undefined);
+    });
+
+  return (
+    <GestureDetector gesture={pan}>
+      <View accessible role="img" aria-label={label} style={[styles.target, { left, top }]}>
+        <View style={[styles.knob, styles[shape]]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: {
+    position: 'absolute',
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    margin: -MIN_TARGET_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: { backgroundColor: colors.surface },
+  round: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    borderRadius: KNOB_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+  square: {
+    width: 16,
+    height: 16,
+    borderRadius: 3,
+    borderWidth: 2,
+    borderColor: colors.moveActions,
+  },
+}));

@@ -1,0 +1,38 @@
+import type { Size } from '@spritefold/core';
+import { type ReactNode, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { Card, Checkerboard } from '../shared';
+import { getStageLayout, type StageLayout } from './stageLayout';
+
+interface ImageStageProps {
+  imageSize: Size;
+  padding: number;
+  /** Must give the stage a height. */
+  style: StyleProp<ViewStyle>;
+  children: (layout: StageLayout) => ReactNode;
+}
+
+/** A checkerboard on which `children` lay out an image and its handles. */
+export function ImageStage({ imageSize, padding, style, children }: ImageStageProps) {
+  const [stageSize, setStageSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) setStageSize(layout);
+  }
+
+  return (
+    <Card aria-busy={!stageSize} style={style}>
+      <Checkerboard />
+      <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+        {stageSize && children(getStageLayout(imageSize, stageSize, padding))}
+      </View>
+    </Card>
+  );
+}

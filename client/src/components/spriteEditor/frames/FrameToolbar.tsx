@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, type IconName, Touchable } from '../../shared';
+
+export interface FrameCommand {
+  text: string;
+  /** What a screen reader announces. */
+  label: string;
+  icon: IconName;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+interface FrameToolbarProps {
+  commands: readonly FrameCommand[];
+}
+
+export function FrameToolbar({ commands }: FrameToolbarProps) {
+  return (
+    <View role="toolbar" aria-label="Selected frame" style={styles.toolbar}>
+      {commands.map(({ text, label, icon, isDisabled, onPress }) => (
+        <Touchable
+          key={label}
+          label={label}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.button}
+        >
+          <Icon name={icon} size={20} />
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+            {text}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row' },
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  text: { fontSize: 12 },
+});

@@ -1,0 +1,87 @@
+import { assertFrameCount, catchValidationError, type Sprite } from '@spritefold/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { showError } from '../../../stores/feedbackStore';
+import { SPACING } from '../../../theme';
+import type { ImageImporter } from '../../imageImport';
+import { AddTile, AppText } from '../../shared';
+import { FrameMenu } from './FrameMenu';
+import { FrameStrip } from './FrameStrip';
+import { type FrameCommand, FrameToolbar } from './FrameToolbar';
+import { TILE_GAP, TILE_SIZE } from './stripLayout';
+import { useFrameCommands } from './useFrameCommands';
+
+interface FrameSectionProps {
+  sprite: Sprite;
+  selectedIndex: number;
+  importer: ImageImporter;
+  onSelect: (index: number) => void;
+  onAdd: () => void;
+}
+
+export function FrameSection({
+  sprite,
+  selectedIndex,
+  importer,
+  onSelect,
+  onAdd,
+}: FrameSectionProps) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { commands, applyMove } = useFrameCommands(sprite, selectedIndex, onSelect);
+  const menuCommand: FrameCommand = {
+    text: 'More',
+    label: 'More frame options',
+    icon: 'dots-horizontal',
+    onPress: () => setIsMenuOpen(true),
+  };
+
+  function handleAddPress(): void {
+    const error = catchValidationError(() => assertFrameCount(sprite.frames.length + 1));
+    if (error) showError('No room for another frame', error);
+    else onAdd();
+  }
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          Frames
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {sprite.frames.length > 1 ? 'Hold and drag to reorder' : 'Add more to animate'}
+        </AppText>
+      </View>
+      <View style={styles.tiles}>
+        <FrameStrip
+          sprite={sprite}
+          selectedIndex={selectedIndex}
+          onSelect={onSelect}
+          onMove={applyMove}
+        />
+        <AddTile label="Add frames" width={TILE_SIZE} height={TILE_SIZE} onPress={handleAddPress} />
+      </View>
+      <FrameToolbar commands={[...commands, menuCommand]} />
+      <FrameMenu
+        isOpen={isMenuOpen}
+        sprite={sprite}
+        index={selectedIndex}
+        importer={importer}
+        onMove={applyMove}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+  },
+  tiles: { flexDirection: 'row', gap: TILE_GAP },
+});

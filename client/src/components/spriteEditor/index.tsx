@@ -1,0 +1,95 @@
+import { MAX_ANIMATION_FPS, type Sprite, updateResource } from '@spritefold/core';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useApplyEdit } from '../../stores/useProject';
+import { SPACING } from '../../theme';
+import { useImageImport } from '../imageImport';
+import { UsedByRow } from '../resources';
+import { Button, EmptyState, FormScrollView, RowGroup, SliderRow } from '../shared';
+import { CollisionBoxRow } from './CollisionBoxRow';
+import { FrameSection } from './frames';
+import { OriginFields } from './OriginFields';
+import { SpritePreview } from './SpritePreview';
+
+interface SpriteEditorProps {
+  sprite: Sprite;
+}
+
+export function SpriteEditor({ sprite }: SpriteEditorProps) {
+  const applyEdit = useApplyEdit();
+  const importer = useImageImport();
+  const [isPaused, setIsPaused] = useState(false);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  // Undo can remove the selected frame.
+  const selectedIndex = Math.min(requestedIndex, sprite.frames.length - 1);
+  // What a drag in progress would change.
+  const [draftChanges, setDraftChanges] = useState<Partial<Sprite>>();
+  const draftSprite = { ...sprite, ...draftChanges };
+
+  function updateSprite(changes: Partial<Sprite>, mergeKey?: string): void {
+    applyEdit((project) => updateResource(project, 'sprites', sprite.id, changes), mergeKey);
+  }
+
+  function selectFrame(index: number): void {
+    setRequestedIndex(index);
+    setIsPaused(true);
+  }
+
+  function addFrames(): void {
+    importer.chooseSource('Add frames', { type: 'sprites', id: sprite.id });
+  }
+
+  return (
+    <>
+      {sprite.frames.length === 0 ? (
+        <EmptyState
+          icon="image-plus-outline"
+          title="No frames yet"
+          message="Add one picture for a still sprite, or several for an animation."
+        >
+          <Button label="Add frames" icon="plus" onPress={addFrames} />
+        </EmptyState>
+      ) : (
+        <FormScrollView contentStyle={styles.content}>
+          <SpritePreview
+            sprite={draftSprite}
+            selectedIndex={selectedIndex}
+            isPaused={isPaused}
+            onPause={selectFrame}
+            onResume={() => setIsPaused(false)}
+            onPreview={setDraftChanges}
+            onChange={updateSprite}
+          />
+          <FrameSection
+            sprite={sprite}
+            selectedIndex={selectedIndex}
+            importer={importer}
+            onSelect={selectFrame}
+            onAdd={addFrames}
+          />
+          <RowGroup>
+            <SliderRow
+              label="Frames per second"
+              minimum={0}
+              maximum={MAX_ANIMATION_FPS}
+              value={sprite.animFps}
+              onPreview={(animFps) =>
+                setDraftChanges(animFps === undefined ? undefined : { animFps })
+              }
+              onChange={(animFps) => updateSprite({ animFps })}
+            />
+            <OriginFields sprite={draftSprite} onChange={updateSprite} />
+            <CollisionBoxRow sprite={sprite} onChange={updateSprite} />
+            <UsedByRow resource={sprite} />
+          </RowGroup>
+        </FormScrollView>
+      )}
+      {importer.importerElement}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm },
+});

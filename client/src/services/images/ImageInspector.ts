@@ -1,0 +1,106 @@
+import type { SkAnimatedImage } from '@shopify/react-native-skia';
+import {
+  MAX_FRAME_COUNT,
+  MAX_IMAGE_BYTES,
+  type Size,
+  trackProgress,
+  type TransferOptions,
+} from '@spritefold/core';
+
+import type { FileSystem, PickedFile } from '../../platform';
+import { sortByFileName } from './fileNames';
+import type { ImageCodec } from './ImageCodec';
+import { type ImageFileFormat, readImageContainer } from './imageContainer';
+
+/** Admits a 50-megapixel photo. Decoding more, even to reduce it, can exhaust a phone's memory. */
+export const MAX_DECODED_PIXEL_COUNT = 8192 * 6144;
+
+export type ImageFault = 'unsupportedFormat' | 'damaged' | 'fileTooLarge' | 'tooManyPixels';
+
+/** The size is measured after EXIF rotation. */
+interface ImageDetails extends Size {
+  format: ImageFileFormat;
+  frameCount: number;
+}
+
+export type ImageSource = PickedFile & ImageDetails;
+
+export interface RejectedFile {
+  name: string;
+  fault: ImageFault;
+}
+
+export interface Inspection {
+  /** In the natural order of their names. */
+  sources: ImageSource[];
+  rejectedFiles: RejectedFile[];
+}
+
+/** Decoding blocks the JavaScript thread, so touches and renders get a turn between frames. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Leaves out the last frame, for which -1 also means that an animation does not repeat. */
+async function canDecodeLaterFrames(animation: SkAnimatedImage): Promise<boolean> {
+  for (let index = 1; index < animation.getFrameCount() - 1; index++) {
+    if (animation.decodeNextFrame() < 0) return false;
+    await yieldToEventLoop();
+  }
+  return true;
+}
+
+/** Finds out whether files are whole images that the app can use. */
+export class ImageInspector {
+  constructor(
+    private readonly fileSystem: FileSystem,
+    private readonly imageCodec: ImageCodec,
+  ) {}
+
+  async inspectFiles(
+    files: readonly PickedFile[],
+    options: TransferOptions = {},
+  ): Promise<Inspection> {
+    const inspection: Inspection = { sources: [], rejectedFiles: [] };
+    const countFiles = trackProgress(files.length, options);
+    for (const file of sortByFileName(files)) {
+      const result = await this.inspectFile(file.path);
+      if ('fault' in result) inspection.rejectedFiles.push({ name: file.name, ...result });
+      else inspection.sources.push({ ...file, ...result });
+      countFiles(1);
+    }
+    return inspection;
+  }
+
+  async inspectFile(path: string): Promise<ImageDetails | { fault: ImageFault }> {
+    const sizeBytes = await this.fileSystem.getFileSize(path);
+    if (sizeBytes === 0) return { fault: 'damaged' };
+    if (sizeBytes > MAX_IMAGE_BYTES) return { fault: 'fileTooLarge' };
+
+    const container = await readImageContainer(this.fileSystem, path);
+    if (!container) return { fault: 'unsupportedFormat' };
+    if (container.isTruncated) return { fault: 'damaged' };
+
+    const size = await this.imageCodec.measureImage(path);
+    if (!size) return { fault: 'damaged' };
+    if (size.width * size.height > MAX_DECODED_PIXEL_COUNT) return { fault: 'tooManyPixels' };
+
+    const frameCount = await this.countIntactFrames(path);
+    if (frameCount === undefined) return { fault: 'damaged' };
+    return { ...size, format: container.format, frameCount };
+  }
+
+  /** Resolves to undefined if a frame is damaged. */
+  private async countIntactFrames(path: string): Promise<number | undefined> {
+    const animation = await this.imageCodec.loadAnimation(path);
+    if (!animation) return undefined;
+    try {
+      const frameCount = animation.getFrameCount();
+      // No sprite can take these frames, so the refusal need not wait for them to decode.
+      if (frameCount > MAX_FRAME_COUNT) return frameCount;
+      return (await canDecodeLaterFrames(animation)) ? frameCount : undefined;
+    } finally {
+      animation.dispose();
+    }
+  }
+}
