@@ -169,10 +169,13 @@ export class RoomSession {
 
   private showInitialView(): void {
     const { camera, layout } = this;
-    camera.fitArea(layout.getContentArea());
-    if (camera.zoom >= MIN_INITIAL_ZOOM && camera.zoom < 1) return;
-    camera.zoom = 1;
-    camera.center = getCenter(getStartView(layout.room, camera.viewport));
+    const { width, height } = layout.room;
+    const fittingZoom = Math.min(camera.viewport.width / width, camera.viewport.height / height);
+    if (fittingZoom >= MIN_INITIAL_ZOOM && fittingZoom < 1) {
+      camera.fitArea({ x: 0, y: 0, width, height });
+    } else {
+      camera.center = getCenter(getStartView(layout.room, camera.viewport));
+    }
   }
 
   private getSelectedIds(): string[] {
