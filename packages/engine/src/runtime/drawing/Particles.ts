@@ -12,7 +12,7 @@ const MAX_SIZE = 6;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const REACH_STEP = Math.SQRT2;
 
-export interface BurstOptions {
+interface BurstOptions {
   readonly x: number;
   readonly y: number;
   readonly z: number;

@@ -1,7 +1,6 @@
 import { type Color, type DrawList, WHITE } from '../drawList';
 import { getCosine, getSine } from '../geometry/angles';
 import type { Instance } from '../instances/Instance';
-import { getFrame } from '../Resources';
 import type { Scene3d } from '../scene3d/Scene3d';
 import { toAlpha, toColor } from './paints';
 
@@ -46,9 +45,8 @@ export function drawPlacedImage(
 export function drawInstanceSprite(list: DrawList, instance: Instance): void {
   const { sprite } = instance;
   if (sprite === undefined) return;
-  const { frames, originX, originY } = sprite;
-  const { textureIndex } =
-    frames.length === 1 ? frames[0] : getFrame(sprite, instance.animation.getPosition());
+  const { originX, originY } = sprite;
+  const { textureIndex } = instance.stillFrame ?? sprite.frames[instance.animation.getFrameIndex()];
   if (instance.isTransformed || instance.imageAlpha < 1 || instance.imageBlend !== WHITE) {
     drawPlacedImage(list, textureIndex, originX, originY, instance);
   } else {
@@ -59,6 +57,6 @@ export function drawInstanceSprite(list: DrawList, instance: Instance): void {
 export function addInstanceToScene(scene: Scene3d, instance: Instance): void {
   const { sprite } = instance;
   if (sprite === undefined) return;
-  const frame = getFrame(sprite, instance.animation.getPosition());
+  const frame = instance.stillFrame ?? sprite.frames[instance.animation.getFrameIndex()];
   scene.addInstance(instance, sprite, frame, instance.isSolid);
 }

@@ -7,7 +7,7 @@ import type { Layer } from '../rooms/Layer';
 import type { EventRunner } from './EventRunner';
 
 /** The bits of `Instance.boundaryFlags` that say which sides of the room the box extends past. */
-export const SIDE_FLAGS: Record<RoomSide, number> = {
+const SIDE_FLAGS: Record<RoomSide, number> = {
   left: 0b0001,
   right: 0b0010,
   top: 0b0100,

@@ -1,5 +1,6 @@
 import type { Rectangle } from '@spritefold/core';
 
+import { createOverflowError } from '../script/numbers';
 import { getCosine, getSine } from './angles';
 import type { SpatialGrid } from './SpatialGrid';
 
@@ -85,14 +86,20 @@ export class Box<Owner = unknown> implements Bounds {
     this.sine = sine;
   }
 
-  /** Runs for every moving instance in every tick, so `quantizeCoordinate` is inlined. */
+  /**
+   * Also moves the box within its grid. It runs for every moving instance in every tick, so
+   * `quantizeCoordinate` is inlined.
+   */
   moveTo(x: number, y: number): void {
+    // Cheaper than `Number.isFinite`: only a finite number times 0 is 0.
+    if ((x + y) * 0 !== 0) throw createOverflowError();
     const quantizedX = x + ROUNDING_BIAS - ROUNDING_BIAS;
     const quantizedY = y + ROUNDING_BIAS - ROUNDING_BIAS;
-    this.left = quantizedX + this.offsetLeft;
-    this.top = quantizedY + this.offsetTop;
+    const left = (this.left = quantizedX + this.offsetLeft);
+    const top = (this.top = quantizedY + this.offsetTop);
     this.right = quantizedX + this.offsetRight;
     this.bottom = quantizedY + this.offsetBottom;
+    this.grid?.updateCell(this, left, top);
   }
 
   /** Makes this box test for overlaps as `source` would at `x, y`. It does not copy the offsets. */

@@ -5,6 +5,7 @@ import type { Box } from './Box';
 /** Up to this many boxes share one cell, since scanning them is cheaper than visiting cells. */
 const SINGLE_CELL_CAPACITY = 4;
 const MIN_CELLS_PER_BOX = 4;
+const NO_CELL = -1;
 
 function getNextPowerOfTwo(value: number): number {
   return 2 ** Math.max(0, Math.ceil(Math.log2(value)));
@@ -37,7 +38,7 @@ export class SpatialGrid<Owner> {
     if (++this.boxCount > this.capacity) this.growCells();
     box.grid = this;
     this.includeSize(box);
-    this.linkBox(box, this.getCellIndex(box));
+    this.linkNewBox(box);
   }
 
   remove(box: Box<Owner>): void {
@@ -46,11 +47,13 @@ export class SpatialGrid<Owner> {
     box.grid = box.next = box.previous = undefined;
   }
 
-  /** Call this after `box` has moved. */
-  updateCell(box: Box<Owner>): void {
-    const cellIndex = this.getCellIndex(box);
+  /** Puts `box`, whose top-left corner is `left, top`, in its cell. */
+  updateCell(box: Box<Owner>, left: number, top: number): void {
+    const { cellShift, columnMask } = this;
+    const row = (top >> cellShift) & this.rowMask;
+    const cellIndex = row * (columnMask + 1) + ((left >> cellShift) & columnMask);
     if (cellIndex === box.cellIndex) return;
-    this.unlinkBox(box);
+    if (box.cellIndex !== NO_CELL) this.unlinkBox(box);
     this.linkBox(box, cellIndex);
   }
 
@@ -99,10 +102,9 @@ export class SpatialGrid<Owner> {
     }
   }
 
-  private getCellIndex(box: Box<Owner>): number {
-    const { cellShift, columnMask } = this;
-    const row = (box.top >> cellShift) & this.rowMask;
-    return row * (columnMask + 1) + ((box.left >> cellShift) & columnMask);
+  private linkNewBox(box: Box<Owner>): void {
+    box.cellIndex = NO_CELL;
+    this.updateCell(box, box.left, box.top);
   }
 
   private linkBox(box: Box<Owner>, cellIndex: number): void {
@@ -136,7 +138,7 @@ export class SpatialGrid<Owner> {
     for (let box of oldCells) {
       while (box !== undefined) {
         const { next } = box;
-        this.linkBox(box, this.getCellIndex(box));
+        this.linkNewBox(box);
         box = next;
       }
     }

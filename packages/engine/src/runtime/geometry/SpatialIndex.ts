@@ -22,12 +22,11 @@ export class SpatialIndex<Owner> {
 
   constructor(private readonly extent: Size) {}
 
-  /** Adds `box`, or updates it after a change of shape. To move or remove it, use `box.grid`. */
+  /** Adds `box`, or updates it after a change of shape. To remove it, use `box.grid`. */
   insert(box: Box<Owner>): void {
     const grid = this.getGrid(getCellShift(box));
     if (box.grid === grid) {
       grid.includeSize(box);
-      grid.updateCell(box);
       return;
     }
     box.grid?.remove(box);

@@ -1,6 +1,6 @@
 import type { DrawOrder } from '../drawing/DrawOrder';
 import { type Color, WHITE } from '../drawList';
-import type { SpriteDefinition } from '../GameDefinition';
+import type { FrameDefinition, SpriteDefinition } from '../GameDefinition';
 import { getCosine, getDirection, getSine, normalizeDegrees } from '../geometry/angles';
 import { Box } from '../geometry/Box';
 import { NO_RESOURCE } from '../handles';
@@ -50,6 +50,8 @@ export class Instance {
   spriteIndex = NO_RESOURCE;
   /** Undefined if there is no sprite, or if it has no frames. */
   sprite: SpriteDefinition | undefined = undefined;
+  /** The only frame of a sprite that has one. */
+  stillFrame: FrameDefinition | undefined = undefined;
   maskIndex = NO_RESOURCE;
   imageXScale = 1;
   imageYScale = 1;
@@ -156,6 +158,7 @@ export class Instance {
     if (spriteIndex === this.spriteIndex) return;
     this.spriteIndex = spriteIndex;
     this.sprite = this.group.layer.resources.findSprite(spriteIndex);
+    this.stillFrame = this.sprite?.frames.length === 1 ? this.sprite.frames[0] : undefined;
     this.animation.setSprite(this.sprite);
     this.markShapeChanged();
   }

@@ -1,7 +1,6 @@
 import type { Bounds } from '../geometry/Box';
 import { SpatialIndex } from '../geometry/SpatialIndex';
 import type { Layer } from '../rooms/Layer';
-import { createOverflowError } from '../script/numbers';
 import type { Instance } from './Instance';
 import { InstanceList } from './InstanceList';
 import { updateShape } from './instanceShape';
@@ -107,15 +106,12 @@ export class InstanceGroup {
     let instance = this.firstChanged;
     this.firstChanged = undefined;
     while (instance !== undefined) {
-      const { x, y, box, nextChanged } = instance;
-      // Cheaper than `Number.isFinite`: only a finite number times 0 is 0.
-      if ((x + y) * 0 !== 0) throw createOverflowError();
+      const { box, nextChanged } = instance;
       if (instance.isShapeChanged) {
         updateShape(instance);
         this.indexInstance(instance);
       } else {
-        box.moveTo(x, y);
-        box.grid?.updateCell(box);
+        box.moveTo(instance.x, instance.y);
       }
       instance.isChanged = false;
       instance.nextChanged = undefined;

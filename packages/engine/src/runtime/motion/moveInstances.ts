@@ -30,9 +30,8 @@ function moveNonSolids(group: InstanceGroup, motion: SolidMotion): void {
     }
     const { horizontalSpeed, verticalSpeed } = instance;
     if (horizontalSpeed === 0 && verticalSpeed === 0) continue;
-    instance.x += horizontalSpeed;
-    instance.y += verticalSpeed;
-    instance.markChanged();
+    // The instance is already awake, so moving its box now is cheaper than `markChanged`.
+    instance.box.moveTo((instance.x += horizontalSpeed), (instance.y += verticalSpeed));
   }
 }
 

@@ -20,7 +20,7 @@ export const DEFAULT_STEERING_SETTINGS: SteeringSettings = {
   turnsWhenBlocked: true,
 };
 
-export interface StepRequest {
+interface StepRequest {
   readonly room: Room;
   readonly instance: Instance;
   readonly goal: Point;

@@ -3,10 +3,10 @@ import { type Sweep, sweepBox } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 
 /** Returns the obstacles that overlap `box`. */
-export type OverlapFinder = (box: Box) => readonly Instance[];
+type OverlapFinder = (box: Box) => readonly Instance[];
 
 /** A way out of the obstacles that an instance overlaps. */
-export interface Exit {
+interface Exit {
   readonly direction: Point;
   distance: number;
 }

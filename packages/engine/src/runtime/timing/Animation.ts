@@ -30,8 +30,15 @@ export class Animation {
   getPosition(): number {
     if (this.clock.tickCount === this.startTick) return this.startPosition;
     // An enormous speed overflows to a remainder of NaN.
-    const position = this.getUnwrappedPosition() % this.frameCount || 0;
+    const position = roundPosition(this.getRawPosition()) % this.frameCount || 0;
     return position < 0 ? position + this.frameCount : position;
+  }
+
+  /** Returns the whole part of the position, wrapped. It runs for each animated sprite drawn. */
+  getFrameIndex(): number {
+    const position = this.getRawPosition() + 0.5 / FRAME_RESOLUTION;
+    const index = ((position < 0 ? position - 1 : position) | 0) % this.frameCount;
+    return index < 0 ? index + this.frameCount : index;
   }
 
   setPosition(position: number): void {
@@ -68,18 +75,19 @@ export class Animation {
 
   /** Whether the clock's last advance took the position past the last or the first frame. */
   hasWrapped(ticksPerSecond: number): boolean {
-    const position = this.getUnwrappedPosition();
+    const position = roundPosition(this.getRawPosition());
     const previousPosition = roundPosition(position - this.getSpeed(ticksPerSecond));
     const { frameCount } = this;
     return Math.floor(position / frameCount) !== Math.floor(previousPosition / frameCount);
   }
 
-  private getUnwrappedPosition(): number {
+  /** Neither rounded nor wrapped. */
+  private getRawPosition(): number {
     const { clock, speed } = this;
     const advance =
       speed === undefined
         ? (clock.elapsedSeconds - this.startSeconds) * this.animFps
         : (clock.tickCount - this.startTick) * speed;
-    return roundPosition(this.startPosition + advance);
+    return this.startPosition + advance;
   }
 }

@@ -44,9 +44,7 @@ it('finds exactly the pairs that brute force finds, with mixed sizes and after c
         const { change, changed } = entries[box.owner];
         if (change === 'resize') index.insert(setRectangle(box, changed));
         if (change === 'remove') box.grid.remove(box);
-        if (change !== 'move') continue;
-        box.moveTo(changed.x, changed.y);
-        box.grid.updateCell(box);
+        if (change === 'move') box.moveTo(changed.x, changed.y);
       }
       const indexedBoxes = boxes.filter((box) => entries[box.owner].change !== 'remove');
 
