@@ -76,3 +76,15 @@ test('reading an item removes its unread mark', async ({ app }) => {
 
   await expect(app.getButton('Welcome to Spritefold')).toBeVisible();
 });
+
+test('the link of an item opens in the in-app browser', async ({ app, page, contentServerUrl }) => {
+  const link = `${contentServerUrl}/bug-reports/sent`;
+  const item = { id: 'n12', date: '2025-03-02', title: 'Release 1.2', body: 'Text', link };
+  await page.route('**/news', (route) => route.fulfill({ json: [item] }));
+  await fetchNewsOnce(app);
+
+  await app.tapButton('Release 1.2, new');
+  await app.tapButton('Read more');
+
+  await expect(page.getByTitle('Web page').contentFrame().getByText('Thank you')).toBeVisible();
+});

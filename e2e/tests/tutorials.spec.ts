@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
+import { RoomEditorScreen } from '../support/RoomEditorScreen';
 import { TutorialCard } from '../support/TutorialCard';
 
 let card;
@@ -9,10 +10,18 @@ test.beforeEach(({ page, app }) => {
   editor = new ObjectEditorScreen(page, app);
 });
 
-async function addEvent(app, page, eventLabel) {
+/** `buttonNames` lead through the event picker. */
+async function addEvent(app, page, ...buttonNames) {
   await app.tapButton('New event');
-  await page.getByRole('dialog').getByRole('button', { name: eventLabel, exact: true }).tap();
+  for (const name of buttonNames) {
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
+  }
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+async function addAction(app, groupLabel, actionLabel) {
+  await editor.getTab(`${groupLabel} actions`).tap();
+  await app.tapButton(`Add ${actionLabel}`);
 }
 
 test('a step is ticked off by its edit, and no longer after Undo', async ({ app, page }) => {
@@ -36,12 +45,68 @@ test('the current step survives a restart', async ({ app }) => {
   await expect(card.title).toHaveAccessibleName('Step 3 of 11, Try it out');
 });
 
+test('"Your first game" is completed by touch', async ({ app, page }) => {
+  test.slow();
+  const roomEditor = new RoomEditorScreen(page);
+  await card.launchTutorial('first-game');
+
+  await app.tapButton('Take me there');
+  await addEvent(app, page, 'Step');
+  await app.tapButton('Next');
+
+  await addAction(app, 'Move', 'Follow finger');
+  await page.getByRole('radio', { name: 'Left and right' }).tap();
+  await editor.closeSheet();
+  await app.tapButton('Next');
+
+  await card.completePlayStep();
+
+  await app.tapButton('Take me there');
+  await app.tapButton('Add object');
+  await editor.closeSheet('apple');
+  await app.tapButton('Next');
+
+  await app.tapButton('Take me there');
+  await roomEditor.chooseOption('apple');
+  for (const x of [-80, 0, 80]) await roomEditor.tapCanvas(x, -40);
+  await app.tapButton('Next');
+
+  await app.tapButton('Take me there');
+  await addEvent(app, page, 'Create');
+  await addAction(app, 'Move', 'Set motion');
+  await app.getField('Direction').fill('270');
+  await editor.closeSheet();
+  await app.tapButton('Next');
+
+  await addEvent(app, page, 'Outside room');
+  await addAction(app, 'Move', 'Wrap');
+  await editor.closeSheet();
+  await app.tapButton('Next');
+
+  await addEvent(app, page, 'Collision', 'fox');
+  await addAction(app, 'Score', 'Score');
+  await editor.closeSheet();
+  await app.tapButton('Next');
+
+  await addAction(app, 'Main', 'Play sound');
+  await app.tapButton('Sound: Choose…');
+  await app.tapButton('coin');
+  await editor.closeSheet();
+  await app.tapButton('Next');
+
+  await addAction(app, 'Move', 'Jump to start');
+  await app.tapButton('Next');
+
+  await card.completePlayStep();
+
+  await expect(card.title).toHaveAccessibleName('Tutorial complete, done');
+});
+
 test('"From actions to code" is completed by touch', async ({ app, page }) => {
   test.slow();
-  async function completeCodeStep(eventLabel, code) {
-    await addEvent(app, page, eventLabel);
-    await editor.getTab('Code actions').tap();
-    await app.tapButton('Add Code');
+  async function completeCodeStep(eventButtonNames, code) {
+    await addEvent(app, page, ...eventButtonNames);
+    await addAction(app, 'Code', 'Code');
     await app.getField('Code').fill(code);
     await app.tapButton('Back');
     await app.tapButton('Next');
@@ -52,15 +117,15 @@ test('"From actions to code" is completed by touch', async ({ app, page }) => {
   await app.tapButton('View as code');
   await editor.closeSheet('Convert to a Code action');
   await app.tapButton('Next');
-  await completeCodeStep('Create', 'vspeed = 2');
+  await completeCodeStep(['Create'], 'vspeed = 2');
   await card.completePlayStep();
-  await completeCodeStep('Step', 'if (y > room_height) y = 0');
+  await completeCodeStep(['Step'], 'if (y > room_height) y = 0');
   await app.tapButton('Take me there');
   await app.getField('Code').fill('for (var i=-1; i<=1; i++) instance_create(x+i*12, y, laser)');
   await app.tapButton('Back');
   await app.tapButton('Next');
   await app.tapButton('Take me there');
-  await completeCodeStep('Tap anywhere', 'fire()');
+  await completeCodeStep(['Tap anywhere', 'Add event'], 'fire()');
   await card.completePlayStep();
   await app.tapButton('Finish');
 

@@ -1,5 +1,6 @@
 import type { CatalogItem } from '@spritefold/core';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePlatform } from '../../platform/PlatformContext';
@@ -19,10 +20,19 @@ export function Cover({ item, style }: CoverProps) {
   const uri = getCoverUrl(usePlatform().contentUrl, item.id);
   // The disk cache never revalidates, so the key changes when the item is revised.
   const cacheKey = `${uri}#${item.sizeBytes}`;
+  // A successful refresh replaces `item`, which loads a failed picture again.
+  const [failedItem, setFailedItem] = useState<CatalogItem>();
   return (
     <View style={[styles.cover, style]}>
       <Icon name="controller-classic-outline" size={32} color="textSecondary" />
-      <Image source={{ uri, cacheKey }} alt="" style={StyleSheet.absoluteFill} />
+      {item !== failedItem && (
+        <Image
+          source={{ uri, cacheKey }}
+          alt=""
+          onError={() => setFailedItem(item)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
