@@ -20,6 +20,9 @@ import { useScrollAxis } from './useScrollAxis';
 
 const VERTICAL_PADDING = SPACING.sm;
 
+/** How much of the line before the caret stays in view. */
+const PRECEDING_TEXT_WIDTH = 120;
+
 // The input is wider than its longest line, so that neither rounded glyph widths nor a keystroke
 // that has not been rendered yet can wrap that line.
 const WIDTH_SAFETY_FACTOR = 1.05;
@@ -80,7 +83,7 @@ export function CodeArea({
     // Scrolling while a range is selected would fight the finger that drags its handle.
     if (!hasSelection || selection.start !== selection.end) return;
     revealRow(caretTop, caretTop + lineHeight, lineHeight);
-    revealColumn(caretLeft, caretLeft, SPACING.xxl);
+    revealColumn(Math.max(0, caretLeft - PRECEDING_TEXT_WIDTH), caretLeft, SPACING.xxl);
   }, [selection, hasSelection, caretTop, caretLeft, lineHeight, revealRow, revealColumn]);
 
   const inputSize = {

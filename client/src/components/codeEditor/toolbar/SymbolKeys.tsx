@@ -39,5 +39,5 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  divider: { width: BORDER_WIDTH, marginRight: SPACING.xs, backgroundColor: colors.inputBorder },
+  divider: { width: BORDER_WIDTH, marginRight: SPACING.xs, backgroundColor: colors.border },
 }));
