@@ -16,7 +16,7 @@ const SIDE_PADDING_RATIO = 0.25;
 const ASCENT_RATIO = 1.3;
 const DESCENT_RATIO = 0.6;
 
-const SANS_FAMILIES = '"Noto Sans", system-ui, sans-serif';
+const SANS_FAMILIES = '"Noto Sans", "Segoe UI", Roboto, Arial, sans-serif';
 const CSS_FONTS = {
   [Font.Regular]: { weight: 400, families: SANS_FAMILIES },
   [Font.Bold]: { weight: 600, families: SANS_FAMILIES },
