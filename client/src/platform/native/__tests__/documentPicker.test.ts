@@ -62,3 +62,13 @@ it('rejects when the library resolves with a failed copy', async () => {
 
   await expect(pickDocument()).rejects.toThrow('No data');
 });
+
+it('returns an empty file for an empty document that the library cannot copy', async () => {
+  fileSystem.writeFile = jest.fn();
+  nativePicker.pick.mockResolvedValue([{ uri: 'file:///inbox/1', name: 'empty.wav', size: 0 }]);
+  nativePicker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No data' }]);
+
+  const file = await pickDocument();
+
+  expect(fileSystem.writeFile).toHaveBeenCalledWith(file.path, new Uint8Array());
+});

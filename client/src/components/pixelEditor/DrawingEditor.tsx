@@ -1,0 +1,34 @@
+import { useStore } from 'zustand';
+
+import { Workspace } from '../canvas';
+import { DrawingHeader } from './DrawingHeader';
+import { FrameBar } from './FrameBar';
+import { PixelCanvas } from './PixelCanvas';
+import { ToolPanel } from './ToolPanel';
+import { UnavailableFrame } from './UnavailableFrame';
+import { type PixelSessionOptions, usePixelSession } from './usePixelSession';
+import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
+
+export function DrawingEditor(options: PixelSessionOptions) {
+  const session = usePixelSession(options);
+  const frameStatus = useStore(session.store, (state) => state.frameStatus);
+  useSaveBeforeLeaving(session.document);
+
+  return (
+    <>
+      <DrawingHeader session={session} />
+      <FrameBar session={session} />
+      {frameStatus === 'tooLarge' || frameStatus === 'unreadable' ? (
+        <UnavailableFrame status={frameStatus} size={session.getFrameArea()} />
+      ) : (
+        <>
+          <Workspace
+            canvas={<PixelCanvas session={session} />}
+            onResize={(size) => session.setViewport(size)}
+          />
+          <ToolPanel toolStore={session.toolStore} />
+        </>
+      )}
+    </>
+  );
+}

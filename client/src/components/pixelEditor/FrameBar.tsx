@@ -1,0 +1,66 @@
+import { addFrames, type FrameRef, MAX_FRAME_COUNT } from '@spritefold/core';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { PixelSession } from '../../editing/pixels/PixelSession';
+import { useApplyEdit, useResource } from '../../stores/useProject';
+import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
+import { IconButton } from '../shared';
+import { FrameTabs } from './FrameTabs';
+
+const NO_FRAMES: readonly FrameRef[] = [];
+
+interface FrameBarProps {
+  session: PixelSession;
+}
+
+export function FrameBar({ session }: FrameBarProps) {
+  const { document } = session;
+  const styles = useStyles();
+  const applyEdit = useApplyEdit();
+  const frames = useResource('sprites', document.spriteId)?.frames ?? NO_FRAMES;
+  const { frameIndex, frameStatus, isFitted } = useStore(session.store);
+
+  function duplicateFrame(): void {
+    const copies = document.getFrames().slice(frameIndex, frameIndex + 1);
+    const isAdded =
+      copies.length > 0 &&
+      applyEdit((project) => addFrames(project, document.spriteId, copies, frameIndex + 1));
+    if (isAdded) void session.selectFrame(frameIndex + 1);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <FrameTabs
+        frames={frames}
+        hasBlankFrame={frames.length < MAX_FRAME_COUNT}
+        selectedIndex={frameIndex}
+        onSelect={(index) => session.selectFrame(index)}
+      />
+      <IconButton
+        icon="content-copy"
+        label="Duplicate frame"
+        isDisabled={frameIndex >= frames.length}
+        onPress={() => document.saveStrokes(duplicateFrame)}
+      />
+      <IconButton
+        icon={isFitted ? 'magnify-plus-outline' : 'fit-to-screen-outline'}
+        label={isFitted ? 'Zoom in' : 'Show the whole frame'}
+        isDisabled={frameStatus === 'tooLarge' || frameStatus === 'unreadable'}
+        onPress={() => (isFitted ? session.zoomIn() : session.fitFrame())}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingRight: SCREEN_PADDING,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomColor: colors.border,
+  },
+}));

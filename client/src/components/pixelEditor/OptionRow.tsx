@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+
+import type { ToolOptions } from '../../editing/pixels/toolStore';
+import { createThemedStyles } from '../../theme';
+import { PanelButton } from './PanelButton';
+
+const BRUSHES = [
+  { brushSize: 1, tipPoints: 4 },
+  { brushSize: 2, tipPoints: 7 },
+  { brushSize: 4, tipPoints: 11 },
+  { brushSize: 8, tipPoints: 16 },
+];
+
+const SWITCHES = [
+  {
+    option: 'isMirroredX',
+    caption: 'Mirror',
+    label: 'Mirror left and right',
+    icon: 'flip-horizontal',
+  },
+  {
+    option: 'isMirroredY',
+    caption: 'Mirror',
+    label: 'Mirror top and bottom',
+    icon: 'flip-vertical',
+  },
+  { option: 'hasOnionSkin', caption: 'Onion', label: 'Onion skin', icon: 'layers-outline' },
+] as const;
+
+interface OptionRowProps {
+  options: ToolOptions;
+  onChange: (options: Partial<ToolOptions>) => void;
+}
+
+export function OptionRow({ options, onChange }: OptionRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label="Brush size" style={[styles.row, styles.brushes]}>
+        {BRUSHES.map(({ brushSize, tipPoints }) => {
+          const isChecked = brushSize === options.brushSize;
+          return (
+            <PanelButton
+              key={brushSize}
+              role="radio"
+              caption={`${brushSize} px`}
+              label={`${brushSize} px brush`}
+              isChecked={isChecked}
+              onPress={() => onChange({ brushSize })}
+            >
+              <View style={styles.tipArea}>
+                <View
+                  style={[
+                    styles.tip,
+                    isChecked && styles.checkedTip,
+                    { width: tipPoints, height: tipPoints },
+                  ]}
+                />
+              </View>
+            </PanelButton>
+          );
+        })}
+      </View>
+      {SWITCHES.map(({ option, ...buttonProps }) => (
+        <PanelButton
+          key={option}
+          role="switch"
+          {...buttonProps}
+          isChecked={options[option]}
+          onPress={() => onChange({ [option]: !options[option] })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  brushes: { flex: BRUSHES.length },
+  tipArea: { height: 22, justifyContent: 'center' },
+  tip: { backgroundColor: colors.textSecondary },
+  checkedTip: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,2 @@
+export * from './soundKinds';
+export * from './useSoundImport';

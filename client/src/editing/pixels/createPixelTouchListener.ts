@@ -1,0 +1,86 @@
+import type { Point } from '../geometry';
+import type { TouchListener } from '../TouchRecognizer';
+import { convertToPixel, findColorAt } from './pixelColors';
+import type { PixelSession, TouchPreview } from './PixelSession';
+import { Stroke } from './Stroke';
+import { DRAWING_TOOLS, type DrawingTool } from './tools';
+
+/** A touch with one tool. It has no effect unless it is committed. Points are frame pixels. */
+interface ToolTouch {
+  moveFinger(point: Point): TouchPreview;
+  commitTouch(): void;
+}
+
+function startPicking(session: PixelSession): ToolTouch {
+  let color: string | undefined;
+  return {
+    moveFinger(point) {
+      const bitmap = session.findCurrentBitmap();
+      color = bitmap && findColorAt(bitmap, point);
+      return { target: { point, color } };
+    },
+    commitTouch() {
+      if (color !== undefined) session.toolStore.getState().chooseColor(color);
+    },
+  };
+}
+
+function startDrawing(session: PixelSession, tool: DrawingTool, start: Point): ToolTouch {
+  const { frameIndex } = session.store.getState();
+  const { color, brushSize, isMirroredX, isMirroredY, addPaletteColor } =
+    session.toolStore.getState();
+  const brush = { pixel: convertToPixel(color), size: brushSize, isMirroredX, isMirroredY };
+  const stroke = new Stroke(tool, brush, start);
+  return {
+    moveFinger(point) {
+      stroke.addPoint(point);
+      // A previewed fill would flash across the frame at the start of every pinch.
+      return tool === DRAWING_TOOLS.fill ? { target: { point, color } } : { stroke };
+    },
+    commitTouch() {
+      session.document.addStroke(frameIndex, stroke);
+      addPaletteColor(color);
+    },
+  };
+}
+
+/** Routes one finger to the chosen tool, and two fingers to the camera. */
+export function createPixelTouchListener(session: PixelSession): TouchListener {
+  let touch: ToolTouch | undefined;
+
+  function convertToFramePoint(viewportPoint: Point): Point {
+    const { x, y } = session.camera.convertToContent(viewportPoint);
+    return { x: Math.floor(x), y: Math.floor(y) };
+  }
+
+  function moveFinger(viewportPoint: Point): void {
+    if (touch) session.setPreview(touch.moveFinger(convertToFramePoint(viewportPoint)));
+  }
+
+  function commitTouch(): void {
+    touch?.commitTouch();
+  }
+
+  function discardTouch(): void {
+    touch = undefined;
+    session.setPreview({});
+  }
+
+  return {
+    onPress(point) {
+      const { toolName } = session.toolStore.getState();
+      touch =
+        toolName === 'picker'
+          ? startPicking(session)
+          : startDrawing(session, DRAWING_TOOLS[toolName], convertToFramePoint(point));
+      moveFinger(point);
+    },
+    onDragMove: (_from, to) => moveFinger(to),
+    onTap: commitTouch,
+    onLongPress: commitTouch,
+    onDragEnd: commitTouch,
+    onPinch: (from, to, zoomFactor) => session.moveCamera(from, to, zoomFactor),
+    onCancel: discardTouch,
+    onIdle: discardTouch,
+  };
+}
