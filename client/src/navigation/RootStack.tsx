@@ -9,11 +9,13 @@ import { GameSettingsScreen } from '../screens/GameSettingsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { NewsArticleScreen } from '../screens/NewsArticleScreen';
 import { ObjectEditorScreen } from '../screens/ObjectEditorScreen';
+import { PixelEditorScreen } from '../screens/PixelEditorScreen';
 import { getPlayScreenOptions, PlayScreen } from '../screens/PlayScreen';
 import { ProjectHubScreen } from '../screens/ProjectHubScreen';
 import { ReleaseNotesScreen } from '../screens/ReleaseNotesScreen';
 import { ResourceListScreen } from '../screens/ResourceListScreen';
 import { RoomEditorScreen } from '../screens/RoomEditorScreen';
+import { SoundEditorScreen } from '../screens/SoundEditorScreen';
 import { SpriteEditorScreen } from '../screens/SpriteEditorScreen';
 import { useIsDarkTheme } from '../theme';
 import type { RouteParams } from './routes';
@@ -56,6 +58,12 @@ export function RootStack() {
         component={RoomEditorScreen}
         options={{ gestureEnabled: false }}
       />
+      <Stack.Screen
+        name="PixelEditor"
+        component={PixelEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="SoundEditor" component={SoundEditorScreen} />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />
       <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />
     </Stack.Navigator>

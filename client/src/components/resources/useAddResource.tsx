@@ -3,6 +3,7 @@ import {
   createObject,
   createRoom,
   createScript,
+  createSound,
   findResource,
   generateId,
   getUniqueResourceName,
@@ -13,9 +14,11 @@ import {
 import { type ReactNode, useState } from 'react';
 
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
+import type { ImportedSound } from '../../services/sounds/SoundImporter';
 import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import { useImageImport } from '../imageImport';
+import { useSoundImport } from '../soundImport';
 import { ResourcePickerSheet } from './ResourcePickerSheet';
 import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
 
@@ -31,6 +34,7 @@ export function useAddResource(): ResourceAdder {
   const applyEdit = useApplyEdit();
   const { openResource } = useEditorNavigation();
   const { chooseSource, importerElement } = useImageImport();
+  const soundImport = useSoundImport('New sound', addSound);
   const [pendingType, setPendingType] = useState<ResourceType>();
 
   function addAndOpen<Type extends ResourceType>(type: Type, resource: ResourceByType[Type]): void {
@@ -42,6 +46,11 @@ export function useAddResource(): ResourceAdder {
     const sprite = findResource(getProject(), 'sprites', spriteId);
     const name = getUniqueResourceName(getProject(), 'objects', sprite?.name);
     addAndOpen('objects', createObject(sprite ? { name, spriteId } : { name }));
+  }
+
+  function addSound(sound: ImportedSound): void {
+    const name = getUniqueResourceName(getProject(), 'sounds', sound.name);
+    addAndOpen('sounds', createSound({ ...sound, name }));
   }
 
   function addRoom(): void {
@@ -62,6 +71,8 @@ export function useAddResource(): ResourceAdder {
       showError(`No room for another ${RESOURCE_TYPE_INFO[type].noun}`, capacityError);
     } else if (type === 'sprites' || type === 'backgrounds') {
       chooseSource(`New ${RESOURCE_TYPE_INFO[type].noun}`, { type, id: generateId() });
+    } else if (type === 'sounds') {
+      soundImport.openSheet('sources');
     } else if (type === 'rooms') {
       addRoom();
     } else if (type === 'scripts') {
@@ -85,6 +96,7 @@ export function useAddResource(): ResourceAdder {
         onClose={() => setPendingType(undefined)}
       />
       {importerElement}
+      {soundImport.sheetsElement}
     </>
   );
 
