@@ -1,4 +1,9 @@
-import { findTutorialCheckLocation, type Project, type TutorialCheck } from '@spritefold/core';
+import {
+  findTutorialCheckLocation,
+  type Project,
+  type ProjectLocation,
+  type TutorialCheck,
+} from '@spritefold/core';
 
 import { getLocationRoute, type Route } from '../../navigation/locationRoutes';
 
@@ -16,6 +21,16 @@ function getEditorKey(route: Route): string {
   }
 }
 
+function isEditingCodeOfEvent(route: Route, location: ProjectLocation | undefined): boolean {
+  if (route.name !== 'CodeEditor' || location?.kind !== 'event') return false;
+  const codeLocation = route.params.location;
+  return (
+    codeLocation.kind === 'action' &&
+    codeLocation.objectId === location.objectId &&
+    codeLocation.eventKey === location.eventKey
+  );
+}
+
 /** Returns the screen on which the learner meets `check`; undefined if that is `currentRoute`. */
 export function findStepRoute(
   project: Project,
@@ -26,6 +41,9 @@ export function findStepRoute(
     return { name: 'Play', params: { orientation: project.settings.orientation } };
   }
   const location = findTutorialCheckLocation(project, check);
+  if (check.kind === 'eventHasCode' && isEditingCodeOfEvent(currentRoute, location)) {
+    return undefined;
+  }
   const route: Route = location
     ? getLocationRoute(project, location)
     : { name: 'ProjectHub', params: undefined };
