@@ -50,7 +50,7 @@ export async function createAppServices(
   const imageInspector = new ImageInspector(fileSystem, imageCodec);
   const thumbnailFiles = new ThumbnailFiles(fileSystem, storage.temporaryFiles);
   const renderRoomPng = createRoomPngRenderer(skia, fileSystem);
-  const packageImporter = new PackageImporter(platform, storage, imageCodec);
+  const packageImporter = new PackageImporter(platform, storage, imageInspector);
   const projectListStore = createProjectListStore(
     storage,
     new SummaryUpdater(storage, fileSystem, renderRoomPng),

@@ -13,7 +13,7 @@ import {
 } from '@spritefold/core';
 
 import type { PlatformServices } from '../../platform';
-import type { ImageCodec } from '../images/ImageCodec';
+import type { ImageInspector } from '../images/ImageInspector';
 import type { StorageServices } from '../openStorage';
 import { createDeviceFile } from './deviceFiles';
 
@@ -31,7 +31,7 @@ export class PackageImporter {
   constructor(
     private readonly platform: Pick<PlatformServices, 'fileSystem' | 'audioDevice'>,
     private readonly storage: StorageServices,
-    private readonly imageCodec: ImageCodec,
+    private readonly imageInspector: ImageInspector,
   ) {}
 
   /**
@@ -79,11 +79,8 @@ export class PackageImporter {
   }
 
   private async measureImage(path: string): Promise<Size | undefined> {
-    const image = await this.imageCodec.loadImage(path);
-    if (!image) return undefined;
-    const size = { width: image.width(), height: image.height() };
-    image.dispose();
-    return size;
+    const result = await this.imageInspector.inspectFile(path);
+    return 'fault' in result ? undefined : result;
   }
 
   private async isSoundPlayable(path: string): Promise<boolean> {

@@ -75,6 +75,7 @@ it('reports progress that rises to 1', async () => {
 
 it.each([
   ['a damaged image', 'invalidMedia', { 'media/sprite1.png': Buffer.from('not an image') }],
+  ['a truncated image', 'invalidMedia', { 'media/sprite1.png': encodeSolidPng().subarray(0, 50) }],
   ['an empty image', 'invalidMedia', { 'media/sprite1.png': Buffer.alloc(0) }],
   ['a damaged sound', 'invalidMedia', { 'media/sound1.wav': Buffer.from('not a sound') }],
   ['a resized frame', 'mismatchedImageSize', { 'media/sprite1.png': encodeSolidPng({ width: 8 }) }],
