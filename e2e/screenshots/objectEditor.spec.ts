@@ -50,6 +50,9 @@ test('an event with nested actions', async ({ page, app, touch }) => {
   await editor.closeSheet('Close');
   await app.tapButton('Object settings');
   await app.captureScreen('object-settings');
+  await app.tapButton('Sprite: fox_idle');
+  await app.captureScreen('object-sprite-picker');
+  await app.tapButton('fox_idle');
   await editor.closeSheet();
   await app.tapButton('Search actions');
   await app.getField('Search actions').fill('sound');

@@ -22,7 +22,7 @@ export interface ActionFieldsProps {
   event: GameEvent;
   action: Action;
   problem?: ActionProblem;
-  onOtherwiseChange: (action: Action, hasOtherwise: boolean) => void;
+  onOtherwiseChange: (hasOtherwise: boolean) => void;
 }
 
 export function ActionFields({
@@ -67,7 +67,7 @@ export function ActionFields({
           label="Otherwise"
           description="Add a second list of actions, for all other times."
           value={action.elseChildren !== undefined}
-          onChange={(hasOtherwise) => onOtherwiseChange(action, hasOtherwise)}
+          onChange={onOtherwiseChange}
         />
       )}
       {definition.supportsAppliesTo && (

@@ -47,7 +47,7 @@ export function ExpressionField({ parameter, form, previewValue, isNarrow }: Exp
         hint={help ?? (isNarrow && unit ? `${capitalizeText(unit)}.` : undefined)}
         error={form.problem?.paramName === name ? form.problem.message : undefined}
         isCode
-        selectTextOnFocus={typeof form.action.params[name] === 'number'}
+        selectTextOnFocus
         // A general expression can hold text in any alphabet.
         keyboardType={kind === 'expression' ? 'default' : EXPRESSION_KEYBOARD_TYPE}
         returnKeyType="done"

@@ -47,7 +47,7 @@ export function ActionList({
     drag,
   );
   const scroll = useListScroll();
-  const { scrollRef, scrollOffset, mountedRange } = scroll;
+  const { scrollRef, scrollOffset, handleScroll, mountedRange } = scroll;
   useDropTracking({ drag, slots, scroll, viewportHeight, contentHeight });
 
   const scrollToAction = useEffectEvent((actionId: string) => {
@@ -92,6 +92,8 @@ export function ActionList({
     >
       <Animated.ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { minHeight: contentHeight }]}
       >

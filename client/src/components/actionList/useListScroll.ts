@@ -3,10 +3,12 @@ import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
   useAnimatedReaction,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -16,6 +18,7 @@ const PAGE_HEIGHT = 480;
 export interface ListScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
+  handleScroll: ScrollHandlerProcessed;
   /** The part of the content whose rows are mounted. */
   mountedRange: { top: number; bottom: number };
 }
@@ -23,7 +26,10 @@ export interface ListScroll {
 // FlatList would unmount the dragged row, and its gesture with it, during a long edge scroll.
 export function useListScroll(): ListScroll {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
   const windowHeight = useWindowDimensions().height;
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -38,5 +44,5 @@ export function useListScroll(): ListScroll {
     top: (pageIndex - 1) * PAGE_HEIGHT,
     bottom: (pageIndex + 2) * PAGE_HEIGHT + windowHeight,
   };
-  return { scrollRef, scrollOffset, mountedRange };
+  return { scrollRef, scrollOffset, handleScroll, mountedRange };
 }

@@ -32,6 +32,7 @@ export function EventOptionsSheet({
         title={`${label} with`}
         subtitle="Choose the other object. Its children count too."
         type="objects"
+        selectedId={trigger.param}
         footer={phaseField}
         onSelect={(objectId) => onConfirm({ ...trigger, param: objectId })}
       />

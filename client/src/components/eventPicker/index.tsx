@@ -15,18 +15,22 @@ interface EventPickerProps {
   subtitle: string;
   /** The events that the object has. */
   events: readonly EventTrigger[];
+  /** The event that is being changed. Its options are preselected. */
+  currentTrigger?: EventTrigger;
   onSelect: (trigger: EventTrigger) => void;
   onClose: () => void;
 }
 
 /** Asks for a kind of event, then for its options if it has any. */
-export function EventPicker({ events, onSelect, ...sheetProps }: EventPickerProps) {
+export function EventPicker({ events, currentTrigger, onSelect, ...sheetProps }: EventPickerProps) {
   const [draft, setDraft] = useState<{ trigger: EventTrigger; isOpen: boolean }>();
 
   function selectKind(kind: EventKind): void {
     sheetProps.onClose();
     if (hasEventOptions(kind)) {
-      setDraft({ trigger: createDefaultTrigger(kind, events), isOpen: true });
+      const trigger =
+        currentTrigger?.kind === kind ? currentTrigger : createDefaultTrigger(kind, events);
+      setDraft({ trigger, isOpen: true });
     } else {
       onSelect({ kind });
     }

@@ -1,4 +1,4 @@
-import { type Action, flattenActions, type GameEvent, type GameObject } from '@spritefold/core';
+import { flattenActions, type GameEvent, type GameObject } from '@spritefold/core';
 
 import { showDialog } from '../../stores/feedbackStore';
 import { useApplyEdit } from '../../stores/useProject';
@@ -36,10 +36,10 @@ export function ActionSheets({ object, event, selection, problems, commands }: A
   const action = findAction(event.actions, selection.action.id) ?? selection.action;
   const closeSheet = () => commands.setSelection({ action });
 
-  async function changeOtherwise(condition: Action, hasOtherwise: boolean): Promise<void> {
-    const actionCount = flattenActions(condition.elseChildren ?? []).length;
+  async function changeOtherwise(hasOtherwise: boolean): Promise<void> {
+    const actionCount = flattenActions(action.elseChildren ?? []).length;
     if (actionCount > 0 && !(await confirmOtherwiseRemoval(actionCount))) return;
-    applyEdit((project) => setOtherwiseBranch(project, object.id, condition, hasOtherwise));
+    applyEdit((project) => setOtherwiseBranch(project, object.id, action, hasOtherwise));
   }
 
   return (
@@ -50,7 +50,7 @@ export function ActionSheets({ object, event, selection, problems, commands }: A
         event={event}
         action={action}
         problem={problems.get(action.id)}
-        onOtherwiseChange={changeOtherwise}
+        onOtherwiseChange={(hasOtherwise) => void changeOtherwise(hasOtherwise)}
         onMoveToEvent={commands.moveToEvent}
         onOpenMenu={commands.openMenu}
         onClose={closeSheet}

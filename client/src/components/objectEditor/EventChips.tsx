@@ -25,7 +25,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
   function centerSelectedChip(): void {
     if (!contentRef.current) return;
     selectedChipRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
-      const x = Math.max(0, left + (width - viewportWidthRef.current) / 2);
+      const x = Math.max(0, left - Math.max(SPACING.sm, (viewportWidthRef.current - width) / 2));
       scrollViewRef.current?.scrollTo({ x });
     });
   }

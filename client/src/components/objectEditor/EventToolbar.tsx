@@ -105,6 +105,7 @@ export function EventToolbar({ object, entry, commands, onSelectEvent }: EventTo
         title="Change event"
         subtitle="The actions stay as they are."
         events={object.events}
+        currentTrigger={event}
         onSelect={changeTrigger}
         onClose={closeSheet}
       />

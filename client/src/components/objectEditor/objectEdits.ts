@@ -99,7 +99,12 @@ export function insertActions(
   destination: ActionDestination,
   actions: readonly Action[],
 ): Project {
-  let result = ensureEvent(project, objectId, destination.trigger);
+  const { trigger } = destination;
+  // A new Draw event would otherwise start with a second Draw self.
+  if (actions[0].type === 'drawSelf' && !findEvent(project, objectId, trigger))
+    return addEvent(project, objectId, trigger, [...actions]);
+
+  let result = ensureEvent(project, objectId, trigger);
   const position = resolvePosition(result, objectId, destination);
   actions.forEach((action, offset) => {
     result = insertAction(

@@ -76,17 +76,20 @@ export function useActionCommands(
     const scrollToAction = (action: Action) => setScrollRequest({ actionId: action.id });
 
     function openAction(action: Action): void {
-      if (action.type !== 'runCode') return setSelection({ action, openSheet: 'form' });
+      if (action.type !== 'runCode') {
+        setSelection({ action, openSheet: 'form' });
+        return;
+      }
       const eventKey = getEventKey(getTrigger(action));
       openLocation({ kind: 'action', objectId, eventKey, actionId: action.id, paramName: 'code' });
     }
 
     function insertAndReveal(actions: readonly Action[], position?: ListPosition): boolean {
-      const destination = {
-        trigger: getTrigger(actions[0]),
-        // A new event may start with actions of its own, which a dropped action must follow.
-        ...((kind && position) ?? { parent: insertionBranch }),
-      };
+      const trigger = getTrigger(actions[0]);
+      // A new event may start with actions of its own, which a dropped action must follow.
+      const isNewEvent = kind === undefined;
+      const destination =
+        position && !isNewEvent ? { trigger, ...position } : { trigger, parent: insertionBranch };
       scrollToAction(actions[0]);
       return applyEdit((project) => insertActions(project, objectId, destination, actions));
     }

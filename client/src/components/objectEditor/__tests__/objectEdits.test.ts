@@ -64,6 +64,16 @@ describe('insertActions', () => {
     expect(getStepActions(result)).toEqual([first, second, third]);
   });
 
+  it('does not repeat Draw self in a Draw event that it adds', () => {
+    const action = buildAction('drawSelf');
+
+    const result = insertActions(buildStepProject([]), 'hero', { trigger: { kind: 'draw' } }, [
+      action,
+    ]);
+
+    expect(result.objects[0].events[1].actions).toEqual([action]);
+  });
+
   it('appends to the branch when there is no index', () => {
     const loop = buildAction('repeatActions', {}, { id: 'loop', children: [first] });
 
