@@ -2,6 +2,7 @@ import type { Background, Project, Room, Size } from '@spritefold/core';
 import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spritefold/engine';
 import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LazyTextures } from '../../rendering/LazyTextures';
 import { useProject, useProjectFiles } from '../../stores/useProject';
@@ -35,7 +36,7 @@ export function BackgroundPreview({ background }: BackgroundPreviewProps) {
   const { width, height } = room.viewSize ?? room;
   const scale = usePreviewScale({ width, height });
   const fileUris = useMemo(() => [fileUri], [fileUri]);
-  const [isPaused, setIsPaused] = useState(false);
+  const [isPaused, setIsPaused] = useState(useReducedMotion());
   const scrollRef = useRef({ x: 0, y: 0 });
   const isScrolling = hSpeed !== 0 || vSpeed !== 0;
 

@@ -26,7 +26,7 @@ export function SpeedRow({ label, directions, speed, onPreview, onChange }: Spee
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{label}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {speed === 0 ? 'Not moving' : `Pixels ${direction} each tick`}
+            {speed === 0 ? 'Not moving' : `Moves ${direction}, in pixels a tick`}
           </AppText>
         </View>
         <NumberField

@@ -8,7 +8,7 @@ import { CONTROL_HEIGHT, SCREEN_PADDING, SPACING } from '../../theme';
 import { Banner, Button, FormScrollView } from '../shared';
 import { GridFields } from './GridFields';
 import { GridPreview } from './GridPreview';
-import { guessGridSettings } from './sheetGrid';
+import { guessGridSettings } from './guessGridSettings';
 import { planSlices } from './slicePlan';
 
 interface SlicerFormProps {

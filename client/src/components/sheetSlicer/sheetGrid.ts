@@ -1,11 +1,6 @@
 import type { Rectangle, Size } from '@spritefold/core';
 
-import {
-  hasOpaquePixel,
-  isColumnEmpty,
-  isRowEmpty,
-  type PixelBuffer,
-} from '../../services/images/opaquePixels';
+import { hasOpaquePixel, type PixelBuffer } from '../../services/images/opaquePixels';
 
 export type GridUnit = 'count' | 'pixels';
 
@@ -85,31 +80,4 @@ export function listCells(pixels: PixelBuffer, settings: GridSettings): SheetCel
     const isSkipped = isInOtherRow || (skipsEmptyCells && !hasOpaquePixel(pixels, region));
     return { ...region, isSkipped };
   });
-}
-
-/** Counts the runs of lines that empty lines separate; 1 unless that count divides `length`. */
-function countFigures(length: number, isLineEmpty: (position: number) => boolean): number {
-  const emptyFlags = Array.from({ length }, (_, position) => isLineEmpty(position));
-  const runCount = emptyFlags.filter(
-    (isEmpty, position) => !isEmpty && (position === 0 || emptyFlags[position - 1]),
-  ).length;
-  return length % runCount === 0 ? runCount : 1;
-}
-
-/** Guesses from the transparent gaps between figures, or else assumes a strip of squares. */
-export function guessGridSettings(pixels: PixelBuffer): GridSettings {
-  const { width, height } = pixels;
-  const settings: GridSettings = {
-    unit: 'count',
-    horizontal: countFigures(width, (x) => isColumnEmpty(pixels, x)),
-    vertical: countFigures(height, (y) => isRowEmpty(pixels, y)),
-    margin: 0,
-    spacing: 0,
-    skipsEmptyCells: true,
-  };
-  const squareLength = Math.min(width / settings.horizontal, height / settings.vertical);
-  if (settings.horizontal === 1 && width % squareLength === 0) {
-    return { ...settings, horizontal: width / squareLength };
-  }
-  return settings;
 }

@@ -1,6 +1,7 @@
 import { MAX_ANIMATION_FPS, type Sprite, updateResource } from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useApplyEdit } from '../../stores/useProject';
 import { SPACING } from '../../theme';
@@ -19,7 +20,7 @@ interface SpriteEditorProps {
 export function SpriteEditor({ sprite }: SpriteEditorProps) {
   const applyEdit = useApplyEdit();
   const importer = useImageImport();
-  const [isPaused, setIsPaused] = useState(false);
+  const [isPaused, setIsPaused] = useState(useReducedMotion());
   const [requestedIndex, setRequestedIndex] = useState(0);
   // Undo can remove the selected frame.
   const selectedIndex = Math.min(requestedIndex, sprite.frames.length - 1);
@@ -37,6 +38,8 @@ export function SpriteEditor({ sprite }: SpriteEditorProps) {
   }
 
   function addFrames(): void {
+    // Selects the first new frame once it exists, which scrolls it into view.
+    setRequestedIndex(sprite.frames.length);
     importer.chooseSource('Add frames', { type: 'sprites', id: sprite.id });
   }
 

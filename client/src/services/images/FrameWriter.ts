@@ -22,13 +22,9 @@ export class FrameWriter {
     private readonly countFrames: (frameCount: number) => void,
   ) {}
 
-  /** Stores a still image, or the first frame of an animation. */
-  writeStill({ path, format }: ImageSource, size: Size): Promise<void> {
+  /** Stores the first `frameCount` frames of `source` at `size`. */
+  async writeFrames({ path, format }: ImageSource, size: Size, frameCount: number): Promise<void> {
     const extension = format === 'jpeg' ? 'jpg' : 'png';
-    return this.imageCodec.runWithImage(path, (image) => this.writeResized(image, size, extension));
-  }
-
-  async writeAnimation({ path, frameCount }: ImageSource, size: Size): Promise<void> {
     const animation = await this.imageCodec.loadAnimation(path);
     if (!animation) throw new Error(`cannot decode animation ${path}`);
     try {
@@ -38,8 +34,8 @@ export class FrameWriter {
         if (!frame) throw new Error(`cannot decode frame ${index} of ${path}`);
         // It is -1 for the last frame of an animation that does not repeat.
         const durationMs = animation.currentFrameDuration();
-        if (durationMs >= 0) this.durationsMs.push(durationMs);
-        await this.writeResized(frame, size, 'png').finally(() => frame.dispose());
+        if (frameCount > 1 && durationMs >= 0) this.durationsMs.push(durationMs);
+        await this.writeResized(frame, size, extension).finally(() => frame.dispose());
       }
     } finally {
       animation.dispose();

@@ -35,7 +35,10 @@ export class ImageCodec {
     return this.decodeFile(path, (data) => this.skia.Image.MakeImageFromEncoded(data));
   }
 
-  /** A still image has one frame. Resolves to undefined unless the whole first frame decodes. */
+  /**
+   * Resolves to undefined unless the whole first frame decodes. A still image has one frame. Frames
+   * have premultiplied alpha on every platform, so reducing them leaves no dark fringe.
+   */
   loadAnimation(path: string): Promise<SkAnimatedImage | undefined> {
     return this.decodeFile(path, (data) =>
       this.skia.AnimatedImage.MakeAnimatedImageFromEncoded(data),

@@ -1,7 +1,9 @@
 import {
   assertFrameCount,
+  assertImageSize,
   CancellationError,
   createStageOptions,
+  MAX_IMAGE_SIZE,
   type Project,
   type Rectangle,
   throwIfCancelled,
@@ -66,6 +68,8 @@ export class ImageImport {
     const inspection = await this.inspectFiles([file]);
     const source = inspection.sources.at(0);
     if (!source) return inspection;
+    // A long strip may exceed the size limit, which is for frames, but not the limit's pixel count.
+    if (source.width * source.height > MAX_IMAGE_SIZE ** 2) assertImageSize(source);
 
     const cells = await this.prompts.chooseCells({
       ...file,
@@ -96,8 +100,7 @@ export class ImageImport {
       const writer = this.createWriter(batch, frameCount);
       for (const source of sources) {
         const size = acceptedOffer ? getReducedSize(source, acceptedOffer) : source;
-        if (this.countUsedFrames(source) > 1) await writer.writeAnimation(source, size);
-        else await writer.writeStill(source, size);
+        await writer.writeFrames(source, size, this.countUsedFrames(source));
       }
       return writer.getResult(suggestResourceName(sources));
     });

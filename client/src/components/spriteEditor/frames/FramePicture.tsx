@@ -6,7 +6,7 @@ import { MediaPicture } from '../../resources';
 import { Checkerboard } from '../../shared';
 import { TILE_SIZE } from './stripLayout';
 
-const PICTURE_SIZE = TILE_SIZE - 2 * SPACING.sm;
+const PICTURE_SIZE = TILE_SIZE - SPACING.md;
 
 export interface FramePictureProps {
   frame: FrameRef;

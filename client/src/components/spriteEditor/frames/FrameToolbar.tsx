@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { CORNER_RADIUS, createThemedStyles } from '../../../theme';
 import { AppText, Icon, type IconName, Touchable } from '../../shared';
 
 export interface FrameCommand {
@@ -16,6 +17,7 @@ interface FrameToolbarProps {
 }
 
 export function FrameToolbar({ commands }: FrameToolbarProps) {
+  const styles = useStyles();
   return (
     <View role="toolbar" aria-label="Selected frame" style={styles.toolbar}>
       {commands.map(({ text, label, icon, isDisabled, onPress }) => (
@@ -36,8 +38,13 @@ export function FrameToolbar({ commands }: FrameToolbarProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row' },
+const useStyles = createThemedStyles((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    paddingVertical: 2,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.surfaceVariant,
+  },
   button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   text: { fontSize: 12 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { FrameRef } from '@spritefold/core';
 
-export const TILE_SIZE = 72;
+export const TILE_SIZE = 64;
 export const TILE_GAP = 8;
 /** The distance between the left edges of neighbouring tiles. */
 export const TILE_STRIDE = TILE_SIZE + TILE_GAP;

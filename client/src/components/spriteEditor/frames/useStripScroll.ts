@@ -35,6 +35,8 @@ export function useStripScroll(
   const scrollOffset = useScrollOffset(scrollRef);
   const isMotionReduced = useReducedMotion();
   const [pageIndex, setPageIndex] = useState(0);
+  const contentWidth = frameCount * TILE_STRIDE - TILE_GAP;
+  const maxScrollOffset = Math.max(0, contentWidth - viewportWidth);
 
   useAnimatedReaction(
     () => Math.floor(scrollOffset.get() / (PAGE_TILE_COUNT * TILE_STRIDE)),
@@ -47,10 +49,9 @@ export function useStripScroll(
     if (viewportWidth === 0) return;
     const tileLeft = selectedIndex * TILE_STRIDE;
     const x = clamp(scrollOffset.get(), tileLeft + TILE_SIZE - viewportWidth, tileLeft);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedIndex, viewportWidth, isMotionReduced, scrollOffset, scrollRef]);
+    scrollRef.current?.scrollTo({ x: Math.min(x, maxScrollOffset), animated: !isMotionReduced });
+  }, [selectedIndex, viewportWidth, maxScrollOffset, isMotionReduced, scrollOffset, scrollRef]);
 
-  const contentWidth = frameCount * TILE_STRIDE - TILE_GAP;
   const startIndex = (pageIndex - 1) * PAGE_TILE_COUNT;
   const endIndex = (pageIndex + 2) * PAGE_TILE_COUNT + viewportWidth / TILE_STRIDE;
   return {
@@ -58,7 +59,7 @@ export function useStripScroll(
     scrollOffset,
     viewportWidth,
     contentWidth,
-    maxScrollOffset: Math.max(0, contentWidth - viewportWidth),
+    maxScrollOffset,
     isTileMounted: (index) => index >= startIndex && index < endIndex,
   };
 }

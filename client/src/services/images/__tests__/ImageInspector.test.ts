@@ -1,0 +1,81 @@
+import { MAX_IMAGE_BYTES } from '@spritefold/core';
+
+import { convertToAnimatedWebp, convertToJpeg, encodeGif } from '../../../../test/imageFiles';
+import { encodePng } from '../../../../test/mediaFiles';
+import { prepareImageImport } from '../../../../test/prepareImageImport';
+
+const PNG = encodePng(64, 64, (x, y) => [(x * y * 7) % 256, (x * 31) % 256, (y * 17) % 256, 255]);
+const GIF_COLORS = [
+  [255, 0, 0],
+  [0, 255, 0],
+  [0, 0, 255],
+  [0, 0, 0],
+];
+const FILES = [
+  { format: 'png', frameCount: 1, bytes: PNG },
+  { format: 'jpeg', frameCount: 1, bytes: convertToJpeg(PNG) },
+  { format: 'gif', frameCount: 4, bytes: encodeGif(GIF_COLORS) },
+  { format: 'webp', frameCount: 3, bytes: convertToAnimatedWebp([PNG, PNG, PNG], 64, 100) },
+];
+
+describe('ImageInspector', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await prepareImageImport();
+  });
+
+  async function inspectBytes(bytes) {
+    const [file] = await context.pickFiles({ 'picture.jpg': bytes });
+    return context.services.imageInspector.inspectFile(file.path);
+  }
+
+  it.each(FILES)('recognizes $format by its content', async ({ bytes, ...details }) => {
+    expect(await inspectBytes(bytes)).toMatchObject(details);
+  });
+
+  it.each(FILES)('reports $format that is cut in half as damaged', async ({ bytes }) => {
+    expect(await inspectBytes(bytes.subarray(0, bytes.length / 2))).toEqual({ fault: 'damaged' });
+  });
+
+  it.each(FILES)(
+    'accepts $format with extra bytes after its end',
+    async ({ bytes, ...details }) => {
+      expect(await inspectBytes(Buffer.concat([bytes, Buffer.alloc(20)]))).toMatchObject(details);
+    },
+  );
+
+  it('reports a PNG whose pixel data is overwritten as damaged', async () => {
+    const bytes = Buffer.from(PNG).fill(0xff, 100, PNG.length - 100);
+
+    expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
+  });
+
+  it('reports an empty file as damaged', async () => {
+    expect(await inspectBytes(Buffer.alloc(0))).toEqual({ fault: 'damaged' });
+  });
+
+  it('reports HEIC as an unsupported format', async () => {
+    const bytes = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+
+    expect(await inspectBytes(bytes)).toEqual({ fault: 'unsupportedFormat' });
+  });
+
+  it.each([
+    [MAX_IMAGE_BYTES, undefined],
+    [MAX_IMAGE_BYTES + 1, 'fileTooLarge'],
+  ])('gives a file of %i bytes the fault %s', async (sizeBytes, expectedFault) => {
+    jest.spyOn(context.platform.fileSystem, 'getFileSize').mockResolvedValue(sizeBytes);
+
+    expect((await inspectBytes(PNG)).fault).toBe(expectedFault);
+  });
+
+  it.each([
+    [8192, 6144, undefined],
+    [8192, 6145, 'tooManyPixels'],
+  ])('gives an image of %i × %i pixels the fault %s', async (width, height, expectedFault) => {
+    jest.spyOn(context.services.imageCodec, 'measureImage').mockResolvedValue({ width, height });
+
+    expect((await inspectBytes(PNG)).fault).toBe(expectedFault);
+  });
+});
