@@ -36,6 +36,9 @@ export function Slider({
   const [thumbTravel, setThumbTravel] = useState(0);
   const dragOffset = useSharedValue<number | undefined>(undefined);
   const valueOffset = clamp((value - minimum) / (maximum - minimum), 0, 1) * thumbTravel;
+  // A range that has negative values fills outward from zero.
+  const fillOrigin =
+    minimum < 0 ? (-minimum / (maximum - minimum)) * thumbTravel + THUMB_SIZE / 2 : 0;
 
   function snapValue(rawValue: number): number {
     // toFixed removes the binary rounding error of fractional steps.
@@ -71,9 +74,10 @@ export function Slider({
     .maxDistance(DRAG_THRESHOLD)
     .onEnd(({ x }, isCompleted) => scheduleOnRN(finishGesture, x, isCompleted));
 
-  const fillStyle = useAnimatedStyle(() => ({
-    width: (dragOffset.get() ?? valueOffset) + THUMB_SIZE / 2,
-  }));
+  const fillStyle = useAnimatedStyle(() => {
+    const thumbCenter = (dragOffset.get() ?? valueOffset) + THUMB_SIZE / 2;
+    return { left: Math.min(fillOrigin, thumbCenter), width: Math.abs(thumbCenter - fillOrigin) };
+  });
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: dragOffset.get() ?? valueOffset }],
   }));

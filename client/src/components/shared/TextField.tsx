@@ -47,6 +47,7 @@ export function TextField({
   isCode,
   leading,
   trailing,
+  textAlign,
   style,
   onFocus,
   onBlur,
@@ -80,7 +81,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           disableFullscreenUI
-          style={[styles.input, isCode && styles.codeInput]}
+          style={[styles.input, isCode && styles.codeInput, { textAlign }]}
           onFocus={(event) => {
             setIsFocused(true);
             setFocusedField?.(fieldRef.current);
