@@ -1,4 +1,9 @@
-import { getResources, type Project, RESOURCE_TYPES } from '@spritefold/core';
+import {
+  getResources,
+  type Project,
+  RESOURCE_TYPES,
+  type VariableDeclaration,
+} from '@spritefold/core';
 import { type CheckedFunction, ProgramGenerator, type ProjectScope } from '@spritefold/script';
 
 import { createGameDefinition } from '../definition/createGameDefinition';
@@ -22,8 +27,7 @@ export type CompileResult =
 /** Returns every name that a misspelled variable may have been meant to be. */
 function listKnownNames(project: Project, scope: ProjectScope): string[] {
   const namedItems = [
-    ...project.objects.flatMap((object) => object.variables),
-    ...project.settings.globalVariables,
+    ...listDeclarations(project),
     ...RESOURCE_TYPES.flatMap((type) => getResources(project, type)),
     ...[...scope.builtins.values()].filter((builtin) => builtin.kind !== 'function'),
   ];
@@ -31,7 +35,19 @@ function listKnownNames(project: Project, scope: ProjectScope): string[] {
   return [...new Set([...names, ...namedItems.map(({ name }) => name)])];
 }
 
+function listDeclarations(project: Project): VariableDeclaration[] {
+  return [
+    ...project.settings.globalVariables,
+    ...project.objects.flatMap((object) => object.variables),
+    ...project.rooms.flatMap((room) => room.instances.flatMap(({ variables }) => variables ?? [])),
+  ];
+}
+
 function generateSource(project: Project, checked: CheckedProject): string {
+  // Generated code trusts the inferred types, so only code and declarations may set a variable.
+  for (const { name, initialValue } of listDeclarations(project)) {
+    checked.scope.types.addInitialValue(name, initialValue);
+  }
   const generator = new ProgramGenerator(checked.scope, checked.scripts);
   const generateHandlers = (handlers: CheckedFunction[]) =>
     `[${handlers.map((handler) => generator.generateHandler(handler)).join(',\n')}]`;

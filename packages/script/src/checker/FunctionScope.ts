@@ -41,7 +41,7 @@ export class FunctionScope {
   reject(code: CheckProblemCode, range: SourceRange, details?: ProblemDetails): CheckedExpression {
     const site = this.getSite(range);
     this.project.addProblem(code, site, details);
-    return { kind: 'globalVariable', name: '', site };
+    return { kind: 'globalVariable', name: '', variable: {}, site };
   }
 
   /** Records that the name at `range` means `resource`, and returns its handle. */

@@ -11,18 +11,32 @@ export interface ScriptType {
 }
 
 /**
- * Gives each local variable, argument and script result the type of all the values that reach it,
+ * Gives each variable, argument and script result the type of all the values that reach it,
  * so that generated code checks only the operands whose type is unknown.
  */
 export class TypeInference {
   /** True if the project runs scripts through their handles, with arguments that are not seen. */
   hasIndirectCalls = false;
 
+  private readonly variableTypes = new Map<string, TypeVariable>();
   private readonly scriptTypes: ScriptType[] = [];
   private readonly constraints: {
     variable: TypeVariable;
     source: CheckedExpression | StaticType;
   }[] = [];
+
+  /** All instance and global variables of one name share a type. */
+  getVariableType(name: string): TypeVariable {
+    const variable = this.variableTypes.get(name) ?? {};
+    this.variableTypes.set(name, variable);
+    return variable;
+  }
+
+  /** Records a value that a variable gets from outside the code. */
+  addInitialValue(name: string, value: number | string): void {
+    const variable = this.getVariableType(name);
+    variable.type = joinTypes(variable.type, typeof value === 'number' ? 'number' : 'string');
+  }
 
   getScriptType(handle: number): ScriptType {
     // Any script may end without `return`, which gives 0.

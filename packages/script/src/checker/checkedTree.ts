@@ -8,7 +8,7 @@ export type Site = [sourceId: number, start: number, end: number];
 
 export type StaticType = 'number' | 'string' | 'array' | 'unknown';
 
-/** The type of a local variable, or of a script's argument or result. */
+/** The type of a variable, or of a script's argument or result. */
 export interface TypeVariable {
   /** Undefined until `inferTypes` finds a value that it can have. */
   type?: StaticType;
@@ -36,8 +36,8 @@ export type CheckedExpression = { site: Site } &
     | { kind: 'argument'; index: number; variable: TypeVariable }
     | { kind: 'argumentArray' }
     | { kind: 'argumentCount' }
-    | { kind: 'globalVariable'; name: string }
-    | { kind: 'instanceVariable'; name: string; owner: Owner }
+    | { kind: 'globalVariable'; name: string; variable: TypeVariable }
+    | { kind: 'instanceVariable'; name: string; variable: TypeVariable; owner: Owner }
     | {
         kind: 'builtinVariable';
         signature: VariableSignature;

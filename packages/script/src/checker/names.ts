@@ -30,6 +30,12 @@ function resolveArgument(
   return { kind: 'argument', index, variable: scriptType.arguments[index], site };
 }
 
+function resolveGlobalVariable(scope: FunctionScope, identifier: Identifier): CheckedExpression {
+  const { name } = identifier;
+  const variable = scope.project.types.getVariableType(name);
+  return { kind: 'globalVariable', name, variable, site: scope.getSite(identifier) };
+}
+
 /** Resolves a built-in variable or else a creator's variable of `owner`. */
 export function resolveInstanceVariable(
   scope: FunctionScope,
@@ -39,7 +45,8 @@ export function resolveInstanceVariable(
   const site = scope.getSite(identifier);
   const signature = scope.project.builtins.get(identifier.name);
   if (signature?.kind !== 'variable') {
-    return { kind: 'instanceVariable', name: identifier.name, owner, site };
+    const variable = scope.project.types.getVariableType(identifier.name);
+    return { kind: 'instanceVariable', name: identifier.name, variable, owner, site };
   }
   const isShared = signature.scope === 'game';
   return { kind: 'builtinVariable', signature, owner: isShared ? 'self' : owner, site };
@@ -84,7 +91,7 @@ export function resolveName(
 
   const local = scope.findLocal(name, identifier) ?? resolveArgument(scope, identifier);
   if (local) return local;
-  if (project.globalNames.has(name)) return { kind: 'globalVariable', name, site };
+  if (project.globalNames.has(name)) return resolveGlobalVariable(scope, identifier);
 
   const signature = project.builtins.get(name);
   const isBuiltinVariable = signature?.kind === 'variable';
@@ -123,7 +130,7 @@ export function resolveQualifiedName(
 ): CheckedExpression | undefined {
   const { name } = member;
   const site = scope.getSite(member);
-  if (prefix === 'global') return { kind: 'globalVariable', name, site };
+  if (prefix === 'global') return resolveGlobalVariable(scope, member);
   const qualifier = RESOURCE_QUALIFIERS.find((candidate) => candidate === prefix);
   if (qualifier) return resolveResource(scope, qualifier, member);
 

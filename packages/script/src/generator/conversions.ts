@@ -45,12 +45,9 @@ export function generateUnchecked(context: FunctionContext, expression: CheckedE
 export function generateValue(context: FunctionContext, expression: CheckedExpression): string {
   const code = generateUnchecked(context, expression);
   if (!mayBeUnset(expression)) return code;
-  return generateGuard(
-    context,
-    code,
-    (evaluation) => `${evaluation} !== void 0`,
-    (value) => generateRejection(context, expression, value, 'unknown'),
-  );
+  const checkedCode = `(${code} ?? ${generateRejection(context, expression, 'void 0', 'unknown')})`;
+  // On Hermes `||` is faster than `??`, so it goes first where evaluating twice is harmless.
+  return /^[\w.]+$/.test(code) ? `(${code} || ${checkedCode})` : checkedCode;
 }
 
 /** `generateFailure` replaces the usual "wrong type" error. */

@@ -55,8 +55,9 @@ const UNARY_OPERATORS = {
   '~': (value) => Number(~toBigInt(value)),
 };
 
-// Locals have an inferred type and the other variables do not, so both code paths are compared.
-const SETUP = 'var count = 3, word = "b"; size = -2.5; name = "a"; global.zero = 0;';
+// Only `size` and `name` have no inferred type, so both code paths are compared.
+const SETUP =
+  'var count = 3, word = "b"; size = ""; size = -2.5; name = 0; name = "a"; global.zero = 0;';
 const OPERANDS = {
   count: 3,
   word: 'b',

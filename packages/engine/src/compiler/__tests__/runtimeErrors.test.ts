@@ -2,6 +2,8 @@ import { buildAction, buildInstance, buildObject } from '@spritefold/core/test';
 
 import { buildCodeProject, findCodeError, findRuntimeError } from '../../../test/runCode';
 
+const TEXT_DECLARATIONS = [{ name: 'size', initialValue: '4' }];
+
 function findStepError(codes, scripts = {}) {
   const actions = codes.map((code) => buildAction('runCode', { code }));
   const objects = [buildObject({ id: 'fox', events: [{ kind: 'step', actions }] })];
@@ -52,6 +54,22 @@ describe('runtime errors', () => {
       const scripts = { half: 'return argument0 / 2;' };
 
       expect(findCodeError(`half(4); ${call}`, { scripts }).code).toBe('wrongType');
+    },
+  );
+
+  it.each([
+    ['its object', { variables: TEXT_DECLARATIONS }, {}],
+    [
+      'its placement',
+      { variables: [{ name: 'size', initialValue: 4 }] },
+      { variables: TEXT_DECLARATIONS },
+    ],
+  ])(
+    'checks a variable that gets text from %s and numbers from code',
+    (_name, object, instance) => {
+      const fields = { objects: [buildObject(object)], instances: [buildInstance(instance)] };
+
+      expect(findCodeError('size = 1; a = object1.size * 2;', fields).code).toBe('wrongType');
     },
   );
 
