@@ -1,4 +1,5 @@
-import { Box } from '../geometry/Box';
+import type { Game } from '../Game';
+import { Box, ROUNDING_BIAS } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import { ALL_INSTANCES, FIRST_INSTANCE_ID } from '../handles';
 import type { Instance } from '../instances/Instance';
@@ -96,4 +97,39 @@ export function findOverlapsAt(
 ): Instance[] {
   const count = countOverlapsAt(room, self, x, y, target);
   return count === 0 ? [] : room.queryBuffer.slice(0, count);
+}
+
+/**
+ * Whether `countOverlapsAt` would be above 0. This is `place_meeting`, the query that scripts make
+ * most, so it has a short path for the usual case: an object, and boxes that are not rotated.
+ */
+export function isOverlappingAt(
+  { room }: Game,
+  self: Instance,
+  x: number,
+  y: number,
+  handle: number,
+): boolean {
+  const groups = room.instances.groupsByObject[handle];
+  const box = self.isShapeChanged ? self.getBox() : self.box;
+  if (!groups || !box.isAxisAligned) return countOverlapsAt(room, self, x, y, handle) > 0;
+
+  const quantizedX = x + ROUNDING_BIAS - ROUNDING_BIAS;
+  const quantizedY = y + ROUNDING_BIAS - ROUNDING_BIAS;
+  const left = quantizedX + box.offsetLeft;
+  const top = quantizedY + box.offsetTop;
+  const right = quantizedX + box.offsetRight;
+  const bottom = quantizedY + box.offsetBottom;
+  const buffer = room.queryBuffer;
+  for (let groupIndex = groups.length - 1; groupIndex >= 0; groupIndex--) {
+    for (let grid = groups[groupIndex].getSpatialIndex().firstGrid; grid; grid = grid.nextGrid) {
+      const count = grid.collectOwners(left, top, right, bottom, buffer, 0);
+      for (let index = 0; index < count; index++) {
+        const other = buffer[index];
+        if (other === self) continue;
+        return other.box.isAxisAligned || countOverlapsAt(room, self, x, y, handle) > 0;
+      }
+    }
+  }
+  return false;
 }

@@ -19,7 +19,7 @@ export interface Point {
 export const COORDINATE_QUANTUM = 2 ** -20;
 
 /** Adding and then subtracting this rounds a double to a multiple of `COORDINATE_QUANTUM`. */
-const ROUNDING_BIAS = 1.5 * 2 ** 52 * COORDINATE_QUANTUM;
+export const ROUNDING_BIAS = 1.5 * 2 ** 52 * COORDINATE_QUANTUM;
 
 /** Sums of quantized coordinates are exact, so a box that is moved into contact never overlaps. */
 export function quantizeCoordinate(coordinate: number): number {

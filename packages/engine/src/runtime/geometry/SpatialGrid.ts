@@ -32,6 +32,7 @@ export class SpatialGrid<Owner> {
   constructor(
     readonly cellShift: number,
     private readonly extent: Size,
+    readonly nextGrid: SpatialGrid<Owner> | undefined,
   ) {}
 
   add(box: Box<Owner>): void {
@@ -80,26 +81,27 @@ export class SpatialGrid<Owner> {
     const { cells, cellShift, columnMask, rowMask } = this;
     const minX = left - this.maxBoxWidth;
     const minY = top - this.maxBoxHeight;
-    const firstColumn = (minX >> cellShift) & columnMask;
-    const firstRow = (minY >> cellShift) & rowMask;
+    const firstColumn = minX >> cellShift;
+    const firstRow = minY >> cellShift;
     // A range that wraps all the way around visits each column or row once.
-    const lastColumn =
-      (right - minX < columnMask << cellShift ? right >> cellShift : firstColumn - 1) & columnMask;
-    const lastRow =
-      (bottom - minY < rowMask << cellShift ? bottom >> cellShift : firstRow - 1) & rowMask;
+    const columnSpan =
+      right - minX < columnMask << cellShift ? (right >> cellShift) - firstColumn : columnMask;
+    const rowSpan =
+      bottom - minY < rowMask << cellShift ? (bottom >> cellShift) - firstRow : rowMask;
+    const lastColumn = firstColumn + (columnSpan & columnMask);
+    const lastRow = firstRow + (rowSpan & rowMask);
 
-    for (let row = firstRow; ; row = (row + 1) & rowMask) {
-      const rowStart = row * (columnMask + 1);
-      for (let column = firstColumn; ; column = (column + 1) & columnMask) {
-        for (let box = cells[rowStart + column]; box !== undefined; box = box.next) {
+    for (let row = firstRow; row <= lastRow; row++) {
+      const rowStart = (row & rowMask) * (columnMask + 1);
+      for (let column = firstColumn; column <= lastColumn; column++) {
+        for (let box = cells[rowStart + (column & columnMask)]; box; box = box.next) {
           if (box.left < right && box.top < bottom && box.right > left && box.bottom > top) {
             output[count++] = box.owner;
           }
         }
-        if (column === lastColumn) break;
       }
-      if (row === lastRow) return count;
     }
+    return count;
   }
 
   private linkNewBox(box: Box<Owner>): void {

@@ -18,7 +18,8 @@ function getCellShift(box: Box): number {
 
 /** Finds boxes by area. It has a grid per size class, so large boxes do not slow down small ones. */
 export class SpatialIndex<Owner> {
-  private readonly grids: SpatialGrid<Owner>[] = [];
+  /** Head of a linked list, which Hermes walks faster than an array. */
+  firstGrid: SpatialGrid<Owner> | undefined = undefined;
 
   constructor(private readonly extent: Size) {}
 
@@ -34,25 +35,20 @@ export class SpatialIndex<Owner> {
   }
 
   /**
-   * Writes the owner of each box whose bounds overlap `bounds` to `output`, starting at index
+   * Writes the owner of each box whose bounds overlap the given ones to `output`, starting at index
    * `count`. Returns the new count.
    */
-  collectOwners(bounds: Bounds, output: Owner[], count: number): number {
-    const { left, top, right, bottom } = bounds;
-    const { grids } = this;
-    for (let index = grids.length - 1; index >= 0; index--) {
-      count = grids[index].collectOwners(left, top, right, bottom, output, count);
+  collectOwners({ left, top, right, bottom }: Bounds, output: Owner[], count: number): number {
+    for (let grid = this.firstGrid; grid; grid = grid.nextGrid) {
+      count = grid.collectOwners(left, top, right, bottom, output, count);
     }
     return count;
   }
 
   private getGrid(cellShift: number): SpatialGrid<Owner> {
-    const { grids } = this;
-    for (let index = 0; index < grids.length; index++) {
-      if (grids[index].cellShift === cellShift) return grids[index];
+    for (let grid = this.firstGrid; grid; grid = grid.nextGrid) {
+      if (grid.cellShift === cellShift) return grid;
     }
-    const grid = new SpatialGrid<Owner>(cellShift, this.extent);
-    grids.push(grid);
-    return grid;
+    return (this.firstGrid = new SpatialGrid(cellShift, this.extent, this.firstGrid));
   }
 }

@@ -51,6 +51,8 @@ function applyObjectSettings(instance: Instance): void {
  */
 export class InstanceRegistry {
   readonly deactivatedInstances = new Set<Instance>();
+  /** By object index, the groups of that object and its descendants. */
+  readonly groupsByObject: readonly (readonly InstanceGroup[] | undefined)[];
   private readonly instancesById = new Map<number, Instance>();
   private readonly allInstances = createFamily();
   private readonly families: readonly Family[];
@@ -64,6 +66,7 @@ export class InstanceRegistry {
     public nextId: number,
   ) {
     this.families = Array.from({ length: objectCount }, createFamily);
+    this.groupsByObject = this.families.map((family) => family.groups);
   }
 
   /** Returns the first match in creation order. */

@@ -1,4 +1,9 @@
-import { countOverlapsAt, findOverlaps, findOverlapsAt } from '../../collisions/queries';
+import {
+  countOverlapsAt,
+  findOverlaps,
+  findOverlapsAt,
+  isOverlappingAt,
+} from '../../collisions/queries';
 import type { Game } from '../../Game';
 import { type Box, getBoundsDistance } from '../../geometry/Box';
 import {
@@ -51,7 +56,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     name: 'place_meeting',
     parameters: [...POINT, OBJECT],
     returns: 'boolean',
-    call: (game, self, x, y, object) => countOverlapsAt(game.room, self, x, y, object) > 0,
+    call: isOverlappingAt,
     description: 'Whether this instance would overlap an object if it were at a position.',
     example: 'if (place_meeting(x, y + 1, wall)) vspeed = -10;',
   }),

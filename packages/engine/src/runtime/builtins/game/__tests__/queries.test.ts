@@ -105,6 +105,19 @@ describe('a query', () => {
     );
   });
 
+  it('of place_meeting agrees with instance_place, also for rotated and empty boxes', () => {
+    const code = `
+      repeat (200) with (instance_create(random(640), random(360), coin)) {
+        image_xscale = choose(0, 1, -3);
+        image_angle = choose(0, 90, 40);
+      }
+      with (coin) score += place_meeting(x + 9, y, coin) == (instance_place(x + 9, y, coin) != noone);`;
+
+    expect(evaluateInScene(code, 'score', { coin: { spriteId: 'narrow', positions: [] } })).toBe(
+      200,
+    );
+  });
+
   it('of distance_to_object among many instances agrees with a scan', () => {
     const code = `
       repeat (100) with (instance_create(irandom(640), irandom(360), coin)) image_xscale = random(2);
