@@ -1,10 +1,11 @@
 import { getCenter, getDistance, type Point, spanCorners } from './geometry';
 
-/** A finger that moves less than this many points is still a tap or a long press. */
-const DRAG_THRESHOLD = 8;
+const DEFAULT_DRAG_THRESHOLD = 8;
 export const HOLD_DURATION_MS = 500;
 
 export interface TouchListener {
+  /** A finger that moves less than this many points is still a tap or a long press. */
+  readonly dragThreshold?: number;
   /** The first finger has landed. One of the gestures below follows. */
   onPress?(point: Point): void;
   onTap(point: Point): void;
@@ -54,7 +55,8 @@ export class TouchRecognizer {
       return;
     }
     if (this.phase !== 'dragging') {
-      if (getDistance(previousPoint, point) < DRAG_THRESHOLD) return;
+      const { dragThreshold = DEFAULT_DRAG_THRESHOLD } = this.listener;
+      if (getDistance(previousPoint, point) < dragThreshold) return;
       this.enterPhase('dragging');
       this.listener.onDragStart?.(previousPoint);
     }

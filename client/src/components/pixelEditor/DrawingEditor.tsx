@@ -11,7 +11,7 @@ import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
 
 export function DrawingEditor(options: PixelSessionOptions) {
   const session = usePixelSession(options);
-  const frameStatus = useStore(session.store, (state) => state.frameStatus);
+  const { frameIndex, frameStatus } = useStore(session.store);
   useSaveBeforeLeaving(session.document);
 
   return (
@@ -19,7 +19,7 @@ export function DrawingEditor(options: PixelSessionOptions) {
       <DrawingHeader session={session} />
       <FrameBar session={session} />
       {frameStatus === 'tooLarge' || frameStatus === 'unreadable' ? (
-        <UnavailableFrame status={frameStatus} size={session.getFrameArea()} />
+        <UnavailableFrame status={frameStatus} size={session.document.getFrameSize(frameIndex)} />
       ) : (
         <>
           <Workspace

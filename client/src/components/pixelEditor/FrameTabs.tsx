@@ -64,7 +64,10 @@ export function FrameTabs({ frames, hasBlankFrame, selectedIndex, onSelect }: Fr
           ]}
         >
           {item === 'blank' ? (
-            <Icon name="plus" color={index === selectedIndex ? 'accent' : 'textSecondary'} />
+            <Icon
+              name={index === selectedIndex ? 'pencil-outline' : 'plus'}
+              color="textSecondary"
+            />
           ) : (
             <MediaPicture fileUri={item.fileUri} />
           )}

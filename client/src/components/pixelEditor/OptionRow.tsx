@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { ToolOptions } from '../../editing/pixels/toolStore';
-import { createThemedStyles } from '../../theme';
+import { BORDER_WIDTH, createThemedStyles, SPACING } from '../../theme';
 import { PanelButton } from './PanelButton';
 
 const BRUSHES = [
@@ -61,6 +61,7 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
           );
         })}
       </View>
+      <View style={styles.separator} />
       {SWITCHES.map(({ option, ...buttonProps }) => (
         <PanelButton
           key={option}
@@ -77,6 +78,12 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   brushes: { flex: BRUSHES.length },
+  separator: {
+    width: BORDER_WIDTH,
+    marginRight: -BORDER_WIDTH,
+    marginVertical: SPACING.sm,
+    backgroundColor: colors.border,
+  },
   tipArea: { height: 22, justifyContent: 'center' },
   tip: { backgroundColor: colors.textSecondary },
   checkedTip: { backgroundColor: colors.accent },

@@ -15,8 +15,8 @@ import type { PixelSession } from './PixelSession';
 
 /** The frame lies on light paper in both themes, so that dark outlines stay visible. */
 const PAPER_COLORS = LIGHT_COLORS;
-const MAX_CHECKER_COUNT = 8;
-const CHECKER_OPACITY = 0.6;
+const MAX_CHECKER_COUNT = 16;
+const CHECKER_OPACITY = 0.55;
 const ONION_SKIN_OPACITY = 0.3;
 const GRID_OPACITY = 0.18;
 
@@ -68,12 +68,12 @@ export class PixelPainter {
   private drawCheckerboard(canvas: SkCanvas, area: Rectangle): void {
     this.setColor(this.colors.inputBorder);
     canvas.drawRect(expandRectangle(area, LINE_WIDTH), this.paint);
-    this.setColor(PAPER_COLORS.surface);
+    this.setColor(PAPER_COLORS.background);
     canvas.drawRect(area, this.paint);
 
     const { width, height } = this.session.getFrameArea();
     const side = 2 ** Math.ceil(Math.log2(Math.ceil(Math.max(width, height) / MAX_CHECKER_COUNT)));
-    this.setColor(PAPER_COLORS.surfaceVariant, CHECKER_OPACITY);
+    this.setColor(PAPER_COLORS.border, CHECKER_OPACITY);
     for (let y = 0; y < height; y += side) {
       for (let x = y % (2 * side); x < width; x += 2 * side) {
         const square = {

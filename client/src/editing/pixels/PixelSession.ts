@@ -13,7 +13,7 @@ import { createToolStore, type ToolStore } from './toolStore';
 const MAX_ZOOM = 96;
 const ZOOM_STEP_FACTOR = 2;
 
-export type FrameStatus = 'loading' | 'ready' | 'tooLarge' | 'unreadable';
+type FrameStatus = 'loading' | 'ready' | 'tooLarge' | 'unreadable';
 
 /** What the controls around the canvas show. It changes between gestures, never per touch move. */
 interface PixelSessionState {

@@ -2,10 +2,10 @@ import { findResource, type FrameRef, type Size } from '@spritefold/core';
 import createLimiter from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { applyImportedImages, type ImageTarget } from '../../services/images/imageTarget';
 import { getOpenedProject, type ProjectStore } from '../../stores/projectStore';
 import { type Bitmap, createBitmap, hasSamePixels } from './bitmap';
 import type { FrameBitmaps } from './FrameBitmaps';
-import { setFrameImage } from './setFrameImage';
 import type { Stroke } from './Stroke';
 
 interface UnsavedStroke {
@@ -96,8 +96,13 @@ export class SpriteDocument {
     const result = stroke.applyTo(source);
     if (!hasSamePixels(source, result)) {
       const image = await this.bitmaps.storeBitmap(result);
+      const target: ImageTarget = {
+        type: 'sprites',
+        id: this.spriteId,
+        frameIndex: frameIndex < this.getFrames().length ? frameIndex : undefined,
+      };
       const { applyEdit } = this.projectStore.getState();
-      applyEdit((project) => setFrameImage(project, this.spriteId, frameIndex, image));
+      applyEdit((project) => applyImportedImages(project, target, { name: '', images: [image] }));
     }
     this.unsavedStrokes.delete(unsavedStroke);
   }

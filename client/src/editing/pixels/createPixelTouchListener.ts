@@ -5,6 +5,9 @@ import type { PixelSession, TouchPreview } from './PixelSession';
 import { Stroke } from './Stroke';
 import { DRAWING_TOOLS, type DrawingTool } from './tools';
 
+/** In points: enough to ignore the jitter of a tap, and less than a stroke of two small pixels. */
+const DRAG_THRESHOLD = 3;
+
 /** A touch with one tool. It has no effect unless it is committed. Points are frame pixels. */
 interface ToolTouch {
   moveFinger(point: Point): TouchPreview;
@@ -67,6 +70,7 @@ export function createPixelTouchListener(session: PixelSession): TouchListener {
   }
 
   return {
+    dragThreshold: DRAG_THRESHOLD,
     onPress(point) {
       const { toolName } = session.toolStore.getState();
       touch =

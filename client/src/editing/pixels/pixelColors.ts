@@ -3,7 +3,7 @@ import { colord } from 'colord';
 import type { Point } from '../geometry';
 import { type Bitmap, getPixel, type Pixel, TRANSPARENT_PIXEL } from './bitmap';
 
-export const MAX_FRAME_COLOR_COUNT = 24;
+const MAX_FRAME_COLOR_COUNT = 24;
 
 /** Returns the opaque pixel of the `#RRGGBB` colour `color`. */
 export function convertToPixel(color: string): Pixel {

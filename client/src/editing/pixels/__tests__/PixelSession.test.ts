@@ -32,6 +32,14 @@ describe('touches', () => {
     expect(await countUndoSteps()).toBe(0);
   });
 
+  it('draws a stroke of two pixels on a frame whose pixels are small', async () => {
+    const editor = await openPixelSession(buildDrawingSeed(['.'.repeat(64)]));
+
+    editor.performTouch([0, 0], [1, 0]);
+
+    expect(await editor.readSavedFrames()).toEqual([['##'.padEnd(64, '.')]]);
+  });
+
   it('updates no store while a finger draws', async () => {
     const { session, services, startTouch } = await openPixelSession(buildDrawingSeed(['...']));
     const listener = jest.fn();

@@ -1,4 +1,4 @@
-import { MAX_FRAME_COUNT } from '@spritefold/core';
+import { duplicateResource, MAX_FRAME_COUNT } from '@spritefold/core';
 import { waitFor } from '@testing-library/react-native';
 
 import { buildDrawingSeed } from '../../../../test/buildDrawingSeed';
@@ -49,6 +49,17 @@ it('keeps a translucent pixel that a stroke does not touch', async () => {
 
   const png = decodePng(await files.readBytes(session.document.getFrames()[0].fileUri));
   expect(png.getPixel(1, 0)).toEqual([255, 0, 0, 128]);
+});
+
+it('leaves a duplicated sprite, which shares the file, unchanged', async () => {
+  const editor = await openPixelSession(buildDrawingSeed(['r..']));
+  editor.getState().applyEdit((project) => duplicateResource(project, 'hero'));
+
+  editor.performTouch([2, 0]);
+  await editor.session.document.saveStrokes();
+
+  const [frame] = editor.getProject().sprites[1].frames;
+  expect(decodePngAsRows(await editor.files.readBytes(frame.fileUri))).toEqual(['r..']);
 });
 
 describe('while a file is being written', () => {

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+
+import { getCenter } from '../../client/src/editing/geometry';
+import { Camera } from '../../client/src/editing/Camera';
+import { decodePng } from '../../client/test/mediaFiles';
+
+/** The pixel editor. A position is a pixel of a square frame of `side` that is shown whole. */
+export class PixelEditorScreen {
+  constructor(
+    private readonly page,
+    private readonly app,
+    private readonly side,
+  ) {}
+
+  /** Opens the first frame of a sprite, from the hub. */
+  async openSprite(name) {
+    await this.app.openResource('sprite', name);
+    await this.app.tapButton('Edit frame');
+    await this.waitForCanvas();
+  }
+
+  /** Opens the size form of a new sprite, from the hub. */
+  async openNewSprite() {
+    await this.app.tapButton('Add sprite');
+    await this.app.tapButton('Draw');
+    await this.app.getButton('Start drawing').waitFor();
+  }
+
+  getCanvas() {
+    return this.page.getByRole('img', { name: 'Drawing canvas' });
+  }
+
+  waitForCanvas() {
+    return expect(this.getCanvas()).toHaveAttribute('aria-busy', 'false');
+  }
+
+  /** Chooses a tool, a brush size, a colour or a frame size. */
+  chooseOption(name) {
+    return this.page.getByRole('radio', { name, exact: true }).tap();
+  }
+
+  toggleOption(name) {
+    return this.page.getByRole('switch', { name }).tap();
+  }
+
+  async getPixelPoint(x, y) {
+    await this.waitForCanvas();
+    const box = await this.getCanvas().boundingBox();
+    const camera = new Camera(Infinity);
+    camera.viewport = box;
+    camera.fitArea({ x: 0, y: 0, width: this.side, height: this.side });
+    const center = getCenter(camera.convertToViewport({ x, y, width: 1, height: 1 }));
+    return { x: box.x + center.x, y: box.y + center.y };
+  }
+
+  async tapPixel(x, y) {
+    const point = await this.getPixelPoint(x, y);
+    await this.page.touchscreen.tap(point.x, point.y);
+  }
+
+  /** Resolves to the `[red, green, blue]` that the screen shows. */
+  async readPixelColor(x, y) {
+    const clip = { ...(await this.getPixelPoint(x, y)), width: 2, height: 2 };
+    return decodePng(await this.page.screenshot({ clip }))
+      .getPixel(0, 0)
+      .slice(0, 3);
+  }
+}
