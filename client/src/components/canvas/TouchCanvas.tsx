@@ -1,8 +1,9 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type TouchListener, TouchRecognizer } from '../../editing/TouchRecognizer';
+import { usePointerHandlers } from './usePointerHandlers';
 
 interface TouchCanvasProps {
   label: string;
@@ -18,20 +19,18 @@ export function TouchCanvas({ label, nativeID, isLoading, listener }: TouchCanva
   const recognizer = useMemo(() => new TouchRecognizer(listener), [listener]);
   useEffect(() => () => recognizer.cancelPointers(), [recognizer]);
 
-  function forwardTouches(method: 'pressPointer' | 'movePointer' | 'releasePointer') {
-    return ({ nativeEvent }: GestureResponderEvent) => {
-      for (const { identifier, locationX, locationY } of nativeEvent.changedTouches) {
-        recognizer[method](Number(identifier), { x: locationX, y: locationY });
-      }
-    };
-  }
-
-  const releaseTouches = forwardTouches('releasePointer');
-
-  // A cancelled touch ends too. Only the release or termination that follows tells them apart.
-  function handleFingerEnd(event: GestureResponderEvent): void {
-    if (event.nativeEvent.touches.length > 0) releaseTouches(event);
-  }
+  const pointerHandlers = usePointerHandlers(({ type, pointerId, x, y }) => {
+    switch (type) {
+      case 'pointerDown':
+        return recognizer.pressPointer(pointerId, { x, y });
+      case 'pointerMove':
+        return recognizer.movePointer(pointerId, { x, y });
+      case 'pointerUp':
+        return recognizer.releasePointer(pointerId);
+      case 'pointerCancel':
+        return recognizer.cancelPointers();
+    }
+  });
 
   return (
     <View
@@ -40,13 +39,7 @@ export function TouchCanvas({ label, nativeID, isLoading, listener }: TouchCanva
       aria-label={label}
       aria-busy={isLoading}
       style={styles.canvas}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderStart={forwardTouches('pressPointer')}
-      onResponderMove={forwardTouches('movePointer')}
-      onResponderEnd={handleFingerEnd}
-      onResponderRelease={releaseTouches}
-      onResponderTerminate={() => recognizer.cancelPointers()}
+      {...pointerHandlers}
     >
       <SkiaPictureView nativeID={nativeID} style={styles.picture} />
     </View>

@@ -1,4 +1,5 @@
 export * from './FloatingCard';
 export * from './FrameScheduler';
 export * from './TouchCanvas';
+export * from './usePointerHandlers';
 export * from './Workspace';

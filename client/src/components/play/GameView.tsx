@@ -1,11 +1,11 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import type { Size } from '@spritefold/core';
-import type { PointerInputEvent } from '@spritefold/engine';
 import { useEffect, useState } from 'react';
-import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaySession } from '../../services/play/PlaySession';
+import { usePointerHandlers } from '../canvas';
 import { usePictureView } from './usePictureView';
 
 interface GameViewProps {
@@ -19,22 +19,13 @@ export function GameView({ session, label }: GameViewProps) {
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState<Size>();
   const { nativeID, presentPicture } = usePictureView();
+  const pointerHandlers = usePointerHandlers((event) => session.handlePointer(event));
 
   useEffect(() => {
     if (!size?.width || !size.height) return;
     session.setScreen({ width: size.width, height: size.height, insets });
     session.start(presentPicture);
   }, [session, size, insets, presentPicture]);
-
-  function sendTouches(type: PointerInputEvent['type'], touches: NativeTouchEvent[]): void {
-    for (const { identifier, pageX, pageY } of touches) {
-      session.handlePointer({ type, pointerId: Number(identifier), x: pageX, y: pageY });
-    }
-  }
-
-  function cancelTouches({ nativeEvent }: GestureResponderEvent): void {
-    sendTouches('pointerCancel', [...nativeEvent.changedTouches, ...nativeEvent.touches]);
-  }
 
   return (
     <View
@@ -44,13 +35,7 @@ export function GameView({ session, label }: GameViewProps) {
       aria-live="polite"
       style={styles.view}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderStart={({ nativeEvent }) => sendTouches('pointerDown', nativeEvent.changedTouches)}
-      onResponderMove={({ nativeEvent }) => sendTouches('pointerMove', nativeEvent.changedTouches)}
-      onResponderEnd={({ nativeEvent }) => sendTouches('pointerUp', nativeEvent.changedTouches)}
-      onResponderRelease={cancelTouches}
-      onResponderTerminate={cancelTouches}
+      {...pointerHandlers}
     >
       <SkiaPictureView opaque nativeID={nativeID} style={styles.canvas} />
     </View>
