@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createMediaDataLoader, FramePictures } from '../../rendering';
 import { LazyTextures } from '../../rendering/LazyTextures';
-import { usePictureView } from '../play/usePictureView';
+import { usePictureView } from '../canvas';
 import { useAnimationFrames } from './useAnimationFrames';
 
 interface ImageCanvasProps {

@@ -5,8 +5,7 @@ import { createPixelTouchListener } from '../../editing/pixels/createPixelTouchL
 import { PixelPainter } from '../../editing/pixels/PixelPainter';
 import type { PixelSession } from '../../editing/pixels/PixelSession';
 import { useColors } from '../../theme';
-import { FrameScheduler, TouchCanvas } from '../canvas';
-import { usePictureView } from '../play/usePictureView';
+import { FrameScheduler, TouchCanvas, usePictureView } from '../canvas';
 
 interface PixelCanvasProps {
   session: PixelSession;

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaySession } from '../../services/play/PlaySession';
-import { usePointerHandlers } from '../canvas';
-import { usePictureView } from './usePictureView';
+import { usePictureView, usePointerHandlers } from '../canvas';
 
 interface GameViewProps {
   session: PlaySession;

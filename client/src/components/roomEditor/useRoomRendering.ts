@@ -10,8 +10,7 @@ import { createMediaDataLoader, FramePictures } from '../../rendering';
 import { LazyTextures } from '../../rendering/LazyTextures';
 import { useProject, useProjectFiles } from '../../stores/useProject';
 import { LIGHT_COLORS, useColors } from '../../theme';
-import { FrameScheduler } from '../canvas';
-import { usePictureView } from '../play/usePictureView';
+import { FrameScheduler, usePictureView } from '../canvas';
 
 interface RoomRendering {
   nativeID: string;

@@ -20,9 +20,6 @@ import {
 } from './debuggerSnapshot';
 import type { SavedValues } from './SavedValues';
 
-/** Skia's view ignores a picture that arrives mid-draw, so the last one is presented again. */
-const REDRAW_DELAY_FRAMES = 10;
-
 const UNMEASURED_SCREEN: GameScreen = {
   width: 1,
   height: 1,
@@ -64,18 +61,11 @@ export class PlaySession {
   start(presentPicture: (picture: SkPicture) => void): void {
     if (this.frameRequestId !== undefined) return;
     const { runner } = this;
-    let picture: SkPicture | undefined;
-    let idleFrameCount = 0;
     const runFrame = (timeMs: number) => {
       this.frameRequestId = requestAnimationFrame(runFrame);
-      if (runner.advanceFrame(timeMs)) {
-        idleFrameCount = 0;
-        picture = this.resources.pictures.recordPicture(runner.drawList);
-        presentPicture(picture);
-        this.publishGameState();
-      } else if (picture && ++idleFrameCount === REDRAW_DELAY_FRAMES) {
-        presentPicture(picture);
-      }
+      if (!runner.advanceFrame(timeMs)) return;
+      presentPicture(this.resources.pictures.recordPicture(runner.drawList));
+      this.publishGameState();
     };
     runner.start();
     this.frameRequestId = requestAnimationFrame(runFrame);

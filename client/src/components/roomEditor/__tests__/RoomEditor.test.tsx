@@ -22,7 +22,7 @@ it('redraws a pinch over 10,000 instances without a React render', async () => {
     rooms: [buildRoom({ width: 3200, height: 3200, instances })],
   });
   const setJsiProperty = jest.fn();
-  globalThis.SkiaViewApi = { setJsiProperty };
+  globalThis.SkiaViewApi = { setJsiProperty, requestRedraw: jest.fn() };
   const onRender = jest.fn();
   await renderScreen(
     <Profiler id="editor" onRender={onRender}>
