@@ -118,6 +118,17 @@ test('Left stays held while another finger taps Space', async ({ app, play, touc
   await expect.poll(() => readLitChannels(play)).toEqual(['red', 'blue']);
 });
 
+test('another finger taps Pause while Left is held', async ({ app, play, touch }) => {
+  await app.launchProject(buildPadProject());
+  await play.startGame();
+  await touch.pressFinger(LEFT_BUTTON, 0);
+
+  await touch.pressFinger(app.getButton('Pause'), 1);
+  await touch.releaseFinger(1);
+
+  await expect(app.getButton('Resume')).toBeVisible();
+});
+
 test('a thumb slides from Left to Right', async ({ app, play, touch }) => {
   await app.launchProject(buildPadProject());
   await play.startGame();

@@ -5,20 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaySession } from '../../services/play/PlaySession';
-import { usePictureView, usePointerHandlers } from '../canvas';
+import { type PointerListener, usePictureView, usePointerHandlers } from '../canvas';
 
 interface GameViewProps {
   session: PlaySession;
   /** What a screen reader announces. */
   label: string;
+  onPointer: PointerListener;
 }
 
-/** Shows the session's frames and passes touches to it. The game starts once it has a size. */
-export function GameView({ session, label }: GameViewProps) {
+/** Shows the session's frames and reports touches. The game starts once it has a size. */
+export function GameView({ session, label, onPointer }: GameViewProps) {
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState<Size>();
   const { nativeID, presentPicture } = usePictureView();
-  const pointerHandlers = usePointerHandlers((event) => session.handlePointer(event));
+  const pointerHandlers = usePointerHandlers(onPointer);
 
   useEffect(() => {
     if (!size?.width || !size.height) return;

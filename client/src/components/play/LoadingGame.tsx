@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useProject } from '../../stores/useProject';
 import { createThemedStyles, SPACING } from '../../theme';
 import { AppText, ProgressBar } from '../shared';
-import { PlayControls } from './PlayControls';
+import { PlayControls, useExitControl } from './PlayControls';
 
 interface LoadingGameProps {
   fraction: number;
@@ -12,6 +12,7 @@ interface LoadingGameProps {
 export function LoadingGame({ fraction }: LoadingGameProps) {
   const styles = useStyles();
   const title = useProject((project) => project.settings.title);
+  const exitControl = useExitControl();
   return (
     <View aria-busy style={styles.container}>
       <AppText variant="headline" numberOfLines={2} style={styles.title}>
@@ -20,7 +21,7 @@ export function LoadingGame({ fraction }: LoadingGameProps) {
       <View style={styles.progress}>
         <ProgressBar label="Loading the game" fraction={fraction} />
       </View>
-      <PlayControls />
+      <PlayControls controls={[exitControl]} />
     </View>
   );
 }

@@ -1,24 +1,35 @@
-import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../theme';
-import { IconButton } from '../shared';
+import { IconButton, type IconName } from '../shared';
 import { usePlayNavigation } from './usePlayNavigation';
 
-/** The buttons in the top-right corner: `children`, followed by Exit. */
-export function PlayControls({ children }: PropsWithChildren) {
-  const styles = useStyles();
+export interface PlayControl {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function useExitControl(): PlayControl {
+  return { icon: 'close', label: 'Exit', onPress: usePlayNavigation().exitGame };
+}
+
+/** Returns the distances of the controls from the window's edges. */
+export function useControlsPosition(): { top: number; right: number } {
   const insets = useSafeAreaInsets();
-  const { exitGame } = usePlayNavigation();
-  const position = {
-    top: Math.max(insets.top, SPACING.md),
-    right: Math.max(insets.right, SPACING.md),
-  };
+  return { top: Math.max(insets.top, SPACING.md), right: Math.max(insets.right, SPACING.md) };
+}
+
+/** The row of buttons in the top-right corner. */
+export function PlayControls({ controls }: { controls: readonly PlayControl[] }) {
+  const styles = useStyles();
+  const position = useControlsPosition();
   return (
     <View style={[styles.controls, position]}>
-      {children}
-      <IconButton icon="close" label="Exit" color="onScrim" onPress={exitGame} />
+      {controls.map((control, index) => (
+        <IconButton key={index} {...control} color="onScrim" />
+      ))}
     </View>
   );
 }

@@ -3,11 +3,11 @@ import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PlaySession } from '../../services/play/PlaySession';
-import { IconButton } from '../shared';
 import { DebuggerPanel } from './debugger/DebuggerPanel';
 import { GameView } from './GameView';
-import { PlayControls } from './PlayControls';
+import { type PlayControl, PlayControls, useExitControl } from './PlayControls';
 import { ProblemOverlay } from './ProblemOverlay';
+import { usePointerRouting } from './usePointerRouting';
 
 interface RunningGameProps {
   session: PlaySession;
@@ -18,6 +18,17 @@ export function RunningGame({ session }: RunningGameProps) {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isPaused = snapshot !== undefined;
+  const exitControl = useExitControl();
+  const controls: PlayControl[] = [
+    {
+      icon: isPaused ? 'play' : 'pause',
+      label: isPaused ? 'Resume' : 'Pause',
+      onPress: () => session.setPaused(!isPaused),
+    },
+    { icon: 'restart', label: 'Restart', onPress: () => session.restart() },
+    exitControl,
+  ];
+  const routePointer = usePointerRouting(controls, (event) => session.handlePointer(event));
 
   useEffect(() => {
     session.setBackgrounded(AppState.currentState === 'background');
@@ -34,24 +45,11 @@ export function RunningGame({ session }: RunningGameProps) {
         collapsable={false}
         style={[styles.container, isLandscape && styles.landscapeContainer]}
       >
-        <GameView session={session} label={dialogText ?? 'Game'} />
+        <GameView session={session} label={dialogText ?? 'Game'} onPointer={routePointer} />
         {snapshot && (
           <DebuggerPanel session={session} snapshot={snapshot} isBesideGame={isLandscape} />
         )}
-        <PlayControls>
-          <IconButton
-            icon={isPaused ? 'play' : 'pause'}
-            label={isPaused ? 'Resume' : 'Pause'}
-            color="onScrim"
-            onPress={() => session.setPaused(!isPaused)}
-          />
-          <IconButton
-            icon="restart"
-            label="Restart"
-            color="onScrim"
-            onPress={() => session.restart()}
-          />
-        </PlayControls>
+        <PlayControls controls={controls} />
       </View>
       {error && <ProblemOverlay title="The game stopped" problems={[error]} />}
     </>
