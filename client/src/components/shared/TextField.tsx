@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import {
@@ -49,6 +49,8 @@ export function TextField({
   trailing,
   textAlign,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -58,6 +60,11 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
+
+  // In an `Overlay`, a new `value` arrives one render after its keystroke. Given the old one in
+  // between, the native input would rewrite its text, which moves the caret and ends composition.
+  const [typedText, setTypedText] = useState<string>();
+  useLayoutEffect(() => setTypedText(undefined), [typedText]);
 
   return (
     <FormField
@@ -82,6 +89,11 @@ export function TextField({
           cursorColor={colors.accent}
           disableFullscreenUI
           style={[styles.input, isCode && styles.codeInput, { textAlign }]}
+          value={typedText ?? value}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             setFocusedField?.(fieldRef.current);

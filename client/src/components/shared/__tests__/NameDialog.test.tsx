@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Commands } from 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent';
+
+import { openTestProject } from '../../../../test/openTestProject';
+import { renderScreen } from '../../../../test/renderScreen';
+import { NameDialog } from '../NameDialog';
+
+// The real component sends the commands that these tests are about.
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+
+async function renderDialog() {
+  await renderScreen(
+    <NameDialog
+      isOpen
+      title="Rename"
+      initialName="hero"
+      confirmLabel="Rename"
+      validateName={() => undefined}
+      onConfirm={jest.fn()}
+      onClose={jest.fn()}
+    />,
+    await openTestProject(),
+  );
+}
+
+beforeEach(() => {
+  jest.spyOn(Commands, 'setTextAndSelection').mockImplementation();
+  jest.spyOn(Commands, 'focus').mockImplementation();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('NameDialog', () => {
+  it('does not overwrite the native text after a keystroke', async () => {
+    await renderDialog();
+
+    fireEvent(screen.getByLabelText('Name'), 'change', {
+      nativeEvent: { text: 'heron', eventCount: 1 },
+    });
+
+    expect(screen.getByLabelText('Name')).toHaveProp('text', 'heron');
+    expect(Commands.setTextAndSelection).toHaveBeenCalledTimes(0);
+  });
+});
