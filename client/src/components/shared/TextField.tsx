@@ -1,5 +1,12 @@
-import { type ReactNode, type Ref, useContext, useLayoutEffect, useRef, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useContext, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import {
   BORDER_WIDTH,
@@ -36,7 +43,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onChange
   /** Inside the border. A string is shown as a muted unit. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -66,6 +72,13 @@ export function TextField({
   const [typedText, setTypedText] = useState<string>();
   useLayoutEffect(() => setTypedText(undefined), [typedText]);
 
+  // iOS applies `selectTextOnFocus` when `focus` is called, but not for `autoFocus`.
+  const inputRef = useRef<TextInput>(null);
+  const { autoFocus } = inputProps;
+  useLayoutEffect(() => {
+    if (autoFocus && Platform.OS === 'ios') inputRef.current?.focus();
+  }, [autoFocus]);
+
   return (
     <FormField
       ref={fieldRef}
@@ -83,6 +96,7 @@ export function TextField({
       >
         <FieldAccessory content={leading} />
         <TextInput
+          ref={inputRef}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}

@@ -25,12 +25,17 @@ async function renderDialog() {
 
 beforeEach(() => {
   jest.spyOn(Commands, 'setTextAndSelection').mockImplementation();
-  jest.spyOn(Commands, 'focus').mockImplementation();
 });
 
 afterEach(() => jest.restoreAllMocks());
 
 describe('NameDialog', () => {
+  it('sends the focus command, which selects the initial name on iOS', async () => {
+    await renderDialog();
+
+    expect(screen.getByLabelText('Name').parent.instance.focus).toHaveBeenCalledTimes(1);
+  });
+
   it('does not overwrite the native text after a keystroke', async () => {
     await renderDialog();
 
