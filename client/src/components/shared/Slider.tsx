@@ -86,7 +86,8 @@ export function Slider({
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // `role="slider"` gives the view no trait on iOS, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={String(value)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
