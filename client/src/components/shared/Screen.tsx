@@ -27,7 +27,11 @@ export function Screen({ children }: ScreenProps) {
   const isFocused = useIsFocused();
 
   return (
-    <View style={[styles.screen, padding, !isFocused && styles.unfocusedScreen]}>
+    // A collapsable view would detach and reattach its children whenever `pointerEvents` changes.
+    <View
+      collapsable={false}
+      style={[styles.screen, padding, !isFocused && styles.unfocusedScreen]}
+    >
       <NotSavedBanner />
       {children}
     </View>
