@@ -65,7 +65,7 @@ export function DirectionDial({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={angle === undefined ? 'Calculated' : `${angle} degrees`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,8 +1,8 @@
 import { type Action, getActionDefinition, MAX_ACTION_NESTING_DEPTH } from '@spritefold/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { CORNER_RADIUS, createThemedStyles, getTint, SCREEN_PADDING, useColors } from '../../theme';
+import { CORNER_RADIUS, getTint, SCREEN_PADDING, useColors } from '../../theme';
 import { getGroupColor } from '../actionAppearance';
 import { useDragController } from '../actionDrag';
 import { GuideLines } from './GuideLines';
@@ -14,7 +14,6 @@ interface DropGapProps {
 
 /** Outlines where the dragged `action` will land. */
 export function DropGap({ action }: DropGapProps) {
-  const styles = useStyles();
   const color = useColors()[getGroupColor(getActionDefinition(action.type).group)];
   const { slot } = useDragController();
 
@@ -22,7 +21,6 @@ export function DropGap({ action }: DropGapProps) {
     const gap = slot.get();
     return {
       opacity: gap ? 1 : 0,
-      zIndex: gap?.coversRow ? 1 : 0,
       transform: [{ translateY: gap?.top ?? 0 }],
     };
   });
@@ -38,14 +36,13 @@ export function DropGap({ action }: DropGapProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   gap: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: SCREEN_PADDING,
     flexDirection: 'row',
-    backgroundColor: colors.background,
     pointerEvents: 'none',
   },
   indent: { overflow: 'hidden' },
@@ -57,4 +54,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderRadius: CORNER_RADIUS,
   },
-}));
+});

@@ -32,21 +32,20 @@ export function PositionedRow({
   const positionStyle = useAnimatedStyle(() => {
     const gap = slot.get();
     const isDisplaced = gap !== undefined && !gap.coversRow && rowIndex >= gap.rowIndex;
+    const isCovered = gap !== undefined && gap.coversRow && rowIndex === gap.rowIndex;
     const rowTop = isDisplaced ? top + ROW_HEIGHT : top;
     const targetTop = isDragged && gap ? gap.top : rowTop;
     const duration = isDragged ? 0 : TRANSITION_DURATION_MS;
-    return { transform: [{ translateY: withTiming(targetTop, { duration }) }] };
+    return {
+      opacity: isDragged || isCovered ? 0 : 1,
+      transform: [{ translateY: withTiming(targetTop, { duration }) }],
+    };
   });
 
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => onHeightChange(key, nativeEvent.layout.height)}
-      style={[
-        styles.row,
-        { paddingLeft: getCardLeft(ancestors.length) },
-        isDragged && styles.draggedRow,
-        positionStyle,
-      ]}
+      style={[styles.row, { paddingLeft: getCardLeft(ancestors.length) }, positionStyle]}
     >
       <GuideLines depth={ancestors.length} />
       {children}
@@ -63,5 +62,4 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_PADDING,
     paddingVertical: ROW_SPACING / 2,
   },
-  draggedRow: { opacity: 0 },
 });
