@@ -93,7 +93,7 @@ test('sprite editor', async ({ app, page, touch }) => {
   await touch.pressFinger(page.getByRole('radio', { name: 'Frame 1' }));
   await touch.holdFingers();
   const { x, y } = await page.getByRole('radio', { name: 'Frame 2' }).boundingBox();
-  await touch.moveFinger({ x: x + 64, y: y + 40 });
+  await touch.moveFinger({ x: x + 52, y: y + 40 });
   await app.captureScreen('sprite-frame-drag');
   await touch.cancelTouches();
 

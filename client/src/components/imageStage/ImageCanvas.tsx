@@ -57,6 +57,7 @@ export function ImageCanvas(props: ImageCanvasProps) {
     const textures = resourcesRef.current?.textures;
     fileUris.forEach((fileUri) => textures?.findTexture(fileUri));
     void textures?.waitForLoads().then(() => setIsLoading(false));
+    // A change of `directory` or `scaling` replaces the textures.
   }, [fileUris, directory, scaling]);
 
   useEffect(presentScene);

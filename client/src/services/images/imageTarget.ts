@@ -8,7 +8,6 @@ import {
   type FrameImage,
   getUniqueResourceName,
   type Project,
-  removeFrame,
   replaceFrame,
   type Sprite,
   updateResource,
@@ -46,14 +45,17 @@ function applyToBackground(project: Project, id: string, imported: ImportedImage
   return addResource(project, 'backgrounds', createBackground({ id, name, ...fields }));
 }
 
-/** An origin and a collision box do not suit images of another size, so those reset them. */
-function replaceOnlyFrame(project: Project, sprite: Sprite, images: FrameImage[]): Project {
-  const { width, height } = sprite.frames[0];
-  if (images.every((image) => image.width === width && image.height === height)) {
-    return replaceFrame(project, sprite.id, 0, images);
+/** Replaces the one frame, or none, of `sprite`. A new size resets its origin and collision box. */
+function replaceAllFrames(project: Project, { id, frames }: Sprite, images: FrameImage[]): Project {
+  const frame = frames.at(0);
+  if (images.every(({ width, height }) => width === frame?.width && height === frame.height)) {
+    return replaceFrame(project, id, 0, images);
   }
-  const result = addFrames(removeFrame(project, sprite.id, 0), sprite.id, images);
-  return updateResource(result, 'sprites', sprite.id, { collisionBox: undefined });
+  const emptiedProject = updateResource(project, 'sprites', id, {
+    frames: [],
+    collisionBox: undefined,
+  });
+  return addFrames(emptiedProject, id, images);
 }
 
 function applyToSprite(project: Project, target: ImageTarget, imported: ImportedImages): Project {
@@ -70,11 +72,7 @@ function applyToSprite(project: Project, target: ImageTarget, imported: Imported
       ? addFrames(project, id, images)
       : replaceFrame(project, id, frameIndex, images);
   }
-  const result =
-    frameIndex === undefined
-      ? addFrames(project, id, images)
-      : replaceOnlyFrame(project, sprite, images);
-  return updateResource(result, 'sprites', id, spriteFields);
+  return updateResource(replaceAllFrames(project, sprite, images), 'sprites', id, spriteFields);
 }
 
 /** The edit that puts stored images into `target`. */

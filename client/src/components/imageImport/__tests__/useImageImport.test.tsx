@@ -1,0 +1,48 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { encodeSolidPng } from '../../../../test/mediaFiles';
+import { openTestProject } from '../../../../test/openTestProject';
+import { renderScreen } from '../../../../test/renderScreen';
+import { FeedbackProvider } from '../../shared';
+import { useImageImport } from '..';
+
+const PHOTO = { name: 'photo.png', bytes: encodeSolidPng({ width: 1000 }) };
+
+/** Starts importing a new sprite from Photos. `picker` holds fields of the fake picker. */
+async function startImport(picker) {
+  const context = await openTestProject();
+  Object.assign(context.platform.imagePicker, picker);
+  let importer;
+  function Importer() {
+    importer = useImageImport();
+    return <FeedbackProvider>{importer.importerElement}</FeedbackProvider>;
+  }
+  await renderScreen(<Importer />, context);
+  await act(
+    async () => void importer.importImages({ type: 'sprites', id: 'new' }, { kind: 'photos' }),
+  );
+  return context.platform;
+}
+
+describe('useImageImport', () => {
+  it.each([
+    ['Open settings', 1],
+    ['Not now', 0],
+  ])('after refused access and "%s", opens the settings %i times', async (name, callCount) => {
+    const platform = await startImport({ isPermissionDenied: true });
+    const button = await screen.findByRole('button', { name });
+
+    await act(async () => fireEvent.press(button));
+
+    expect(platform.openSystemSettings).toHaveBeenCalledTimes(callCount);
+  });
+
+  it('removes the picked file when its screen closes during a question', async () => {
+    const { fileSystem } = await startImport({ nextFiles: [PHOTO] });
+    await screen.findByRole('button', { name: 'Keep original' });
+
+    await screen.unmountAsync();
+
+    await waitFor(() => expect(fileSystem.listFilePaths()).toEqual([]));
+  });
+});
