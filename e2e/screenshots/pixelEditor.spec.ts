@@ -22,7 +22,7 @@ test('an animated sprite', async ({ app, page, touch }) => {
   await app.captureScreen('pixel-colours');
   await app.tapButton('Done');
 
-  await app.selectTab('New frame');
+  await app.tapButton('New frame');
   await editor.toggleOption('Onion skin');
   await app.captureScreen('pixel-onion-skin');
 });

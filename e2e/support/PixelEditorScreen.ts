@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getCenter } from '../../client/src/editing/geometry';
 import { Camera } from '../../client/src/editing/Camera';
+import { getCenter } from '../../client/src/editing/geometry';
 import { decodePng } from '../../client/test/mediaFiles';
 
 /** The pixel editor. A position is a pixel of a square frame of `side` that is shown whole. */

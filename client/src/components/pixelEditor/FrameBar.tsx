@@ -1,8 +1,9 @@
-import { addFrames, type FrameRef, MAX_FRAME_COUNT } from '@spritefold/core';
+import { addFrames, assertFrameCount, catchValidationError, type FrameRef } from '@spritefold/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PixelSession } from '../../editing/pixels/PixelSession';
+import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
 import { IconButton } from '../shared';
@@ -20,6 +21,14 @@ export function FrameBar({ session }: FrameBarProps) {
   const applyEdit = useApplyEdit();
   const frames = useResource('sprites', document.spriteId)?.frames ?? NO_FRAMES;
   const { frameIndex, frameStatus, isFitted } = useStore(session.store);
+  const isBlankFrame = frameIndex >= frames.length;
+
+  function openBlankFrame(): void {
+    const frameCount = document.getFrames().length;
+    const error = catchValidationError(() => assertFrameCount(frameCount + 1));
+    if (error) showError('No room for another frame', error);
+    else void session.selectFrame(frameCount);
+  }
 
   function duplicateFrame(): void {
     const copies = document.getFrames().slice(frameIndex, frameIndex + 1);
@@ -33,14 +42,19 @@ export function FrameBar({ session }: FrameBarProps) {
     <View style={styles.bar}>
       <FrameTabs
         frames={frames}
-        hasBlankFrame={frames.length < MAX_FRAME_COUNT}
         selectedIndex={frameIndex}
         onSelect={(index) => session.selectFrame(index)}
       />
       <IconButton
+        icon="plus"
+        label="New frame"
+        isDisabled={isBlankFrame}
+        onPress={() => document.saveStrokes(openBlankFrame)}
+      />
+      <IconButton
         icon="content-copy"
         label="Duplicate frame"
-        isDisabled={frameIndex >= frames.length}
+        isDisabled={isBlankFrame}
         onPress={() => document.saveStrokes(duplicateFrame)}
       />
       <IconButton
@@ -57,7 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
     paddingRight: SCREEN_PADDING,
     paddingBottom: SPACING.sm,
     borderBottomWidth: BORDER_WIDTH,

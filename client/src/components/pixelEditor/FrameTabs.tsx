@@ -6,6 +6,7 @@ import {
   BORDER_WIDTH,
   CORNER_RADIUS,
   createThemedStyles,
+  LIGHT_COLORS,
   MIN_TARGET_SIZE,
   SCREEN_PADDING,
   SPACING,
@@ -17,13 +18,12 @@ const TAB_STRIDE = MIN_TARGET_SIZE + SPACING.xs;
 
 interface FrameTabsProps {
   frames: readonly FrameRef[];
-  /** Adds a tab for the blank frame after the last. */
-  hasBlankFrame: boolean;
+  /** The frame count adds a tab for the blank frame after the last. */
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-export function FrameTabs({ frames, hasBlankFrame, selectedIndex, onSelect }: FrameTabsProps) {
+export function FrameTabs({ frames, selectedIndex, onSelect }: FrameTabsProps) {
   const styles = useStyles();
   const listRef = useRef<FlatList<FrameRef | 'blank'>>(null);
   const revealSelectedTab = useCallback(() => {
@@ -41,7 +41,7 @@ export function FrameTabs({ frames, hasBlankFrame, selectedIndex, onSelect }: Fr
       role="tablist"
       aria-label="Frames"
       showsHorizontalScrollIndicator={false}
-      data={hasBlankFrame ? [...frames, 'blank'] : frames}
+      data={selectedIndex === frames.length ? [...frames, 'blank'] : frames}
       extraData={selectedIndex}
       keyExtractor={(_frame, index) => String(index)}
       getItemLayout={(_frames, index) => ({
@@ -54,7 +54,7 @@ export function FrameTabs({ frames, hasBlankFrame, selectedIndex, onSelect }: Fr
       renderItem={({ item, index }) => (
         <Touchable
           role="tab"
-          label={item === 'blank' ? 'New frame' : `Frame ${index + 1}`}
+          label={`Frame ${index + 1}`}
           aria-selected={index === selectedIndex}
           onPress={() => onSelect(index)}
           style={[
@@ -64,10 +64,7 @@ export function FrameTabs({ frames, hasBlankFrame, selectedIndex, onSelect }: Fr
           ]}
         >
           {item === 'blank' ? (
-            <Icon
-              name={index === selectedIndex ? 'pencil-outline' : 'plus'}
-              color="textSecondary"
-            />
+            <Icon name="pencil-outline" color="textSecondary" />
           ) : (
             <MediaPicture fileUri={item.fileUri} />
           )}
@@ -89,7 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.surface,
+    // Light in both themes, like the canvas.
+    backgroundColor: LIGHT_COLORS.surface,
   },
   blankTab: {
     borderStyle: 'dashed',

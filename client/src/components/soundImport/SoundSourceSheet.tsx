@@ -27,7 +27,7 @@ export function SoundSourceSheet({
       <RowGroup>
         <ListRow
           title="Choose a file"
-          description={`MP3, WAV or M4A, up to ${MAX_SOUND_BYTES / BYTES_PER_MEGABYTE} MB`}
+          description={`MP3, WAV or M4A, up to ${MAX_SOUND_BYTES / BYTES_PER_MEGABYTE}\u00A0MB`}
           leading={<IconCircle icon="file-music-outline" color="moveActions" />}
           trailing={
             isImporting ? (
