@@ -39,7 +39,7 @@ export class FakeFileSystem {
 
   async removeEntry(removedPath) {
     if (!(await this.hasEntry(removedPath))) throw new Error(`path ${removedPath} does not exist`);
-    this.registerWrite(removedPath);
+    if (!this.faults.isRemovalExempt) this.registerWrite(removedPath);
     for (const path of [...this.directories, ...this.files.keys()]) {
       if (path !== removedPath && !path.startsWith(`${removedPath}/`)) continue;
       this.files.delete(path);
@@ -69,6 +69,8 @@ export class FakeFileSystem {
 
   async writeFile(path, bytes) {
     this.assertDirectoryExists(posix.dirname(path));
+    // A write that fails leaves half a file.
+    this.files.set(path, bytes.subarray(0, bytes.length / 2));
     this.registerWrite(path);
     this.files.set(path, new Uint8Array(bytes));
   }
