@@ -1,6 +1,6 @@
-import type { Rectangle, Size } from '@spritefold/core';
+import type { Point, Rectangle, Size } from '@spritefold/core';
 
-import { clampNumber, getCenter, type Point } from './geometry';
+import { clampNumber, getCenter } from './geometry';
 
 const MIN_ZOOM = 0.03;
 /** Fitting leaves this share of the viewport as a margin. */

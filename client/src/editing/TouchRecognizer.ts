@@ -1,4 +1,6 @@
-import { getCenter, getDistance, type Point, spanCorners } from './geometry';
+import type { Point } from '@spritefold/core';
+
+import { getCenter, getDistance, spanCorners } from './geometry';
 
 const DEFAULT_DRAG_THRESHOLD = 8;
 export const HOLD_DURATION_MS = 500;

@@ -1,9 +1,4 @@
-import type { Rectangle } from '@spritefold/core';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Rectangle } from '@spritefold/core';
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);

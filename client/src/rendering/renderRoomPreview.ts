@@ -1,4 +1,4 @@
-import type { Project } from '@spritefold/core';
+import { type Project, scaleSize } from '@spritefold/core';
 import { DrawList, drawRoomPreview, listRoomPreviewTextureUris } from '@spritefold/engine';
 
 import { renderPng } from './renderPng';
@@ -24,8 +24,7 @@ export async function renderRoomPreview(options: RoomPreviewOptions): Promise<Ui
   try {
     const preview = drawRoomPreview(project, roomId, (index) => getTextureSize(textures[index]));
     const scale = maxSize / Math.max(preview.width, preview.height);
-    const width = Math.max(1, Math.round(preview.width * scale));
-    const height = Math.max(1, Math.round(preview.height * scale));
+    const { width, height } = scaleSize(preview, scale);
 
     const list = new DrawList();
     list.pushTransform(width / preview.width, 0, 0, height / preview.height, 0, 0);

@@ -1,7 +1,7 @@
+import type { Point } from '@spritefold/core';
 import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { Point } from '../../editing/geometry';
 import { MIN_TARGET_SIZE } from '../../theme';
 import type { PointerListener } from '../canvas';
 import { type PlayControl, useControlsPosition } from './PlayControls';

@@ -2,7 +2,7 @@ import {
   findResource,
   listObjectVariables,
   moveInstances,
-  type Offset,
+  type Point,
   type RoomInstance,
   setInstanceVariable,
 } from '@spritefold/core';
@@ -53,7 +53,7 @@ function SelectionForm({ roomId, selection, onLeave }: SelectionFormProps) {
     ? findResource(currentProject, 'objects', instance.objectId)
     : undefined;
 
-  function moveSelection(offset: Offset, mergeKey: string): void {
+  function moveSelection(offset: Point, mergeKey: string): void {
     applyEdit((project) => moveInstances(project, roomId, instanceIds, offset), mergeKey);
   }
 

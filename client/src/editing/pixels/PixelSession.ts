@@ -1,8 +1,8 @@
-import type { Rectangle, Size } from '@spritefold/core';
+import type { Point, Rectangle, Size } from '@spritefold/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Camera } from '../Camera';
-import { getCenter, type Point } from '../geometry';
+import { getCenter } from '../geometry';
 import { type Bitmap, isDrawableSize } from './bitmap';
 import { findChangedFrameIndex } from './findChangedFrameIndex';
 import { listFrameColors } from './pixelColors';

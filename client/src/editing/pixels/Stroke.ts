@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import type { Point } from '@spritefold/core';
+
 import { type Bitmap, copyBitmap } from './bitmap';
 import type { Brush } from './brush';
 import type { DrawingTool } from './tools';

@@ -1,6 +1,4 @@
-import type { Size } from '@spritefold/core';
-
-import type { Point } from '../geometry';
+import type { Point, Size } from '@spritefold/core';
 
 /** The longest side of a frame that the pixel editor opens. Every stroke saves the whole frame. */
 export const MAX_DRAWING_SIZE = 256;

@@ -1,6 +1,6 @@
-import type { Size } from '@spritefold/core';
+import type { Point, Size } from '@spritefold/core';
 
-import { clampNumber, type Point } from '../geometry';
+import { clampNumber } from '../geometry';
 import type { Bitmap, Pixel } from './bitmap';
 
 export interface Mirroring {

@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import type { Point } from '@spritefold/core';
+
 import type { TouchListener } from '../TouchRecognizer';
 import { convertToPixel, findColorAt } from './pixelColors';
 import type { PixelSession, TouchPreview } from './PixelSession';

@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import type { Point } from '@spritefold/core';
+
 import { type Bitmap, getPixel, type Pixel } from './bitmap';
 
 /** Sets to `pixel` the area of one colour around `start`. It does not pass through diagonal gaps. */

@@ -1,6 +1,6 @@
+import type { Point } from '@spritefold/core';
 import { colord } from 'colord';
 
-import type { Point } from '../geometry';
 import { type Bitmap, getPixel, type Pixel, TRANSPARENT_PIXEL } from './bitmap';
 
 const MAX_FRAME_COLOR_COUNT = 24;

@@ -1,4 +1,6 @@
-import { type Point, spanCorners } from '../geometry';
+import type { Point } from '@spritefold/core';
+
+import { spanCorners } from '../geometry';
 
 /** Returns the pixels of a shape that is dragged from `start` to `end`. Some may repeat. */
 export type ShapeTracer = (start: Point, end: Point) => Point[];

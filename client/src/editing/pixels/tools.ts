@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import type { Point } from '@spritefold/core';
+
 import { type Bitmap, TRANSPARENT_PIXEL } from './bitmap';
 import { type Brush, listMirroredCorners, paintPoints } from './brush';
 import { floodFill } from './floodFill';

@@ -1,6 +1,7 @@
 import {
   type Background,
   findResource,
+  type Point,
   type Project,
   type Rectangle,
   type Room,
@@ -8,7 +9,7 @@ import {
 } from '@spritefold/core';
 
 import { Appearances } from './Appearances';
-import { getUnion, hasOverlap, type Point } from '../geometry';
+import { getUnion, hasOverlap } from '../geometry';
 import { getStartView } from './startView';
 
 const CHUNK_SIZE = 256;

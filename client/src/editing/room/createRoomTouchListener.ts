@@ -1,4 +1,5 @@
-import type { Point } from '../geometry';
+import type { Point } from '@spritefold/core';
+
 import type { TouchListener } from '../TouchRecognizer';
 import type { RoomSession } from './RoomSession';
 import { ROOM_TOOLS } from './tools';

@@ -1,4 +1,4 @@
-import { generateId, type Project, type Room, type RoomInstance } from '../model';
+import { generateId, type Point, type Project, type Room, type RoomInstance } from '../model';
 import { ValidationError } from '../validation';
 import { assertInstanceCount, assertValidInstances } from '../validation/instances';
 import { cacheInstancesSize, type InstanceListChange } from '../validation/jsonSize';
@@ -9,11 +9,6 @@ import { setResources } from './replaceResource';
 // These edits are tuned for rooms of 10,000 instances: each scans the plain array, and validates
 // only the instances that it changes. The others keep their references and relative order, and new
 // ones are appended, so that saving can find the changes by reference. Unknown ids are ignored.
-
-export interface Offset {
-  x: number;
-  y: number;
-}
 
 function applyInstanceChange(project: Project, room: Room, change: InstanceListChange): Project {
   const { instances, addedInstances, removedInstances } = change;
@@ -76,7 +71,7 @@ export function moveInstances(
   project: Project,
   roomId: string,
   instanceIds: Iterable<string>,
-  offset: Offset,
+  offset: Point,
 ): Project {
   return updateInstances(project, roomId, instanceIds, ({ x, y }) => ({
     x: x + offset.x,
@@ -101,7 +96,7 @@ export function duplicateInstances(
   project: Project,
   roomId: string,
   instanceIds: Iterable<string>,
-  offset: Offset,
+  offset: Point,
 ): Project {
   const room = requireResource(project, 'rooms', roomId);
   const copies = selectInstances(room, instanceIds).map((instance) => ({

@@ -1,7 +1,8 @@
 import { customAlphabet } from 'nanoid/non-secure';
 
+import type { Size } from './geometry';
 import { FORMAT_VERSION, type GameSettings, type Orientation, type Project } from './project';
-import type { Background, GameObject, Room, Script, Size, Sound, Sprite } from './resources';
+import type { Background, GameObject, Room, Script, Sound, Sprite } from './resources';
 
 /** Returns a random id that is also a valid file name on a case-insensitive file system. */
 export const generateId: () => string = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 14);

@@ -1,6 +1,7 @@
 export * from './action';
 export * from './events';
 export * from './factories';
+export * from './geometry';
 export * from './inheritance';
 export * from './keys';
 export * from './limits';

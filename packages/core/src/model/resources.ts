@@ -1,17 +1,6 @@
 import type { GameEvent } from './events';
+import type { Rectangle, Size } from './geometry';
 import type { VariableDeclaration } from './variables';
-
-export interface Rectangle {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface FrameRef {
   /** `media/<file name>`, relative to the project's directory or to the package root. */

@@ -1,4 +1,5 @@
-import type { Rectangle, Size, Sprite } from './resources';
+import type { Rectangle, Size } from './geometry';
+import type { Sprite } from './resources';
 
 /** Returns the smallest size that contains every frame; 0 × 0 when there are no frames. */
 export function getSpriteSize(sprite: Sprite): Size {

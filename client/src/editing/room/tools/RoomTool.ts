@@ -1,6 +1,5 @@
-import type { Project, Rectangle, RoomInstance } from '@spritefold/core';
+import type { Point, Project, Rectangle, RoomInstance } from '@spritefold/core';
 
-import type { Point } from '../../geometry';
 import type { RoomLayout } from '../RoomLayout';
 
 export interface ToolContext {

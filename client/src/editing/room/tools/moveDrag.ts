@@ -1,6 +1,6 @@
-import { moveInstances, type RoomInstance } from '@spritefold/core';
+import { moveInstances, type Point, type RoomInstance } from '@spritefold/core';
 
-import { getCenter, type Point } from '../../geometry';
+import { getCenter } from '../../geometry';
 import { getPlacement } from './placement';
 import type { ToolContext, ToolDrag } from './RoomTool';
 

@@ -1,6 +1,5 @@
-import { addInstances, createInstance, type RoomInstance } from '@spritefold/core';
+import { addInstances, createInstance, type Point, type RoomInstance } from '@spritefold/core';
 
-import type { Point } from '../../geometry';
 import { startMoveDrag } from './moveDrag';
 import { getPlacement } from './placement';
 import type { RoomTool, ToolContext } from './RoomTool';

@@ -1,4 +1,5 @@
-import type { Point } from '../../geometry';
+import type { Point } from '@spritefold/core';
+
 import type { ToolContext } from './RoomTool';
 
 /** Returns where a box starts: on a grid line, or centred in its cell if it is smaller than one. */

@@ -1,4 +1,6 @@
-import { type Point, sampleSegment } from '../../geometry';
+import type { Point } from '@spritefold/core';
+
+import { sampleSegment } from '../../geometry';
 import type { GesturePreview, RoomTool, ToolContext } from './RoomTool';
 
 /** In room pixels. A fast finger reports points far apart, and must not leave gaps. */
