@@ -1,6 +1,6 @@
 import {
+  findAction,
   findResource,
-  flattenActions,
   type Project,
   type ProjectLocation,
   type ResourceType,
@@ -57,6 +57,5 @@ function getResourceRoute(type: ResourceType, id: string): Route {
 
 function isCodeAction(project: Project, objectId: string, actionId: string): boolean {
   const events = findResource(project, 'objects', objectId)?.events ?? [];
-  const actions = events.flatMap((event) => flattenActions(event.actions));
-  return actions.some((action) => action.id === actionId && action.type === 'runCode');
+  return events.some(({ actions }) => findAction(actions, actionId)?.type === 'runCode');
 }

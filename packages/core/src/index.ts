@@ -4,6 +4,7 @@ export * from './edits';
 export * from './model';
 export * from './package';
 export * from './references';
+export * from './text/matchesQuery';
 export { encodeUtf8 } from './text/utf8';
 export * from './tutorial';
 export * from './validation';

@@ -1,10 +1,11 @@
 import {
+  type Action,
   type CodeLocation,
   describeEvent,
+  findAction,
+  findEvent,
   findResource,
-  flattenActions,
   type GameEvent,
-  getEventKey,
   insertAction,
   type Project,
   removeAction,
@@ -15,13 +16,15 @@ import { checkProject, type CompileProblem } from '@spritefold/engine';
 
 type ActionLocation = CodeLocation & { kind: 'action' };
 
-function findEvent(
+function findEventAt(
   project: Project,
   { objectId, eventKey }: ActionLocation,
 ): GameEvent | undefined {
-  return findResource(project, 'objects', objectId)?.events.find(
-    (event) => getEventKey(event) === eventKey,
-  );
+  return findEvent(findResource(project, 'objects', objectId)?.events ?? [], eventKey);
+}
+
+function findActionAt(project: Project, location: ActionLocation): Action | undefined {
+  return findAction(findEventAt(project, location)?.actions ?? [], location.actionId);
 }
 
 /** Returns the text at `location`; undefined if what held it no longer exists. */
@@ -32,8 +35,7 @@ export function readCode(project: Project, location: CodeLocation): string | und
     case 'roomStartCode':
       return findResource(project, 'rooms', location.roomId)?.startCode;
     case 'action': {
-      const actions = flattenActions(findEvent(project, location)?.actions ?? []);
-      const action = actions.find(({ id }) => id === location.actionId);
+      const action = findActionAt(project, location);
       return action && String(action.params.code ?? '');
     }
   }
@@ -61,7 +63,7 @@ export function describeLocation(
       subtitle: 'Start code',
     };
   }
-  const event = findEvent(project, location);
+  const event = findEventAt(project, location);
   return {
     title: findResource(project, 'objects', location.objectId)?.name ?? '',
     subtitle: event ? `Code · ${describeEvent(project, event).label}` : 'Code',
@@ -75,9 +77,8 @@ function getHolderId(location: CodeLocation): string {
 
 /** The compiler skips an action that is turned off or inside one that is, so this moves it out. */
 function enableAction(project: Project, location: ActionLocation): Project {
-  const event = findEvent(project, location);
-  const action = flattenActions(event?.actions ?? []).find(({ id }) => id === location.actionId);
-  if (!event || !action) return project;
+  const action = findActionAt(project, location);
+  if (!action) return project;
   const withoutAction = removeAction(project, location.objectId, action.id);
   return insertAction(
     withoutAction,

@@ -1,5 +1,7 @@
 import { isIn, isInt, isObject, isPositive, isString } from 'class-validator';
 
+import { BYTES_PER_MEGABYTE } from '../model';
+
 export const CATALOG_LEVELS = ['beginner', 'advanced'] as const;
 export type CatalogLevel = (typeof CATALOG_LEVELS)[number];
 
@@ -7,7 +9,7 @@ export const CATALOG_KINDS = ['sample', 'tutorial'] as const;
 export type CatalogKind = (typeof CATALOG_KINDS)[number];
 
 /** The app holds a download in memory, so a catalogue package is far smaller than a project can be. */
-export const MAX_CATALOG_PACKAGE_BYTES = 32 * 1024 * 1024;
+export const MAX_CATALOG_PACKAGE_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 /** An element of the response to `GET /catalog`. */
 export interface CatalogItem {

@@ -1,7 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { current, produce } from 'immer';
 
-import { type Action, flattenActions, type GameObject, getEventKey, type Project } from '../model';
+import {
+  type Action,
+  findAction,
+  flattenActions,
+  type GameObject,
+  getEventKey,
+  type Project,
+} from '../model';
 import { ValidationError } from '../validation';
 import { requireResource } from '../validation/values';
 import { cloneAction } from './clones';
@@ -97,7 +104,7 @@ export function moveAction(
   return editObject(project, objectId, (draft) => {
     const source = locateAction(draft, actionId);
     const action = current(source.list[source.index]);
-    if (flattenActions([action]).some(({ id }) => id === position.parent?.actionId)) {
+    if (findAction([action], position.parent?.actionId)) {
       throw new ValidationError('invalidActionPosition', `position is inside action "${actionId}"`);
     }
     const targetList = getActionList(draft, position);

@@ -1,6 +1,7 @@
 import {
   type Action,
   type EventTrigger,
+  findEvent,
   type GameEvent,
   type GameObject,
   getEventKey,
@@ -12,7 +13,7 @@ import { applyChanges } from './applyChanges';
 import { updateResource } from './resourceEdits';
 
 export function requireEvent(object: GameObject, eventKey: string): GameEvent {
-  const event = object.events.find((candidate) => getEventKey(candidate) === eventKey);
+  const event = findEvent(object.events, eventKey);
   if (!event) {
     throw new ValidationError('notFound', `object "${object.id}" has no event "${eventKey}"`);
   }

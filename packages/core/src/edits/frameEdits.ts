@@ -12,7 +12,7 @@ function numberFrames(images: readonly FrameImage[]): FrameRef[] {
   return images.map(({ fileUri, width, height }, order) => ({ fileUri, width, height, order }));
 }
 
-export function getCenterOrigin(sprite: Sprite): Origin {
+function getCenterOrigin(sprite: Sprite): Origin {
   const { width, height } = getSpriteSize(sprite);
   return { originX: Math.floor(width / 2), originY: Math.floor(height / 2) };
 }

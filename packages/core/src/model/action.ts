@@ -24,3 +24,11 @@ export function flattenActions(actions: readonly Action[]): Action[] {
     ...flattenActions(action.elseChildren ?? []),
   ]);
 }
+
+/** Searches `actions` and all their descendants. */
+export function findAction(
+  actions: readonly Action[],
+  actionId: string | undefined,
+): Action | undefined {
+  return flattenActions(actions).find(({ id }) => id === actionId);
+}

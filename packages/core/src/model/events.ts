@@ -74,3 +74,7 @@ export function getEventParam(trigger: EventTrigger): string | undefined {
 export function getEventKey(trigger: EventTrigger): string {
   return [trigger.kind, getEventParam(trigger), getEventPhase(trigger)].filter(Boolean).join(':');
 }
+
+export function findEvent(events: readonly GameEvent[], eventKey: string): GameEvent | undefined {
+  return events.find((event) => getEventKey(event) === eventKey);
+}

@@ -10,6 +10,7 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/index-native.cjs';
 
+import { BYTES_PER_MEGABYTE } from '../model';
 import {
   CHUNK_SIZE_BYTES,
   type RandomAccessFile,
@@ -27,7 +28,7 @@ const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
  * Only the list of an archive's entries is read at once. This fits that of the largest project,
  * with the metadata entry that macOS adds for each file.
  */
-const MAX_ENTRY_LIST_BYTES = 64 * 1024 * 1024;
+const MAX_ENTRY_LIST_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 const ERROR_CODES_BY_MESSAGE = new Map<string, PackageErrorCode>([
   [ERR_ENCRYPTED, 'encryptedArchive'],

@@ -47,16 +47,17 @@ function defineRules(decoratorsByField: Record<string, PropertyDecorator[]>): Ru
   return Rules;
 }
 
-function reportAs(code: ValidationErrorCode): ValidationOptions {
+function createErrorCodeOptions(code: ValidationErrorCode): ValidationOptions {
   return { context: { code } };
 }
 
 function requireNumber(min: number, max: number, code: ValidationErrorCode): PropertyDecorator[] {
-  return [IsNumber({}, reportAs(code)), Min(min, reportAs(code)), Max(max, reportAs(code))];
+  const options = createErrorCodeOptions(code);
+  return [IsNumber({}, options), Min(min, options), Max(max, options)];
 }
 
 function requireInteger(min: number, max: number, code: ValidationErrorCode): PropertyDecorator[] {
-  return [IsInt(reportAs(code)), ...requireNumber(min, max, code)];
+  return [IsInt(createErrorCodeOptions(code)), ...requireNumber(min, max, code)];
 }
 
 const ANY_NUMBER = requireNumber(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 'invalidNumber');
@@ -64,8 +65,8 @@ const ANY_INTEGER = requireInteger(-MAX_NUMBER_MAGNITUDE, MAX_NUMBER_MAGNITUDE, 
 
 export const SettingsRules = defineRules({
   title: [
-    Matches(/\S/, reportAs('invalidTitle')),
-    MaxLength(MAX_NAME_LENGTH, reportAs('invalidTitle')),
+    Matches(/\S/, createErrorCodeOptions('invalidTitle')),
+    MaxLength(MAX_NAME_LENGTH, createErrorCodeOptions('invalidTitle')),
   ],
   orientation: [IsIn(ORIENTATIONS)],
   fps: requireInteger(MIN_GAME_FPS, MAX_GAME_FPS, 'invalidGameFps'),
@@ -119,7 +120,7 @@ export const RoomRules = defineRules({
   gridSize: requireInteger(1, MAX_ROOM_SIZE, 'invalidGridSize'),
   is3d: [IsBoolean()],
   startCode: [IsString()],
-  backgroundColor: [Matches(/^#[0-9a-f]{6}$/i, reportAs('invalidColor'))],
+  backgroundColor: [Matches(/^#[0-9a-f]{6}$/i, createErrorCodeOptions('invalidColor'))],
 });
 
 export const ViewSizeRules = defineRules({

@@ -10,4 +10,5 @@ export { validateProjectName, validateResourceName } from './names';
 export { assertValidProject } from './project';
 export { validateResourceCapacity } from './resources';
 export * from './ValidationError';
+export * from './validationMessages';
 export { validateVariableName } from './variables';

@@ -19,7 +19,7 @@ import {
   MIN_ROOM_SIZE,
 } from '../model';
 
-function formatCount(count: number): string {
+function formatInteger(count: number): string {
   return count.toLocaleString('en-US');
 }
 
@@ -27,7 +27,7 @@ function formatMegabytes(byteCount: number): string {
   return `${byteCount / BYTES_PER_MEGABYTE} MB`;
 }
 
-const MAX_NUMBER_TEXT = formatCount(MAX_NUMBER_MAGNITUDE);
+const MAX_NUMBER_TEXT = formatInteger(MAX_NUMBER_MAGNITUDE);
 
 /** The user's words for each rule. Its keys are the codes of `ValidationError`. */
 export const VALIDATION_MESSAGES = {
@@ -40,7 +40,7 @@ export const VALIDATION_MESSAGES = {
 
   tooManyResources: `A project can have up to ${MAX_RESOURCE_COUNT} each of sprites, sounds, backgrounds, objects, rooms and scripts.`,
   tooManyFrames: `A sprite can have up to ${MAX_FRAME_COUNT} frames.`,
-  tooManyInstances: `A room can hold up to ${formatCount(MAX_ROOM_INSTANCE_COUNT)} instances.`,
+  tooManyInstances: `A room can hold up to ${formatInteger(MAX_ROOM_INSTANCE_COUNT)} instances.`,
   actionsTooDeep: `Actions can go up to ${MAX_ACTION_NESTING_DEPTH} levels inside each other.`,
   imageTooLarge: `A picture can be up to ${MAX_IMAGE_SIZE} × ${MAX_IMAGE_SIZE} pixels.`,
   imageFileTooLarge: `A picture file can be up to ${formatMegabytes(MAX_IMAGE_BYTES)}.`,

@@ -1,3 +1,4 @@
+import { matchesQuery } from '@spritefold/core';
 import { type Builtin, BUILTIN_FAMILIES, formatUsage } from '@spritefold/engine';
 
 import { getBuiltinSnippet } from '../editing/completions';
@@ -31,20 +32,19 @@ export const REFERENCE_SECTIONS: readonly ReferenceSection[] = [
 
 /** Returns the entries that contain every word of `query`: first in their name, then elsewhere. */
 export function searchReference(query: string): ReferenceSection[] {
-  const words = query.toLowerCase().split(/\s+/);
-  const hasAllWords = (text: string) => words.every((word) => text.toLowerCase().includes(word));
   const entries = REFERENCE_SECTIONS.flatMap((section) => section.data);
   return [
     {
       title: 'Matching names',
       data: entries
-        .filter(({ name }) => hasAllWords(name))
+        .filter(({ name }) => matchesQuery(name, query))
         .sort((first, second) => first.name.length - second.name.length),
     },
     {
       title: 'Related',
       data: entries.filter(
-        ({ name, description }) => !hasAllWords(name) && hasAllWords(`${name} ${description}`),
+        ({ name, description }) =>
+          !matchesQuery(name, query) && matchesQuery(`${name} ${description}`, query),
       ),
     },
   ].filter((section) => section.data.length > 0);
