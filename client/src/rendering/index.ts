@@ -1,8 +1,8 @@
 export * from './describeTextureError';
+export * from './encodeDrawing';
 export * from './FramePictures';
 export * from './renderPng';
 export * from './renderRoomPreview';
 export type * from './SkiaModule';
-export { SkiaRenderer, type SkiaRendererOptions } from './SkiaRenderer';
 export * from './TextPainter';
 export * from './textures';

@@ -1,3 +1,4 @@
+import { encodeDrawing } from '@spritefold/client/src/rendering';
 import { type GamePackage, type Rectangle, updateSettings } from '@spritefold/core';
 
 import { loadHeadlessSkia } from '../game/headlessSkia';
@@ -23,15 +24,13 @@ async function takeScreenshot(gamePackage: GamePackage, entry: CatalogEntry): Pr
 async function enlargeArea(png: Uint8Array, area: Rectangle): Promise<Uint8Array> {
   const { Skia, FilterMode, MipmapMode } = await loadHeadlessSkia();
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(png));
-  const surface = Skia.Surface.Make(COVER_BOUNDS.width, COVER_BOUNDS.height);
-  if (!image || !surface) throw new Error('Skia failed to allocate the cover');
+  if (!image) throw new Error('the screenshot does not decode');
   if (area.x + area.width > image.width() || area.y + area.height > image.height()) {
     throw new Error(`the cover area exceeds the view size ${image.width()} × ${image.height()}`);
   }
-  surface
-    .getCanvas()
-    .drawImageRectOptions(image, area, COVER_BOUNDS, FilterMode.Nearest, MipmapMode.None);
-  return surface.makeImageSnapshot().encodeToBytes();
+  return encodeDrawing(Skia, COVER_BOUNDS, (canvas) =>
+    canvas.drawImageRectOptions(image, area, COVER_BOUNDS, FilterMode.Nearest, MipmapMode.None),
+  );
 }
 
 /** Returns a PNG file of the running game. Rejects if the game does not compile, or fails. */
