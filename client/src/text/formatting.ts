@@ -1,4 +1,4 @@
-import type { Size } from '@spritefold/core';
+import { BYTES_PER_MEGABYTE, type Size } from '@spritefold/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -9,7 +9,7 @@ import { filesize } from 'filesize';
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function formatFileSize(sizeBytes: number): string {
-  const isUnderMegabyte = sizeBytes < 1024 * 1024;
+  const isUnderMegabyte = sizeBytes < BYTES_PER_MEGABYTE;
   return filesize(sizeBytes, { standard: 'jedec', round: isUnderMegabyte ? 0 : 1 });
 }
 
@@ -28,6 +28,14 @@ export function formatPastDate(timestamp: number, now = Date.now()): string {
 /** Returns "1 frame" or "3 frames". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatLineCount(code: string): string {
+  return formatCount(code.split('\n').length, 'line');
+}
+
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
 }
 
 export function capitalizeText(text: string): string {

@@ -2,6 +2,7 @@ import { type CodeLocation, generateId } from '@spritefold/core';
 import type { SourceRange } from '@spritefold/script';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
+import { clampNumber } from '../../editing/geometry';
 import { useApplyEdit } from '../../stores/useProject';
 import { writeCode } from './codeLocations';
 import { findTextChange } from './editing/textChange';
@@ -42,7 +43,7 @@ export function useCodeEditing(location: CodeLocation, code: string): CodeEditin
 
   const moveCaret = useCallback(
     (offset: number) => {
-      const start = Math.min(Math.max(offset, 0), latestRef.current.code.length);
+      const start = clampNumber(offset, 0, latestRef.current.code.length);
       setSelection({ start, end: start }, true);
     },
     [setSelection],

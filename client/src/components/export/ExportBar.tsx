@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MissingMediaError } from '../../services/packages/GameExporter';
 import { describeError } from '../../stores/feedbackStore';
-import { formatFileSize } from '../../text/formatting';
+import { formatFileSize, formatPercentage } from '../../text/formatting';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { AppText, Banner, BottomBar, Button, ProgressBar } from '../shared';
 import type { ExportControls } from './useExportJob';
@@ -20,7 +20,7 @@ function JobControls({ job, fraction, startJob, cancelJob, shareFile }: ExportCo
         <>
           <View style={styles.progress}>
             <AppText variant="captionStrong" color="textSecondary">
-              {`Building your game… ${Math.round(fraction * 100)}%`}
+              {`Building your game… ${formatPercentage(fraction)}`}
             </AppText>
             <ProgressBar label="Building your game" fraction={fraction} />
           </View>

@@ -2,7 +2,7 @@ import type { CatalogItem } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
 import type { Download } from '../../stores/downloadStore';
-import { formatFileSize } from '../../text/formatting';
+import { formatFileSize, formatPercentage } from '../../text/formatting';
 import { SPACING } from '../../theme';
 import { AppText, Badge, ProgressBar } from '../shared';
 import { DOWNLOAD_ERROR_MESSAGES, LEVEL_BADGES } from './catalogLabels';
@@ -21,7 +21,7 @@ export function ItemStatus({ item, download }: ItemStatusProps) {
           <ProgressBar label={`Downloading ${item.title}`} fraction={download.fraction} />
         </View>
         <AppText variant="caption" color="textSecondary" style={styles.percentage}>
-          {`${Math.round(download.fraction * 100)}%`}
+          {formatPercentage(download.fraction)}
         </AppText>
       </View>
     );

@@ -1,6 +1,6 @@
 import { getSpriteSize, type ResourceByType, type ResourceType } from '@spritefold/core';
 
-import { capitalizeText, formatCount, formatSize } from '../../text/formatting';
+import { capitalizeText, formatCount, formatLineCount, formatSize } from '../../text/formatting';
 
 const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type]) => string[] } = {
   sprites: (sprite) => {
@@ -16,8 +16,8 @@ const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type])
     formatCount(object.events.length, 'event'),
     ...(object.solid ? ['Solid'] : []),
   ],
-  rooms: (room) => [`${room.width} × ${room.height}`, `${room.instances.length} placed`],
-  scripts: (script) => [formatCount(script.code.split('\n').length, 'line')],
+  rooms: (room) => [formatSize(room), `${room.instances.length} placed`],
+  scripts: (script) => [formatLineCount(script.code)],
 };
 
 /** Returns the line under a resource's name in a list. */

@@ -2,7 +2,7 @@ import { MAX_ROOM_SIZE, type Room, updateResource } from '@spritefold/core';
 
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { useApplyEdit } from '../../stores/useProject';
-import { formatCount } from '../../text/formatting';
+import { formatLineCount } from '../../text/formatting';
 import { ResourcePickerRow, UsedByRow } from '../resources';
 import { Button, ColorField, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
 import { SizeFields } from './SizeFields';
@@ -67,7 +67,7 @@ export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetPr
       <RowGroup>
         <ListRow
           title="Start code"
-          value={startCode === '' ? 'None' : formatCount(startCode.split('\n').length, 'line')}
+          value={startCode === '' ? 'None' : formatLineCount(startCode)}
           onPress={() => openLocation({ kind: 'roomStartCode', roomId: room.id })}
         />
         <UsedByRow resource={room} />

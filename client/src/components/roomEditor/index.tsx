@@ -2,6 +2,7 @@ import type { Room } from '@spritefold/core';
 import { useState } from 'react';
 
 import { useResource } from '../../stores/useProject';
+import { formatSize } from '../../text/formatting';
 import { Workspace } from '../canvas';
 import { EditorHeader, RemovedState } from '../resources';
 import { InstanceListSheet } from './InstanceListSheet';
@@ -38,7 +39,7 @@ function ExistingRoomEditor({ room, objectId }: { room: Room; objectId?: string 
       <EditorHeader
         type="rooms"
         resource={room}
-        details={[`${room.width} × ${room.height}`, ...(room.is3d ? ['3D'] : [])]}
+        details={[formatSize(room), ...(room.is3d ? ['3D'] : [])]}
       />
       <Workspace
         canvas={<RoomCanvas session={session} />}

@@ -1,6 +1,6 @@
 import type { DirectoryEntry, FileSystem } from '../../platform';
 
-export async function removeIfExists(fileSystem: FileSystem, path: string): Promise<void> {
+async function removeIfExists(fileSystem: FileSystem, path: string): Promise<void> {
   if (await fileSystem.hasEntry(path)) await fileSystem.removeEntry(path);
 }
 

@@ -1,4 +1,4 @@
-import { assertProjectMediaSize, generateId } from '@spritefold/core';
+import { assertProjectMediaSize, generateId, sumFileSizes } from '@spritefold/core';
 
 import type { AssetModule, BundledAssets, DirectoryEntry, FileSystem } from '../../platform';
 import { discardEntry, listIfExists } from '../files/directories';
@@ -51,7 +51,7 @@ export class ProjectFiles {
   async measureMedia(fileUris: readonly string[]): Promise<number> {
     const includedUris = new Set(fileUris);
     const entries = await this.listMedia();
-    return sumSizes(entries.filter((entry) => includedUris.has(getMediaUri(entry.name))));
+    return sumFileSizes(entries.filter((entry) => includedUris.has(getMediaUri(entry.name))));
   }
 
   /** Removes every media file that is not in `referencedUris`. */
@@ -78,7 +78,7 @@ export class ProjectFiles {
   ): Promise<string> {
     const fileUri = getMediaUri(`${generateId()}.${extension}`);
     const path = this.getPath(fileUri);
-    this.cachedMediaSize ??= sumSizes(await this.listMedia());
+    this.cachedMediaSize ??= sumFileSizes(await this.listMedia());
     try {
       await createFile(path);
       const fileSize = await this.fileSystem.getFileSize(path);
@@ -94,8 +94,4 @@ export class ProjectFiles {
 
 function getMediaUri(fileName: string): string {
   return `${MEDIA_DIRECTORY_NAME}/${fileName}`;
-}
-
-function sumSizes(entries: readonly DirectoryEntry[]): number {
-  return entries.reduce((total, entry) => total + entry.sizeBytes, 0);
 }
