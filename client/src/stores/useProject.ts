@@ -4,6 +4,7 @@ import {
   type Project,
   type ResourceByType,
   type ResourceType,
+  updateResource,
 } from '@spritefold/core';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
@@ -62,4 +63,14 @@ export function useApplyEdit(): (edit: ProjectEdit, mergeKey?: string) => boolea
     },
     [applyEdit],
   );
+}
+
+/** Like `useApplyEdit`, for the edit that changes fields of one resource. */
+export function useResourceUpdater<Type extends ResourceType>(
+  type: Type,
+  id: string,
+): (changes: Partial<ResourceByType[Type]>, mergeKey?: string) => boolean {
+  const applyEdit = useApplyEdit();
+  return (changes, mergeKey) =>
+    applyEdit((project) => updateResource(project, type, id, changes), mergeKey);
 }

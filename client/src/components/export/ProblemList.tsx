@@ -1,13 +1,12 @@
 import type { CodeLocation, ResourceType } from '@spritefold/core';
 import type { CompileProblem } from '@spritefold/engine';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { formatCount } from '../../text/formatting';
 import { SPACING } from '../../theme';
 import { ResourceRow } from '../resources';
-import { Banner, ListRow, RowGroup } from '../shared';
+import { Banner, PagedRowGroup } from '../shared';
 
 /** Few enough that the formats below stay in view. */
 const INITIAL_ROW_COUNT = 3;
@@ -54,7 +53,6 @@ interface ProblemListProps {
 }
 
 export function ProblemList({ problems }: ProblemListProps) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   return (
     <View style={styles.list}>
       <Banner
@@ -62,19 +60,12 @@ export function ProblemList({ problems }: ProblemListProps) {
         title={`${formatCount(problems.length, 'problem')} would stop your game.`}
         message="You can still export a backup."
       />
-      <RowGroup>
-        {problems.slice(0, visibleCount).map((problem, index) => (
-          <ProblemRow key={index} problem={problem} />
-        ))}
-        {problems.length > visibleCount && (
-          <ListRow
-            title="Show more"
-            color="accent"
-            trailing={null}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
-        )}
-      </RowGroup>
+      <PagedRowGroup
+        items={problems}
+        initialCount={INITIAL_ROW_COUNT}
+        pageSize={PAGE_SIZE}
+        renderRow={(problem) => <ProblemRow problem={problem} />}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { MAX_ROOM_SIZE, type Room, updateResource } from '@spritefold/core';
+import { MAX_ROOM_SIZE, type Room } from '@spritefold/core';
 
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
-import { useApplyEdit } from '../../stores/useProject';
+import { useResourceUpdater } from '../../stores/useProject';
 import { formatLineCount } from '../../text/formatting';
 import { ResourcePickerRow, UsedByRow } from '../resources';
 import { Button, ColorField, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
@@ -15,13 +15,9 @@ interface RoomSettingsSheetProps {
 }
 
 export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetProps) {
-  const applyEdit = useApplyEdit();
+  const updateRoom = useResourceUpdater('rooms', room.id);
   const { openLocation } = useEditorNavigation();
   const startCode = room.startCode.trim();
-
-  function changeRoom(changes: Partial<Room>, mergeKey?: string): void {
-    applyEdit((project) => updateResource(project, 'rooms', room.id, changes), mergeKey);
-  }
 
   return (
     <Sheet
@@ -32,14 +28,14 @@ export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetPr
       onClose={onClose}
     >
       <RowGroup>
-        <SizeFields labels={['Width', 'Height']} size={room} onChange={changeRoom}>
+        <SizeFields labels={['Width', 'Height']} size={room} onChange={updateRoom}>
           <NumberField
             label="Grid"
             isInteger
             minimum={1}
             maximum={MAX_ROOM_SIZE}
             value={room.gridSize}
-            onChange={(gridSize, mergeKey) => changeRoom({ gridSize }, mergeKey)}
+            onChange={(gridSize, mergeKey) => updateRoom({ gridSize }, mergeKey)}
           />
         </SizeFields>
         <ResourcePickerRow
@@ -47,23 +43,23 @@ export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetPr
           type="backgrounds"
           noneLabel="None"
           selectedId={room.backgroundId}
-          onSelect={(backgroundId) => changeRoom({ backgroundId })}
+          onSelect={(backgroundId) => updateRoom({ backgroundId })}
         />
         <ResourcePickerRow
           label="Music"
           type="sounds"
           noneLabel="None"
           selectedId={room.musicId}
-          onSelect={(musicId) => changeRoom({ musicId })}
+          onSelect={(musicId) => updateRoom({ musicId })}
         />
         <SwitchRow
           label="3D mode"
           description="Solid objects stand up as walls, and the background is the ground."
           value={room.is3d}
-          onChange={(is3d) => changeRoom({ is3d })}
+          onChange={(is3d) => updateRoom({ is3d })}
         />
       </RowGroup>
-      <ViewSettings room={room} onChange={changeRoom} />
+      <ViewSettings room={room} onChange={updateRoom} />
       <RowGroup>
         <ListRow
           title="Start code"
@@ -75,7 +71,7 @@ export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetPr
       <ColorField
         label={room.is3d ? 'Sky colour' : 'Colour'}
         value={room.backgroundColor}
-        onChange={(backgroundColor, mergeKey) => changeRoom({ backgroundColor }, mergeKey)}
+        onChange={(backgroundColor, mergeKey) => updateRoom({ backgroundColor }, mergeKey)}
       />
     </Sheet>
   );

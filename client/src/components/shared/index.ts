@@ -30,6 +30,7 @@ export * from './NoMatches';
 export * from './NumberField';
 export * from './numberText';
 export * from './Overlay';
+export * from './PagedRowGroup';
 export * from './ProgressBar';
 export * from './RowGroup';
 export * from './rowStyles';
