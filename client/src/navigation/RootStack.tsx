@@ -22,6 +22,9 @@ import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** The back swipe of iOS would take over a drag that starts near the left edge. */
+const DRAG_SCREEN_OPTIONS = { gestureEnabled: false };
+
 export function RootStack() {
   const statusBarStyle = useIsDarkTheme() ? 'light' : 'dark';
   return (
@@ -43,7 +46,7 @@ export function RootStack() {
       <Stack.Screen
         name="SpriteEditor"
         component={SpriteEditorScreen}
-        options={{ gestureEnabled: false }}
+        options={DRAG_SCREEN_OPTIONS}
       />
       <Stack.Screen name="BackgroundEditor" component={BackgroundEditorScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
@@ -51,17 +54,13 @@ export function RootStack() {
       <Stack.Screen
         name="ObjectEditor"
         component={ObjectEditorScreen}
-        options={{ gestureEnabled: false }}
+        options={DRAG_SCREEN_OPTIONS}
       />
-      <Stack.Screen
-        name="RoomEditor"
-        component={RoomEditorScreen}
-        options={{ gestureEnabled: false }}
-      />
+      <Stack.Screen name="RoomEditor" component={RoomEditorScreen} options={DRAG_SCREEN_OPTIONS} />
       <Stack.Screen
         name="PixelEditor"
         component={PixelEditorScreen}
-        options={{ gestureEnabled: false }}
+        options={DRAG_SCREEN_OPTIONS}
       />
       <Stack.Screen name="SoundEditor" component={SoundEditorScreen} />
       <Stack.Screen name="Play" component={PlayScreen} options={getPlayScreenOptions} />

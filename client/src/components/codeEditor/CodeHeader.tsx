@@ -11,7 +11,7 @@ import { TutorialCard } from '../tutorial';
 import { describeLocation } from './codeLocations';
 
 /** In a narrower window, Check shows only its icon, to leave room for the title. */
-const MIN_LABELLED_WIDTH = 360;
+const MIN_LABELED_BUTTON_WIDTH = 360;
 
 interface CodeHeaderProps {
   location: CodeLocation;
@@ -33,7 +33,7 @@ export function CodeHeader({ location, onOpenList, onCheck }: CodeHeaderProps) {
     <>
       <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />
       <IconButton icon="book-open-variant-outline" label="Functions" onPress={onOpenList} />
-      {width / fontScale < MIN_LABELLED_WIDTH ? (
+      {width / fontScale < MIN_LABELED_BUTTON_WIDTH ? (
         <IconButton icon="check" label="Check" variant="primary" onPress={onCheck} />
       ) : (
         <Button icon="check" label="Check" onPress={onCheck} style={styles.checkButton} />

@@ -4,7 +4,7 @@ import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '../../theme';
 import { Button, IconButton, SearchField, TabHeader, TextButton } from '../shared';
 
 /** Below this width the title leaves no room for the New button's text. */
-const MIN_LABELLED_BUTTON_WIDTH = 360;
+const MIN_LABELED_BUTTON_WIDTH = 360;
 
 interface ProjectsHeaderProps {
   /** Undefined while the search field is closed. */
@@ -36,7 +36,7 @@ export function ProjectsHeader({ query, onQueryChange, onNew, onImport }: Projec
     <TabHeader title="Projects">
       <IconButton icon="magnify" label="Search projects" onPress={() => onQueryChange('')} />
       <IconButton icon="tray-arrow-down" label="Import package" onPress={onImport} />
-      {width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? (
+      {width / fontScale < MIN_LABELED_BUTTON_WIDTH ? (
         <IconButton icon="plus" label="New" variant="primary" onPress={onNew} />
       ) : (
         <Button label="New" icon="plus" onPress={onNew} style={styles.newButton} />

@@ -35,7 +35,7 @@ export function useAddResource(): ResourceAdder {
   const { openResource } = useEditorNavigation();
   const { chooseSource, importerElement } = useImageImport();
   const soundImport = useSoundImport('New sound', addSound);
-  const [pendingType, setPendingType] = useState<ResourceType>();
+  const [isChoosingSprite, setIsChoosingSprite] = useState(false);
 
   function addAndOpen<Type extends ResourceType>(type: Type, resource: ResourceByType[Type]): void {
     if (applyEdit((project) => addResource(project, type, resource)))
@@ -66,34 +66,35 @@ export function useAddResource(): ResourceAdder {
 
   function startAdding(type: ResourceType): void {
     const project = getProject();
+    const { noun } = RESOURCE_TYPE_INFO[type];
     const capacityError = validateResourceCapacity(project, type);
-    if (capacityError) {
-      showError(`No room for another ${RESOURCE_TYPE_INFO[type].noun}`, capacityError);
-    } else if (type === 'sprites' || type === 'backgrounds') {
-      chooseSource(`New ${RESOURCE_TYPE_INFO[type].noun}`, { type, id: generateId() });
-    } else if (type === 'sounds') {
-      soundImport.openSheet('sources');
-    } else if (type === 'rooms') {
-      addRoom();
-    } else if (type === 'scripts') {
-      addAndOpen(type, createScript({ name: getUniqueResourceName(project, type) }));
-    } else if (type === 'objects' && project.sprites.length === 0) {
-      addObject(undefined);
-    } else {
-      setPendingType(type);
+    if (capacityError) return showError(`No room for another ${noun}`, capacityError);
+
+    switch (type) {
+      case 'sprites':
+      case 'backgrounds':
+        return chooseSource(`New ${noun}`, { type, id: generateId() });
+      case 'sounds':
+        return soundImport.openSheet('sources');
+      case 'rooms':
+        return addRoom();
+      case 'scripts':
+        return addAndOpen(type, createScript({ name: getUniqueResourceName(project, type) }));
+      case 'objects':
+        return project.sprites.length > 0 ? setIsChoosingSprite(true) : addObject(undefined);
     }
   }
 
   const adderElement = (
     <>
       <ResourcePickerSheet
-        isOpen={pendingType === 'objects'}
+        isOpen={isChoosingSprite}
         title="New object"
         subtitle="Choose how it looks. You can change this later."
         type="sprites"
         noneLabel="No sprite"
         onSelect={addObject}
-        onClose={() => setPendingType(undefined)}
+        onClose={() => setIsChoosingSprite(false)}
       />
       {importerElement}
       {soundImport.sheetsElement}

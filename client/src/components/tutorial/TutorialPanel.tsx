@@ -10,8 +10,8 @@ import {
 } from '../../theme';
 import { AppText, Card, TextButton } from '../shared';
 import { CodeSample } from './CodeSample';
-import { PanelButton } from './PanelButton';
 import { PanelTitle } from './PanelTitle';
+import { StepButton } from './StepButton';
 
 /** Longer text scrolls, so that the editor keeps most of a small screen. */
 const MAX_TEXT_HEIGHT_FRACTION = 0.18;
@@ -42,7 +42,7 @@ export function TutorialPanel(props: TutorialPanelProps) {
   const maxHeight = useWindowDimensions().height * MAX_TEXT_HEIGHT_FRACTION;
   const isTyping = useKeyboardHeight() > 0;
   const isExpanded = !isCollapsed && !isTyping;
-  const mainButton = mainAction && <PanelButton {...mainAction} color={color} />;
+  const mainButton = mainAction && <StepButton {...mainAction} color={color} />;
 
   if (isTyping && !isCollapsed && code !== undefined) {
     return (

@@ -1,7 +1,7 @@
 import { type Action, generateId } from '../model';
 import { ACTION_GROUPS, type ActionDefinition, type ActionGroup } from './definition';
 import { APPEARANCE_ACTIONS } from './definitions/appearance';
-import { BEHAVIOUR_ACTIONS } from './definitions/behaviours';
+import { BEHAVIOR_ACTIONS } from './definitions/behaviors';
 import { CODE_ACTIONS } from './definitions/code';
 import { CONDITION_ACTIONS } from './definitions/conditions';
 import { CONTROL_FLOW_ACTIONS } from './definitions/controlFlow';
@@ -19,7 +19,7 @@ import { TEXT_ACTIONS } from './definitions/text';
 import { VARIABLE_ACTIONS } from './definitions/variables';
 
 const DEFINITIONS_BY_GROUP: Record<ActionGroup, UngroupedDefinition[]> = {
-  move: [...MOTION_ACTIONS, ...BEHAVIOUR_ACTIONS, ...POSITION_ACTIONS, ...SPEED_ACTIONS],
+  move: [...MOTION_ACTIONS, ...BEHAVIOR_ACTIONS, ...POSITION_ACTIONS, ...SPEED_ACTIONS],
   main: [...INSTANCE_ACTIONS, ...EFFECT_ACTIONS, ...APPEARANCE_ACTIONS, ...GAME_FLOW_ACTIONS],
   control: [...VARIABLE_ACTIONS, ...CONDITION_ACTIONS, ...CONTROL_FLOW_ACTIONS],
   score: SCORE_ACTIONS,

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, CORNER_RADIUS, SPACING, useColors } from '../../theme';
 import { AppText, Icon, Touchable } from '../shared';
 
-interface PanelButtonProps {
+interface StepButtonProps {
   label: string;
   color: ColorName;
   onPress: () => void;
 }
 
 /** Drawn lower than a `Button`, to leave the editor its room; the touch target is full size. */
-export function PanelButton({ label, color, onPress }: PanelButtonProps) {
+export function StepButton({ label, color, onPress }: StepButtonProps) {
   const backgroundColor = useColors()[color];
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.target}>

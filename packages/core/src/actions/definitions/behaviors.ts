@@ -11,7 +11,7 @@ import {
   defineSpeed,
 } from './parameterFactories';
 
-export const BEHAVIOUR_ACTIONS = [
+export const BEHAVIOR_ACTIONS = [
   defineAction({
     type: 'movePlatformer',
     label: 'Platformer',
