@@ -21,7 +21,7 @@ function assertSupportedSql(sql) {
 }
 
 /** Real SQLite in memory. Each statement of a batch counts as one write for `faults`. */
-export class FakeDatabase {
+class FakeDatabase {
   /** Every committed batch, oldest first. */
   committedBatches = [];
 

@@ -52,7 +52,7 @@ const SCENE_3D = `
   d3d_draw_cylinder(40, 100, 0, 80, 140, 60);
   d3d_draw_wall(0, 160, 0, 400, 160, 90);`;
 
-function measureDifferingShare(firstFrame, secondFrame) {
+function measureDifferingFraction(firstFrame, secondFrame) {
   let differingCount = 0;
   for (let y = 0; y < VIEW.size; y++) {
     for (let x = VIEW.left; x < VIEW.left + VIEW.size; x++) {
@@ -90,7 +90,7 @@ for (const [sceneName, code, is3d, scaling] of [
     await exportedPage.startGame(project, MEDIA);
 
     const measureShare = async () =>
-      measureDifferingShare(await play.captureFrame(), await exportedPage.captureFrame());
+      measureDifferingFraction(await play.captureFrame(), await exportedPage.captureFrame());
     await expect.poll(measureShare).toBeLessThan(MAX_DIFFERING_SHARE);
   });
 }

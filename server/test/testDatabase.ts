@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { loadEnvironment } from '../src/config/environment';
-import { withDataSource } from '../src/database/connection';
+import { runWithDataSource } from '../src/database/connection';
 import { MAINTENANCE_DATABASE_NAME, replaceDatabaseName } from '../src/database/databaseUrl';
 import { migrateDatabase } from '../src/database/migrateDatabase';
 
@@ -19,7 +19,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     url,
     drop: () =>
-      withDataSource(replaceDatabaseName(url, MAINTENANCE_DATABASE_NAME), (dataSource) =>
+      runWithDataSource(replaceDatabaseName(url, MAINTENANCE_DATABASE_NAME), (dataSource) =>
         dataSource.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
       ),
   };

@@ -20,7 +20,7 @@ async function openFile(path: string, create = false): Promise<FileSystemFileHan
   return (await openDirectory(directoryPath)).getFileHandle(name, { create });
 }
 
-export async function readBlob(path: string): Promise<File> {
+async function readBlob(path: string): Promise<File> {
   return (await openFile(path)).getFile();
 }
 

@@ -4,7 +4,7 @@ import { BugReportEntity } from '../bugReports/bugReport.entity';
 import { BugReportsService } from '../bugReports/bugReports.service';
 import { formatBugReport } from '../bugReports/formatBugReport';
 import { loadEnvironment } from '../config/environment';
-import { withDataSource } from '../database/connection';
+import { runWithDataSource } from '../database/connection';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
@@ -14,7 +14,7 @@ runCommand(async () => {
     throw new Error(`--limit "${values.limit}" is not a positive integer`);
   }
 
-  const reports = await withDataSource(loadEnvironment().DATABASE_URL, (dataSource) =>
+  const reports = await runWithDataSource(loadEnvironment().DATABASE_URL, (dataSource) =>
     new BugReportsService(dataSource.getRepository(BugReportEntity)).listReports(limit),
   );
   console.log(reports.map(formatBugReport).join('\n\n') || 'There are no bug reports.');

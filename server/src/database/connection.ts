@@ -19,7 +19,7 @@ export class DatabaseConnectionError extends Error {
 }
 
 /** Connects to `databaseUrl` for the duration of `operation`. */
-export async function withDataSource<Result>(
+export async function runWithDataSource<Result>(
   databaseUrl: string,
   operation: (dataSource: DataSource) => Promise<Result>,
 ): Promise<Result> {

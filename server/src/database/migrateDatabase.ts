@@ -1,18 +1,20 @@
 import { escapeIdentifier } from 'pg';
 
-import { DatabaseConnectionError, withDataSource } from './connection';
+import { DatabaseConnectionError, runWithDataSource } from './connection';
 import { getDatabaseName, MAINTENANCE_DATABASE_NAME, replaceDatabaseName } from './databaseUrl';
 
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
 async function createDatabase(databaseUrl: string): Promise<void> {
-  await withDataSource(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), (dataSource) =>
-    dataSource.query(`CREATE DATABASE ${escapeIdentifier(getDatabaseName(databaseUrl))}`),
+  await runWithDataSource(
+    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
+    (dataSource) =>
+      dataSource.query(`CREATE DATABASE ${escapeIdentifier(getDatabaseName(databaseUrl))}`),
   );
 }
 
 async function runMigrations(databaseUrl: string): Promise<void> {
-  await withDataSource(databaseUrl, (dataSource) => dataSource.runMigrations());
+  await runWithDataSource(databaseUrl, (dataSource) => dataSource.runMigrations());
 }
 
 function isMissingDatabaseError(error: unknown): boolean {

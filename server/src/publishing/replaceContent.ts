@@ -1,7 +1,7 @@
 import type { CatalogItem, NewsItem } from '@spritefold/core';
 
 import { CatalogItemEntity } from '../catalog/catalogItem.entity';
-import { withDataSource } from '../database/connection';
+import { runWithDataSource } from '../database/connection';
 import { NewsItemEntity } from '../news/newsItem.entity';
 
 export interface PublishedCatalogItem extends CatalogItem {
@@ -21,7 +21,7 @@ export async function replaceContent(
   databaseUrl: string,
   { newsItems, catalogItems }: PublishedContent,
 ): Promise<void> {
-  await withDataSource(databaseUrl, (dataSource) =>
+  await runWithDataSource(databaseUrl, (dataSource) =>
     dataSource.transaction(async (manager) => {
       await manager.deleteAll(NewsItemEntity);
       await manager.insert(NewsItemEntity, newsItems);

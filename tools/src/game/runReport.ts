@@ -27,7 +27,11 @@ export interface RunReport {
   error: ErrorReport | null;
 }
 
-function describeEvent({ eventLabel, roomName, scriptName }: ErrorDescription): string | null {
+function describeErrorSource({
+  eventLabel,
+  roomName,
+  scriptName,
+}: ErrorDescription): string | null {
   if (eventLabel !== undefined) return eventLabel;
   if (roomName !== undefined) return `Start code of ${roomName}`;
   return scriptName === undefined ? null : `Script ${scriptName}`;
@@ -36,7 +40,7 @@ function describeEvent({ eventLabel, roomName, scriptName }: ErrorDescription): 
 function createErrorReport(error: ErrorDescription): ErrorReport {
   return {
     object: error.objectName ?? null,
-    event: describeEvent(error),
+    event: describeErrorSource(error),
     action: error.actionNumber ?? null,
     line: error.line ?? null,
     message: error.message,

@@ -39,9 +39,9 @@ const fontFile = skia.Skia.Data.fromBytes(readFileSync(fontPath));
 const textPainter = new TextPainter(skia, [fontFile, fontFile, fontFile]);
 
 /** Returns the 32 × 32 image of the commands that `draw` records. */
-function render(draw, scaling = 'crisp') {
+function renderCommands(recordCommands, scaling = 'crisp') {
   const list = new DrawList();
-  draw(list);
+  recordCommands(list);
   return decodePng(
     renderPng(list, { width: 32, height: 32 }, { skia, textures, textPainter, scaling }),
   );
@@ -57,13 +57,13 @@ function matchColor(color) {
 
 describe('images', () => {
   it('draws an image at its position', () => {
-    const { getPixel } = render((list) => list.drawImage(RED_BLUE_TEXTURE, 10, 20));
+    const { getPixel } = renderCommands((list) => list.drawImage(RED_BLUE_TEXTURE, 10, 20));
 
     expect([getPixel(9, 20), getPixel(10, 20), getPixel(17, 27)]).toEqual([TRANSPARENT, RED, BLUE]);
   });
 
   it('mirrors an image with a negative scale', () => {
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawTransformedImage(RED_BLUE_TEXTURE, -1, 0, 0, 1, 8, 0, WHITE, 1),
     );
 
@@ -73,7 +73,7 @@ describe('images', () => {
   it('multiplies an image by its tint and alpha', () => {
     const tint = packColor(255, 128, 0);
 
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawTransformedImage(WHITE_TRANSPARENT_TEXTURE, 1, 0, 0, 1, 0, 0, tint, 0.5),
     );
 
@@ -84,13 +84,16 @@ describe('images', () => {
     ['crisp', RED],
     ['smooth', [159, 0, 96, 255]],
   ])('enlarges an image with %s scaling', (scaling, expectedColor) => {
-    const draw = (list) => list.drawTransformedImage(RED_BLUE_TEXTURE, 4, 0, 0, 4, 0, 0, WHITE, 1);
+    const recordCommands = (list) =>
+      list.drawTransformedImage(RED_BLUE_TEXTURE, 4, 0, 0, 4, 0, 0, WHITE, 1);
 
-    expect(render(draw, scaling).getPixel(15, 8)).toEqual(matchColor(expectedColor));
+    expect(renderCommands(recordCommands, scaling).getPixel(15, 8)).toEqual(
+      matchColor(expectedColor),
+    );
   });
 
   it('draws only a region of an image', () => {
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawImageRegion(RED_BLUE_TEXTURE, 4, 0, 2, 2, 0, 0, WHITE, 1),
     );
 
@@ -98,7 +101,7 @@ describe('images', () => {
   });
 
   it('repeats a tiled image on both sides of its origin', () => {
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawTiledImage(RED_BLUE_TEXTURE, 0, 0, 32, 32, 2, 0, WHITE, 1),
     );
 
@@ -117,13 +120,13 @@ describe('shapes', () => {
     ['drawLine', [0, 16, 20, 16, 4], [19, 14], [21, 16]],
     ['drawPolygon', [[0, 0, 32, 0, 0, 32]], [8, 8], [24, 24]],
   ])('%s(%j) covers %j and not %j', (method, geometry, insidePoint, outsidePoint) => {
-    const { getPixel } = render((list) => list[method](...geometry, green, 1));
+    const { getPixel } = renderCommands((list) => list[method](...geometry, green, 1));
 
     expect([getPixel(...insidePoint), getPixel(...outsidePoint)]).toEqual([GREEN, TRANSPARENT]);
   });
 
   it('clips until the matching popState', () => {
-    const { getPixel } = render((list) => {
+    const { getPixel } = renderCommands((list) => {
       list.pushClip(0, 0, 8, 8);
       list.drawRectangle(0, 0, 32, 8, 0, FILLED, green, 1);
       list.popState();
@@ -134,7 +137,7 @@ describe('shapes', () => {
   });
 
   it('adds colours in the Add blend mode', () => {
-    const { getPixel } = render((list) => {
+    const { getPixel } = renderCommands((list) => {
       list.drawRectangle(0, 0, 8, 8, 0, FILLED, green, 1);
       list.setBlendMode(BlendMode.Add);
       list.drawImage(RED_BLUE_TEXTURE, 0, 0);
@@ -149,7 +152,7 @@ describe('faces', () => {
     // x = 8u / (1 + u / 8), so the middle of the texture is at x = 21.3 instead of 16.
     const matrix = [8, 0, 0, 0, 4, 0, 1 / 8, 0, 1];
 
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawFace(RED_BLUE_TEXTURE, matrix, createSquare(8), 4, WHITE, 1),
     );
 
@@ -157,7 +160,7 @@ describe('faces', () => {
   });
 
   it('repeats a texture that is smaller than the face', () => {
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawFace(RED_BLUE_TEXTURE, IDENTITY, createSquare(32), 4, WHITE, 1),
     );
 
@@ -168,7 +171,7 @@ describe('faces', () => {
     ['constant', createSquare(33, 0.5)],
     ['varying', createSquare(33, 0, 1)],
   ])('mixes the lit colour with %s fog', (_, vertices) => {
-    const { getPixel } = render((list) => {
+    const { getPixel } = renderCommands((list) => {
       list.setFogColor(packColor(0, 0, 200));
       list.drawFace(NO_TEXTURE, IDENTITY, vertices, 4, packColor(100, 0, 0), 1);
     });
@@ -180,7 +183,7 @@ describe('faces', () => {
     ['constant', createSquare(8, 0.5)],
     ['varying', createSquare(8, 0.2, 0.8)],
   ])('keeps transparent texels transparent in %s fog', (_, vertices) => {
-    const { getPixel } = render((list) =>
+    const { getPixel } = renderCommands((list) =>
       list.drawFace(WHITE_TRANSPARENT_TEXTURE, IDENTITY, vertices, 4, WHITE, 1),
     );
 
@@ -190,7 +193,9 @@ describe('faces', () => {
 
 describe('text', () => {
   it('ends right-aligned text at x', () => {
-    const { data } = render((list) => list.drawText('H', 16, 0, 1, 16, Font.Regular, BLACK, 1));
+    const { data } = renderCommands((list) =>
+      list.drawText('H', 16, 0, 1, 16, Font.Regular, BLACK, 1),
+    );
 
     const inkColumns = [...data.filter((_, index) => index % 4 === 3)].flatMap((alpha, index) =>
       alpha > 0 ? index % 32 : [],

@@ -16,16 +16,16 @@ export class GameCanvas {
   ) {
     this.renderer = createRenderer();
     this.screen = this.fitWindow();
-    const invalidate = () => {
+    const invalidateCanvas = () => {
       this.screen = this.fitWindow();
       this.onInvalidate?.(this.screen);
     };
-    addEventListener('resize', invalidate);
+    addEventListener('resize', invalidateCanvas);
     // Preventing the default asks the browser to restore the context.
     element.addEventListener('webglcontextlost', (event) => event.preventDefault());
     element.addEventListener('webglcontextrestored', () => {
       this.renderer = createRenderer();
-      invalidate();
+      invalidateCanvas();
     });
   }
 

@@ -2,7 +2,7 @@ import { Logger } from '@nestjs/common';
 import request from 'supertest';
 
 import { startTestServer } from '../../../test/testServer';
-import { withDataSource } from '../../database/connection';
+import { runWithDataSource } from '../../database/connection';
 import { BugReportEntity } from '../bugReport.entity';
 import { MAX_DESCRIPTION_LENGTH } from '../bugReportForm';
 
@@ -27,7 +27,7 @@ function submitForm(fields = {}) {
 }
 
 function listStoredReports() {
-  return withDataSource(server.database.url, ({ manager }) => manager.find(BugReportEntity));
+  return runWithDataSource(server.database.url, ({ manager }) => manager.find(BugReportEntity));
 }
 
 describe('the form', () => {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createTestDatabase } from '../../../test/testDatabase';
-import { withDataSource } from '../connection';
+import { runWithDataSource } from '../connection';
 import { migrateDatabase } from '../migrateDatabase';
 
 describe('with PostgreSQL', () => {
@@ -14,7 +14,7 @@ describe('with PostgreSQL', () => {
   afterEach(() => database?.drop());
 
   it('creates the schema that the entities describe', async () => {
-    const { upQueries } = await withDataSource(database.url, (dataSource) =>
+    const { upQueries } = await runWithDataSource(database.url, (dataSource) =>
       dataSource.driver.createSchemaBuilder().log(),
     );
 

@@ -18,13 +18,13 @@ export function countCornerSegments(box: RoundedBox, pixelsPerUnit: number): num
 
 /** Returns `box` with its outline moved outward by `distance`. Square corners stay square. */
 export function inflateBox(box: RoundedBox, distance: number): RoundedBox {
-  const inflate = (size: number) => Math.max(size + distance, 0);
+  const inflateLength = (size: number) => Math.max(size + distance, 0);
   return {
     ...box,
-    halfWidth: inflate(box.halfWidth),
-    halfHeight: inflate(box.halfHeight),
-    radiusX: box.radiusX === 0 ? 0 : inflate(box.radiusX),
-    radiusY: box.radiusY === 0 ? 0 : inflate(box.radiusY),
+    halfWidth: inflateLength(box.halfWidth),
+    halfHeight: inflateLength(box.halfHeight),
+    radiusX: box.radiusX === 0 ? 0 : inflateLength(box.radiusX),
+    radiusY: box.radiusY === 0 ? 0 : inflateLength(box.radiusY),
   };
 }
 
