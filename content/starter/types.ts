@@ -33,6 +33,10 @@ export interface StarterSprite extends StarterResource, Size {
   /** 0 when the sprite has one frame. */
   animFps: number;
   collisionBox: Rectangle;
+  /** True for ground and walls: an object that is made from the sprite starts solid. */
+  isSolid?: boolean;
+  /** With `isSolid`: that object blocks only from above. */
+  isOneWay?: boolean;
 }
 
 /** A scene is the backdrop of a 2D room; a texture covers a floor or a 3D shape. */

@@ -5,7 +5,6 @@ import { ChoiceField, ColorField, SwitchRow, ValidatedTextField } from '../share
 import { ExpressionField } from './ExpressionField';
 import type { ParameterFieldProps } from './formState';
 import { KeyPickerRow } from './KeyPickerRow';
-import { NewResourceButton } from './NewResourceButton';
 import { RangeField } from './RangeField';
 import { VariablePickerRow } from './VariablePickerRow';
 
@@ -59,7 +58,6 @@ export function ParameterField({ parameter, form }: ParameterFieldProps) {
           label={label}
           description={help}
           type={parameter.resourceType}
-          footer={<NewResourceButton type={parameter.resourceType} />}
           selectedId={text}
           noneLabel={parameter.isOptional ? 'None' : undefined}
           onSelect={(resourceId = '') => setValue(resourceId)}

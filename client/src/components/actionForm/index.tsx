@@ -10,7 +10,6 @@ import { ActionFields, type ActionFieldsProps } from './ActionFields';
 
 export { CodePanel } from './CodePanel';
 export type { ActionProblem } from './formState';
-export { NewResourceButton } from './NewResourceButton';
 
 interface ActionFormProps extends ActionFieldsProps {
   isOpen: boolean;

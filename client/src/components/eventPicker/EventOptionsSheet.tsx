@@ -1,6 +1,6 @@
 import { EVENT_DEFINITIONS, type EventTrigger } from '@spritefold/core';
 
-import { ResourcePickerSheet } from '../resources';
+import { NewResourceButton, ResourcePickerSheet } from '../resources';
 import { Button, ChoiceField, Sheet } from '../shared';
 import { KeyChoices } from './KeyChoices';
 import { PhaseField } from './PhaseField';
@@ -25,6 +25,11 @@ export function EventOptionsSheet({
   const { label, explanation, parameter } = EVENT_DEFINITIONS[trigger.kind];
   const phaseField = <PhaseField trigger={trigger} onChange={onChange} />;
 
+  function confirmTrigger(confirmedTrigger: EventTrigger): void {
+    sheetProps.onClose();
+    onConfirm(confirmedTrigger);
+  }
+
   if (parameter?.kind === 'object') {
     return (
       <ResourcePickerSheet
@@ -33,7 +38,15 @@ export function EventOptionsSheet({
         subtitle="Choose the other object. Its children count too."
         type="objects"
         selectedId={trigger.param}
-        footer={phaseField}
+        footer={
+          <>
+            {phaseField}
+            <NewResourceButton
+              type="objects"
+              onAdded={(objectId) => confirmTrigger({ ...trigger, param: objectId })}
+            />
+          </>
+        }
         onSelect={(objectId) => onConfirm({ ...trigger, param: objectId })}
       />
     );
@@ -44,17 +57,12 @@ export function EventOptionsSheet({
     onChange: (param: string) => onChange({ ...trigger, param }),
   };
 
-  function confirmTrigger(): void {
-    sheetProps.onClose();
-    onConfirm(trigger);
-  }
-
   return (
     <Sheet
       {...sheetProps}
       title={label}
       subtitle={explanation}
-      footer={<Button label={confirmLabel} onPress={confirmTrigger} />}
+      footer={<Button label={confirmLabel} onPress={() => confirmTrigger(trigger)} />}
     >
       {phaseField}
       {parameter?.kind === 'key' && <KeyChoices {...choiceProps} />}

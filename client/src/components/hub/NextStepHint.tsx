@@ -6,11 +6,10 @@ import { useProject } from '../../stores/useProject';
 import { SCREEN_PADDING } from '../../theme';
 import { Banner } from '../shared';
 
-type NextStep = 'sprites' | 'objects' | 'rooms';
+type NextStep = 'objects' | 'rooms';
 
 const HINTS: Record<NextStep, { title: string; message: string; actionLabel: string }> = {
-  sprites: { title: 'First,', message: 'add a picture for your hero.', actionLabel: 'Start' },
-  objects: { title: 'Next,', message: 'make an object from your sprite.', actionLabel: 'Make one' },
+  objects: { title: 'First,', message: 'choose the hero of your game.', actionLabel: 'Start' },
   rooms: {
     title: 'Now',
     message: 'place your object in a room, then press Play.',
@@ -21,8 +20,7 @@ const HINTS: Record<NextStep, { title: string; message: string; actionLabel: str
 function findNextStep(project: Project): NextStep | undefined {
   if (project.rooms.some((room) => room.instances.length > 0 || room.startCode !== ''))
     return undefined;
-  if (project.objects.length > 0) return 'rooms';
-  return project.sprites.length > 0 ? 'objects' : 'sprites';
+  return project.objects.length > 0 ? 'rooms' : 'objects';
 }
 
 interface NextStepHintProps {

@@ -2,7 +2,6 @@ import { findResource } from '@spritefold/core';
 import { type ReactNode, useState } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import type { ImageTarget } from '../../services/images/imageTarget';
 import { useProjectGetter } from '../../stores/useProject';
 import { StarterSheet } from '../starterImages';
@@ -17,16 +16,16 @@ interface SourceRequest {
 export interface ImageImporter {
   /** Asks where the images come from, in a sheet headed `title`, then imports them. */
   chooseSource: (title: string, target: ImageTarget) => void;
-  /** Opens the editor of a resource that the import creates. */
+  chooseStarter: (target: ImageTarget) => void;
   importImages: (target: ImageTarget, input: ImportInput) => Promise<void>;
   /** The sheets and dialogs that an import opens. The caller renders it. */
   importerElement: ReactNode;
 }
 
-export function useImageImport(): ImageImporter {
+/** `onCreated` runs after an import that has created its target. */
+export function useImageImport(onCreated?: (target: ImageTarget) => void): ImageImporter {
   const getProject = useProjectGetter();
   const navigation = useAppNavigation();
-  const { openResource } = useEditorNavigation();
   const { runImport, runnerElement } = useImportRunner();
   const [request, setRequest] = useState<SourceRequest>();
   const [openSheet, setOpenSheet] = useState<'sources' | 'starter'>();
@@ -44,11 +43,16 @@ export function useImageImport(): ImageImporter {
     setOpenSheet('sources');
   }
 
+  function chooseStarter(target: ImageTarget): void {
+    setRequest({ title: '', target });
+    setOpenSheet('starter');
+  }
+
   async function importImages(target: ImageTarget, input: ImportInput): Promise<void> {
     closeSheet();
     const isNew = !hasResource(target);
     await runImport(target, input);
-    if (isNew && hasResource(target)) openResource(target.type, target.id);
+    if (isNew && hasResource(target)) onCreated?.(target);
   }
 
   function openPixelEditor(target: ImageTarget): void {
@@ -86,5 +90,5 @@ export function useImageImport(): ImageImporter {
     </>
   );
 
-  return { chooseSource, importImages, importerElement };
+  return { chooseSource, chooseStarter, importImages, importerElement };
 }

@@ -7,7 +7,6 @@ import {
 import { useState } from 'react';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
-import { NewResourceButton } from '../actionForm';
 import { RenameResourceDialog, ResourcePickerRow, UsedByRow } from '../resources';
 import { Button, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
 import { VariableList } from '../variables';
@@ -52,7 +51,6 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
           label="Sprite"
           type="sprites"
           noneLabel="No sprite"
-          footer={<NewResourceButton type="sprites" />}
           selectedId={object.spriteId}
           onSelect={(spriteId) => changeObject({ spriteId })}
         />

@@ -1,21 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 
 import { useResource } from '../../stores/useProject';
 import { Icon, ListRow } from '../shared';
+import { NewResourceButton } from './NewResourceButton';
 import { type ResourceChoiceProps, ResourcePickerSheet } from './ResourcePickerSheet';
 import { ResourcePicture } from './ResourcePicture';
 
 interface ResourcePickerRowProps extends ResourceChoiceProps {
   label: string;
   description?: string;
-  footer?: ReactNode;
 }
 
 /** A row of a `RowGroup` that shows the chosen resource and opens the picker. */
 export function ResourcePickerRow({ label, description, ...pickerProps }: ResourcePickerRowProps) {
-  const { type, selectedId, noneLabel = 'Choose…' } = pickerProps;
+  const { type, selectedId, noneLabel = 'Choose…', onSelect } = pickerProps;
   const [isOpen, setIsOpen] = useState(false);
   const resource = useResource(type, selectedId);
+
+  function selectNewResource(resourceId: string): void {
+    setIsOpen(false);
+    onSelect(resourceId);
+  }
 
   return (
     <>
@@ -35,6 +40,7 @@ export function ResourcePickerRow({ label, description, ...pickerProps }: Resour
         {...pickerProps}
         isOpen={isOpen}
         title={label}
+        footer={<NewResourceButton type={type} onAdded={selectNewResource} />}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -69,7 +69,7 @@ function ResourceChoices({
   const resources = useProject((project) => getResources(project, type)).filter(
     ({ id }) => isSelectable?.(id) ?? true,
   );
-  const { noun, icon } = RESOURCE_TYPE_INFO[type];
+  const { noun, icon, explanation } = RESOURCE_TYPE_INFO[type];
 
   const noneRow = noneLabel !== undefined && (
     <ListRow
@@ -88,11 +88,7 @@ function ResourceChoices({
     resources.length > 0 ? (
       <NoMatches query={query} />
     ) : (
-      <EmptyState
-        icon={icon}
-        title={`No ${noun}s to choose`}
-        message="Add one on your project’s page, then choose it here."
-      />
+      <EmptyState icon={icon} title={`No ${noun}s to choose yet`} message={explanation} />
     );
 
   return (

@@ -1,6 +1,7 @@
 export * from './EditorHeader';
 export * from './HistoryButtons';
 export * from './MediaPicture';
+export * from './NewResourceButton';
 export * from './PlayButton';
 export * from './RemovedState';
 export * from './RenameResourceDialog';
@@ -10,6 +11,7 @@ export * from './ResourcePicture';
 export * from './ResourceRow';
 export * from './resourceTypeInfo';
 export * from './RoomBadges';
+export * from './UnusedSpriteHint';
 export * from './useAddResource';
 export * from './UsedByRow';
 export * from './useResourceMenu';

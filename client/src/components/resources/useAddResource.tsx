@@ -1,10 +1,7 @@
 import {
   addResource,
-  createObject,
-  createRoom,
   createScript,
   createSound,
-  findResource,
   generateId,
   getUniqueResourceName,
   type ResourceByType,
@@ -19,49 +16,45 @@ import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import { useImageImport } from '../imageImport';
 import { useSoundImport } from '../soundImport';
-import { ResourcePickerSheet } from './ResourcePickerSheet';
+import { NewObjectSheet } from './NewObjectSheet';
+import { createNextRoom, createObjectForSprite } from './newResources';
 import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
 
 interface ResourceAdder {
-  /** Asks for what a resource of `type` needs, adds it and opens its editor. */
+  /** Asks for what a resource of `type` needs, and adds it. */
   startAdding: (type: ResourceType) => void;
   /** The sheets that `startAdding` opens. The caller renders it. */
   adderElement: ReactNode;
 }
 
-export function useAddResource(): ResourceAdder {
+/**
+ * Without `onAdded`, the new resource's editor opens. With it the user stays on the current screen,
+ * unless the resource is a room or a script, which starts empty.
+ */
+export function useAddResource(onAdded?: (resourceId: string) => void): ResourceAdder {
   const getProject = useProjectGetter();
   const applyEdit = useApplyEdit();
   const { openResource } = useEditorNavigation();
-  const { chooseSource, importerElement } = useImageImport();
+  const imageImport = useImageImport(({ type, id }) => finishAdding(type, id));
   const soundImport = useSoundImport('New sound', addSound);
   const [isChoosingSprite, setIsChoosingSprite] = useState(false);
 
-  function addAndOpen<Type extends ResourceType>(type: Type, resource: ResourceByType[Type]): void {
-    if (applyEdit((project) => addResource(project, type, resource)))
-      openResource(type, resource.id);
+  function finishAdding(type: ResourceType, id: string): void {
+    onAdded?.(id);
+    if (!onAdded || type === 'rooms' || type === 'scripts') openResource(type, id);
   }
 
-  function addObject(spriteId: string | undefined): void {
-    const sprite = findResource(getProject(), 'sprites', spriteId);
-    const name = getUniqueResourceName(getProject(), 'objects', sprite?.name);
-    addAndOpen('objects', createObject(sprite ? { name, spriteId } : { name }));
+  function addToProject<Type extends ResourceType>(
+    type: Type,
+    resource: ResourceByType[Type],
+  ): void {
+    if (applyEdit((project) => addResource(project, type, resource)))
+      finishAdding(type, resource.id);
   }
 
   function addSound(sound: ImportedSound): void {
     const name = getUniqueResourceName(getProject(), 'sounds', sound.name);
-    addAndOpen('sounds', createSound({ ...sound, name }));
-  }
-
-  function addRoom(): void {
-    const { rooms } = getProject();
-    const { name: lastName, width, height, gridSize, backgroundColor } = rooms[rooms.length - 1];
-    const name = getUniqueResourceName(
-      getProject(),
-      'rooms',
-      /\d$/.test(lastName) ? lastName : undefined,
-    );
-    addAndOpen('rooms', createRoom({ name, width, height, gridSize, backgroundColor }));
+    addToProject('sounds', createSound({ ...sound, name }));
   }
 
   function startAdding(type: ResourceType): void {
@@ -73,30 +66,28 @@ export function useAddResource(): ResourceAdder {
     switch (type) {
       case 'sprites':
       case 'backgrounds':
-        return chooseSource(`New ${noun}`, { type, id: generateId() });
+        return imageImport.chooseSource(`New ${noun}`, { type, id: generateId() });
       case 'sounds':
         return soundImport.openSheet('sources');
       case 'rooms':
-        return addRoom();
+        return addToProject(type, createNextRoom(project));
       case 'scripts':
-        return addAndOpen(type, createScript({ name: getUniqueResourceName(project, type) }));
+        return addToProject(type, createScript({ name: getUniqueResourceName(project, type) }));
       case 'objects':
-        return project.sprites.length > 0 ? setIsChoosingSprite(true) : addObject(undefined);
+        return setIsChoosingSprite(true);
     }
   }
 
   const adderElement = (
     <>
-      <ResourcePickerSheet
+      <NewObjectSheet
         isOpen={isChoosingSprite}
-        title="New object"
-        subtitle="Choose how it looks. You can change this later."
-        type="sprites"
-        noneLabel="No sprite"
-        onSelect={addObject}
+        onSelect={(spriteId) =>
+          addToProject('objects', createObjectForSprite(getProject(), spriteId))
+        }
         onClose={() => setIsChoosingSprite(false)}
       />
-      {importerElement}
+      {imageImport.importerElement}
       {soundImport.sheetsElement}
     </>
   );

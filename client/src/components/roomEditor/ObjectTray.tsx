@@ -6,62 +6,75 @@ import {
   BORDER_WIDTH,
   CORNER_RADIUS,
   createThemedStyles,
+  MIN_TARGET_SIZE,
   SCREEN_PADDING,
   SPACING,
 } from '../../theme';
 import { ResourcePicture } from '../resources';
-import { AppText, Touchable } from '../shared';
+import { AddTile, AppText, Touchable } from '../shared';
 
 const ITEM_WIDTH = 74;
+const TILE_HEIGHT = 60;
 /** This many items fit on the narrowest phone. */
-const MIN_VISIBLE_ITEM_COUNT = 4;
+const MIN_VISIBLE_ITEM_COUNT = 3;
 
 interface ObjectTrayProps {
   objects: readonly GameObject[];
   selectedId: string | undefined;
   onSelect: (objectId: string) => void;
+  onOpen: (objectId: string) => void;
+  onAdd: () => void;
 }
 
-export function ObjectTray({ objects, selectedId, onSelect }: ObjectTrayProps) {
+export function ObjectTray({ objects, selectedId, onSelect, onOpen, onAdd }: ObjectTrayProps) {
   const styles = useStyles();
   const [initialIndex] = useState(() => objects.findIndex(({ id }) => id === selectedId));
   return (
-    <FlatList
-      horizontal
-      role="radiogroup"
-      aria-label="Object to place"
-      data={objects}
-      extraData={selectedId}
-      initialScrollIndex={Math.max(0, initialIndex - MIN_VISIBLE_ITEM_COUNT + 1)}
-      getItemLayout={(_data, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.items}
-      renderItem={({ item }) => (
-        <Touchable
-          role="radio"
-          label={item.name}
-          aria-checked={item.id === selectedId}
-          onPress={() => onSelect(item.id)}
-          style={styles.item}
-        >
-          <View style={[styles.tile, item.id === selectedId && styles.selectedTile]}>
-            <ResourcePicture type="objects" id={item.id} height={40} />
-          </View>
-          <AppText variant="codeSmall" numberOfLines={1} style={styles.name}>
-            {item.name}
-          </AppText>
-        </Touchable>
-      )}
-    />
+    <View style={styles.tray}>
+      <AddTile label="Add object" width={MIN_TARGET_SIZE} height={TILE_HEIGHT} onPress={onAdd} />
+      <FlatList
+        horizontal
+        role="radiogroup"
+        aria-label="Object to place"
+        data={objects}
+        extraData={selectedId}
+        initialScrollIndex={Math.max(0, initialIndex - MIN_VISIBLE_ITEM_COUNT + 1)}
+        getItemLayout={(_data, index) => ({
+          index,
+          length: ITEM_WIDTH,
+          offset: index * ITEM_WIDTH,
+        })}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.items}
+        renderItem={({ item }) => (
+          <Touchable
+            role="radio"
+            label={item.name}
+            aria-checked={item.id === selectedId}
+            onPress={() => onSelect(item.id)}
+            onLongPress={() => onOpen(item.id)}
+            style={styles.item}
+          >
+            <View style={[styles.tile, item.id === selectedId && styles.selectedTile]}>
+              <ResourcePicture type="objects" id={item.id} height={40} />
+            </View>
+            <AppText variant="codeSmall" numberOfLines={1} style={styles.name}>
+              {item.name}
+            </AppText>
+          </Touchable>
+        )}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  items: { paddingHorizontal: SCREEN_PADDING - SPACING.xs },
+  tray: { flexDirection: 'row', gap: SPACING.xs, paddingLeft: SCREEN_PADDING },
+  items: { paddingRight: SCREEN_PADDING - SPACING.xs },
   item: { width: ITEM_WIDTH, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   tile: {
-    height: 60,
+    height: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: BORDER_WIDTH,

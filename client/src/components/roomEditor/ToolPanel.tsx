@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { RoomSession } from '../../editing/room/RoomSession';
 import type { RoomToolName } from '../../editing/room/tools';
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
+import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { useProject } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
 import { useAddResource } from '../resources';
@@ -27,7 +28,8 @@ export function ToolPanel({ session }: ToolPanelProps) {
   const objects = useProject((project) => project.objects);
   const toolName = useStore(session.store, (state) => state.toolName);
   const objectId = useStore(session.store, (state) => state.objectId);
-  const { adderElement, startAdding } = useAddResource();
+  const { openResource } = useEditorNavigation();
+  const { adderElement, startAdding } = useAddResource((id) => session.chooseObject(id));
 
   return (
     <View style={[styles.panel, { paddingBottom }]}>
@@ -49,9 +51,13 @@ export function ToolPanel({ session }: ToolPanelProps) {
             />
           </View>
           <ObjectTray
+            // A new tray starts scrolled to the selected object, which a new object is.
+            key={objects.length}
             objects={objects}
             selectedId={objectId}
             onSelect={(id) => session.chooseObject(id)}
+            onOpen={(id) => openResource('objects', id)}
+            onAdd={() => startAdding('objects')}
           />
         </>
       )}

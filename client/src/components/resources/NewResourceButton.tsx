@@ -1,15 +1,17 @@
 import type { ResourceType } from '@spritefold/core';
 
-import { RESOURCE_TYPE_INFO, useAddResource } from '../resources';
 import { Button } from '../shared';
+import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
+import { useAddResource } from './useAddResource';
 
 interface NewResourceButtonProps {
   type: ResourceType;
+  onAdded: (resourceId: string) => void;
 }
 
-/** The footer of a resource picker, which is still open on return from the new resource's editor. */
-export function NewResourceButton({ type }: NewResourceButtonProps) {
-  const { startAdding, adderElement } = useAddResource();
+/** The footer of a resource picker. */
+export function NewResourceButton({ type, onAdded }: NewResourceButtonProps) {
+  const { startAdding, adderElement } = useAddResource(onAdded);
   return (
     <>
       <Button
