@@ -1,9 +1,9 @@
 import { MAX_FRAME_COUNT } from '@spritefold/core';
 import { buildBackground, buildFrame, buildProject, buildSprite } from '@spritefold/core/test';
 
-import { encodePng } from '../../client/test/mediaFiles';
+import { encodePng, encodeSolidPng } from '../../client/test/mediaFiles';
 import { expect, test } from '../support/fixtures';
-import { readDisplayedColor } from '../support/pictures';
+import { pickPictures, readDisplayedColor } from '../support/pictures';
 import { getPoint } from '../support/TouchScreen';
 
 const RED = [255, 0, 0, 255];
@@ -98,6 +98,18 @@ test.describe('the Sprite editor', () => {
     expect((await readSprite(app)).frames).toHaveLength(MAX_FRAME_COUNT);
   });
 
+  test('cuts a frame into several, in its place', async ({ app }) => {
+    await launchSprite(app, 'ab');
+
+    await app.tapButton('More frame options');
+    await app.tapButton('Cut into frames');
+    await app.getField('Columns').fill('2');
+    await app.tapButton('Add 2 frames of 16 × 32');
+
+    await expect(app.getText('3 frames')).toBeVisible();
+    expect((await readSprite(app)).frames.map(({ width }) => width)).toEqual([16, 16, 32]);
+  });
+
   test('drags the origin in one undo step', async ({ app, page, touch }) => {
     await launchSprite(app, 'a');
 
@@ -160,6 +172,13 @@ test.describe('the Background editor', () => {
 
     await expect.poll(() => readPreviewColor(page)).toEqual(BLUE);
     expect((await app.readStoredProject()).backgrounds[0].tile).toBe(true);
+  });
+
+  test('previews a replaced picture', async ({ app, page }) => {
+    await app.tapButton('Replace picture');
+    await pickPictures(app, page, { 'sea.png': encodeSolidPng({ color: BLUE }) });
+
+    await expect.poll(() => readPreviewColor(page)).toEqual(BLUE);
   });
 
   test('previews and stores a scroll speed', async ({ app, page }) => {

@@ -5,10 +5,10 @@ import {
   GestureDetector,
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 
+import { clampNumber, type Point } from '../../editing/geometry';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
-import type { Point, StageLayout } from './stageLayout';
+import type { StageLayout } from './stageLayout';
 
 const KNOB_SIZE = 22;
 
@@ -29,14 +29,24 @@ export function DragHandle({ label, shape, layout, point, onPreview, onChange }:
   const styles = useStyles();
   const { scale, stageSize } = layout;
   // A point that was typed far outside the image stays within reach.
-  const left = clamp(layout.x + point.x * scale, KNOB_SIZE / 2, stageSize.width - KNOB_SIZE / 2);
-  const top = clamp(layout.y + point.y * scale, KNOB_SIZE / 2, stageSize.height - KNOB_SIZE / 2);
-  const startRef = useRef({ left, top });
+  const left = clampNumber(
+    layout.x + point.x * scale,
+    KNOB_SIZE / 2,
+    stageSize.width - KNOB_SIZE / 2,
+  );
+  const top = clampNumber(
+    layout.y + point.y * scale,
+    KNOB_SIZE / 2,
+    stageSize.height - KNOB_SIZE / 2,
+  );
+  // From the finger's window position to the knob's stage position. A pan's translation would
+  // leave out the movement before the pan activates.
+  const offsetRef = useRef({ x: 0, y: 0 });
 
-  function getDraggedPoint({ translationX, translationY }: PanGestureHandlerEventPayload): Point {
+  function getDraggedPoint({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): Point {
     return {
-      x: Math.round((startRef.current.left + translationX - layout.x) / scale),
-      y: Math.round((startRef.current.top + translationY - layout.y) / scale),
+      x: Math.round((absoluteX + offsetRef.current.x - layout.x) / scale),
+      y: Math.round((absoluteY + offsetRef.current.y - layout.y) / scale),
     };
   }
 
@@ -44,8 +54,8 @@ export function DragHandle({ label, shape, layout, point, onPreview, onChange }:
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onStart(() => {
-      startRef.current = { left, top };
+    .onBegin(({ absoluteX, absoluteY }) => {
+      offsetRef.current = { x: left - absoluteX, y: top - absoluteY };
     })
     .onUpdate((event) => onPreview(getDraggedPoint(event)))
     .onEnd((event, isCompleted) => {

@@ -1,9 +1,6 @@
 import type { Rectangle, Size } from '@spritefold/core';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../editing/geometry';
 
 /** Maps an image's pixels to a stage's points. `x, y` is the image's top-left corner. */
 export interface StageLayout extends Point {

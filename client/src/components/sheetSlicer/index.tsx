@@ -18,7 +18,7 @@ export function SheetSlicer({ sheet, onAnswer }: SheetSlicerProps) {
       isOpen={sheet !== undefined}
       layout="list"
       title="Cut into frames"
-      subtitle={sheet && `${formatSize(sheet.pixels)} pixels. Each outlined cell is a frame.`}
+      subtitle={sheet && `${formatSize(sheet.pixels)} · Each outline is a frame`}
       onClose={() => onAnswer(undefined)}
     >
       {sheet && <SlicerForm key={sheet.path} sheet={sheet} onConfirm={onAnswer} />}

@@ -1,5 +1,6 @@
 import { getSpriteSize, type Rectangle, type Sprite } from '@spritefold/core';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../theme';
 import { DragHandle, ImageStage } from '../imageStage';
@@ -17,7 +18,7 @@ interface CollisionBoxStageProps {
 
 /** Plays the animation under the box, since one box serves every frame. */
 export function CollisionBoxStage({ sprite, box, onPreview, onChange }: CollisionBoxStageProps) {
-  const frameIndex = useFrameIndex(sprite);
+  const frameIndex = useFrameIndex(sprite, useReducedMotion(), 0);
   const size = getSpriteSize(sprite);
   return (
     <ImageStage imageSize={size} padding={SPACING.xl} style={styles.stage}>

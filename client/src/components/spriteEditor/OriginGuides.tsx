@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
+import type { Point } from '../../editing/geometry';
 import { BORDER_WIDTH, createThemedStyles } from '../../theme';
-import type { Point, StageLayout } from '../imageStage';
+import type { StageLayout } from '../imageStage';
 
 interface OriginGuidesProps {
   origin: Point;

@@ -2,7 +2,7 @@ import { getSpriteSize, type Sprite } from '@spritefold/core';
 import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, SPACING } from '../../theme';
-import { DragHandle, ImageStage, PauseButton, type Point } from '../imageStage';
+import { DragHandle, ImageStage, PauseButton } from '../imageStage';
 import { AppText } from '../shared';
 import { BoxOutline } from './BoxOutline';
 import { FrameCanvas } from './FrameCanvas';
@@ -29,7 +29,7 @@ export function SpritePreview(props: SpritePreviewProps) {
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   const frameIndex = useFrameIndex(sprite, isPaused, selectedIndex);
   const size = getSpriteSize(sprite);
-  const origin: Point = { x: sprite.originX, y: sprite.originY };
+  const origin = { x: sprite.originX, y: sprite.originY };
 
   return (
     <ImageStage imageSize={size} padding={SPACING.xl} style={{ height }}>

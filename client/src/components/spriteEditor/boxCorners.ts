@@ -1,6 +1,6 @@
 import type { Rectangle, Size } from '@spritefold/core';
 
-import type { Point } from '../imageStage';
+import type { Point } from '../../editing/geometry';
 
 interface BoxCorner {
   label: string;

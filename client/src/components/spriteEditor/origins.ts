@@ -1,7 +1,6 @@
 import { getSpriteSize, type Size, type Sprite } from '@spritefold/core';
-import { clamp } from 'react-native-reanimated';
 
-import type { Point } from '../imageStage';
+import { clampNumber, type Point } from '../../editing/geometry';
 import type { IconName } from '../shared';
 
 type Origin = Pick<Sprite, 'originX' | 'originY'>;
@@ -39,5 +38,5 @@ export function findOriginPreset(sprite: Sprite): OriginPreset | undefined {
 
 /** Returns the origin nearest to `point` inside a sprite of `size`. */
 export function getOriginAt({ width, height }: Size, { x, y }: Point): Origin {
-  return { originX: clamp(x, 0, width), originY: clamp(y, 0, height) };
+  return { originX: clampNumber(x, 0, width), originY: clampNumber(y, 0, height) };
 }

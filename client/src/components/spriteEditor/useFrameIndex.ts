@@ -8,7 +8,7 @@ export function isAnimated({ frames, animFps }: Sprite): boolean {
 }
 
 /** Returns the index of the frame to show: the playing one, or else `stillIndex`. */
-export function useFrameIndex(sprite: Sprite, isPaused = false, stillIndex = 0): number {
+export function useFrameIndex(sprite: Sprite, isPaused: boolean, stillIndex: number): number {
   const isPlaying = isAnimated(sprite) && !isPaused;
   const positionRef = useRef(0);
   const [playedFrameCount, setPlayedFrameCount] = useState(0);

@@ -11,7 +11,11 @@ export interface PixelBuffer extends Size {
   data: ArrayLike<number>;
 }
 
-/** `region` must lie inside `pixels`. */
+export function isPixelOpaque({ data, width }: PixelBuffer, x: number, y: number): boolean {
+  return data[(y * width + x) * BYTES_PER_PIXEL + ALPHA_OFFSET] >= MIN_OPAQUE_ALPHA;
+}
+
+/** `region` must lie inside `pixels`. It makes no call per pixel, since it scans whole sheets. */
 export function hasOpaquePixel({ data, width }: PixelBuffer, region: Rectangle): boolean {
   for (let y = region.y; y < region.y + region.height; y++) {
     const rowStart = (y * width + region.x) * BYTES_PER_PIXEL;
@@ -23,11 +27,11 @@ export function hasOpaquePixel({ data, width }: PixelBuffer, region: Rectangle):
   return false;
 }
 
-export function isRowEmpty(pixels: PixelBuffer, y: number): boolean {
+function isRowEmpty(pixels: PixelBuffer, y: number): boolean {
   return !hasOpaquePixel(pixels, { x: 0, y, width: pixels.width, height: 1 });
 }
 
-export function isColumnEmpty(pixels: PixelBuffer, x: number): boolean {
+function isColumnEmpty(pixels: PixelBuffer, x: number): boolean {
   return !hasOpaquePixel(pixels, { x, y: 0, width: 1, height: pixels.height });
 }
 

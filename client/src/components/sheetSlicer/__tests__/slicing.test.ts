@@ -107,6 +107,12 @@ describe('guessGridSettings', () => {
       buildPixels(48, 10, (x) => x % 16 > 0 && x % 16 !== 13),
       [3, 1],
     ],
+    ['figures that touch', buildPixels(48, 10, (x, y) => y === 0 || x % 16 > 2), [3, 1]],
+    [
+      'small figures in large cells',
+      buildPixels(96, 10, (x) => Math.abs((x % 48) - 24) < 5),
+      [2, 1],
+    ],
     ['an opaque strip', buildPixels(80, 16), [5, 1]],
     ['an opaque sheet', buildPixels(128, 96), [4, 3]],
     ['a photo', buildPixels(101, 67), [1, 1]],
