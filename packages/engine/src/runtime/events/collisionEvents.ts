@@ -25,6 +25,30 @@ function runExitEvent(events: EventRunner, self: Instance, other: Instance): voi
   if (exit && events.canReceiveEvents(self)) events.run(exit, self, other);
 }
 
+/** Whether an event has turned the instance away from the solid that it was moving into. */
+function hasRebounded(hit: SolidHit): boolean {
+  const { instance, normalX, normalY } = hit;
+  return (
+    instance.horizontalSpeed * normalX + instance.verticalSpeed * normalY > 0 &&
+    hit.horizontalSpeed * normalX + hit.verticalSpeed * normalY < 0
+  );
+}
+
+/**
+ * Gives the events the velocity of the impact, so that `hspeed = -hspeed` reverses once when two
+ * solids are hit together. A component that they leave unchanged keeps its rebound.
+ */
+function runEventsAfterRebound(events: EventRunner, contact: Contact, hit: SolidHit): void {
+  const { instance } = hit;
+  const { horizontalSpeed, verticalSpeed } = instance;
+  instance.setVelocity(hit.horizontalSpeed, hit.verticalSpeed);
+  runTouchingEvents(events, contact);
+  instance.setVelocity(
+    instance.horizontalSpeed === hit.horizontalSpeed ? horizontalSpeed : instance.horizontalSpeed,
+    instance.verticalSpeed === hit.verticalSpeed ? verticalSpeed : instance.verticalSpeed,
+  );
+}
+
 function runSolidEvents(
   events: EventRunner,
   tracker: ContactTracker,
@@ -37,7 +61,9 @@ function runSolidEvents(
   }
   for (const contact of tracker.getSortedContacts()) {
     const { first, second, solidHits } = contact;
-    if (solidHits && !first.isRemoved && !second.isRemoved) runTouchingEvents(events, contact);
+    if (solidHits === undefined || first.isRemoved || second.isRemoved) continue;
+    if (hasRebounded(solidHits[0])) runEventsAfterRebound(events, contact, solidHits[0]);
+    else runTouchingEvents(events, contact);
   }
   for (const hit of hits) {
     if (!hit.solid.isRemoved) removeInwardSpeed(hit.instance, hit);

@@ -10,6 +10,9 @@ import { findHit, findShortestExit } from './sweeps';
 export interface SolidHit extends Normal {
   readonly instance: Instance;
   readonly solid: Instance;
+  /** The velocity of `instance` at the impact. */
+  readonly horizontalSpeed: number;
+  readonly verticalSpeed: number;
 }
 
 const PUSH_OUT_DIRECTIONS: readonly Point[] = [
@@ -188,6 +191,7 @@ export class SolidMotion {
     const hitCount = this.hits.length;
     if (hitCount >= MAX_CONTACT_COUNT)
       throw createLimitError('tooManyCollisions', MAX_CONTACT_COUNT);
-    this.hits[hitCount] = { instance, solid, normalX, normalY };
+    const { horizontalSpeed, verticalSpeed } = instance;
+    this.hits[hitCount] = { instance, solid, normalX, normalY, horizontalSpeed, verticalSpeed };
   }
 }

@@ -257,6 +257,17 @@ describe('Bounce', () => {
     expect(driver.listInstances('wall')).toHaveLength(2);
   });
 
+  it.each([
+    ['vspeed = -vspeed;', -5],
+    ['vspeed *= -0.5;', -2.5],
+    ['direction += 180;', -5],
+    ['if (other.x == 0) vspeed = -vspeed;', -5],
+  ])('applies %s once when two bricks are hit together', (code, verticalSpeed) => {
+    const player = buildMover([14, 66], 'vspeed = 5;', code);
+
+    expect(runPlayer(player, FLOOR, 1)).toMatchObject({ verticalSpeed });
+  });
+
   it('follows the slope of a rotated solid', () => {
     const slope = buildWalls([[200, 16]], 'image_angle = 45; image_xscale = 10;', {
       spriteId: 'centered',
