@@ -128,8 +128,14 @@ export class InstanceRegistry {
     instance.group.removeInstance(instance);
   }
 
-  /** Keeps the id, position, motion, variables and timers, and applies the settings of `type`. */
+  /**
+   * Keeps the id, position, motion, variables and timers. Applies the settings of `type`, and adds
+   * those of its declared variables that the instance lacks.
+   */
   changeType(instance: Instance, type: ObjectType): void {
+    for (const [key, initialValue] of Object.entries(type.createVariables())) {
+      instance.variables[key] ??= initialValue;
+    }
     instance.group.removeInstance(instance);
     this.getGroup(type).restoreInstance(instance);
     instance.isBlockedByAllSolids = instance.isDirectionLocked = false;

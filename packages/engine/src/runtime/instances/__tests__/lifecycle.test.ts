@@ -54,10 +54,18 @@ describe('instance_change', () => {
       bird: {
         spriteId: 'walk',
         positions: [],
+        variables: [
+          { name: 'age', initialValue: 0 },
+          { name: 'wings', initialValue: 2 },
+        ],
         events: { create: 'show_debug_message("create");', step: 'score += 1;' },
       },
     });
   }
+
+  it('adds the variables that only the new object declares', () => {
+    expect(startChange(false).runTicks(1).getVariable('bird', 'wings')).toBe(2);
+  });
 
   it('keeps variables and motion', () => {
     const driver = startChange(false).runTicks(3);
