@@ -1,3 +1,4 @@
+import { wrapAroundRoom } from '../../behaviours/roomBounds';
 import { getCosine, getDirection, getSine } from '../../geometry/angles';
 import { ALL_INSTANCES } from '../../handles';
 import { bounceInstance } from '../../motion/bounce';
@@ -88,7 +89,11 @@ export const MOTION_FUNCTIONS: readonly Builtin[] = [
       { name: 'margin', type: 'number' },
     ],
     returns: 'void',
-    call(_game, self, wrapsX, wrapsY, margin) {
+    call({ events }, self, wrapsX, wrapsY, margin) {
+      // Outside room runs only once, so it cannot wait for the position to pass `margin`.
+      if (events.runningEvent?.kind === 'outsideRoom') {
+        return wrapAroundRoom(self, { isHorizontal: wrapsX, isVertical: wrapsY });
+      }
       const { width, height } = self.group.layer.size;
       self.setPosition(
         wrapsX ? wrapCoordinate(self.x, width, margin) : self.x,
@@ -96,7 +101,7 @@ export const MOTION_FUNCTIONS: readonly Builtin[] = [
       );
     },
     description:
-      'Jumps to the opposite side once the position is more than the margin outside the room.',
+      'Jumps to the opposite side once the position is more than the margin outside the room. In an Outside room event it jumps at once.',
     example: 'move_wrap(true, true, sprite_width / 2);',
   }),
   defineFunction({

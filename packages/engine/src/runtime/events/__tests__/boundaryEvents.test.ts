@@ -19,6 +19,12 @@ describe('Outside room', () => {
     expect(runBall([0, 0], { create: 'y = -100;', outsideRoom }).debugMessages).toEqual([]);
   });
 
+  it.each([0, 16, 100])('lets move_wrap wrap with a margin of %d', (margin) => {
+    const events = { create: 'hspeed = 8;', outsideRoom: `move_wrap(true, true, ${margin});` };
+
+    expect(runBall([632, 0], events, 6).getInstance('ball').x).toBe(8);
+  });
+
   it('fires again after its event has brought the instance back', () => {
     const events = { create: 'hspeed = -50;', outsideRoom: 'score += 1; x = 0;' };
 
