@@ -40,7 +40,9 @@ export class InstanceTimers {
 
   /** Begins running a due `timer`. Returns false if it was cancelled, replaced or suspended. */
   beginFiring(timer: Timer): boolean {
-    if (this.timersByKey.get(timer.key) !== timer) return false;
+    if (this.queue === undefined || this.timersByKey.get(timer.key) !== timer) return false;
+    // It is queued again if an earlier event of this phase called `setQueue`.
+    this.queue.remove(timer);
     this.timersByKey.delete(timer.key);
     this.firingKey = timer.key;
     return true;
@@ -57,7 +59,8 @@ export class InstanceTimers {
     this.queue = queue;
     this.timersByKey.forEach((timer) => {
       previousQueue?.remove(timer);
-      this.startTimer(timer.key, timer.dueTick - previousTick, timer.callback);
+      timer.dueTick = this.getDueTick(timer.dueTick - previousTick);
+      queue?.add(timer);
     });
   }
 
@@ -65,9 +68,12 @@ export class InstanceTimers {
     return this.queue === undefined ? 0 : this.queue.currentTick;
   }
 
+  private getDueTick(tickCount: number): number {
+    return this.getCurrentTick() + (tickCount < 1 ? 1 : Math.round(tickCount));
+  }
+
   private startTimer(key: number, tickCount: number, callback: Timer['callback']): void {
-    const dueTick = this.getCurrentTick() + (tickCount < 1 ? 1 : Math.round(tickCount));
-    const timer = { instance: this.instance, key, callback, dueTick };
+    const timer = { instance: this.instance, key, callback, dueTick: this.getDueTick(tickCount) };
     this.timersByKey.set(key, timer);
     this.queue?.add(timer);
   }

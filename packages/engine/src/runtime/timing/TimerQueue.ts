@@ -8,7 +8,8 @@ export interface Timer {
   /** The alarm's index. The keys of `after` blocks follow, in the order of scheduling. */
   readonly key: number;
   readonly callback: (() => void) | undefined;
-  readonly dueTick: number;
+  /** Changes only while the timer is in no queue. */
+  dueTick: number;
 }
 
 const NO_TIMERS: readonly Timer[] = [];

@@ -52,6 +52,20 @@ describe('an alarm', () => {
     expect(driver.runTicks(5).debugMessages).toEqual([]);
   });
 
+  it('fires on time when an earlier alarm of the tick deactivates and activates its instance', () => {
+    const create = 'alarm[0] = 1;';
+    const driver = startScene({
+      first: {
+        events: { create, 'alarm:0': 'instance_deactivate_all(true); instance_activate_all();' },
+      },
+      second: { events: { create, 'alarm:0': 'score += 1;' } },
+    });
+
+    const scores = [1, 2].map(() => driver.runTicks(1).game.scoreboard.score);
+
+    expect(scores).toEqual([1, 1]);
+  });
+
   it('fires in the creation order of instances, not in the order of setting', () => {
     const events = { 'alarm:0': 'show_debug_message(object_get_name(object_index));' };
     const room = { startCode: 'second.alarm[0] = 1; first.alarm[0] = 1;' };
