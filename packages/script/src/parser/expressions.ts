@@ -122,10 +122,9 @@ function readIndex(stream: TokenStream, owner: Expression): Expression | undefin
   const entry = COLLECTIONS.get(stream.peekSymbol());
   if (!entry) return undefined;
   const opening = stream.next();
-  // In classic GML, `a[]` means `a[0]`.
-  const isEmpty = opening.text === '[' && stream.peekSymbol() === ']';
-  const zero: Expression = { kind: 'literal', value: 0, ...stream.getRangeFrom(opening) };
-  const indices = [isEmpty ? zero : readListItem(stream)];
+  // In classic GML, `a[]` means `a`.
+  if (opening.text === '[' && stream.accept(']')) return owner;
+  const indices = [readListItem(stream)];
   const hasSecondIndex = entry.indexCounts.includes(2) && stream.peekSymbol() === ',';
   if (hasSecondIndex || !entry.indexCounts.includes(1)) {
     stream.expect(',');
