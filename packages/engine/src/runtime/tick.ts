@@ -60,7 +60,7 @@ export function simulateTick(game: Game, input: TickInput): void {
   for (const layer of layers) runTimerEvents(events, layer);
   for (const layer of layers) {
     if (events.pendingTransition || layer.groups.length === 0) continue;
-    const solidHits = moveInstances(layer);
+    const solidHits = moveInstances(layer, game.script.watchdog);
     runBoundaryEvents(events, layer);
     runCollisionEvents(events, layer.contacts, solidHits);
   }

@@ -6,6 +6,7 @@ import {
   findCodeError,
   findRuntimeError,
 } from '../../../test/runCode';
+import { buildScene } from '../../../test/scenes';
 
 /** Returns a host whose clock advances by a second whenever it is read. */
 function createFastClockHost() {
@@ -50,6 +51,29 @@ describe('watchdog', () => {
     findRuntimeError(buildCodeProject('while (true) show_debug_message(1);'), { host });
 
     expect(timeMs).toBeLessThan(6000);
+  });
+
+  it.each([
+    'array_sort(values, true);',
+    'array_shuffle(values);',
+    'ds_grid_add_disk(grid, 50, 50, 100, 1);',
+    'object1.x += 1;',
+  ])('reads the clock in each turn of a loop around %s', (statement) => {
+    const code = `values = array_create(5000); grid = ds_grid_create(100, 100);
+      repeat (10) ${statement}`;
+    const instances = Array.from({ length: 5000 }, () => buildInstance());
+    const project = buildCodeProject(code, { objects: [buildObject()], instances });
+
+    expect(findRuntimeError(project, { host: createFastClockHost() }).code).toBe('infiniteLoop');
+  });
+
+  it('stops the motion of a large pile of solids that block each other', () => {
+    const positions = Array.from({ length: 2000 }, () => [0, 0]);
+    const project = buildScene({
+      crate: { solid: true, positions, events: { 'collision:crate': '' } },
+    });
+
+    expect(findRuntimeError(project, { host: createFastClockHost() }).code).toBe('infiniteLoop');
   });
 
   it('gives each tick its own timeout', () => {

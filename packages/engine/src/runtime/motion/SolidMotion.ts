@@ -3,6 +3,7 @@ import { type Box, getSweptBounds, type Point, quantizeCoordinate } from '../geo
 import { doBoxesOverlap, type Normal } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 import { createLimitError, MAX_CONTACT_COUNT } from '../limits';
+import type { Watchdog } from '../script/Watchdog';
 import type { BlockingRules } from './BlockingRules';
 import { findHit, findShortestExit } from './sweeps';
 
@@ -46,7 +47,10 @@ export class SolidMotion {
   /** Only one solid carries a rider sideways, even if it stands on two. */
   private carriersByRider: Map<Instance, Instance> | undefined = undefined;
 
-  constructor(private readonly rules: BlockingRules) {}
+  constructor(
+    private readonly rules: BlockingRules,
+    private readonly watchdog: Watchdog,
+  ) {}
 
   /** All of `solids` move along x before any moves along y, so a row of tiles moves as one. */
   moveSolids(solids: readonly Instance[]): void {
@@ -56,7 +60,9 @@ export class SolidMotion {
     // A solid that code placed on top of an idle instance wakes it, so that it is pushed out.
     for (const solid of solids) {
       const instances = this.rules.findBlockedInstances(solid, solid.getBox());
-      for (let index = 0; index < instances.length; index++) instances[index].markChanged();
+      if (instances.length === 0) continue;
+      this.watchdog.recordWork(instances.length);
+      for (const instance of instances) instance.markChanged();
     }
   }
 
@@ -147,6 +153,7 @@ export class SolidMotion {
     for (const instance of this.rules.findBlockedInstances(solid, path)) {
       const hit = findHit(instance.getBox(), solid, -directionX, -directionY);
       if (hit === undefined || hit.entryDistance >= distance) continue;
+      this.watchdog.recordWork(1);
       const pushDistance = distance - hit.entryDistance;
       this.moveAlongAxis(instance, directionX * pushDistance, directionY * pushDistance);
       this.recordHit(instance, solid, hit.normalX, hit.normalY);
@@ -172,6 +179,7 @@ export class SolidMotion {
   private findEnclosingSolids(instance: Instance, box: Box): Instance[] {
     const blockers = this.rules.findBlockers(instance, box);
     if (blockers.length === 0) return blockers;
+    this.watchdog.recordWork(blockers.length);
     return blockers.filter(
       (solid) => !solid.type.definition.isOneWay && doBoxesOverlap(box, solid.box),
     );

@@ -1,6 +1,7 @@
 import type { Instance } from '../instances/Instance';
 import type { InstanceGroup } from '../instances/InstanceGroup';
 import type { Layer } from '../rooms/Layer';
+import type { Watchdog } from '../script/Watchdog';
 import { type SolidHit, SolidMotion } from './SolidMotion';
 import { applyForces } from './velocity';
 
@@ -36,8 +37,8 @@ function moveNonSolids(group: InstanceGroup, motion: SolidMotion): void {
 }
 
 /** The motion phase: friction, gravity, then position. Solids move first. */
-export function moveInstances(layer: Layer): readonly SolidHit[] {
-  const motion = new SolidMotion(layer.blocking);
+export function moveInstances(layer: Layer, watchdog: Watchdog): readonly SolidHit[] {
+  const motion = new SolidMotion(layer.blocking, watchdog);
   const solids = listAwakeSolids(layer);
   if (solids.length > 0) {
     solids.forEach(applyForces);

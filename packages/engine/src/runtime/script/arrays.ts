@@ -1,5 +1,6 @@
 import { GameError } from './GameError';
 import type { MemoryGuard } from './MemoryGuard';
+import type { ScriptState } from './ScriptState';
 import { compareValues, type ScriptValue } from './values';
 
 export function createIndexError(index: number, length: number): GameError {
@@ -47,7 +48,17 @@ export function insertElements(
   array.splice(index, 0, ...values);
 }
 
-export function sortElements(array: ScriptValue[], isAscending: boolean): void {
+export function shuffleElements(script: ScriptState, array: ScriptValue[]): void {
+  script.watchdog.recordWork(array.length);
+  script.random.shuffle(array);
+}
+
+export function sortElements(
+  script: ScriptState,
+  array: ScriptValue[],
+  isAscending: boolean,
+): void {
+  script.watchdog.recordWork(array.length);
   array.sort(compareValues);
   if (!isAscending) array.reverse();
 }

@@ -151,7 +151,9 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
       if (handle >= FIRST_INSTANCE_ID || handle === NO_INSTANCE) {
         return [game.findInstance(handle) ?? rejectHandle(siteId, handle, name)];
       }
-      return game.listInstances(handle).filter((instance) => !instance.isRemoved);
+      const instances = game.listInstances(handle);
+      if (instances.length > 1) runAtSite(siteId, () => watchdog.recordWork(instances.length));
+      return instances.filter((instance) => !instance.isRemoved);
     },
   };
 }

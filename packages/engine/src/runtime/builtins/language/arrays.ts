@@ -3,6 +3,7 @@ import {
   createIndexError,
   insertElements,
   resizeArray,
+  shuffleElements,
   sortElements,
   storeElement,
 } from '../../script/arrays';
@@ -139,13 +140,13 @@ export const ARRAYS_FAMILY: BuiltinFamily = {
       example: 'found = array_contains(["key", "map"], "key"); // 1',
       call: (array, value) => array.includes(value),
     }),
-    definePureFunction({
+    defineFunction({
       name: 'array_sort',
       parameters: [ARRAY, { name: 'ascending', type: 'boolean' }],
       returns: 'void',
       description: 'Sorts an array from small to large, or the other way if ascending is false.',
       example: 'items = [10, 2, 5];\narray_sort(items, true);\nfirst = items[0]; // 2',
-      call: sortElements,
+      call: ({ script }, _self, array, isAscending) => sortElements(script, array, isAscending),
     }),
     defineFunction({
       name: 'array_shuffle',
@@ -156,7 +157,7 @@ export const ARRAYS_FAMILY: BuiltinFamily = {
       call: ({ script }, _self, array) => {
         script.memory.reserveContainer(array.length);
         const copy = array.slice();
-        script.random.shuffle(copy);
+        shuffleElements(script, copy);
         return copy;
       },
     }),

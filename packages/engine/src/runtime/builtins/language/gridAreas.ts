@@ -120,6 +120,7 @@ function defineAreaFunction(
     call: (game: Game, _self: unknown, handle: number, ...values: ScriptValue[]) => {
       const grid = getGrid(game, handle);
       const indices = area.listCells(grid, ...values.slice(0, boundCount).map(requireNumber));
+      game.script.watchdog.recordWork(indices.length);
       return call({ game, grid, indices, value: values[boundCount] });
     },
   };

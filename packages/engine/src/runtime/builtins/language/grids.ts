@@ -1,5 +1,5 @@
 import type { Game } from '../../Game';
-import { createArray } from '../../script/arrays';
+import { createArray, shuffleElements } from '../../script/arrays';
 import type { Grid } from '../../script/DataStructures';
 import { type BuiltinFamily, declareNumbers, defineFunction } from '../definition';
 import { requireSize } from './argumentChecks';
@@ -177,7 +177,7 @@ export const GRIDS_FAMILY: BuiltinFamily = {
       returns: 'void',
       description: 'Moves the values of a grid to random cells.',
       example: `${GRID_SETUP}\nds_grid_shuffle(board);`,
-      call: (game, _self, handle) => game.script.random.shuffle(getGrid(game, handle).cells),
+      call: (game, _self, handle) => shuffleElements(game.script, getGrid(game, handle).cells),
     }),
   ],
 };

@@ -1,5 +1,11 @@
 import type { Game } from '../../Game';
-import { appendElements, insertElements, sortElements, storeElement } from '../../script/arrays';
+import {
+  appendElements,
+  insertElements,
+  shuffleElements,
+  sortElements,
+  storeElement,
+} from '../../script/arrays';
 import type { ScriptValue } from '../../script/values';
 import { type BuiltinFamily, defineFunction } from '../definition';
 import { defineStructureFunctions } from './structureFunctions';
@@ -102,7 +108,8 @@ export const LISTS_FAMILY: BuiltinFamily = {
       returns: 'void',
       description: 'Sorts a list from small to large, or the other way if ascending is false.',
       example: `${SETUP}\nds_list_sort(items, true);\nfirst = items[| 0]; // "key"`,
-      call: (game, _self, handle, isAscending) => sortElements(getList(game, handle), isAscending),
+      call: (game, _self, handle, isAscending) =>
+        sortElements(game.script, getList(game, handle), isAscending),
     }),
     defineFunction({
       name: 'ds_list_shuffle',
@@ -110,7 +117,7 @@ export const LISTS_FAMILY: BuiltinFamily = {
       returns: 'void',
       description: 'Puts a list in a random order.',
       example: `${SETUP}\nds_list_shuffle(items);`,
-      call: (game, _self, handle) => game.script.random.shuffle(getList(game, handle)),
+      call: (game, _self, handle) => shuffleElements(game.script, getList(game, handle)),
     }),
   ],
 };
