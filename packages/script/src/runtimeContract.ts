@@ -8,6 +8,9 @@ export const MAX_ARGUMENT_COUNT = 16;
 /** Generated code calls `checkLimits` after about this many loop iterations or script calls. */
 export const LIMIT_CHECK_INTERVAL = 4096;
 
+/** A computed string of this length or more goes through `recordString`. */
+export const LONG_STRING_LENGTH = 1024;
+
 /**
  * The only names that generated code takes from outside: the game, the built-ins by name, and an
  * object of support functions.
@@ -32,6 +35,7 @@ export type SupportFunctionName =
   | 'invertBits'
   | 'shiftLeft'
   | 'shiftRight'
+  | 'recordString'
   | 'reserveArray'
   | 'getElement'
   | 'findElement'

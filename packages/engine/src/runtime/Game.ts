@@ -24,6 +24,7 @@ import { ScriptState } from './script/ScriptState';
 import { simulateTick } from './tick';
 import type { TickInput } from './TickInput';
 import { Clock } from './timing/Clock';
+import type { ScheduledCall } from './timing/TimerQueue';
 
 const RUNNING: GameState = { kind: 'running' };
 const SEED_COUNT = 2 ** 31;
@@ -58,7 +59,7 @@ export class Game {
     private readonly linkProgram: (game: Game) => GameProgram,
   ) {
     this.resources = new Resources(definition, host);
-    this.script = new ScriptState(host);
+    this.script = this.createScriptState(host.seed);
     this.events = new EventRunner(this.script.watchdog);
     this.sounds = new SoundPlayer(host.audio, this.resources, this.clock);
     this.room = new Room(definition.firstRoomIndex, definition, this.resources, FIRST_INSTANCE_ID);
@@ -91,7 +92,7 @@ export class Game {
   /** Starts the first room, and records a frame of it without running Draw events. */
   start(): void {
     this.catchErrors(() => {
-      this.script.startTick([]);
+      this.script.startTick();
       this.startRun();
       this.applyTransitions();
       this.sounds.endTick();
@@ -110,7 +111,7 @@ export class Game {
   runTick(input: TickInput): void {
     if (this.state !== RUNNING) return;
     this.catchErrors(() => {
-      this.script.startTick(this.listInstances(ALL_INSTANCES));
+      this.script.startTick();
       simulateTick(this, input);
       // A room that is being left keeps its last frame: its Draw events might read removed instances.
       if (this.events.pendingTransition) this.frameRecorder.updateScoreDisplay();
@@ -153,9 +154,9 @@ export class Game {
     return this.room.instances.list(handle);
   }
 
-  /** Implements `after`: calls `callback` in a later alarm phase, unless `instance` is gone. */
-  scheduleCall(instance: Instance, seconds: number, callback: () => void): void {
-    instance.getTimers().scheduleCall(seconds * this.ticksPerSecond, callback);
+  /** Implements `after`: runs `call` in a later alarm phase, unless `instance` is gone. */
+  scheduleCall(instance: Instance, seconds: number, call: ScheduledCall): void {
+    instance.getTimers().scheduleCall(seconds * this.ticksPerSecond, call);
   }
 
   private catchErrors(operation: () => void): void {
@@ -168,12 +169,19 @@ export class Game {
     }
   }
 
+  private createScriptState(seed: number): ScriptState {
+    return new ScriptState({ seed, getTimeMs: () => this.host.getTimeMs() }, () => [
+      ...this.listInstances(ALL_INSTANCES),
+      ...this.room.instances.deactivatedInstances,
+    ]);
+  }
+
   private resetRun(): void {
     const { host } = this;
     const seed = this.script.random.nextIndex(SEED_COUNT);
     this.stop();
     this.baseState = RUNNING;
-    this.script = new ScriptState({ seed, getTimeMs: () => host.getTimeMs() });
+    this.script = this.createScriptState(seed);
     this.events = new EventRunner(this.script.watchdog);
     this.sounds = new SoundPlayer(host.audio, this.resources, this.clock);
     this.painter = new Painter();
@@ -210,7 +218,7 @@ export class Game {
         return this.enterRoom(transition.roomIndex);
       case 'restart':
         this.resetRun();
-        this.script.startTick([]);
+        this.script.startTick();
         return this.startRun();
       case 'end':
         this.baseState = { kind: 'ended', outcome: transition.outcome };

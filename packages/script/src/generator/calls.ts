@@ -1,7 +1,12 @@
 import type { CheckedExpressionOf } from '../checker/checkedTree';
 import { getParameter } from '../signatures';
 import { isArithmetic } from './analysis';
-import { generateArgument, generateNumber, generateValue } from './conversions';
+import {
+  generateArgument,
+  generateNumber,
+  generateRecordedString,
+  generateValue,
+} from './conversions';
 import type { FunctionContext } from './FunctionContext';
 
 /** A built-in may take milliseconds, so it counts as this many loop iterations. */
@@ -33,7 +38,8 @@ export function generateBuiltinCall(
         : generateArgument(context, argument, type),
     );
   }
-  return `${context.program.bindBuiltin(signature.name, 'call')}(${argumentCodes.join(', ')})`;
+  const code = `${context.program.bindBuiltin(signature.name, 'call')}(${argumentCodes.join(', ')})`;
+  return signature.returns === 'string' ? generateRecordedString(context, code, site) : code;
 }
 
 /** As in classic GML, an argument that the script uses and the call omits is 0. */

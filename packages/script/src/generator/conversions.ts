@@ -1,8 +1,9 @@
 // Generates an expression as a required type. Each check is inline, and only its failure branch
 // makes a call, because the optimizer of Hermes does not run on generated code.
 
-import type { CheckedExpression, StaticType } from '../checker/checkedTree';
+import type { CheckedExpression, Site, StaticType } from '../checker/checkedTree';
 import { getStaticType, toStaticType } from '../checker/types';
+import { LONG_STRING_LENGTH } from '../runtimeContract';
 import type { ValueType } from '../signatures';
 import { isAlwaysFinite, isBoolean, mayBeUnset } from './analysis';
 import type { FunctionContext } from './FunctionContext';
@@ -82,6 +83,16 @@ export function generateFinite(context: FunctionContext, expression: CheckedExpr
     code,
     (evaluation) => `${evaluation} * 0 === 0`,
     () => context.callSupportAt(expression.site, 'rejectOverflow'),
+  );
+}
+
+/** Gives the string that `code` computes. A long one counts toward the time and memory limits. */
+export function generateRecordedString(context: FunctionContext, code: string, site: Site): string {
+  return generateGuard(
+    context,
+    code,
+    (evaluation) => `${evaluation}.length < ${LONG_STRING_LENGTH}`,
+    (value) => context.callSupportAt(site, 'recordString', value),
   );
 }
 

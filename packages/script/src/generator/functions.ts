@@ -40,14 +40,15 @@ ${prologue}${generateBody(context, body)}return 0;
 }`;
 }
 
-/** Generates the function that `after` schedules. It keeps the current values of the locals. */
-export function generateCallback(outer: FunctionContext, body: CheckedStatement[]): string {
+/** Generates the call that `after` schedules. It keeps the current values of the locals. */
+export function generateScheduledCall(outer: FunctionContext, body: CheckedStatement[]): string {
   const context = new FunctionContext(outer.program, { ...outer.options, isScript: false });
   const statements = context.generateStatements(body);
   const localNames = [...context.localNames].map((name) => outer.useLocal(name));
   const parameters = [...HANDLER_PARAMETERS, ...localNames];
   const values = [outer.block.self, outer.block.other, ...localNames];
-  return `(function (${parameters.join(', ')}) { return function () {
-${generateVar([...context.temporaryNames])}${generateEntryCheck(context)}${statements}};
+  return `(function (${parameters.join(', ')}) {
+return { capturedValues: [${localNames.join(', ')}], run: function () {
+${generateVar([...context.temporaryNames])}${generateEntryCheck(context)}${statements}} };
 })(${values.join(', ')})`;
 }

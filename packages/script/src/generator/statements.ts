@@ -3,7 +3,7 @@ import { generateAssignment } from './assignments';
 import { generateCondition, generateFinite, generateValue } from './conversions';
 import { generateExpression } from './expressions';
 import type { FunctionContext } from './FunctionContext';
-import { generateCallback } from './functions';
+import { generateScheduledCall } from './functions';
 import { generateDoUntil, generateRepeat, generateWhile, generateWith } from './loops';
 
 function generateIf(context: FunctionContext, statement: CheckedStatementOf<'if'>): string {
@@ -25,8 +25,8 @@ function generateSwitch(context: FunctionContext, statement: CheckedStatementOf<
 function generateAfter(context: FunctionContext, statement: CheckedStatementOf<'after'>): string {
   context.failureSites.push(statement.site);
   const seconds = generateFinite(context, statement.subject);
-  const callback = generateCallback(context, statement.body);
-  return `game.scheduleCall(${context.block.self}, ${seconds}, ${callback});`;
+  const call = generateScheduledCall(context, statement.body);
+  return `game.scheduleCall(${context.block.self}, ${seconds}, ${call});`;
 }
 
 function generateStatement(context: FunctionContext, statement: CheckedStatement): string {

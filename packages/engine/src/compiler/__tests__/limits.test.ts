@@ -133,6 +133,29 @@ describe('memory', () => {
     expect(findRuntimeError(project, { tickCount: 30 }).code).toBe('tooManyValues');
   });
 
+  it.each([
+    [
+      'instance variables',
+      'repeat (10) instance_create(0, 0, item).text = string(instance_count) + text;',
+    ],
+    [
+      'deactivated instances',
+      'instance_create(0, 0, item).values = array_create(1000000); instance_deactivate_object(item);',
+    ],
+    ['waiting after blocks', 'var values = array_create(1000000); after (60) { x = values[0]; }'],
+  ])('counts what %s hold', (_holders, step) => {
+    const create = 'text = string_repeat("a", 900000);';
+    const project = buildScene({ player: { events: { create, step } }, item: { positions: [] } });
+
+    expect(findRuntimeError(project, { tickCount: 30 }).code).toBe('tooManyValues');
+  });
+
+  it('does not count long strings that are no longer reachable', () => {
+    const code = 'text = string_repeat("a", 900000); repeat (1000) text += "a";';
+
+    expect(findCodeError(code)).toBeUndefined();
+  });
+
   it('does not count arrays that are no longer reachable', () => {
     const project = buildEventProject([buildCodeEvent('step', 'a = array_create(1000000);')]);
 

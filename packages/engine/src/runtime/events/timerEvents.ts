@@ -4,14 +4,14 @@ import type { EventRunner } from './EventRunner';
 /** Counts one tick down, and runs the Alarm events and `after` blocks that reach 0. */
 export function runTimerEvents(events: EventRunner, layer: Layer): void {
   for (const timer of layer.timerQueue.advance()) {
-    const { instance, callback } = timer;
+    const { instance, call } = timer;
     const timers = instance.getTimers();
     if (!timers.beginFiring(timer)) continue;
-    if (callback === undefined) {
+    if (call === undefined) {
       events.dispatch(instance.type.alarmEvents[timer.key], instance);
     } else if (events.canReceiveEvents(instance)) {
       events.runningEvent = undefined;
-      callback();
+      call.run();
     }
     timers.endFiring();
   }

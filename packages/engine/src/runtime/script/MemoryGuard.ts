@@ -45,12 +45,16 @@ export class MemoryGuard {
   private tickCellCount = 0;
   private unverifiedCellCount = 0;
 
-  startTick(listRoots: () => ScriptValue[]): void {
-    this.unverifiedCellCount += this.tickCellCount;
+  constructor(private readonly listRoots: () => ScriptValue[]) {}
+
+  startTick(): void {
+    this.addUnverifiedCells(this.tickCellCount);
     this.tickCellCount = 0;
-    if (this.unverifiedCellCount < MAX_CELL_COUNT / 2) return;
-    this.unverifiedCellCount = 0;
-    checkCellCount(countReachableCells(listRoots()));
+  }
+
+  /** Call this for a long string that code has computed, and that a variable may keep. */
+  recordString(text: string): void {
+    this.addUnverifiedCells(countStringCells(text));
   }
 
   /** Call this before creating an array or data structure of `length` values. */
@@ -71,5 +75,11 @@ export class MemoryGuard {
   reserveValue(value: ScriptValue): ScriptValue {
     if (typeof value === 'string') checkCellCount((this.tickCellCount += countStringCells(value)));
     return value;
+  }
+
+  private addUnverifiedCells(cellCount: number): void {
+    if ((this.unverifiedCellCount += cellCount) < MAX_CELL_COUNT / 2) return;
+    this.unverifiedCellCount = 0;
+    checkCellCount(countReachableCells(this.listRoots()));
   }
 }

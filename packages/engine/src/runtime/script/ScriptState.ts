@@ -28,7 +28,7 @@ export function wrapError(error: unknown): GameError {
 export class ScriptState {
   readonly globals: VariableTable = {};
   readonly structures = new DataStructures();
-  readonly memory = new MemoryGuard();
+  readonly memory = new MemoryGuard(() => this.listRoots());
   readonly random: RandomSource;
   /** Supplies the seeds of `randomize`, which must not depend on `random_set_seed`. */
   readonly seedSource: RandomSource;
@@ -37,20 +37,20 @@ export class ScriptState {
   scripts: readonly ScriptFunction[] = [];
   getSourceMap?: () => SourceMap;
 
-  constructor(host: Pick<GameHost, 'seed' | 'getTimeMs'>) {
+  /** `listInstances` gives every instance that holds values, including deactivated ones. */
+  constructor(
+    host: Pick<GameHost, 'seed' | 'getTimeMs'>,
+    private readonly listInstances: () => readonly Instance[],
+  ) {
     this.random = new RandomSource(host.seed);
     this.seedSource = new RandomSource(~host.seed);
     this.watchdog = new Watchdog(() => host.getTimeMs());
   }
 
   /** Starts the time and memory budgets of a tick or of the game's first room start. */
-  startTick(instances: readonly Instance[]): void {
+  startTick(): void {
     this.watchdog.start();
-    this.memory.startTick(() => {
-      const tables = [this.globals, ...instances.map((instance) => instance.variables)];
-      const values = tables.flatMap(Object.values).filter((value) => value !== undefined);
-      return [...values, ...this.structures.listContents()];
-    });
+    this.memory.startTick();
   }
 
   /** Returns whatever a tick threw as a `GameError` that has its `sites`. */
@@ -58,5 +58,15 @@ export class ScriptState {
     const gameError = wrapError(error);
     if (this.getSourceMap) resolveErrorSites(gameError, this.getSourceMap());
     return gameError;
+  }
+
+  private listRoots(): ScriptValue[] {
+    const instances = this.listInstances();
+    const tables = [this.globals, ...instances.map((instance) => instance.variables)];
+    return [
+      ...tables.flatMap(Object.values),
+      ...instances.flatMap((instance) => instance.timers?.listCapturedValues() ?? []),
+      ...this.structures.listContents(),
+    ].filter((value) => value !== undefined);
   }
 }

@@ -2,6 +2,7 @@
 
 import {
   LIMIT_CHECK_INTERVAL,
+  LONG_STRING_LENGTH,
   MAX_ARGUMENT_COUNT,
   MAX_CALL_DEPTH,
   type SupportFunctionName,
@@ -63,15 +64,6 @@ function rejectHandle(siteId: number, handle: number, name?: string): never {
   throw locateError(siteId, new GameError('noSuchInstance', message, { name }));
 }
 
-/** Generated code adds two numbers itself. */
-function addValues(siteId: number, left: ScriptValue, right: ScriptValue): string {
-  if (typeof left !== 'string' || typeof right !== 'string') {
-    rejectAddend(siteId, [left, right].find(Array.isArray) ?? '');
-  }
-  runAtSite(siteId, () => checkStringLength(left.length + right.length));
-  return left + right;
-}
-
 /** Generated code compares two numbers itself. */
 function compareStrings(siteId: number, left: ScriptValue, right: ScriptValue): number {
   if (typeof left === 'string' && typeof right === 'string') return compareValues(left, right);
@@ -106,6 +98,16 @@ function collectArguments(
 
 export function createSupport(game: Game): Record<SupportFunctionName, CallableFunction> {
   const { memory, watchdog } = game.script;
+
+  function recordString(siteId: number, text: string): string {
+    runAtSite(siteId, () => {
+      checkStringLength(text.length);
+      watchdog.recordWork(text.length);
+      memory.recordString(text);
+    });
+    return text;
+  }
+
   return {
     ...numbers,
     truncate: Math.trunc,
@@ -114,13 +116,22 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     rejectDivisor,
     rejectOverflow,
     locateError,
-    addValues,
+    recordString,
     compareStrings,
     formatValue,
     getElement,
     findElement,
     checkIndex,
     collectArguments,
+
+    /** Generated code adds two numbers itself. */
+    addValues(siteId: number, left: ScriptValue, right: ScriptValue): string {
+      if (typeof left !== 'string' || typeof right !== 'string') {
+        rejectAddend(siteId, [left, right].find(Array.isArray) ?? '');
+      }
+      const text = left + right;
+      return text.length < LONG_STRING_LENGTH ? text : recordString(siteId, text);
+    },
 
     /** Returns the count until the next check. */
     checkLimits(siteId: number, callDepth: number): number {

@@ -1,7 +1,7 @@
 import type { ALARM_COUNT as MODEL_ALARM_COUNT } from '@spritefold/core';
 
 import type { Instance } from '../instances/Instance';
-import type { Timer, TimerQueue } from './TimerQueue';
+import type { ScheduledCall, Timer, TimerQueue } from './TimerQueue';
 
 export const ALARM_COUNT: typeof MODEL_ALARM_COUNT = 12;
 
@@ -34,8 +34,12 @@ export class InstanceTimers {
     else this.timersByKey.delete(alarmIndex);
   }
 
-  scheduleCall(tickCount: number, callback: () => void): void {
-    this.startTimer(this.nextCallKey++, tickCount, callback);
+  scheduleCall(tickCount: number, call: ScheduledCall): void {
+    this.startTimer(this.nextCallKey++, tickCount, call);
+  }
+
+  listCapturedValues(): ScheduledCall['capturedValues'] {
+    return [...this.timersByKey.values()].flatMap(({ call }) => call?.capturedValues ?? []);
   }
 
   /** Begins running a due `timer`. Returns false if it was cancelled, replaced or suspended. */
@@ -72,8 +76,8 @@ export class InstanceTimers {
     return this.getCurrentTick() + (tickCount < 1 ? 1 : Math.round(tickCount));
   }
 
-  private startTimer(key: number, tickCount: number, callback: Timer['callback']): void {
-    const timer = { instance: this.instance, key, callback, dueTick: this.getDueTick(tickCount) };
+  private startTimer(key: number, tickCount: number, call: Timer['call']): void {
+    const timer = { instance: this.instance, key, call, dueTick: this.getDueTick(tickCount) };
     this.timersByKey.set(key, timer);
     this.queue?.add(timer);
   }

@@ -1,13 +1,21 @@
 import { sortNearlySorted } from '../collections/sortNearlySorted';
 import type { Instance } from '../instances/Instance';
 import { createLimitError, MAX_TIMER_COUNT } from '../limits';
+import type { ScriptValue } from '../script/values';
 
-/** An alarm, or an `after` block if it has a `callback`. */
+/** The body of an `after` block. */
+export interface ScheduledCall {
+  run(): void;
+  /** The contents of the local variables that `run` keeps. */
+  readonly capturedValues: (ScriptValue | undefined)[];
+}
+
+/** An alarm, or an `after` block if it has a `call`. */
 export interface Timer {
   readonly instance: Instance;
   /** The alarm's index. The keys of `after` blocks follow, in the order of scheduling. */
   readonly key: number;
-  readonly callback: (() => void) | undefined;
+  readonly call: ScheduledCall | undefined;
   /** Changes only while the timer is in no queue. */
   dueTick: number;
 }
