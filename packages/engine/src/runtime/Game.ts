@@ -193,12 +193,18 @@ export class Game {
     assignVariables(this.script.globals, settings.globalVariables);
     this.program = this.linkProgram(this);
     this.objectTypes = createObjectTypes(this.definition, this.program);
-    this.enterRoom(firstRoomIndex);
+    this.enterRoom(firstRoomIndex, []);
   }
 
-  private enterRoom(roomIndex: number): void {
+  private changeRoom(roomIndex: number): void {
+    const instances = this.room.instances.listActive(ALL_INSTANCES);
+    const persistentInstances = instances.filter((instance) => instance.isPersistent);
+    this.enterRoom(roomIndex, persistentInstances);
+  }
+
+  private enterRoom(roomIndex: number, persistentInstances: readonly Instance[]): void {
     this.room = new Room(roomIndex, this.definition, this.resources, this.room.instances.nextId);
-    startRoom(this, this.program.roomStartCodes[roomIndex]);
+    startRoom(this, this.program.roomStartCodes[roomIndex], persistentInstances);
   }
 
   /** The start of a room may request another transition; an endless chain times out. */
@@ -215,7 +221,7 @@ export class Game {
   private applyTransition(transition: Transition): void {
     switch (transition.kind) {
       case 'room':
-        return this.enterRoom(transition.roomIndex);
+        return this.changeRoom(transition.roomIndex);
       case 'restart':
         this.resetRun();
         this.script.startTick();

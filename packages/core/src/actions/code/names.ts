@@ -15,7 +15,7 @@ const BUILTIN_NAME_PATTERN = /^(background|bbox|image|keyboard|mouse|room|sprite
 const BUILTIN_NAMES: ReadonlySet<string> = new Set(
   `x y z xstart ystart xprevious yprevious speed direction hspeed vspeed gravity gravity_direction
    friction depth visible solid id object_index mask_index instance_count alarm room score lives
-   health current_time delta_time fps`.split(/\s+/),
+   health current_time delta_time fps persistent`.split(/\s+/),
 );
 
 function isReservedName(name: string): boolean {

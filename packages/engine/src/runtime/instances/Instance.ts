@@ -1,6 +1,6 @@
 import type { DrawOrder } from '../drawing/DrawOrder';
 import { type Color, WHITE } from '../drawList';
-import type { FrameDefinition, SpriteDefinition } from '../GameDefinition';
+import type { FrameDefinition, PlacementDefinition, SpriteDefinition } from '../GameDefinition';
 import { getCosine, getDirection, getSine, normalizeDegrees } from '../geometry/angles';
 import { Box } from '../geometry/Box';
 import { NO_RESOURCE } from '../handles';
@@ -28,6 +28,10 @@ export class Instance {
   isRemoved = false;
   /** True from the start of the Destroy event, during which the instance is still in the room. */
   isDestroyed = false;
+  /** Whether the instance moves on to the next room. */
+  isPersistent = false;
+  /** Undefined if code created the instance. */
+  placement: PlacementDefinition | undefined = undefined;
 
   z = 0;
   startX: number;

@@ -119,6 +119,16 @@ export class InstanceRegistry {
     return this.addToGroup(new InstanceGroup(type, this.world, []), 0, 0);
   }
 
+  /** Adds an instance of the previous room, with all its state. */
+  addPersistent(instance: Instance): void {
+    instance.group.removeInstance(instance);
+    this.instancesById.set(instance.id, instance);
+    this.getGroup(instance.type).restoreInstance(instance);
+    // The blocking rules of this room learn of both through the instance's setters.
+    instance.isBlockedByAllSolids = false;
+    instance.setSolid(instance.isSolid);
+  }
+
   remove(instance: Instance): void {
     if (instance.isRemoved) {
       this.deactivatedInstances.delete(instance);

@@ -1,7 +1,9 @@
+import { resetBoundaryFlags } from '../events/boundaryEvents';
 import type { Game } from '../Game';
 import type { ObjectDefinition } from '../GameDefinition';
 import type { EventHandler } from '../GameProgram';
 import { NO_RESOURCE } from '../handles';
+import type { Instance } from '../instances/Instance';
 import { runCreateEvent } from '../instances/lifecycle';
 import { assignVariables, ObjectType } from '../instances/ObjectType';
 import type { Room } from './Room';
@@ -27,16 +29,34 @@ function runStartCode(room: Room, startCode: EventHandler): void {
   else startCode(instance, instance);
 }
 
-/** Fills the new `game.room`. All its code runs, even if some of it asks for another room. */
-export function startRoom(game: Game, startCode: EventHandler): void {
-  const { room, events } = game;
-  game.sounds.setRoomMusic(room.definition.musicIndex);
-
-  const placedInstances = room.definition.placements.map(({ objectIndex, x, y, variables }) => {
-    const instance = room.instances.add(game.getObjectType(objectIndex), x, y);
+/** Skips the placements from which `persistentInstances` came, so that none is there twice. */
+function placeInstances(game: Game, persistentInstances: readonly Instance[]): Instance[] {
+  const { definition, instances } = game.room;
+  const usedPlacements = new Set(persistentInstances.map(({ placement }) => placement));
+  const placements = definition.placements.filter((placement) => !usedPlacements.has(placement));
+  return placements.map((placement) => {
+    const { objectIndex, x, y, variables } = placement;
+    const instance = instances.add(game.getObjectType(objectIndex), x, y);
+    instance.placement = placement;
     if (variables) assignVariables(instance.variables, variables);
     return instance;
   });
+}
+
+/** Fills the new `game.room`. All its code runs, even if some of it asks for another room. */
+export function startRoom(
+  game: Game,
+  startCode: EventHandler,
+  persistentInstances: readonly Instance[],
+): void {
+  const { room, events } = game;
+  game.sounds.setRoomMusic(room.definition.musicIndex);
+
+  for (const instance of persistentInstances) {
+    room.instances.addPersistent(instance);
+    resetBoundaryFlags(instance);
+  }
+  const placedInstances = placeInstances(game, persistentInstances);
   room.updateView();
 
   for (const instance of placedInstances) {

@@ -47,6 +47,16 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     example: 'visible = !visible;',
   }),
   defineVariable({
+    name: 'persistent',
+    type: 'boolean',
+    scope: 'instance',
+    get: (_game, self) => self.isPersistent,
+    set: (_game, self, isPersistent) => (self.isPersistent = isPersistent),
+    description:
+      'Whether this instance stays, with its position and variables, when the room changes or restarts.',
+    example: 'persistent = true;',
+  }),
+  defineVariable({
     name: 'depth',
     type: 'number',
     scope: 'instance',
