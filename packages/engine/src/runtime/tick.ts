@@ -50,6 +50,7 @@ export function simulateTick(game: Game, input: TickInput): void {
   applyInput(game, input);
 
   game.clock.advance(room.ticksPerSecond);
+  room.instances.startTick();
   for (const layer of layers) layer.startTick(room.ticksPerSecond);
   room.view.advanceShake();
   if (!room.isPaused) room.backdrop.advanceScroll();

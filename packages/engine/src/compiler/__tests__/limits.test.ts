@@ -109,11 +109,17 @@ describe('call depth', () => {
 });
 
 describe('memory', () => {
+  /** The clock stands still, so that a slow machine reaches the limit and not the timeout. */
+  function findMemoryError(project) {
+    return findRuntimeError(project, { tickCount: 30, host: { getTimeMs: () => 0 } });
+  }
+
   it.each([
     ['a[1000000000] = 1;', 'arrayTooLong'],
     ['a = array_create(1000000000);', 'arrayTooLong'],
     ['a = ds_grid_create(100000, 100000);', 'arrayTooLong'],
     ['a = ds_list_create(); while (true) ds_list_add(a, 1);', 'arrayTooLong'],
+    ['repeat (200001) ds_map_create();', 'tooManyStructures'],
     ['s = "a"; while (true) s += s;', 'stringTooLong'],
     ['s = string_repeat("a", 1000000000);', 'stringTooLong'],
     ['s = "aa"; while (true) s = string_replace_all(s, "a", s);', 'stringTooLong'],
@@ -124,13 +130,13 @@ describe('memory', () => {
       'tooManyValues',
     ],
   ])('refuses %s', (code, expectedCode) => {
-    expect(findCodeError(code)).toMatchObject({ code: expectedCode, line: 1 });
+    expect(findMemoryError(buildCodeProject(code))).toMatchObject({ code: expectedCode, line: 1 });
   });
 
   it('stops a game that leaks a grid in every tick', () => {
     const project = buildEventProject([buildCodeEvent('step', 'ds_grid_create(1000, 1000);')]);
 
-    expect(findRuntimeError(project, { tickCount: 30 }).code).toBe('tooManyValues');
+    expect(findMemoryError(project).code).toBe('tooManyValues');
   });
 
   it.each([
@@ -147,19 +153,26 @@ describe('memory', () => {
     const create = 'text = string_repeat("a", 900000);';
     const project = buildScene({ player: { events: { create, step } }, item: { positions: [] } });
 
-    expect(findRuntimeError(project, { tickCount: 30 }).code).toBe('tooManyValues');
+    expect(findMemoryError(project).code).toBe('tooManyValues');
   });
 
   it('does not count long strings that are no longer reachable', () => {
     const code = 'text = string_repeat("a", 900000); repeat (1000) text += "a";';
 
-    expect(findCodeError(code)).toBeUndefined();
+    expect(findMemoryError(buildCodeProject(code))).toBeUndefined();
+  });
+
+  it('stops a loop that creates and destroys instances', () => {
+    const step = 'repeat (200001) instance_destroy(instance_create(0, 0, item));';
+    const project = buildScene({ player: { events: { step } }, item: { positions: [] } });
+
+    expect(findMemoryError(project).code).toBe('tooManyNewInstances');
   });
 
   it('does not count arrays that are no longer reachable', () => {
     const project = buildEventProject([buildCodeEvent('step', 'a = array_create(1000000);')]);
 
-    expect(findRuntimeError(project, { tickCount: 30 })).toBeUndefined();
+    expect(findMemoryError(project)).toBeUndefined();
   });
 
   it('shows an array that contains itself', () => {

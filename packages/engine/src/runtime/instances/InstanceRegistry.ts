@@ -1,7 +1,7 @@
 import type { EventKind } from '@spritefold/core';
 
 import { ALL_INSTANCES, FIRST_INSTANCE_ID } from '../handles';
-import { createLimitError, MAX_INSTANCE_COUNT } from '../limits';
+import { createLimitError, MAX_INSTANCE_COUNT, MAX_NEW_INSTANCES_PER_TICK } from '../limits';
 import type { Layer } from '../rooms/Layer';
 import { Clock } from '../timing/Clock';
 import { Instance } from './Instance';
@@ -58,6 +58,7 @@ export class InstanceRegistry {
   private readonly families: readonly Family[];
   private readonly groups: (InstanceGroup | undefined)[] = [];
   private readonly listsByEventKind = new Map<ListedEventKind, InstanceList>();
+  private newInstanceCount = 0;
 
   constructor(
     objectCount: number,
@@ -67,6 +68,10 @@ export class InstanceRegistry {
   ) {
     this.families = Array.from({ length: objectCount }, createFamily);
     this.groupsByObject = this.families.map((family) => family.groups);
+  }
+
+  startTick(): void {
+    this.newInstanceCount = 0;
   }
 
   /** Returns the first match in creation order. */
@@ -110,6 +115,9 @@ export class InstanceRegistry {
   add(type: ObjectType, x: number, y: number): Instance {
     if (this.allInstances.list.count + this.deactivatedInstances.size >= MAX_INSTANCE_COUNT) {
       throw createLimitError('tooManyInstances', MAX_INSTANCE_COUNT);
+    }
+    if (++this.newInstanceCount > MAX_NEW_INSTANCES_PER_TICK) {
+      throw createLimitError('tooManyNewInstances', MAX_NEW_INSTANCES_PER_TICK);
     }
     return this.addToGroup(this.getGroup(type), x, y);
   }

@@ -18,6 +18,8 @@ export type GameErrorCode =
   | 'infiniteLoop'
   | 'callDepthExceeded'
   | 'tooManyInstances' // limit
+  | 'tooManyNewInstances' // limit
+  | 'tooManyStructures' // limit
   | 'tooManyDrawCommands' // limit
   | 'tooManyTimers' // limit
   | 'tooManyCollisions' // limit

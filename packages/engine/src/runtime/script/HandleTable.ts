@@ -1,3 +1,4 @@
+import { createLimitError, MAX_STRUCTURE_COUNT } from '../limits';
 import { GameError } from './GameError';
 
 /** The live data structures of one type. A destroyed structure's handle is reused. */
@@ -10,6 +11,9 @@ export class HandleTable<Structure> {
 
   add(structure: Structure): number {
     const handle = this.freeHandles.pop() ?? this.structures.length;
+    if (handle >= MAX_STRUCTURE_COUNT) {
+      throw createLimitError('tooManyStructures', MAX_STRUCTURE_COUNT);
+    }
     this.structures[handle] = structure;
     return handle;
   }

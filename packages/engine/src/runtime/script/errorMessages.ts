@@ -84,6 +84,10 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
   infiniteLoop: () => 'The game stopped responding for 5 seconds: possible infinite loop.',
   callDepthExceeded: () => 'A script or event keeps starting itself and never finishes.',
   tooManyInstances: ({ limit }) => `A room can hold up to ${formatCount(limit)} instances at once.`,
+  tooManyNewInstances: ({ limit }) =>
+    `More than ${formatCount(limit)} instances were created in one tick: possible infinite loop.`,
+  tooManyStructures: ({ limit }) =>
+    `A game can have up to ${formatCount(limit)} lists, maps or grids. Destroy those that you no longer need.`,
   tooManyDrawCommands: ({ limit }) => `A game can draw up to ${formatCount(limit)} things at once.`,
   tooManyTimers: ({ limit }) => `Up to ${formatCount(limit)} timers can be waiting at once.`,
   tooManyCollisions: ({ limit }) =>
