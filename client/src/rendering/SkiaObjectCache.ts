@@ -18,6 +18,14 @@ export class SkiaObjectCache<Key, SkiaObject extends { dispose(): void }> {
     return object;
   }
 
+  removeMatching(isMatch: (object: SkiaObject) => boolean): void {
+    this.objects.forEach((object, key) => {
+      if (!isMatch(object)) return;
+      object.dispose();
+      this.objects.delete(key);
+    });
+  }
+
   clear(): void {
     this.objects.forEach((object) => object.dispose());
     this.objects.clear();

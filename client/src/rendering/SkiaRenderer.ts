@@ -4,6 +4,7 @@ import type {
   SkCanvas,
   SkHostRect,
   SkImage,
+  SkPicture,
 } from '@shopify/react-native-skia';
 import type { ScalingMode } from '@spritefold/core';
 import { type DrawList, replayDrawList } from '@spritefold/engine/runtime';
@@ -15,6 +16,9 @@ import type { SkiaModule } from './SkiaModule';
 import type { TextPainter } from './TextPainter';
 import { TexturePaint } from './TexturePaint';
 import { TextureShaders } from './TextureShaders';
+
+/** Skia skips a picture whose bounds are outside the clip, so these hold any list. */
+const PICTURE_BOUNDS = { x: -1e9, y: -1e9, width: 2e9, height: 2e9 };
 
 export interface SkiaRendererOptions {
   skia: SkiaModule;
@@ -40,6 +44,8 @@ export interface RenderResources extends SkiaRendererOptions {
 /** Replays draw lists onto Skia canvases. */
 export class SkiaRenderer {
   private readonly resources: RenderResources;
+  /** The last constant list that was drawn. Its picture takes one Skia call to draw again. */
+  private cached: { list: DrawList; picture: SkPicture } | undefined;
 
   constructor(options: SkiaRendererOptions) {
     const { skia, textures, scaling } = options;
@@ -60,12 +66,28 @@ export class SkiaRenderer {
 
   /** Draws `list` under the current transform of `canvas`, and leaves that transform as it was. */
   renderDrawList(list: DrawList, canvas: SkCanvas): void {
-    replayDrawList(list, new SkiaDrawTarget(canvas, this.resources));
+    replayDrawList(list, new SkiaDrawTarget(canvas, this.resources), (nestedList, target) => {
+      if (nestedList.isConstant) canvas.drawPicture(this.getPicture(nestedList));
+      else replayDrawList(nestedList, target);
+    });
+    this.resources.textPainter?.finishFrame();
   }
 
   dispose(): void {
     const { shaders, shapePaint, texturePaint, facePainter, rectangle } = this.resources;
     [shaders, shapePaint, texturePaint, facePainter, rectangle].forEach((owned) => owned.dispose());
     this.resources.textPainter?.clearCache();
+    this.cached?.picture.dispose();
+  }
+
+  private getPicture(list: DrawList): SkPicture {
+    if (this.cached?.list === list) return this.cached.picture;
+    const recorder = this.resources.skia.Skia.PictureRecorder();
+    const canvas = recorder.beginRecording(PICTURE_BOUNDS);
+    replayDrawList(list, new SkiaDrawTarget(canvas, this.resources));
+    this.cached?.picture.dispose();
+    this.cached = { list, picture: recorder.finishRecordingAsPicture() };
+    recorder.dispose();
+    return this.cached.picture;
   }
 }

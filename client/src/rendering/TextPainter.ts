@@ -11,7 +11,10 @@ import { createSkiaColor } from './skiaColor';
 import type { SkiaModule } from './SkiaModule';
 import { SkiaObjectCache } from './SkiaObjectCache';
 
-const MAX_CACHED_LINE_COUNT = 512;
+const MAX_CACHED_LINE_COUNT = 8192;
+
+/** Once in this many frames, the lines that none of them used are disposed of. */
+const EVICTION_INTERVAL_FRAMES = 8;
 
 /** Wide enough that no line wraps: the engine has wrapped the text already. */
 const LAYOUT_WIDTH = 1e7;
@@ -23,6 +26,7 @@ interface TextLine {
   paragraph: SkParagraph;
   width: number;
   baseline: number;
+  lastFrameIndex: number;
   dispose(): void;
 }
 
@@ -33,6 +37,7 @@ interface TextLine {
 export class TextPainter {
   private readonly builder: SkParagraphBuilder;
   private readonly lines = new SkiaObjectCache<string, TextLine>(MAX_CACHED_LINE_COUNT);
+  private frameIndex = 0;
 
   constructor({ Skia }: SkiaModule, fontFiles: FontFiles) {
     const fontProvider = Skia.TypefaceFontProvider.Make();
@@ -64,6 +69,12 @@ export class TextPainter {
     line.paragraph.paint(canvas, x - anchorX * line.width, top);
   }
 
+  finishFrame(): void {
+    if (++this.frameIndex % EVICTION_INTERVAL_FRAMES !== 0) return;
+    const minFrameIndex = this.frameIndex - EVICTION_INTERVAL_FRAMES;
+    this.lines.removeMatching((line) => line.lastFrameIndex < minFrameIndex);
+  }
+
   clearCache(): void {
     this.lines.clear();
   }
@@ -77,7 +88,10 @@ export class TextPainter {
   ): TextLine {
     const key = `${fontSize} ${font} ${color} ${alpha} ${text}`;
     const cachedLine = this.lines.get(key);
-    if (cachedLine) return cachedLine;
+    if (cachedLine) {
+      cachedLine.lastFrameIndex = this.frameIndex;
+      return cachedLine;
+    }
 
     this.builder.reset();
     const paragraph = this.builder
@@ -90,6 +104,7 @@ export class TextPainter {
       width: paragraph.getMaxIntrinsicWidth(),
       // An empty paragraph has no lines.
       baseline: paragraph.getLineMetrics()[0]?.baseline ?? 0,
+      lastFrameIndex: this.frameIndex,
       dispose: () => paragraph.dispose(),
     });
   }

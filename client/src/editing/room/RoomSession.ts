@@ -11,6 +11,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Camera } from '../Camera';
 import { getCenter, getUnion } from '../geometry';
+import { InstanceLayer } from './InstanceLayer';
 import { RoomLayout } from './RoomLayout';
 import { getStartView } from './startView';
 import type { RoomToolName } from './tools';
@@ -37,6 +38,7 @@ export interface RoomSessionState {
 export class RoomSession {
   readonly camera = new Camera(MAX_ZOOM);
   readonly store: StoreApi<RoomSessionState>;
+  readonly instanceLayer = new InstanceLayer();
   layout: RoomLayout;
   preview: GesturePreview = {};
   /** Set by the canvas. */
@@ -62,7 +64,7 @@ export class RoomSession {
   }
 
   setRoom(project: Project, room: Room): void {
-    this.layout = new RoomLayout(project, room);
+    this.layout = new RoomLayout(project, room, this.layout);
     const { objectId, selection } = this.store.getState();
     const object = project.objects.find(({ id }) => id === objectId) ?? project.objects.at(0);
     this.store.setState({ objectId: object?.id });

@@ -3,11 +3,14 @@ import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spri
 
 import { drawGrid, drawOutline } from './drawGuides';
 import { type DrawingResources, drawInstances } from './drawInstances';
-import { getCenter } from '../geometry';
+import { getCenter, hasOverlap } from '../geometry';
 import type { RoomSession } from './RoomSession';
 
 /** In points: the ring of a long press must show around the finger. */
 const REMOVAL_RING_RADIUS = 44;
+
+/** A view of more instances reuses one drawing of the whole room, so that panning stays smooth. */
+const MAX_UNCACHED_INSTANCE_COUNT = 1500;
 
 function drawBackground(
   list: DrawList,
@@ -51,21 +54,36 @@ function drawRoomSurface(
 
 function drawContent(
   list: DrawList,
-  { layout, preview, camera, store }: RoomSession,
+  { layout, preview, instanceLayer }: RoomSession,
   area: Rectangle,
   resources: DrawingResources,
 ): void {
   const { hiddenIds, addedInstances = [] } = preview;
-  const instances = layout
-    .listInstances(area)
-    .filter(({ id }) => !hiddenIds?.has(id))
-    .concat(addedInstances);
-  drawInstances(list, layout, instances, resources);
+  if (layout.countNearbyInstances(area) > MAX_UNCACHED_INSTANCE_COUNT) {
+    list.drawNestedList(instanceLayer.getDrawList(layout, hiddenIds, resources));
+  } else {
+    const instances = layout.listInstances(area).filter(({ id }) => !hiddenIds?.has(id));
+    drawInstances(list, layout, instances, resources);
+  }
+  drawInstances(list, layout, addedInstances, resources);
+}
 
-  const selectedIds = new Set(store.getState().selection.map(({ id }) => id));
+function drawSelection(
+  list: DrawList,
+  { layout, preview, camera, store }: RoomSession,
+  area: Rectangle,
+  { accentColor }: DrawingResources,
+): void {
+  const { hiddenIds, addedInstances = [] } = preview;
+  const { selection } = store.getState();
+  // A drag hides the instances that it moves, and adds copies with the same ids.
+  const draggedIds = new Set(selection.filter(({ id }) => hiddenIds?.has(id)).map(({ id }) => id));
+  const instances = selection
+    .filter(({ id }) => !hiddenIds?.has(id))
+    .concat(addedInstances.filter(({ id }) => draggedIds.has(id)));
   for (const instance of instances) {
-    if (selectedIds.has(instance.id))
-      drawOutline(list, layout.appearances.getBox(instance), resources.accentColor, camera.zoom);
+    const box = layout.appearances.getBox(instance);
+    if (hasOverlap(box, area)) drawOutline(list, box, accentColor, camera.zoom);
   }
 }
 
@@ -95,6 +113,7 @@ export function drawRoomFrame(
   list.pushTransform(zoom, 0, 0, zoom, Math.round(-area.x * zoom), Math.round(-area.y * zoom));
   drawRoomSurface(list, session, area, resources);
   drawContent(list, session, area, resources);
+  drawSelection(list, session, area, resources);
   drawOverlays(list, session, resources);
   list.popState();
 }

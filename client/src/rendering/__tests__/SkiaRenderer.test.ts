@@ -13,7 +13,8 @@ import {
 } from '@spritefold/engine';
 
 import { decodePng, encodePng } from '../../../test/mediaFiles';
-import { renderPng, TextPainter } from '..';
+import { trackSkiaObjects } from '../../../test/trackSkiaObjects';
+import { FramePictures, renderPng, TextPainter } from '..';
 
 const RED = [255, 0, 0, 255];
 const BLUE = [0, 0, 255, 255];
@@ -212,5 +213,82 @@ describe('text', () => {
 
   it('measures empty text as 0 wide', () => {
     expect(textPainter.measureText('', 16, Font.Regular)).toBe(0);
+  });
+});
+
+describe('caches', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  function createConstantList(x) {
+    const list = new DrawList();
+    list.drawImage(RED_BLUE_TEXTURE, x, 0);
+    list.drawPolygon([x, 20, x + 4, 20, x, 24], WHITE, 1);
+    list.isConstant = true;
+    return list;
+  }
+
+  /** Records a frame for each of `frameContents`, which `draw` adds to a list. */
+  function recordFrames(frameContents, draw) {
+    const framePainter = new TextPainter(skia, [fontFile, fontFile, fontFile]);
+    const pictures = new FramePictures({
+      skia,
+      textures,
+      textPainter: framePainter,
+      scaling: 'crisp',
+    });
+    for (const content of frameContents) {
+      const list = new DrawList();
+      draw(list, content);
+      pictures.recordPicture(list);
+    }
+    return pictures;
+  }
+
+  const drawNestedList = (list, nestedList) => list.drawNestedList(nestedList);
+  const drawLines = (list, lines) =>
+    lines.forEach((line) => list.drawText(line, 0, 0, 0, 12, Font.Regular, WHITE, 1));
+
+  it('draws a constant list whose commands lie at negative coordinates', () => {
+    const { getPixel } = render((list) => {
+      list.pushTransform(1, 0, 0, 1, 5000, 0);
+      list.drawNestedList(createConstantList(-5000));
+    });
+
+    expect([getPixel(0, 0), getPixel(7, 0)]).toEqual([RED, BLUE]);
+  });
+
+  it('replays a constant list once for all the frames that show it', () => {
+    const constantList = createConstantList(0);
+    const createPath = jest.spyOn(skia.Skia.Path, 'Polygon');
+
+    recordFrames([constantList, constantList], drawNestedList);
+
+    expect(createPath).toHaveBeenCalledTimes(1);
+  });
+
+  it('disposes of the pictures of constant lists', () => {
+    const listLiveTypes = trackSkiaObjects();
+
+    recordFrames([createConstantList(0), createConstantList(1)], drawNestedList).dispose();
+
+    expect(listLiveTypes()).toEqual(['ParagraphBuilder']);
+  });
+
+  it('lays out 1,000 unchanged lines only in their first frame', () => {
+    const lines = Array.from({ length: 1000 }, (_, index) => String(index));
+    trackSkiaObjects();
+
+    recordFrames(Array(10).fill(lines), drawLines);
+
+    const builder = skia.Skia.ParagraphBuilder.Make.mock.results[0].value;
+    expect(builder.build).toHaveBeenCalledTimes(1000);
+  });
+
+  it('disposes of a line that is no longer drawn', () => {
+    const listLiveTypes = trackSkiaObjects();
+
+    recordFrames([['Ready'], ...Array(20).fill(['Go'])], drawLines);
+
+    expect(listLiveTypes().filter((type) => type === 'Paragraph')).toHaveLength(1);
   });
 });

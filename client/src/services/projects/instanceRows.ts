@@ -1,5 +1,6 @@
 import type { RoomInstance } from '@spritefold/core';
 
+import { measureCommonEnds } from '../../collections/measureCommonEnds';
 import type { SqlStatement } from '../../platform';
 
 // Placement order is stored as a linked list. With a position column, removing or restoring one
@@ -65,25 +66,6 @@ export function buildInstanceStatements(
     });
   }
   return statements;
-}
-
-function measureCommonEnds(
-  first: readonly RoomInstance[],
-  second: readonly RoomInstance[],
-): { prefixLength: number; suffixLength: number } {
-  const shorterLength = Math.min(first.length, second.length);
-  let prefixLength = 0;
-  while (prefixLength < shorterLength && first[prefixLength] === second[prefixLength]) {
-    prefixLength++;
-  }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < shorterLength &&
-    first[first.length - 1 - suffixLength] === second[second.length - 1 - suffixLength]
-  ) {
-    suffixLength++;
-  }
-  return { prefixLength, suffixLength };
 }
 
 function linkRange(

@@ -1,4 +1,4 @@
-import { updateResource } from '@spritefold/core';
+import { addInstances, updateResource } from '@spritefold/core';
 import {
   buildFrame,
   buildInstance,
@@ -42,6 +42,62 @@ describe('RoomLayout', () => {
       ),
       { seed: 1 },
     );
+  });
+
+  it('finds the same instances after any series of edits as a layout built at once', () => {
+    const { project } = openRoomSession().session.layout;
+    const area = { x: 100, y: 100, width: 500, height: 500 };
+    const instance = fc
+      .record({ objectId: fc.constantFrom('coin', 'floor'), x: fc.nat(700), y: fc.nat(700) })
+      .map(buildInstance);
+    const splice = fc.tuple(fc.nat(20), fc.nat(3), fc.array(instance));
+
+    fc.assert(
+      fc.property(fc.array(splice), (splices) => {
+        let layout = new RoomLayout(project, buildRoom());
+        for (const [index, removedCount, addedInstances] of splices) {
+          const instances = layout.room.instances.toSpliced(index, removedCount, ...addedInstances);
+          layout = new RoomLayout(project, buildRoom({ instances }), layout);
+        }
+
+        const expected = new RoomLayout(project, layout.room).listInstances(area);
+        expect(layout.listInstances(area)).toEqual(expected);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('keeps the placement order through many insertions at one index', () => {
+    const { session } = openRoomSession();
+
+    for (let count = 0; count < 100; count++) {
+      const { project, room } = session.layout;
+      const instances = room.instances.toSpliced(1, 0, buildInstance({ objectId: 'coin' }));
+      session.setRoom(project, { ...room, instances });
+    }
+
+    const { layout } = session;
+    expect(layout.listInstances(layout.getContentArea())).toEqual(layout.room.instances);
+  });
+
+  it('measures only the instance that an edit added', () => {
+    const instances = Array.from({ length: 50 }, () => buildInstance({ objectId: 'coin' }));
+    const { session, applyEdit } = openRoomSession({ instances });
+    const addedInstance = buildInstance({ objectId: 'coin' });
+    const getBox = jest.spyOn(session.layout.appearances, 'getBox');
+
+    applyEdit((project) => addInstances(project, 'room1', [addedInstance]));
+
+    expect(getBox.mock.calls).toEqual([[addedInstance]]);
+  });
+
+  it('follows a change to the origin of a sprite', () => {
+    const instance = buildInstance({ objectId: 'coin', x: 260, y: 0 });
+    const { session, applyEdit } = openRoomSession({ instances: [instance] });
+
+    applyEdit((project) => updateResource(project, 'sprites', 'sprite1', { originX: 32 }));
+
+    expect(session.layout.findTopInstance({ x: 230, y: 5 })).toEqual(instance);
   });
 
   it('still shows an instance that shrinking the room left outside', () => {

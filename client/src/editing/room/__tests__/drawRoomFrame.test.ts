@@ -1,5 +1,6 @@
 import { buildInstance } from '@spritefold/core/test';
 import { DrawList } from '@spritefold/engine';
+import { listDrawCommands } from '@spritefold/engine/test';
 
 import { openRoomSession } from '../../../../test/openRoomSession';
 import { drawRoomFrame } from '../drawRoomFrame';
@@ -11,8 +12,8 @@ const RESOURCES = {
   markerColor: 0,
 };
 
-/** Draws the top-left corner of a square room that is filled with tiles. */
-function measureFrameWork(tilesPerSide) {
+/** Shows the top-left corner of a square room that is filled with tiles. */
+function openTiledRoom(tilesPerSide) {
   const instances = Array.from({ length: tilesPerSide ** 2 }, (_, index) =>
     buildInstance({
       objectId: 'floor',
@@ -25,6 +26,11 @@ function measureFrameWork(tilesPerSide) {
     height: tilesPerSide * 32,
     instances,
   });
+  return session;
+}
+
+function measureFrameWork(tilesPerSide) {
+  const session = openTiledRoom(tilesPerSide);
   const list = new DrawList();
   const drawImage = jest.spyOn(list, 'drawImage');
   const getBox = jest.spyOn(session.layout.appearances, 'getBox');
@@ -41,5 +47,60 @@ describe('drawRoomFrame', () => {
 
   it('does the same work for the same view of 10,000 instances as of 900', () => {
     expect(measureFrameWork(100)).toEqual(measureFrameWork(30));
+  });
+});
+
+describe('drawRoomFrame with 2,500 instances in view', () => {
+  let session;
+
+  beforeEach(() => {
+    session = openTiledRoom(50);
+    session.fitRoom();
+  });
+
+  function drawFrame(resources = RESOURCES) {
+    const list = new DrawList();
+    drawRoomFrame(list, session, resources);
+    return list;
+  }
+
+  function countImages(list) {
+    return listDrawCommands(list).filter(({ type }) => type === 'drawImage').length;
+  }
+
+  it('reuses the drawing of the instances after the camera moves', () => {
+    const [firstDrawing] = drawFrame().nestedLists;
+
+    session.camera.center.x += 10;
+
+    expect(countImages(firstDrawing)).toBe(2500);
+    expect(drawFrame().nestedLists[0]).toBe(firstDrawing);
+  });
+
+  it('shows an instance that an edit adds', () => {
+    drawFrame();
+
+    session.placeAtCenter('coin');
+
+    expect(countImages(drawFrame())).toBe(2501);
+  });
+
+  it('hides each instance that the eraser passes over', () => {
+    const hiddenIds = new Set();
+    session.setPreview({ hiddenIds });
+    drawFrame();
+
+    hiddenIds.add(session.layout.room.instances[0].id);
+
+    expect(countImages(drawFrame())).toBe(2499);
+  });
+
+  it('replaces markers with their image once it has loaded', () => {
+    const resources = { ...RESOURCES, findTexture: () => undefined };
+    drawFrame(resources);
+
+    resources.findTexture = RESOURCES.findTexture;
+
+    expect(countImages(drawFrame(resources))).toBe(2500);
   });
 });

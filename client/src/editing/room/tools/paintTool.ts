@@ -1,6 +1,6 @@
 import { addInstances, createInstance, type Rectangle, type RoomInstance } from '@spritefold/core';
 
-import { hasOverlap } from '../../geometry';
+import { PaintedBoxes } from './PaintedBoxes';
 import { getPlacement } from './placement';
 import { createStrokeTool } from './strokeTool';
 
@@ -8,12 +8,12 @@ import { createStrokeTool } from './strokeTool';
 export const paintTool = createStrokeTool((context) => {
   const { layout, objectId } = context;
   const addedInstances: RoomInstance[] = [];
-  /** The newest first, since the finger is usually still on it. */
-  const paintedBoxes: Rectangle[] = [];
+  const paintedBoxes = new PaintedBoxes();
+  let previousBox: Rectangle | undefined;
 
   function isOccupied(box: Rectangle): boolean {
     return (
-      paintedBoxes.some((paintedBox) => hasOverlap(paintedBox, box)) ||
+      paintedBoxes.overlapsBox(box) ||
       layout.listInstances(box).some((instance) => instance.objectId === objectId)
     );
   }
@@ -24,8 +24,10 @@ export const paintTool = createStrokeTool((context) => {
       if (objectId === undefined || !layout.isInsideRoom(point)) return;
       const { x, y } = getPlacement(context, objectId, point);
       const box = layout.appearances.getBox({ objectId, x, y });
-      if (isOccupied(box)) return;
-      paintedBoxes.unshift(box);
+      const isRepeated = box.x === previousBox?.x && box.y === previousBox.y;
+      previousBox = box;
+      if (isRepeated || isOccupied(box)) return;
+      paintedBoxes.addBox(box);
       addedInstances.push(createInstance(objectId, x, y));
     },
     commitStroke() {

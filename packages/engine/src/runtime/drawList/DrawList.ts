@@ -22,6 +22,8 @@ export class DrawList implements DrawTarget {
   length = 0;
   readonly strings: string[] = [];
   readonly nestedLists: DrawList[] = [];
+  /** Lets a back end cache the list. Its owner must not change it, nor nest it under a blend mode. */
+  isConstant = false;
   /** Equals `values.length`, which on Hermes is a getter call. */
   private capacity = INITIAL_CAPACITY;
   private commandCount = 0;

@@ -11,9 +11,13 @@ function copyValues(values: Float64Array, index: number, count: number, output: 
 /**
  * Calls `target` once for each command in `list`, then restores its transform, clip and blend
  * mode, which a frame that ended in an error leaves changed. The arrays passed to `drawFace` are
- * reused between calls.
+ * reused between calls. A back end that caches constant lists passes its own `replayNestedList`.
  */
-export function replayDrawList(list: DrawList, target: DrawTarget): void {
+export function replayDrawList(
+  list: DrawList,
+  target: DrawTarget,
+  replayNestedList: (list: DrawList, target: DrawTarget) => void = replayDrawList,
+): void {
   const { values, length, strings, nestedLists } = list;
   const faceMatrix: number[] = [];
   const faceVertices: number[] = [];
@@ -156,7 +160,7 @@ export function replayDrawList(list: DrawList, target: DrawTarget): void {
         target.setFogColor(values[index++]);
         break;
       case Opcode.NestedList:
-        replayDrawList(nestedLists[values[index++]], target);
+        replayNestedList(nestedLists[values[index++]], target);
         break;
     }
   }
