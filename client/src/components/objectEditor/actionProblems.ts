@@ -7,7 +7,7 @@ import {
 } from '@spritefold/core';
 import { checkProject, type CompileProblem } from '@spritefold/engine';
 
-import type { ActionProblem } from '../actionForm';
+import type { ActionProblem } from '../actionForm/formState';
 
 /** Keyed by action id. */
 export type ActionProblems = ReadonlyMap<string, ActionProblem>;

@@ -1,3 +1,4 @@
+import * as skia from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
 import { usePlatform } from '../../platform/PlatformContext';
@@ -34,6 +35,7 @@ export function usePlaySession(roomId: string | undefined): PlayLoadState {
     }
 
     loadPlaySession({
+      skia,
       platform,
       database,
       loadTextPainter,

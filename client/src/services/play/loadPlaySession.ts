@@ -1,4 +1,3 @@
-import * as skia from '@shopify/react-native-skia';
 import type { Project, ProjectLocation } from '@spritefold/core';
 import {
   type CompiledGame,
@@ -16,6 +15,7 @@ import {
   FramePictures,
   getTextureSize,
   loadTextures,
+  type SkiaModule,
   type TextPainter,
   TextureError,
 } from '../../rendering';
@@ -33,7 +33,8 @@ export type PlayLoadResult =
   { status: 'ready'; session: PlaySession } | { status: 'failed'; problems: PlayProblem[] };
 
 export interface PlayLoadOptions {
-  platform: PlatformServices;
+  skia: SkiaModule;
+  platform: Pick<PlatformServices, 'fileSystem' | 'audioDevice'>;
   database: Database;
   loadTextPainter: () => Promise<TextPainter>;
   projectId: string;
@@ -52,7 +53,7 @@ async function createSession(
   savedValues: SavedValues,
   options: PlayLoadOptions,
 ): Promise<PlaySession> {
-  const { platform, files, onProgress, onWarning } = options;
+  const { skia, platform, files, onProgress, onWarning } = options;
   const { textureUris, sounds, settings } = definition;
   const textPainter = await options.loadTextPainter();
   const loadData = createMediaDataLoader(skia, platform.fileSystem, files.directory);
