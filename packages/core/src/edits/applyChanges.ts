@@ -8,9 +8,8 @@ export function applyChanges<Target extends object>(
   target: Target,
   changes: NoInfer<Partial<Target>>,
 ): Target {
-  const currentValues = new Map(Object.entries(target));
   const changedEntries = Object.entries(changes).filter(
-    ([key, value]) => !isEqual(value, currentValues.get(key)),
+    ([key, value]) => !isEqual(value, Reflect.get(target, key)),
   );
   if (changedEntries.length === 0) return target;
 

@@ -18,11 +18,14 @@ export interface Action {
 
 /** Returns `actions` and all their descendants in display order. */
 export function flattenActions(actions: readonly Action[]): Action[] {
-  return actions.flatMap((action) => [
-    action,
-    ...flattenActions(action.children ?? []),
-    ...flattenActions(action.elseChildren ?? []),
-  ]);
+  const flattened: Action[] = [];
+  function addAction(action: Action): void {
+    flattened.push(action);
+    action.children?.forEach(addAction);
+    action.elseChildren?.forEach(addAction);
+  }
+  actions.forEach(addAction);
+  return flattened;
 }
 
 /** Searches `actions` and all their descendants. */

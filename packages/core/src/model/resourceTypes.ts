@@ -1,3 +1,4 @@
+import { cacheByReference } from './cacheByReference';
 import type { Project } from './project';
 import type { Background, GameObject, Room, Script, Sound, Sprite } from './resources';
 
@@ -33,12 +34,18 @@ export function getResources<Type extends ResourceType>(
   return resourceLists[type];
 }
 
+const getIndicesById = cacheByReference(
+  (resources: readonly Resource[]) => new Map(resources.map(({ id }, index) => [id, index])),
+);
+
 export function findResource<Type extends ResourceType>(
   project: Project,
   type: Type,
   id: string | undefined,
 ): ResourceByType[Type] | undefined {
-  return getResources(project, type).find((resource) => resource.id === id);
+  const resources = getResources(project, type);
+  const index = id === undefined ? undefined : getIndicesById(resources).get(id);
+  return index === undefined ? undefined : resources[index];
 }
 
 export interface TypedResource {

@@ -25,14 +25,17 @@ export class SourceSet {
   readonly declarations: SourceDeclaration[] = [];
   readonly syntaxProblems: SourceProblem[] = [];
 
-  /** A text that `isSelected` rejects is parsed only if it may declare something. */
   constructor(private readonly isSelected: (location: CodeLocation) => boolean) {}
+
+  /** A text that `isSelected` rejects is parsed only if it may declare something. */
+  isNeeded(location: CodeLocation, text: string): boolean {
+    return this.isSelected(location) || DECLARATION_PATTERN.test(text);
+  }
 
   /** After a syntax error, the fragment is empty. */
   addProgram(origin: SourceOrigin, text: string): Fragment {
     const sourceId = this.sources.push({ origin, text }) - 1;
-    const isNeeded = this.isSelected(origin.location) || DECLARATION_PATTERN.test(text);
-    const { tree, problem } = parseProgram(isNeeded ? text : '');
+    const { tree, problem } = parseProgram(this.isNeeded(origin.location, text) ? text : '');
     if (problem) this.syntaxProblems.push({ ...problem, sourceId });
     tree?.declarations.forEach((declaration) =>
       this.declarations.push({ ...declaration, sourceId }),

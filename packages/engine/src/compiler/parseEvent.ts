@@ -1,6 +1,7 @@
 import {
   type Action,
   type ActionCode,
+  type CodeLocation,
   describeEvent,
   flattenActions,
   type GameEvent,
@@ -27,14 +28,25 @@ export function parseEvent(
   event: GameEvent,
 ): Statement[] {
   const eventKey = getEventKey(event);
+  const actions = flattenActions(event.actions);
+  // Only the text of a Code action can hold a declaration.
+  const isNeeded = actions.some((action) =>
+    sourceSet.isNeeded(getLocation(action), String(action.params.code ?? '')),
+  );
+  if (!isNeeded) return [];
+
   const eventLabel = describeEvent(project, event).label;
   const actionNumbers = new Map(
-    flattenActions(event.actions).map((action, index) => [action, index + 1]),
+    actions.map((action, index) => [action, index + 1]),
   );
+
+  function getLocation(action: Action, paramName?: string): CodeLocation {
+    return { kind: 'action', objectId: object.id, eventKey, actionId: action.id, paramName };
+  }
 
   function getOrigin(action: Action, paramName?: string): SourceOrigin {
     return {
-      location: { kind: 'action', objectId: object.id, eventKey, actionId: action.id, paramName },
+      location: getLocation(action, paramName),
       objectName: object.name,
       eventLabel,
       actionNumber: actionNumbers.get(action),

@@ -5,13 +5,13 @@ export interface TextChange extends SourceRange {
   text: string;
 }
 
-/** Returns the greatest length up to `maxLength` for which `isEqual` holds, by bisection. */
-function findCommonLength(maxLength: number, isEqual: (length: number) => boolean): number {
+/** Returns the length, up to `maxLength`, over which two texts are equal, by bisection. */
+function findCommonLength(maxLength: number, isRangeEqual: (start: number, end: number) => boolean): number {
   let low = 0;
   let high = maxLength;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (isEqual(middle)) low = middle;
+    if (isRangeEqual(low, middle)) low = middle;
     else high = middle - 1;
   }
   return low;
@@ -27,11 +27,9 @@ export function findTextChange(
   caretOffset = Infinity,
 ): TextChange {
   const sharedLength = Math.min(oldCode.length, newCode.length);
-  const start = findCommonLength(Math.min(sharedLength, caretOffset), (length) =>
-    newCode.startsWith(oldCode.slice(0, length)),
+  const start = findCommonLength(Math.min(sharedLength, caretOffset), (from, to) => oldCode.slice(from, to) === newCode.slice(from, to),
   );
-  const suffixLength = findCommonLength(sharedLength - start, (length) =>
-    newCode.endsWith(oldCode.slice(-length)),
+  const suffixLength = findCommonLength(sharedLength - start, (from, to) => oldCode.slice(-to, oldCode.length - from) === newCode.slice(-to, newCode.length - from),
   );
   return {
     start,

@@ -2,11 +2,14 @@ import { KEYWORDS } from '@spritefold/script';
 
 import {
   findResource,
+  type GameObject,
   getResources,
   type Project,
+  type Resource,
   RESOURCE_TYPES,
   type ResourceType,
 } from '../../model';
+import { cacheByReference } from '../../model/cacheByReference';
 import type { FormatCall } from '../definition';
 
 // Built-ins are defined in the engine, which core cannot import. An engine test checks that these
@@ -22,14 +25,18 @@ function isReservedName(name: string): boolean {
   return KEYWORDS.has(name) || BUILTIN_NAMES.has(name) || BUILTIN_NAME_PATTERN.test(name);
 }
 
-function countResourcesNamed(project: Project, name: string): number {
-  return RESOURCE_TYPES.filter((type) =>
-    getResources(project, type).some((resource) => resource.name === name),
-  ).length;
-}
+const getResourceNames = cacheByReference(
+  (resources: readonly Resource[]) => new Set(resources.map(({ name }) => name)),
+);
 
-function isDeclaredVariable(project: Project, name: string): boolean {
-  return project.objects.some(({ variables }) => variables.some((other) => other.name === name));
+const getDeclaredNames = cacheByReference(
+  (objects: readonly GameObject[]) =>
+    new Set(objects.flatMap(({ variables }) => variables.map(({ name }) => name))),
+);
+
+function countResourcesNamed(project: Project, name: string): number {
+  return RESOURCE_TYPES.filter((type) => getResourceNames(getResources(project, type)).has(name))
+    .length;
 }
 
 /** Returns a resource's name, qualified if it could mean something else; `''` if it is missing. */
@@ -39,7 +46,7 @@ export function formatResourceName(project: Project, type: ResourceType, id: str
   const isAmbiguous =
     isReservedName(name) ||
     countResourcesNamed(project, name) > 1 ||
-    isDeclaredVariable(project, name);
+    getDeclaredNames(project.objects).has(name);
   return isAmbiguous ? `${type}.${name}` : name;
 }
 
