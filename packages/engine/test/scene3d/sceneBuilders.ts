@@ -21,15 +21,11 @@ export function buildCamera(from, to, up = [0, 0, 1]) {
   return { kind: 'lookAt', from, to, up };
 }
 
-export function addPrimitive(scene, { mesh = BLOCK_MESH, box, transform, ...appearance }) {
+export function addPrimitive(scene, { mesh = BLOCK_MESH, box, transform, billboard, ...fields }) {
+  const appearance = { horizontalRepeat: 1, verticalRepeat: 1, color: WHITE, alpha: 1, ...fields };
   scene.transforms.current = transform;
-  scene.addPrimitive(mesh, box, {
-    horizontalRepeat: 1,
-    verticalRepeat: 1,
-    color: WHITE,
-    alpha: 1,
-    ...appearance,
-  });
+  if (billboard) scene.addBillboard(billboard, appearance);
+  else scene.addPrimitive(mesh, box, appearance);
 }
 
 /** Adds `primitives` to a frame of `scene`, renders it, and returns its faces. */

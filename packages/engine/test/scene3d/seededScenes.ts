@@ -65,6 +65,19 @@ export function buildSmallBlocksOnHugeOnes(seed) {
   return { primitives, camera: buildOrbitCamera(getRandom, 220) };
 }
 
+/** The billboards stand beside the blocks and inside them, and some cross the edge of the view. */
+export function buildBillboardsAmongBlocks(seed) {
+  const getRandom = createRandomRange(seed);
+  const blocks = Array.from({ length: 9 }, (_, index) => ({
+    mesh: BLOCK_MESH,
+    box: buildBox((index % 3) * 64 - 80, Math.floor(index / 3) * 64 - 80, 0),
+  }));
+  const billboards = Array.from({ length: 40 }, () => ({
+    billboard: { x: getRandom(-90, 90), y: getRandom(-90, 90), z: 4, width: 30, height: 40 },
+  }));
+  return { primitives: [...blocks, ...billboards], camera: buildOrbitCamera(getRandom, 130) };
+}
+
 export function buildIntersectingSolids(seed, count = 12, spread = 45) {
   const getRandom = createRandomRange(seed);
   const getVector = (min, max) => [getRandom(min, max), getRandom(min, max), getRandom(min, max)];

@@ -27,6 +27,8 @@ export class Primitive {
   /** The last frame that shows it; `Infinity` if it is persistent. */
   lastFrameIndex = -1;
   isInTree = false;
+  /** If it is not in the tree, the planes of this frame's frustum that cross it. */
+  clipMask = 0;
   /** For each face of a block, the block that shares that face. */
   neighbors: (Primitive | undefined)[] | undefined = undefined;
   private faces: Face[] | undefined = undefined;

@@ -6,12 +6,15 @@ import {
   VIEW_WIDTH,
 } from '../../../../test/scene3d/sceneBuilders';
 import {
+  buildBillboardsAmongBlocks,
   buildIntersectingSolids,
   buildMaze,
   buildMazeUnderSky,
   buildSmallBlocksOnHugeOnes,
 } from '../../../../test/scene3d/seededScenes';
 import { rasterizeWithZBuffer } from '../../../../test/scene3d/zBufferRasterizer';
+import { resolveCamera } from '../camera/resolveCamera';
+import { createBillboardShape } from '../geometry/billboard';
 import { createShape, UNTEXTURED_RANGE } from '../geometry/shape';
 
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
@@ -32,8 +35,12 @@ function getDifferenceRatio({ primitives, camera }, isMoving) {
   );
   const actual = paintFaces(renderFrame(scene, colored), VIEW_WIDTH, VIEW_HEIGHT);
 
-  const shapes = colored.map(({ mesh, box, transform, color }) => ({
-    shape: createShape(mesh, box, UNTEXTURED_RANGE, transform),
+  const view = { width: VIEW_WIDTH, height: VIEW_HEIGHT };
+  const orientation = resolveCamera(camera, { view, maxDepth: Infinity });
+  const shapes = colored.map(({ mesh, box, transform, billboard, color }) => ({
+    shape: billboard
+      ? createBillboardShape(billboard, UNTEXTURED_RANGE, orientation)
+      : createShape(mesh, box, UNTEXTURED_RANGE, transform),
     color,
   }));
   const expected = rasterizeWithZBuffer(shapes, camera, VIEW_WIDTH, VIEW_HEIGHT);
@@ -45,6 +52,7 @@ describe.each([
   ['a maze with the camera against a wall', (seed) => buildMaze(seed, 0.25)],
   ['a maze inside a sky', buildMazeUnderSky],
   ['small blocks on huge ones', buildSmallBlocksOnHugeOnes],
+  ['billboards among blocks', buildBillboardsAmongBlocks],
   ['intersecting solids', buildIntersectingSolids],
 ])('%s', (_name, buildSeededScene) => {
   it.each([

@@ -2,6 +2,7 @@ import type { ReadonlyVec3 } from 'gl-matrix';
 
 import { containsPoint } from '../geometry/bounds';
 import type { Face } from '../geometry/face';
+import { BLOCK_MESH } from '../geometry/meshes';
 import { getSignedDistance, PLANE_TOLERANCE } from '../geometry/plane';
 import { type Fragment, getFragmentFaces } from '../ordering/fragment';
 import type { Primitive } from '../Primitive';
@@ -11,6 +12,11 @@ export function showsBackFaces({ shape, material, bounds }: Primitive, eye: Read
   const { kind } = shape.mesh;
   if (kind === 'flat') return true;
   return !material.cullsBackFaces && (kind === 'open' || containsPoint(bounds, eye));
+}
+
+export function isBlockSeenFromOutside(primitive: Primitive, eye: ReadonlyVec3): boolean {
+  const isBlock = primitive.shape.mesh === BLOCK_MESH && !primitive.isFlat();
+  return isBlock && !containsPoint(primitive.bounds, eye);
 }
 
 /** Tells whether the front of a face is hidden by the block next to it. */

@@ -25,7 +25,7 @@ export interface BspNode {
   readonly back: BspNode | undefined;
 }
 
-function isBillboard(fragment: Fragment): boolean {
+export function isBillboard(fragment: Fragment): boolean {
   return fragment.primitive.shape.mesh === BILLBOARD_MESH;
 }
 

@@ -1,9 +1,9 @@
 import type { Camera } from '../camera/camera';
-import { getVisibleFaces } from '../camera/faceVisibility';
+import { getVisibleFaces, isBlockSeenFromOutside } from '../camera/faceVisibility';
 import { cullBounds, getFullMask, OUTSIDE } from '../camera/frustum';
 import { getFaceCenter } from '../geometry/face';
-import { getSignedDistance } from '../geometry/plane';
-import { type BspNode, buildTree } from './bspTree';
+import { getSignedDistance, PLANE_TOLERANCE } from '../geometry/plane';
+import { type BspNode, buildTree, isBillboard } from './bspTree';
 import { compareCoplanar, type Fragment, getTotalFaceCount } from './fragment';
 import { partitionByCenter, partitionFragments } from './partition';
 
@@ -29,6 +29,14 @@ interface Traversal {
   visitFragment: VisitFragment;
 }
 
+function getUnionMask(movingFragments: readonly Fragment[]): number {
+  let clipMask = 0;
+  for (let index = 0; index < movingFragments.length; index++) {
+    clipMask |= movingFragments[index].primitive.clipMask;
+  }
+  return clipMask;
+}
+
 /**
  * Visits the fragments inside the frustum from back to front. Moving fragments descend the tree
  * along with the traversal, and get a temporary subtree where they end up, so `tree` is unchanged.
@@ -37,8 +45,11 @@ export function traverseTree(traversal: Traversal): void {
   const { tree, frameIndex, camera, visitFragment } = traversal;
   const { eye, frustum, depthPlane } = camera;
   const fullMask = getFullMask(frustum);
+  for (const { primitive, bounds } of traversal.movingFragments) {
+    primitive.clipMask = cullBounds(frustum, bounds, fullMask);
+  }
   const movingFragments = traversal.movingFragments.filter(
-    (fragment) => cullBounds(frustum, fragment.bounds, fullMask) !== OUTSIDE,
+    ({ primitive }) => primitive.clipMask !== OUTSIDE,
   );
   const budgetPerFace = MIN_BUDGET_PER_FACE + FRAME_BUDGET / getTotalFaceCount(movingFragments);
   let descentCost = 0;
@@ -73,6 +84,45 @@ export function traverseTree(traversal: Traversal): void {
     visitInOrder(parts, clipMask);
   }
 
+  /**
+   * A ray from the eye that gets behind all the visible faces of a block stays behind them.
+   * So their planes order billboards around `block` exactly, and `block` needs no cut.
+   */
+  function visitAroundBlock(block: Fragment, billboards: readonly Fragment[], clipMask: number) {
+    let farther = billboards;
+    let nearer = NO_FRAGMENTS;
+    for (const {
+      surface: { plane },
+    } of block.primitive.getFaces()) {
+      if (farther.length === 0 || getSignedDistance(plane, eye) <= PLANE_TOLERANCE) continue;
+      const partition = partitionFragments(farther, { plane, extractsFaces: false }, selectFaces);
+      nearer = nearer.concat(partition.front, partition.coplanar);
+      farther = partition.back;
+    }
+    visitBillboards(farther, clipMask);
+    visitFragment(block, clipMask);
+    visitBillboards(nearer, clipMask);
+  }
+
+  function visitBillboards(billboards: readonly Fragment[], clipMask: number): void {
+    if (billboards.length > 1) visitFacesByDepth(billboards, clipMask);
+    else visitInOrder(billboards, clipMask);
+  }
+
+  /** Orders `moving` together with the fragments of the leaf that they have reached. */
+  function visitLeaf(resident: readonly Fragment[], moving: readonly Fragment[], clipMask: number) {
+    const isOneWholeBlock =
+      resident.length === 1 &&
+      !resident[0].faces &&
+      isBlockSeenFromOutside(resident[0].primitive, eye);
+    if (isOneWholeBlock && moving.every(isBillboard)) {
+      visitAroundBlock(resident[0], moving, clipMask);
+    } else {
+      const budget = budgetPerFace * getTotalFaceCount(moving);
+      visitStaticNode(buildTree(moving.concat(resident), selectFaces, budget), clipMask);
+    }
+  }
+
   function visitStaticNode(node: BspNode | undefined, parentMask: number): void {
     if (!node) return;
     const clipMask = parentMask === 0 ? 0 : cullBounds(frustum, node.bounds, parentMask);
@@ -100,8 +150,7 @@ export function traverseTree(traversal: Traversal): void {
     const clipMask = node ? cullBounds(frustum, node.bounds, parentMask) : OUTSIDE;
     if (!node?.splitter || clipMask === OUTSIDE) {
       const resident = node && clipMask !== OUTSIDE ? node.fragments.filter(isShown) : NO_FRAGMENTS;
-      const budget = budgetPerFace * getTotalFaceCount(moving);
-      visitStaticNode(buildTree(moving.concat(resident), selectFaces, budget), fullMask);
+      visitLeaf(resident, moving, getUnionMask(moving) | (resident.length > 0 ? clipMask : 0));
       return;
     }
 
