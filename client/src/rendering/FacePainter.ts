@@ -28,6 +28,7 @@ function isUniformRectangle(vertices: readonly number[]): boolean {
 export class FacePainter {
   private readonly textureSizes: Size[];
   private readonly rectangle: SkHostRect;
+  private rectangleCorners = { u1: 0, v1: 0, u2: 0, v2: 0 };
 
   constructor(
     private readonly skia: SkiaModule,
@@ -56,7 +57,7 @@ export class FacePainter {
     if (vertexCount === 4 && isUniformRectangle(vertices)) {
       const { 0: u0, 1: v0, 2: fog, 6: u2, 7: v2 } = vertices;
       const shader = this.shaders.getShader(textureIndex, isRepeating, WHITE);
-      this.rectangle.setXYWH(u0, v0, u2 - u0, v2 - v0);
+      this.setRectangle(u0, v0, u2, v2);
       canvas.drawRect(this.rectangle, this.texturePaint.configurePaint(shader, color, fog, alpha));
       return;
     }
@@ -78,5 +79,13 @@ export class FacePainter {
 
   dispose(): void {
     this.rectangle.dispose();
+  }
+
+  /** Consecutive faces usually cover the same texels, and then need no call into Skia. */
+  private setRectangle(u1: number, v1: number, u2: number, v2: number): void {
+    const corners = this.rectangleCorners;
+    if (u1 === corners.u1 && v1 === corners.v1 && u2 === corners.u2 && v2 === corners.v2) return;
+    this.rectangleCorners = { u1, v1, u2, v2 };
+    this.rectangle.setXYWH(u1, v1, u2 - u1, v2 - v1);
   }
 }

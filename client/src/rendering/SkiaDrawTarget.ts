@@ -165,10 +165,13 @@ export class SkiaDrawTarget implements DrawTarget {
     color: Color,
     alpha: number,
   ): void {
-    this.canvas.drawOval(
-      this.getRectangle(centerX - radiusX, centerY - radiusY, radiusX * 2, radiusY * 2),
-      this.resources.shapePaint.configurePaint(strokeWidth, color, alpha),
-    );
+    const paint = this.resources.shapePaint.configurePaint(strokeWidth, color, alpha);
+    if (radiusX === radiusY && radiusX > 0) {
+      this.canvas.drawCircle(centerX, centerY, radiusX, paint);
+      return;
+    }
+    const oval = this.getRectangle(centerX - radiusX, centerY - radiusY, radiusX * 2, radiusY * 2);
+    this.canvas.drawOval(oval, paint);
   }
 
   drawLine(

@@ -46,7 +46,7 @@ export async function createAppServices(
 ): Promise<AppServices> {
   const { fileSystem } = platform;
   const storage = await openStorage(platform);
-  const imageCodec = new ImageCodec(skia.Skia, fileSystem);
+  const imageCodec = new ImageCodec(skia, fileSystem);
   const imageInspector = new ImageInspector(fileSystem, imageCodec);
   const thumbnailFiles = new ThumbnailFiles(fileSystem, storage.temporaryFiles);
   const renderRoomPng = createRoomPngRenderer(skia, fileSystem);

@@ -16,16 +16,19 @@ interface Entry {
   /** Ascends in placement order. Unlike an index, it stays valid when other instances go. */
   rank: number;
   chunkKey: number;
+  /** The longer side of the box. */
+  size: number;
 }
 
 function getChunkIndex(coordinate: number): number {
   return Math.floor(coordinate / CHUNK_SIZE);
 }
 
-/** Returns the key of the chunk that holds the top-left corner of a box. */
-function getChunkKey({ x, y, width, height }: Rectangle): number {
-  if (width > CHUNK_SIZE || height > CHUNK_SIZE) return OVERSIZED_KEY;
-  return getChunkIndex(y) * CHUNK_KEY_STRIDE + getChunkIndex(x);
+/** An entry belongs to the chunk that holds the top-left corner of its box. */
+function createEntry(instance: RoomInstance, box: Rectangle, rank: number): Entry {
+  const size = Math.max(box.width, box.height);
+  const cornerKey = getChunkIndex(box.y) * CHUNK_KEY_STRIDE + getChunkIndex(box.x);
+  return { instance, rank, size, chunkKey: size > CHUNK_SIZE ? OVERSIZED_KEY : cornerKey };
 }
 
 /** An immutable spatial index of a room's instances. A new one is empty. */
@@ -36,6 +39,8 @@ export class InstanceIndex {
     /** One for each of `instances`. */
     private readonly entries: readonly Entry[] = [],
     private readonly chunks: ReadonlyMap<number, readonly Entry[]> = new Map(),
+    /** At least the `size` of every entry that is not oversized. */
+    private readonly maxSize = 0,
   ) {}
 
   /** Returns an index of `instances`, which shares with this one the chunks that do not differ. */
@@ -50,16 +55,18 @@ export class InstanceIndex {
       suffixLength > 0 ? (entries[suffixIndex].rank - lowerRank) / (addedInstances.length + 1) : 1;
     if (rankStep < MIN_RANK_STEP) return new InstanceIndex(appearances).replaceInstances(instances);
 
-    const addedEntries = addedInstances.map((instance, index) => ({
-      instance,
-      rank: lowerRank + (index + 1) * rankStep,
-      chunkKey: getChunkKey(appearances.getBox(instance)),
-    }));
+    const addedEntries = addedInstances.map((instance, index) =>
+      createEntry(instance, appearances.getBox(instance), lowerRank + (index + 1) * rankStep),
+    );
     return new InstanceIndex(
       appearances,
       instances,
       entries.slice(0, prefixLength).concat(addedEntries, entries.slice(suffixIndex)),
       this.changeChunks(entries.slice(prefixLength, suffixIndex), addedEntries),
+      addedEntries.reduce(
+        (max, { size }) => (size > max && size <= CHUNK_SIZE ? size : max),
+        this.maxSize,
+      ),
     );
   }
 
@@ -81,10 +88,10 @@ export class InstanceIndex {
 
   private listChunks({ x, y, width, height }: Rectangle): (readonly Entry[])[] {
     const chunks = [this.chunks.get(OVERSIZED_KEY) ?? []];
-    // A box that starts in the previous chunk can reach into the area.
-    const firstColumn = getChunkIndex(x) - 1;
+    // A box that starts above or left of the area can reach into it.
+    const firstColumn = getChunkIndex(x - this.maxSize);
     const lastColumn = getChunkIndex(x + width);
-    for (let row = getChunkIndex(y) - 1; row <= getChunkIndex(y + height); row++) {
+    for (let row = getChunkIndex(y - this.maxSize); row <= getChunkIndex(y + height); row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
         const chunk = this.chunks.get(row * CHUNK_KEY_STRIDE + column);
         if (chunk) chunks.push(chunk);

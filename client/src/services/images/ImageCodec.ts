@@ -1,20 +1,11 @@
-import {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  type SkAnimatedImage,
-  type SkData,
-  type Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import type { SkAnimatedImage, SkData, SkImage } from '@shopify/react-native-skia';
 import type { Rectangle, Size } from '@spritefold/core';
 
 import type { FileSystem } from '../../platform';
+import type { SkiaModule } from '../../rendering';
 import type { PixelBuffer } from './opaquePixels';
 
-const ENCODED_FORMATS = { png: ImageFormat.PNG, jpg: ImageFormat.JPEG };
+const FORMAT_NAMES = { png: 'PNG', jpg: 'JPEG' } as const;
 const JPEG_QUALITY = 90;
 
 export type ImageExtension = keyof typeof ENCODED_FORMATS;
@@ -26,13 +17,13 @@ function getBounds(image: SkImage): Rectangle {
 /** Decodes and encodes images on the CPU. The caller disposes each image that it receives. */
 export class ImageCodec {
   constructor(
-    private readonly skia: typeof Skia,
+    private readonly skia: SkiaModule,
     private readonly fileSystem: FileSystem,
   ) {}
 
   /** Resolves to undefined if the file is not an image. It accepts truncated pixel data. */
   loadImage(path: string): Promise<SkImage | undefined> {
-    return this.decodeFile(path, (data) => this.skia.Image.MakeImageFromEncoded(data));
+    return this.decodeFile(path, (data) => this.skia.Skia.Image.MakeImageFromEncoded(data));
   }
 
   /**
@@ -41,7 +32,7 @@ export class ImageCodec {
    */
   loadAnimation(path: string): Promise<SkAnimatedImage | undefined> {
     return this.decodeFile(path, (data) =>
-      this.skia.AnimatedImage.MakeAnimatedImageFromEncoded(data),
+      this.skia.Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data),
     );
   }
 
@@ -68,6 +59,7 @@ export class ImageCodec {
   }
 
   loadPixels(path: string): Promise<PixelBuffer> {
+    const { AlphaType, ColorType } = this.skia;
     return this.runWithImage(path, (image) => {
       const size = { width: image.width(), height: image.height() };
       const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
@@ -93,7 +85,8 @@ export class ImageCodec {
     { width, height }: Size,
     extension: ImageExtension,
   ): Uint8Array {
-    const surface = this.skia.Surface.Make(width, height);
+    const { FilterMode, ImageFormat, MipmapMode, Skia } = this.skia;
+    const surface = Skia.Surface.Make(width, height);
     if (!surface) throw new Error(`cannot allocate a ${width}x${height} surface`);
     const isReduced = width < region.width || height < region.height;
     surface
@@ -107,7 +100,7 @@ export class ImageCodec {
       );
     const snapshot = surface.makeImageSnapshot();
     try {
-      return snapshot.encodeToBytes(ENCODED_FORMATS[extension], JPEG_QUALITY);
+      return snapshot.encodeToBytes(ImageFormat[FORMAT_NAMES[extension]], JPEG_QUALITY);
     } finally {
       snapshot.dispose();
       surface.dispose();
@@ -120,7 +113,7 @@ export class ImageCodec {
   ): Promise<Decoded | undefined> {
     // On a phone, `fromURI` never settles for a missing file.
     if (!(await this.fileSystem.hasEntry(path))) return undefined;
-    const data = await this.skia.Data.fromURI(await this.fileSystem.getFileUrl(path));
+    const data = await this.skia.Skia.Data.fromURI(await this.fileSystem.getFileUrl(path));
     try {
       return decodeData(data) ?? undefined;
     } finally {

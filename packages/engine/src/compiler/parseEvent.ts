@@ -36,9 +36,7 @@ export function parseEvent(
   if (!isNeeded) return [];
 
   const eventLabel = describeEvent(project, event).label;
-  const actionNumbers = new Map(
-    actions.map((action, index) => [action, index + 1]),
-  );
+  const actionNumbers = new Map(actions.map((action, index) => [action, index + 1]));
 
   function getLocation(action: Action, paramName?: string): CodeLocation {
     return { kind: 'action', objectId: object.id, eventKey, actionId: action.id, paramName };

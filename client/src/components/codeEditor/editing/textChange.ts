@@ -6,7 +6,10 @@ export interface TextChange extends SourceRange {
 }
 
 /** Returns the length, up to `maxLength`, over which two texts are equal, by bisection. */
-function findCommonLength(maxLength: number, isRangeEqual: (start: number, end: number) => boolean): number {
+function findCommonLength(
+  maxLength: number,
+  isRangeEqual: (start: number, end: number) => boolean,
+): number {
   let low = 0;
   let high = maxLength;
   while (low < high) {
@@ -27,9 +30,14 @@ export function findTextChange(
   caretOffset = Infinity,
 ): TextChange {
   const sharedLength = Math.min(oldCode.length, newCode.length);
-  const start = findCommonLength(Math.min(sharedLength, caretOffset), (from, to) => oldCode.slice(from, to) === newCode.slice(from, to),
+  const start = findCommonLength(
+    Math.min(sharedLength, caretOffset),
+    (from, to) => oldCode.slice(from, to) === newCode.slice(from, to),
   );
-  const suffixLength = findCommonLength(sharedLength - start, (from, to) => oldCode.slice(-to, oldCode.length - from) === newCode.slice(-to, newCode.length - from),
+  const suffixLength = findCommonLength(
+    sharedLength - start,
+    (from, to) =>
+      oldCode.slice(-to, oldCode.length - from) === newCode.slice(-to, newCode.length - from),
   );
   return {
     start,
