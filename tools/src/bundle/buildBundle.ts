@@ -5,7 +5,6 @@ import path from 'node:path';
 import {
   CLIENT_DIRECTORY,
   type Platform,
-  PLATFORMS,
   resolveFromClient,
   runExpoExecutable,
 } from './clientProject';

@@ -41,6 +41,8 @@ export class RoomSession {
   readonly instanceLayer = new InstanceLayer();
   layout: RoomLayout;
   preview: GesturePreview = {};
+  /** Encloses the selection, in room pixels. */
+  selectionBox: Rectangle | undefined;
   /** Set by the canvas. */
   onRedrawNeeded?: () => void;
 
@@ -106,6 +108,8 @@ export class RoomSession {
     const ids = new Set(instances.map(({ id }) => id));
     const selection =
       ids.size > 0 ? this.layout.room.instances.filter(({ id }) => ids.has(id)) : [];
+    const boxes = selection.map((instance) => this.layout.appearances.getBox(instance));
+    this.selectionBox = boxes.length > 0 ? boxes.reduce(getUnion) : undefined;
     this.store.setState({ selection });
     this.publishView();
   }
@@ -123,7 +127,7 @@ export class RoomSession {
   duplicateSelection(): void {
     const { id, gridSize, instances } = this.layout.room;
     const offset = {
-      x: Math.ceil((this.getSelectionBox()?.width ?? 0) / gridSize) * gridSize,
+      x: Math.ceil((this.selectionBox?.width ?? 0) / gridSize) * gridSize,
       y: 0,
     };
     this.applyEdit((project) => duplicateInstances(project, id, this.getSelectedIds(), offset));
@@ -162,7 +166,7 @@ export class RoomSession {
 
   /** Updates the controls that depend on the camera. */
   publishView(): void {
-    const selectionBox = this.getSelectionBox();
+    const { selectionBox } = this;
     this.store.setState({
       zoomPercent: Math.round(this.camera.zoom * 100),
       selectionArea: selectionBox && this.camera.convertToViewport(selectionBox),
@@ -182,12 +186,5 @@ export class RoomSession {
 
   private getSelectedIds(): string[] {
     return this.store.getState().selection.map(({ id }) => id);
-  }
-
-  private getSelectionBox(): Rectangle | undefined {
-    const boxes = this.store
-      .getState()
-      .selection.map((instance) => this.layout.appearances.getBox(instance));
-    return boxes.length > 0 ? boxes.reduce(getUnion) : undefined;
   }
 }

@@ -12,6 +12,10 @@ const REMOVAL_RING_RADIUS = 44;
 /** A view of more instances reuses one drawing of the whole room, so that panning stays smooth. */
 const MAX_UNCACHED_INSTANCE_COUNT = 1500;
 
+/** A selection of more instances is shown as one box, except while it is dragged. */
+const MAX_OUTLINE_COUNT = 300;
+const BOX_FILL_ALPHA = 0.15;
+
 function drawBackground(
   list: DrawList,
   session: RoomSession,
@@ -70,12 +74,16 @@ function drawContent(
 
 function drawSelection(
   list: DrawList,
-  { layout, preview, camera, store }: RoomSession,
+  { layout, preview, camera, store, selectionBox }: RoomSession,
   area: Rectangle,
   { accentColor }: DrawingResources,
 ): void {
   const { hiddenIds, addedInstances = [] } = preview;
   const { selection } = store.getState();
+  if (selectionBox && selection.length > MAX_OUTLINE_COUNT) {
+    if (!hiddenIds) drawOutline(list, selectionBox, accentColor, camera.zoom, BOX_FILL_ALPHA);
+    return;
+  }
   // A drag hides the instances that it moves, and adds copies with the same ids.
   const draggedIds = new Set(selection.filter(({ id }) => hiddenIds?.has(id)).map(({ id }) => id));
   const instances = selection
@@ -93,7 +101,8 @@ function drawOverlays(
   { accentColor, markerColor }: DrawingResources,
 ): void {
   if (layout.viewArea) drawOutline(list, layout.viewArea, markerColor, zoom);
-  if (preview.selectionBox) drawOutline(list, preview.selectionBox, accentColor, zoom, 0.15);
+  if (preview.selectionBox)
+    drawOutline(list, preview.selectionBox, accentColor, zoom, BOX_FILL_ALPHA);
   if (preview.removalTarget) {
     const { x, y } = getCenter(layout.appearances.getBox(preview.removalTarget));
     const radius = REMOVAL_RING_RADIUS / zoom;

@@ -8,7 +8,7 @@ import type { PixelBuffer } from './opaquePixels';
 const FORMAT_NAMES = { png: 'PNG', jpg: 'JPEG' } as const;
 const JPEG_QUALITY = 90;
 
-export type ImageExtension = keyof typeof ENCODED_FORMATS;
+export type ImageExtension = keyof typeof FORMAT_NAMES;
 
 function getBounds(image: SkImage): Rectangle {
   return { x: 0, y: 0, width: image.width(), height: image.height() };

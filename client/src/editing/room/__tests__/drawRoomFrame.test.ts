@@ -95,6 +95,18 @@ describe('drawRoomFrame with 2,500 instances in view', () => {
     expect(countImages(drawFrame())).toBe(2499);
   });
 
+  it.each([
+    [3, 3],
+    [2500, 1],
+  ])('shows %d selected instances with %d outlines', (selectedCount, expectedCount) => {
+    session.selectInstances(session.layout.room.instances.slice(0, selectedCount));
+
+    const commands = listDrawCommands(drawFrame({ ...RESOURCES, accentColor: 7 }));
+
+    const outlines = commands.filter(({ color, strokeWidth }) => color === 7 && strokeWidth > 0);
+    expect(outlines).toHaveLength(expectedCount);
+  });
+
   it('replaces markers with their image once it has loaded', () => {
     const resources = { ...RESOURCES, findTexture: () => undefined };
     drawFrame(resources);
