@@ -24,7 +24,7 @@ interface StarterGridProps {
 }
 
 export function StarterGrid({ starters, onSelect }: StarterGridProps) {
-  // A search covers every category, so each of the two resets the other.
+  // A search covers every category, so typing resets and hides the chips.
   const [filter, setFilter] = useState<{ query: string; category?: StarterCategory }>({
     query: '',
   });
@@ -46,11 +46,13 @@ export function StarterGrid({ starters, onSelect }: StarterGridProps) {
         onChange={(query) => setFilter({ query })}
         style={styles.search}
       />
-      <CategoryChips
-        categories={listCategories(starters)}
-        selectedCategory={filter.category}
-        onSelect={(category) => setFilter({ query: '', category })}
-      />
+      {filter.query === '' && (
+        <CategoryChips
+          categories={listCategories(starters)}
+          selectedCategory={filter.category}
+          onSelect={(category) => setFilter({ query: '', category })}
+        />
+      )}
       <SectionList
         key={filter.category}
         sections={groupIntoSections(matches, getColumnCount)}

@@ -38,7 +38,7 @@ export function FrameSection({
 
   function handleAddPress(): void {
     const error = catchValidationError(() => assertFrameCount(sprite.frames.length + 1));
-    if (error) showError('No room for another frame', error);
+    if (error) showError('Can’t add another frame', error);
     else onAdd();
   }
 
