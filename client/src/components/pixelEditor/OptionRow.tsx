@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { ToolOptions } from '../../editing/pixels/toolStore';
-import { BORDER_WIDTH, createThemedStyles, SPACING } from '../../theme';
+import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { PanelButton } from './PanelButton';
 
 const BRUSHES = [
@@ -77,7 +77,8 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  brushes: { flex: BRUSHES.length },
+  // Yoga shares out only the width beyond each item's minimum, so the group needs one too.
+  brushes: { flex: BRUSHES.length, minWidth: BRUSHES.length * MIN_TARGET_SIZE },
   separator: {
     width: BORDER_WIDTH,
     marginRight: -BORDER_WIDTH,
