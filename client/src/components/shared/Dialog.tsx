@@ -103,5 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: DIALOG_PADDING,
     paddingTop: SPACING.lg,
   },
-  button: { flexGrow: 1, minWidth: '45%' },
+  // When it wraps a row, Yoga takes this percentage of the dialog's width, padding included.
+  button: { flexGrow: 1, minWidth: '40%' },
 }));
