@@ -16,6 +16,7 @@ import type { CodeEditing } from '../useCodeEditing';
 import { LineNumbers } from './LineNumbers';
 import { getStyledLines, LINES_PER_PAGE } from './styledLines';
 import { useCodeMetrics } from './useCodeMetrics';
+import { useColoredLines } from './useColoredLines';
 import { useScrollAxis } from './useScrollAxis';
 
 const VERTICAL_PADDING = SPACING.sm;
@@ -62,11 +63,12 @@ export function CodeArea({
 
   const lineStarts = useMemo(() => listLineStarts(code), [code]);
   const columnCount = useMemo(() => countMaxColumns(code), [code]);
-  const { firstIndex, endIndex } = getStyledLines(
+  const styledLines = getStyledLines(
     topPageIndex,
     Math.ceil(vertical.viewportSize / lineHeight),
     lineStarts.length,
   );
+  const { firstIndex, endIndex } = useColoredLines(styledLines, editing.selection);
   const spans = useMemo(() => {
     const range = { start: lineStarts[firstIndex], end: lineStarts[endIndex] ?? code.length };
     return highlightCode(code, tokenCache.getTokens(code, range), resourceNames).map(
@@ -109,8 +111,7 @@ export function CodeArea({
       )}
       <LineNumbers
         lineCount={lineStarts.length}
-        firstIndex={firstIndex}
-        endIndex={endIndex}
+        {...styledLines}
         markedLine={markedLine}
         metrics={metrics}
       />

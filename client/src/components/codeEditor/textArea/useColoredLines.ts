@@ -1,0 +1,18 @@
+import type { SourceRange } from '@spritefold/script';
+import { useState } from 'react';
+
+import type { LineRange } from './styledLines';
+
+/**
+ * Returns `lines`, except that it keeps the previous ones while a range is selected: iOS collapses
+ * the selection of an input whose colours change.
+ */
+export function useColoredLines(lines: LineRange, selection: SourceRange): LineRange {
+  const [heldLines, setHeldLines] = useState(lines);
+  if (selection.start !== selection.end) return heldLines;
+
+  if (lines.firstIndex !== heldLines.firstIndex || lines.endIndex !== heldLines.endIndex) {
+    setHeldLines(lines);
+  }
+  return lines;
+}
