@@ -1,10 +1,12 @@
-import { type AccessibilityActionEvent, View } from 'react-native';
+import type { Point } from '@spritefold/core';
+import { normalizeDegrees } from '@spritefold/engine';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { BORDER_WIDTH, type ColorName, createThemedStyles, useColors } from '../../theme';
-import { Icon } from '../shared';
+import { getAdjustableProps, Icon } from '../shared';
 import { DialSector } from './DialSector';
-import { DIAL_STEP_DEGREES, getDialAngle, normalizeAngle } from './dialAngles';
+import { DIAL_STEP_DEGREES, getDialAngle } from './dialAngles';
 
 const KNOB_SIZE = 30;
 const HUB_SIZE = 8;
@@ -12,7 +14,6 @@ const TICK_ANGLES = Array.from(
   { length: 360 / DIAL_STEP_DEGREES },
   (_, index) => index * DIAL_STEP_DEGREES,
 );
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface DirectionDialProps {
   label: string;
@@ -38,18 +39,13 @@ export function DirectionDial({
   const fill = { backgroundColor: useColors()[color] };
   const radius = size / 2;
 
-  function getAngleAt({ x, y }: { x: number; y: number }): number {
+  function getAngleAt({ x, y }: Point): number {
     return getDialAngle(x - radius, y - radius);
   }
 
-  function finishGesture(point: { x: number; y: number }, isCompleted: boolean): void {
+  function finishGesture(point: Point, isCompleted: boolean): void {
     if (isCompleted) onChange(getAngleAt(point));
     onPreview(undefined);
-  }
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? DIAL_STEP_DEGREES : -DIAL_STEP_DEGREES;
-    onChange(normalizeAngle((angle ?? 0) + step));
   }
 
   const gesture = Gesture.Race(
@@ -64,12 +60,12 @@ export function DirectionDial({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...getAdjustableProps((direction) =>
+          onChange(normalizeDegrees((angle ?? 0) + direction * DIAL_STEP_DEGREES)),
+        )}
         aria-label={label}
         aria-valuetext={angle === undefined ? 'Calculated' : `${angle} degrees`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+
         style={[styles.face, { width: size, height: size, borderRadius: radius }]}
       >
         {TICK_ANGLES.map((tickAngle) => (
@@ -81,7 +77,7 @@ export function DirectionDial({
           <Icon name="function-variant" size={32} color={color} />
         ) : (
           <>
-            <DialSector angle={normalizeAngle(angle)} radius={radius * 0.45} color={color} />
+            <DialSector angle={normalizeDegrees(angle)} radius={radius * 0.45} color={color} />
             <View style={[styles.diameter, getRotationStyle(angle)]}>
               <View style={[styles.needle, fill, { width: radius - KNOB_SIZE }]} />
               <View style={[styles.knob, fill]}>

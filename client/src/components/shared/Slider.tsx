@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
+import { getAdjustableProps } from './adjustableProps';
 
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 4;
 const DRAG_THRESHOLD = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   label: string;
@@ -59,10 +59,6 @@ export function Slider({
     dragOffset.set(undefined);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    onChange(snapValue(nativeEvent.actionName === 'increment' ? value + step : value - step));
-  }
-
   const panGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => {
@@ -85,13 +81,10 @@ export function Slider({
   return (
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
-        accessible
-        // `role="slider"` gives the view no trait on iOS, so VoiceOver could not adjust it.
-        accessibilityRole="adjustable"
+        {...getAdjustableProps((direction) => onChange(snapValue(value + direction * step)))}
         aria-label={label}
         aria-valuetext={String(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+
         onLayout={({ nativeEvent }) => setThumbTravel(nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.slider}
       >

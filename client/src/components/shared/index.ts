@@ -1,4 +1,5 @@
 export * from './AddTile';
+export * from './adjustableProps';
 export * from './AppText';
 export * from './AsyncPicture';
 export * from './Badge';
