@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { findResource } from '@spritefold/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { showToast } from '../../stores/feedbackStore';
 import { useApplyEdit, useProject } from '../../stores/useProject';
-import { ResourcePickerSheet } from '../resources';
+import { useRoomChoice } from '../resources';
 import { Banner } from '../shared';
 import { addRoomStartCall, isScriptUnused } from './scriptUsage';
 
@@ -19,22 +19,25 @@ export function UnusedScriptBanner({ scriptId }: UnusedScriptBannerProps) {
   const isScreenFocused = useIsFocused();
   const project = useProject((currentProject) => (isScreenFocused ? currentProject : undefined));
   const applyEdit = useApplyEdit();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { chooseRoom, pickerElement } = useRoomChoice({
+    title: 'Run at room start',
+    subtitle: 'Choose the room that runs this script.',
+    onSelect: addCall,
+  });
   const script = project && findResource(project, 'scripts', scriptId);
   const isUnused = useMemo(
     () => project && script && isScriptUnused(project, script),
     [project, script],
   );
-  if (!project || !script) return null;
 
-  const addCall = (roomId: string | undefined) => {
-    const room = findResource(project, 'rooms', roomId);
-    if (room && applyEdit((current) => addRoomStartCall(current, room.id, script))) {
+  function addCall(roomId: string | undefined): void {
+    const room = project && findResource(project, 'rooms', roomId);
+    if (room && script && applyEdit((current) => addRoomStartCall(current, room.id, script))) {
       showToast(`This script now runs when ${room.name} starts.`);
     }
-  };
-  const chooseRoom = () =>
-    project.rooms.length === 1 ? addCall(project.rooms[0].id) : setIsPickerOpen(true);
+  }
+
+  if (!script) return null;
 
   return (
     <>
@@ -46,14 +49,7 @@ export function UnusedScriptBanner({ scriptId }: UnusedScriptBannerProps) {
           style={styles.banner}
         />
       )}
-      <ResourcePickerSheet
-        isOpen={isPickerOpen}
-        type="rooms"
-        title="Run at room start"
-        subtitle="Choose the room that runs this script."
-        onSelect={addCall}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      {pickerElement}
     </>
   );
 }

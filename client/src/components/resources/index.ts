@@ -15,3 +15,4 @@ export * from './UnusedSpriteHint';
 export * from './useAddResource';
 export * from './UsedByRow';
 export * from './useResourceMenu';
+export * from './useRoomChoice';
