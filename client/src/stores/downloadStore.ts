@@ -77,14 +77,14 @@ export function createDownloadStore(
       const { signal } = controller;
       setDownload(item.id, { status: 'running', fraction: 0, controller });
 
-      function onProgress(fraction: number): void {
+      function handleProgress(fraction: number): void {
         // axios throttles progress events, so one can arrive after its request has failed.
         if (findController(item.id) !== controller) return;
         setDownload(item.id, { status: 'running', fraction, controller });
       }
 
       try {
-        await onImported(item.id, await importItem(item, { signal, onProgress }));
+        await onImported(item.id, await importItem(item, { signal, onProgress: handleProgress }));
         setDownload(item.id, undefined);
         return true;
       } catch (error) {

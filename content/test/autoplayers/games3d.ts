@@ -14,11 +14,11 @@ function findNextCell(start, goal, obstacles) {
   const queue = [goal];
   for (const cell of queue) {
     for (const [offsetX, offsetY] of NEIGHBOUR_OFFSETS) {
-      const neighbour = { x: cell.x + offsetX, y: cell.y + offsetY };
-      if (closedKeys.has(getCellKey(neighbour))) continue;
-      if (getCellKey(neighbour) === getCellKey(start)) return cell;
-      closedKeys.add(getCellKey(neighbour));
-      queue.push(neighbour);
+      const neighbor = { x: cell.x + offsetX, y: cell.y + offsetY };
+      if (closedKeys.has(getCellKey(neighbor))) continue;
+      if (getCellKey(neighbor) === getCellKey(start)) return cell;
+      closedKeys.add(getCellKey(neighbor));
+      queue.push(neighbor);
     }
   }
   return goal;

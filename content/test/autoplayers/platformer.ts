@@ -1,6 +1,6 @@
 import { ALL_INSTANCES } from '@spritefold/engine';
 
-/** Runs right. Jumps at walls, gaps and dangers, waits for lifts, and climbs ladders. */
+/** Runs right. Jumps at walls, gaps and hazards, waits for lifts, and climbs ladders. */
 export function playPlatformer(driver, previousControls) {
   const player = driver.getInstance('player');
   if (!player) return {};
@@ -8,7 +8,7 @@ export function playPlatformer(driver, previousControls) {
   const solids = driver.game.room.instances
     .listActive(ALL_INSTANCES)
     .filter(({ isSolid }) => isSolid);
-  const dangers = [...driver.listInstances('enemy'), ...driver.listInstances('spikes')];
+  const hazards = [...driver.listInstances('enemy'), ...driver.listInstances('spikes')];
 
   /** The area is measured from the middle of the player's feet. */
   const hasInArea = (instances, left, top, right, bottom) =>
@@ -28,7 +28,7 @@ export function playPlatformer(driver, previousControls) {
   const isAtGap = !hasInArea(solids, 6, 0, 10, 200);
   if (isAtGap && !hasInArea(solids, 24, -70, 112, 200)) return {};
   const needsJump =
-    isAtGap || hasInArea(solids, 0, -20, 30, -1) || hasInArea(dangers, 0, -40, 36, 0);
+    isAtGap || hasInArea(solids, 0, -20, 30, -1) || hasInArea(hazards, 0, -40, 36, 0);
   const canPressJump = !previousControls.keys?.includes('space');
   if (needsJump) return canPressJump ? { keys: ['right', 'space'] } : {};
   return { keys: ['right'] };

@@ -1,4 +1,4 @@
-import { type Action, flattenActions, type GameEvent, getActionDefinition } from '@spritefold/core';
+import { type Action, findAction, type GameEvent, getActionDefinition } from '@spritefold/core';
 
 /** The objects that `self` and `other` stand for. */
 export interface ActionScope {
@@ -12,9 +12,7 @@ function narrowScope(
   actions: readonly Action[],
   actionId: string,
 ): ActionScope {
-  const block = actions.find((action) =>
-    flattenActions([action]).some(({ id }) => id === actionId),
-  );
+  const block = actions.find((action) => findAction([action], actionId));
   if (!block || block.id === actionId) return scope;
   const innerScope =
     block.type === 'iterateInstances'

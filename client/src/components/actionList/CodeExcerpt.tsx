@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../text/formatting';
+import { formatLineCount } from '../../text/formatting';
 import { CodeText } from '../code';
 import { AppText } from '../shared';
 
@@ -16,7 +16,7 @@ export function CodeExcerpt({ code }: CodeExcerptProps) {
   return (
     <>
       <AppText variant="caption" color="textSecondary">
-        {formatCount(code.split('\n').length, 'line')}
+        {formatLineCount(code)}
       </AppText>
       <View style={styles.excerpt}>
         <CodeText code={code.slice(0, MAX_CHARACTER_COUNT)} numberOfLines={MAX_LINE_COUNT} />

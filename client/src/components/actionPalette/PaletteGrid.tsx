@@ -1,6 +1,7 @@
 import type { ActionDefinition } from '@spritefold/core';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { clampNumber } from '../../editing/geometry';
 import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from '../shared';
 import { arrangeColumns } from './arrangeColumns';
@@ -22,7 +23,7 @@ interface PaletteGridProps {
 /** Scrolls sideways, which leaves an upward swipe free to drag a tile. */
 export function PaletteGrid({ definitions, maxHeight, onAdd }: PaletteGridProps) {
   const { width, fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_PADDING;
 
   const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);

@@ -72,10 +72,10 @@ export function useCodeEditing(location: CodeLocation, code: string): CodeEditin
   }
 
   function saveTyping(edited: EditedCode, typedText: string): void {
-    const run = typingRunRef.current;
+    const typingRun = typingRunRef.current;
     const isSameRun =
-      run?.caretOffset === latestRef.current.selection.start && !typedText.includes('\n');
-    const mergeKey = isSameRun ? run.mergeKey : generateId();
+      typingRun?.caretOffset === latestRef.current.selection.start && !typedText.includes('\n');
+    const mergeKey = isSameRun ? typingRun.mergeKey : generateId();
     typingRunRef.current = { mergeKey, caretOffset: edited.caretOffset };
     saveCode(edited, mergeKey);
   }

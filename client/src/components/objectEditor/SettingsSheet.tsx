@@ -1,12 +1,7 @@
-import {
-  type GameObject,
-  listParentCandidates,
-  MAX_NUMBER_MAGNITUDE,
-  updateResource,
-} from '@spritefold/core';
+import { type GameObject, listParentCandidates, MAX_NUMBER_MAGNITUDE } from '@spritefold/core';
 import { useState } from 'react';
 
-import { useApplyEdit, useProject } from '../../stores/useProject';
+import { useProject, useResourceUpdater } from '../../stores/useProject';
 import { RenameResourceDialog, ResourcePickerRow, UsedByRow } from '../resources';
 import { Button, ListRow, NumberField, RowGroup, Sheet, SwitchRow } from '../shared';
 import { VariableList } from '../variables';
@@ -31,17 +26,10 @@ export function SettingsSheet({ object, ...sheetProps }: SettingsSheetProps) {
 }
 
 function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
-  const applyEdit = useApplyEdit();
+  const updateObject = useResourceUpdater('objects', object.id);
   const project = useProject((currentProject) => currentProject);
   const [isRenaming, setIsRenaming] = useState(false);
   const parentIds = new Set(listParentCandidates(project, object).map(({ id }) => id));
-
-  function changeObject(changes: Partial<GameObject>, mergeKey?: string): void {
-    applyEdit(
-      (currentProject) => updateResource(currentProject, 'objects', object.id, changes),
-      mergeKey,
-    );
-  }
 
   return (
     <>
@@ -52,7 +40,7 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
           type="sprites"
           noneLabel="No sprite"
           selectedId={object.spriteId}
-          onSelect={(spriteId) => changeObject({ spriteId })}
+          onSelect={(spriteId) => updateObject({ spriteId })}
         />
         <ResourcePickerRow
           label="Parent"
@@ -61,7 +49,7 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
           noneLabel="No parent"
           selectedId={object.parentId}
           isSelectable={(id) => parentIds.has(id)}
-          onSelect={(parentId) => changeObject({ parentId })}
+          onSelect={(parentId) => updateObject({ parentId })}
         />
         <UsedByRow resource={object} />
       </RowGroup>
@@ -70,25 +58,25 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
           label="Visible"
           description="A hidden object still acts and collides."
           value={object.visible}
-          onChange={(visible) => changeObject({ visible })}
+          onChange={(visible) => updateObject({ visible })}
         />
         <SwitchRow
           label="Solid"
           description="Blocks what runs into it, like a wall."
           value={object.solid}
-          onChange={(solid) => changeObject({ solid, isOneWay: solid && object.isOneWay })}
+          onChange={(solid) => updateObject({ solid, isOneWay: solid && object.isOneWay })}
         />
         <SwitchRow
           label="One-way"
           description="Solid only from above, like a ledge."
           value={object.solid && object.isOneWay}
-          onChange={(isOneWay) => changeObject({ isOneWay, solid: isOneWay || object.solid })}
+          onChange={(isOneWay) => updateObject({ isOneWay, solid: isOneWay || object.solid })}
         />
         <SwitchRow
           label="HUD"
           description="Stays fixed to the screen, and works while the game is paused."
           value={object.isHud}
-          onChange={(isHud) => changeObject({ isHud })}
+          onChange={(isHud) => updateObject({ isHud })}
         />
       </RowGroup>
       <NumberField
@@ -98,7 +86,7 @@ function SettingsFields({ object }: Pick<SettingsSheetProps, 'object'>) {
         minimum={-MAX_NUMBER_MAGNITUDE}
         maximum={MAX_NUMBER_MAGNITUDE}
         value={object.depth}
-        onChange={(depth, mergeKey) => changeObject({ depth }, mergeKey)}
+        onChange={(depth, mergeKey) => updateObject({ depth }, mergeKey)}
       />
       <VariableList scope={{ kind: 'object', objectId: object.id }} variables={object.variables} />
       <InheritedVariables project={project} object={object} />

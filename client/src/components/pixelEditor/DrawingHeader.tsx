@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { PixelSession } from '../../editing/pixels/PixelSession';
 import { describeError } from '../../stores/feedbackStore';
 import { useResource } from '../../stores/useProject';
+import { formatSize } from '../../text/formatting';
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { HistoryButtons, PlayButton } from '../resources';
 import { Banner, Header } from '../shared';
@@ -17,13 +18,13 @@ export function DrawingHeader({ session }: DrawingHeaderProps) {
   const sprite = useResource('sprites', document.spriteId);
   const frameIndex = useStore(session.store, (state) => state.frameIndex);
   const saveError = useStore(document.store, (state) => state.saveError);
-  const { width, height } = document.getFrameSize(frameIndex);
+  const frameSize = document.getFrameSize(frameIndex);
 
   return (
     <>
       <Header
         title={sprite?.name ?? 'New sprite'}
-        subtitle={`Frame ${frameIndex + 1} · ${width} × ${height}`}
+        subtitle={`Frame ${frameIndex + 1} · ${formatSize(frameSize)}`}
       >
         <HistoryButtons runCommand={(command) => session.runHistoryCommand(command)} />
         <PlayButton runCommand={(command) => document.saveStrokes(command)} />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ToolOptions } from '../../editing/pixels/toolStore';
 import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { PanelButton } from './PanelButton';
+import { ToolButton } from './ToolButton';
 
 const BRUSHES = [
   { brushSize: 1, tipPoints: 4 },
@@ -40,7 +40,7 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
         {BRUSHES.map(({ brushSize, tipPoints }) => {
           const isChecked = brushSize === options.brushSize;
           return (
-            <PanelButton
+            <ToolButton
               key={brushSize}
               role="radio"
               caption={`${brushSize} px`}
@@ -57,13 +57,13 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
                   ]}
                 />
               </View>
-            </PanelButton>
+            </ToolButton>
           );
         })}
       </View>
       <View style={styles.separator} />
       {SWITCHES.map(({ option, ...buttonProps }) => (
-        <PanelButton
+        <ToolButton
           key={option}
           role="switch"
           {...buttonProps}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PixelToolName } from '../../editing/pixels/tools';
 import type { IconName } from '../shared';
-import { PanelButton } from './PanelButton';
+import { ToolButton } from './ToolButton';
 
 const TOOLS: { name: PixelToolName; caption: string; icon: IconName }[] = [
   { name: 'pencil', caption: 'Pencil', icon: 'pencil' },
@@ -23,7 +23,7 @@ export function ToolRow({ toolName, onChange }: ToolRowProps) {
   return (
     <View role="radiogroup" aria-label="Tool" style={styles.row}>
       {TOOLS.map(({ name, caption, icon }) => (
-        <PanelButton
+        <ToolButton
           key={name}
           role="radio"
           caption={caption}

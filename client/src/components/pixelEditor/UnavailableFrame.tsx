@@ -2,6 +2,7 @@ import type { Size } from '@spritefold/core';
 
 import { MAX_DRAWING_SIZE } from '../../editing/pixels/bitmap';
 import { useAppNavigation } from '../../navigation/routes';
+import { formatSize } from '../../text/formatting';
 import { Button, EmptyState } from '../shared';
 
 interface UnavailableFrameProps {
@@ -16,7 +17,7 @@ export function UnavailableFrame({ status, size }: UnavailableFrameProps) {
     <EmptyState
       icon="image-size-select-large"
       title="Too big to draw on"
-      message={`You can draw on frames of up to ${MAX_DRAWING_SIZE} × ${MAX_DRAWING_SIZE} pixels, and this one is ${size.width} × ${size.height}. Bigger frames still work in your game.`}
+      message={`You can draw on frames of up to ${MAX_DRAWING_SIZE} × ${MAX_DRAWING_SIZE} pixels, and this one is ${formatSize(size)}. Bigger frames still work in your game.`}
     >
       {backButton}
     </EmptyState>

@@ -1,5 +1,6 @@
 import type { Sound } from '@spritefold/core';
 
+import { formatPercentage } from '../../text/formatting';
 import { UsedByRow } from '../resources';
 import { FormField, RowGroup, SegmentedControl, SliderRow, SwitchRow } from '../shared';
 import { SOUND_KIND_OPTIONS } from '../soundImport';
@@ -29,7 +30,7 @@ export function SoundSettings({ sound, onChange, onPreviewVolume }: SoundSetting
           minimum={0}
           maximum={1}
           step={0.05}
-          formatValue={(volume) => `${Math.round(volume * 100)}%`}
+          formatValue={formatPercentage}
           onPreview={onPreviewVolume}
           onChange={(volume) => onChange({ volume })}
         />

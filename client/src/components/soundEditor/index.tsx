@@ -1,4 +1,4 @@
-import { type Sound, updateResource } from '@spritefold/core';
+import type { Sound } from '@spritefold/core';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useSoundPreview } from '../../hooks/useSoundPreview';
 import { usePlatform } from '../../platform/PlatformContext';
 import { showToast } from '../../stores/feedbackStore';
-import { useApplyEdit, useProjectFiles, useResource } from '../../stores/useProject';
+import { useProjectFiles, useResource, useResourceUpdater } from '../../stores/useProject';
 import { formatDuration } from '../../text/formatDuration';
 import { formatFileSize } from '../../text/formatting';
 import { SPACING } from '../../theme';
@@ -27,7 +27,7 @@ export function SoundEditor({ soundId }: SoundEditorProps) {
 
 function ExistingSoundEditor({ sound }: { sound: Sound }) {
   const { fileSystem } = usePlatform();
-  const applyEdit = useApplyEdit();
+  const updateSound = useResourceUpdater('sounds', sound.id);
   const path = useProjectFiles().getPath(sound.fileUri);
   const fileSize = useAsyncValue(
     useCallback(() => fileSystem.getFileSize(path), [fileSystem, path]),
@@ -39,10 +39,6 @@ function ExistingSoundEditor({ sound }: { sound: Sound }) {
   useEffect(() => preview.setSettings({ volume, loop: sound.loop }), [preview, volume, sound.loop]);
   // Undo and Redo can replace the file while it plays.
   useEffect(() => preview.stop(), [preview, path]);
-
-  function updateSound(changes: Partial<Sound>): boolean {
-    return applyEdit((project) => updateResource(project, 'sounds', sound.id, changes));
-  }
 
   const { openSheet, sheetsElement } = useSoundImport(
     'Replace sound',

@@ -6,7 +6,7 @@ import { AppText, Icon, type IconName, Touchable } from '../shared';
 /** Larger captions would not fit under seven buttons on a small phone. */
 const MAX_CAPTION_SCALE = 1.15;
 
-interface PanelButtonProps {
+interface ToolButtonProps {
   role: 'radio' | 'switch';
   caption: string;
   /** What a screen reader announces, when `caption` alone is ambiguous. */
@@ -18,7 +18,7 @@ interface PanelButtonProps {
   children?: ReactNode;
 }
 
-export function PanelButton({
+export function ToolButton({
   role,
   caption,
   label = caption,
@@ -26,7 +26,7 @@ export function PanelButton({
   isChecked,
   onPress,
   children,
-}: PanelButtonProps) {
+}: ToolButtonProps) {
   const styles = useStyles();
   const color = isChecked ? 'accent' : 'textSecondary';
   return (
