@@ -17,7 +17,7 @@ test('exporting', async ({ app, page }) => {
   await app.captureScreen('export-ready');
 
   const resumeWrites = await suspendFileWrites(page, '.html');
-  await page.getByRole('radio', { name: 'Single web page' }).tap();
+  await app.chooseOption('Single web page');
   await app.getButton('Cancel').waitFor();
   await app.captureScreen('export-building');
   await app.tapButton('Cancel');
@@ -68,7 +68,7 @@ test('exporting a game too large for one page', async ({ app }) => {
 test('importing', async ({ app, page }) => {
   await app.launchApp();
   const resumeWrites = await suspendFileWrites(page, '.wav');
-  await pickPackage(app, page, VERSION_1_PACKAGE);
+  await pickPackage(app, VERSION_1_PACKAGE);
   await page.locator('[role="progressbar"]:not([aria-valuenow="0"])').waitFor();
   await app.captureScreen('import-progress');
 
@@ -76,7 +76,7 @@ test('importing', async ({ app, page }) => {
   await app.getButton('Open Fox Run').waitFor();
   await app.captureScreen('import-finished');
 
-  await pickPackage(app, page, VERSION_1_PACKAGE.subarray(0, 10_000));
+  await pickPackage(app, VERSION_1_PACKAGE.subarray(0, 10_000));
   await app.getButton('OK').waitFor();
   await app.captureScreen('import-refused');
 });

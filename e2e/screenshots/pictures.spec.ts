@@ -32,7 +32,7 @@ function encodeLargePicture() {
   return encodePng(width * 2, height * 2, (x, y) => getPixel(Math.floor(x / 2), Math.floor(y / 2)));
 }
 
-test('adding a sprite', async ({ app, page }) => {
+test('adding a sprite', async ({ app }) => {
   await app.launchProject(project, media);
   await app.tapButton('Add sprite');
   await app.captureScreen('sprite-sources');
@@ -47,7 +47,7 @@ test('adding a sprite', async ({ app, page }) => {
 
   await app.tapButton('Add sprite');
   const sheet = encodeSheet(['fox_run', 'fox_idle', 'fox_jump']);
-  await pickPictures(app, page, { 'fox.png': sheet }, 'Sprite sheet');
+  await pickPictures(app, { 'fox.png': sheet }, 'Sprite sheet');
   await app.getField('Columns').waitFor();
   await app.captureScreen('sprite-sheet');
   await app.getField('Columns').fill('200');
@@ -57,13 +57,13 @@ test('adding a sprite', async ({ app, page }) => {
 test('import messages', async ({ app, page }) => {
   await app.launchProject(project, media);
   await app.tapButton('Add sprite');
-  await pickPictures(app, page, { 'banner.png': encodeSolidPng({ width: 4097, height: 300 }) });
+  await pickPictures(app, { 'banner.png': encodeSolidPng({ width: 4097, height: 300 }) });
   await app.getButton('Shrink').waitFor();
   await app.captureScreen('picture-over-limit');
   await app.tapButton('Cancel');
 
   await app.tapButton('Add sprite');
-  await pickPictures(app, page, {
+  await pickPictures(app, {
     'holiday.png': encodeLargePicture(),
     'notes.png': 'plain text, not a picture',
   });

@@ -11,7 +11,7 @@ test('an animated sprite', async ({ app, page, touch }) => {
   await editor.openSprite('fox_run');
   await app.captureScreen('pixel-editor');
 
-  await editor.chooseOption('Picker');
+  await app.chooseOption('Picker');
   await app.tapButton('Zoom in');
   await touch.pressFinger(await editor.getPixelPoint(18, 8));
   await app.captureScreen('pixel-picker');
@@ -23,7 +23,7 @@ test('an animated sprite', async ({ app, page, touch }) => {
   await app.tapButton('Done');
 
   await app.tapButton('New frame');
-  await editor.toggleOption('Onion skin');
+  await app.toggleSwitch('Onion skin');
   await app.captureScreen('pixel-onion-skin');
 });
 
@@ -35,19 +35,19 @@ test('a new sprite', async ({ app, page, touch }) => {
   await app.getField('Width').fill('257');
   await app.captureScreen('pixel-size-error');
   await app.tapButton('Hide keyboard');
-  await editor.chooseOption('16 × 16');
+  await app.chooseOption('16 × 16');
   await app.tapButton('Start drawing');
   await editor.waitForCanvas();
   await app.captureScreen('pixel-blank');
 
-  await editor.chooseOption('Oval');
+  await app.chooseOption('Oval');
   await touch.dragFinger(await editor.getPixelPoint(1, 1), await editor.getPixelPoint(14, 14));
-  await editor.toggleOption('Mirror left and right');
-  await editor.chooseOption('Line');
+  await app.toggleSwitch('Mirror left and right');
+  await app.chooseOption('Line');
   await touch.dragFinger(await editor.getPixelPoint(5, 5), await editor.getPixelPoint(5, 7));
   await touch.dragFinger(await editor.getPixelPoint(5, 10), await editor.getPixelPoint(7, 11));
-  await editor.chooseOption('Fill');
-  await editor.chooseOption('Yellow');
+  await app.chooseOption('Fill');
+  await app.chooseOption('Yellow');
   await editor.tapPixel(8, 8);
   await app.captureScreen('pixel-mirror');
 

@@ -26,7 +26,7 @@ function readSample(key, code = '', scripts = []) {
 }
 
 for (const key of ['platformer', 'maze', 'shooter']) {
-  test(`playing the ${key} sample`, async ({ app, play, page }) => {
+  test(`playing the ${key} sample`, async ({ app, play }) => {
     await app.launchProject(
       ...readSample(key, 'show_debug_message("Ready"); save_value("best", 1200)'),
     );
@@ -35,7 +35,7 @@ for (const key of ['platformer', 'maze', 'shooter']) {
 
     await play.pauseGame();
     await play.stepTicks(2);
-    await page.getByRole('switch', { name: 'Show collision boxes' }).tap();
+    await app.toggleSwitch('Show collision boxes');
     await app.captureScreen(`play-${key}-paused`);
   });
 }

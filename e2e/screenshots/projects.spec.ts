@@ -9,12 +9,12 @@ const LONG_NAME = 'The very long adventure of a small fox in a very large forest
   MAX_NAME_LENGTH,
 );
 
-test('first start and a new project', async ({ app, page }) => {
+test('first start and a new project', async ({ app }) => {
   await app.launchApp();
   await app.captureScreen('projects-empty');
   await app.tapButton('New');
   await app.captureScreen('projects-new');
-  await page.getByRole('radio', { name: 'Platformer' }).tap();
+  await app.chooseOption('Platformer');
   await app.getField('Name').fill('');
   await app.captureScreen('projects-new-invalid-name');
 });

@@ -21,7 +21,7 @@ test('a level', async ({ app, page, touch }) => {
   await app.tapButton('Done');
 
   await app.tapButton('Show the whole room');
-  await editor.chooseOption('Select');
+  await app.chooseOption('Select');
   await touch.pressFinger(await editor.getCanvasPoint(90, 110));
   await touch.moveFinger(await editor.getCanvasPoint(-20, -10));
   await app.captureScreen('room-box-selection');

@@ -1,21 +1,20 @@
 import { buildProject } from '@spritefold/core/test';
 
-import { chooseSoundFile } from '../support/chooseSoundFile';
 import { test } from '../support/fixtures';
 import { readContentProject } from '../support/seeds';
 
-test('adding a sound', async ({ app, page }) => {
+test('adding a sound', async ({ app }) => {
   await app.launchProject(buildProject());
   await app.tapButton('Add sound');
   await app.captureScreen('sound-sources');
-  await chooseSoundFile({ app, page }, 'song.wma', Buffer.from('3026b2758e66cf11', 'hex'));
+  await app.chooseFiles('Choose a file', { 'song.wma': Buffer.from('3026b2758e66cf11', 'hex') });
   await app.getButton('OK').waitFor();
   await app.captureScreen('sound-refused');
   await app.tapButton('OK');
 
   await app.tapButton('Starter library');
   await app.captureScreen('sound-library');
-  await page.getByRole('radio', { name: 'Music' }).tap();
+  await app.chooseOption('Music');
   await app.tapButton('Listen to Star chase');
   await app.captureScreen('sound-library-playing');
   await app.tapButton('Close');

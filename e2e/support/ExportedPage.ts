@@ -5,7 +5,7 @@ import { test } from '@playwright/test';
 import { compileProject } from '@spritefold/engine';
 import { createGamePage } from '@spritefold/player';
 
-import { decodePng } from '../../client/test/mediaFiles';
+import { captureFrame } from './screenPixels';
 import { createSeedMedia } from './seeds';
 
 /** A game's web page, built without the app and opened from `file://`. */
@@ -33,8 +33,8 @@ export class ExportedPage {
     return this.page.getByRole('button', { name: 'Play' }).click();
   }
 
-  async captureFrame() {
-    return decodePng(await this.page.screenshot({ scale: 'css' }));
+  captureFrame() {
+    return captureFrame(this.page);
   }
 
   async readCenterPixel() {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { Camera } from '../../client/src/editing/Camera';
 import { getCenter } from '../../client/src/editing/geometry';
-import { decodePng } from '../../client/test/mediaFiles';
+import { readScreenPixel } from './screenPixels';
 
 /** The pixel editor. A position is a pixel of a square frame of `side` that is shown whole. */
 export class PixelEditorScreen {
@@ -34,15 +34,6 @@ export class PixelEditorScreen {
     return expect(this.getCanvas()).toHaveAttribute('aria-busy', 'false');
   }
 
-  /** Chooses a tool, a brush size, a colour or a frame size. */
-  chooseOption(name) {
-    return this.page.getByRole('radio', { name, exact: true }).tap();
-  }
-
-  toggleOption(name) {
-    return this.page.getByRole('switch', { name }).tap();
-  }
-
   async getPixelPoint(x, y) {
     await this.waitForCanvas();
     const box = await this.getCanvas().boundingBox();
@@ -60,9 +51,7 @@ export class PixelEditorScreen {
 
   /** Resolves to the `[red, green, blue]` that the screen shows. */
   async readPixelColor(x, y) {
-    const clip = { ...(await this.getPixelPoint(x, y)), width: 2, height: 2 };
-    return decodePng(await this.page.screenshot({ clip }))
-      .getPixel(0, 0)
-      .slice(0, 3);
+    const pixel = await readScreenPixel(this.page, await this.getPixelPoint(x, y));
+    return pixel.slice(0, 3);
   }
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { decodePng } from '../../client/test/mediaFiles';
+import { captureFrame } from './screenPixels';
 
 /** The Play screen and its debugger. */
 export class PlayScreen {
@@ -62,8 +62,8 @@ export class PlayScreen {
   }
 
   /** Returns the game's pixels as `{ width, height, data, getPixel }`. */
-  async captureFrame() {
-    return decodePng(await this.page.screenshot({ scale: 'css' }));
+  captureFrame() {
+    return captureFrame(this.page);
   }
 
   getDebugger() {

@@ -69,6 +69,29 @@ export class PreviewApp {
     return this.page.getByRole('tab', { name, exact: true }).tap();
   }
 
+  /** Taps a segment, tool, swatch or any other radio button. */
+  chooseOption(name) {
+    return this.page.getByRole('radio', { name, exact: true }).tap();
+  }
+
+  toggleSwitch(name) {
+    return this.page.getByRole('switch', { name }).tap();
+  }
+
+  /** Taps a button that opens a picker, and picks the files in `bytesByName`. */
+  async chooseFiles(buttonName, bytesByName, mimeType = 'application/octet-stream') {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tapButton(buttonName),
+    ]);
+    const files = Object.entries(bytesByName).map(([name, bytes]) => ({
+      name,
+      mimeType,
+      buffer: Buffer.from(bytes),
+    }));
+    await chooser.setFiles(files);
+  }
+
   getField(name) {
     return this.page.getByRole('textbox', { name, exact: true });
   }

@@ -8,11 +8,6 @@ export class RoomEditorScreen {
     return this.page.getByRole('img', { name: 'Room canvas' });
   }
 
-  /** Chooses a tool, or an object in the tray. */
-  chooseOption(name) {
-    return this.page.getByRole('radio', { name, exact: true }).tap();
-  }
-
   /** Returns the point that is `x` and `y` points from the middle of the canvas. */
   async getCanvasPoint(x = 0, y = 0) {
     await expect(this.getCanvas()).toHaveAttribute('aria-busy', 'false');

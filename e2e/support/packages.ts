@@ -18,12 +18,8 @@ export async function exportGame(app, page, formatLabel = 'Game package') {
 }
 
 /** Picks `bytes` as a package on the Projects screen. */
-export async function pickPackage(app, page, bytes, name = 'Fox Run.zip') {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.tapButton('Import package'),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/zip', buffer: Buffer.from(bytes) });
+export function pickPackage(app, bytes) {
+  return app.chooseFiles('Import package', { 'Fox Run.zip': bytes }, 'application/zip');
 }
 
 /** Stalls writes to files whose name ends in `suffix`, and returns the function that resumes them. */

@@ -1,28 +1,17 @@
-import { decodePng } from '../../client/test/mediaFiles';
+import { readScreenPixel } from './screenPixels';
 import { getPoint } from './TouchScreen';
 
 const SLIDER_THUMB_SIZE = 22;
 
 /** Taps `sourceLabel` in the open source sheet, and picks `bytesByName` in the photo library. */
-export async function pickPictures(app, page, bytesByName, sourceLabel = 'Photos') {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.tapButton(sourceLabel),
-  ]);
-  await chooser.setFiles(
-    Object.entries(bytesByName).map(([name, bytes]) => ({
-      name,
-      mimeType: 'image/png',
-      buffer: Buffer.from(bytes),
-    })),
-  );
+export function pickPictures(app, bytesByName, sourceLabel = 'Photos') {
+  return app.chooseFiles(sourceLabel, bytesByName, 'image/png');
 }
 
 /** Returns the colour on screen at fractions of the width and height of the picture `label`. */
 export async function readDisplayedColor(page, label, xFraction, yFraction) {
   const { x, y, width, height } = await page.getByRole('img', { name: label }).boundingBox();
-  const clip = { x: x + width * xFraction, y: y + height * yFraction, width: 2, height: 2 };
-  return decodePng(await page.screenshot({ clip })).getPixel(0, 0);
+  return readScreenPixel(page, { x: x + width * xFraction, y: y + height * yFraction });
 }
 
 /** Returns the point at `fraction` of a slider's range. */

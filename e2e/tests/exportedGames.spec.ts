@@ -7,9 +7,10 @@ import { pathToFileURL } from 'node:url';
 import { updateSettings } from '@spritefold/core';
 import { buildProject, buildRoom, readPackageBytes, readZip } from '@spritefold/core/test';
 
-import { decodePng, encodeSolidPng } from '../../client/test/mediaFiles';
+import { encodeSolidPng } from '../../client/test/mediaFiles';
 import { expect, test } from '../support/fixtures';
 import { exportGame, VERSION_1_PACKAGE } from '../support/packages';
+import { captureFrame } from '../support/screenPixels';
 
 const MARKER_COLOR = [255, 0, 255, 255];
 
@@ -56,7 +57,7 @@ async function runWithServer(files, task) {
 
 /** Accepts any shade of the marker, since 3D faces are lit. */
 async function countMarkerPixels(page) {
-  const { data } = decodePng(await page.screenshot({ scale: 'css' }));
+  const { data } = await captureFrame(page);
   let count = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
     if (data[offset] > 60 && data[offset + 1] < 10 && data[offset + 2] > 60) count++;

@@ -15,7 +15,7 @@ test('acceptance 10: an exported package imports as an identical copy', async ({
   await app.tapButton('Back');
   await app.getButton('Game settings').waitFor();
   await app.tapButton('Back');
-  await pickPackage(app, page, bytes);
+  await pickPackage(app, bytes);
 
   expect(name).toBe('Fox Run.zip');
   await expect(app.getButton('Open Fox Run')).toHaveCount(2);
@@ -76,8 +76,8 @@ test.describe('Export', () => {
 test.describe('Import package', () => {
   test.beforeEach(({ app }) => app.launchApp());
 
-  test('offers to open the imported game', async ({ app, page }) => {
-    await pickPackage(app, page, VERSION_1_PACKAGE);
+  test('offers to open the imported game', async ({ app }) => {
+    await pickPackage(app, VERSION_1_PACKAGE);
 
     await app.tapButton('Open');
 
@@ -86,7 +86,7 @@ test.describe('Import package', () => {
 
   test('stores nothing after Cancel', async ({ app, page }) => {
     const resumeWrites = await suspendFileWrites(page, '.wav');
-    await pickPackage(app, page, VERSION_1_PACKAGE);
+    await pickPackage(app, VERSION_1_PACKAGE);
 
     await app.tapButton('Cancel');
     await resumeWrites();
@@ -95,14 +95,14 @@ test.describe('Import package', () => {
     expect(await app.readStoredProjects()).toEqual([]);
   });
 
-  test('refuses a truncated file', async ({ app, page }) => {
-    await pickPackage(app, page, VERSION_1_PACKAGE.subarray(0, 10_000));
+  test('refuses a truncated file', async ({ app }) => {
+    await pickPackage(app, VERSION_1_PACKAGE.subarray(0, 10_000));
 
     await expect(app.getText('not a valid game package')).toBeVisible();
   });
 
-  test('refuses a newer version', async ({ app, page }) => {
-    await pickPackage(app, page, await buildZip({ 'project.json': '{"formatVersion":999}' }));
+  test('refuses a newer version', async ({ app }) => {
+    await pickPackage(app, await buildZip({ 'project.json': '{"formatVersion":999}' }));
 
     await expect(app.getText('made with a newer version')).toBeVisible();
   });

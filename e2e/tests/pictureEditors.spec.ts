@@ -120,11 +120,11 @@ test.describe('the Sprite editor', () => {
     await expect(app.getButton('Origin preset: Top left')).toBeVisible();
   });
 
-  test('sets the origin from a preset and from a field', async ({ app, page }) => {
+  test('sets the origin from a preset and from a field', async ({ app }) => {
     await launchSprite(app, 'a');
 
     await app.tapButton('Origin preset: Top left');
-    await page.getByRole('radio', { name: 'Bottom', exact: true }).tap();
+    await app.chooseOption('Bottom');
     await app.getField('Origin x').fill('-4');
 
     await expect.poll(() => readSprite(app)).toMatchObject({ originX: -4, originY: 32 });
@@ -168,7 +168,7 @@ test.describe('the Background editor', () => {
   test('previews and stores tiling', async ({ app, page }) => {
     await expect.poll(() => readPreviewColor(page)).toEqual(RED);
 
-    await page.getByRole('radio', { name: 'Tile' }).tap();
+    await app.chooseOption('Tile');
 
     await expect.poll(() => readPreviewColor(page)).toEqual(BLUE);
     expect((await app.readStoredProject()).backgrounds[0].tile).toBe(true);

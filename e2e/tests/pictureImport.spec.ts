@@ -35,7 +35,7 @@ test('acceptance 2: three images make an animated sprite that survives a restart
   page,
   touch,
 }) => {
-  await pickPictures(app, page, {
+  await pickPictures(app, {
     'walk10.png': BLUE_PNG,
     'walk2.png': GREEN_PNG,
     'walk1.png': RED_PNG,
@@ -51,14 +51,14 @@ test('acceptance 2: three images make an animated sprite that survives a restart
   await app.openResource('sprite', 'walk');
   await expect(slider).toHaveAttribute('aria-valuetext', '10');
   for (const [index, color] of COLORS.entries()) {
-    await page.getByRole('radio', { name: `Frame ${index + 1}` }).tap();
+    await app.chooseOption(`Frame ${index + 1}`);
     await expect.poll(() => readDisplayedColor(page, 'Sprite preview', 0.4, 0.3)).toEqual(color);
   }
 });
 
 test('a damaged picture is named, and the good ones arrive', async ({ app, page }) => {
   const damagedPng = GREEN_PNG.subarray(0, GREEN_PNG.length / 2);
-  await pickPictures(app, page, { 'a1.png': RED_PNG, 'a2.png': damagedPng, 'a3.png': BLUE_PNG });
+  await pickPictures(app, { 'a1.png': RED_PNG, 'a2.png': damagedPng, 'a3.png': BLUE_PNG });
 
   await expect(page.getByRole('dialog', { name: '2 of 3 pictures added' })).toContainText(
     '“a2.png” is damaged.',
@@ -67,8 +67,8 @@ test('a damaged picture is named, and the good ones arrive', async ({ app, page 
   await expect(app.getText('32 × 32 · 2 frames')).toBeVisible();
 });
 
-test('a picture over the size limit gets the limit, and cannot be kept', async ({ app, page }) => {
-  await pickPictures(app, page, { 'banner.png': encodeSolidPng({ width: 4097 }) });
+test('a picture over the size limit gets the limit, and cannot be kept', async ({ app }) => {
+  await pickPictures(app, { 'banner.png': encodeSolidPng({ width: 4097 }) });
 
   await expect(app.getText('A picture can be up to 4096 × 4096 pixels.')).toBeVisible();
   await expect(app.getButton('Keep original')).toBeHidden();
@@ -77,11 +77,8 @@ test('a picture over the size limit gets the limit, and cannot be kept', async (
   expect((await app.readStoredProject()).sprites).toEqual([]);
 });
 
-test('a picture at the size limit is offered at sprite size, and can be kept', async ({
-  app,
-  page,
-}) => {
-  await pickPictures(app, page, { 'banner.png': encodeSolidPng({ width: 4096, height: 128 }) });
+test('a picture at the size limit is offered at sprite size, and can be kept', async ({ app }) => {
+  await pickPictures(app, { 'banner.png': encodeSolidPng({ width: 4096, height: 128 }) });
 
   await expect(app.getText('Shrink it to 96 × 3?')).toBeVisible();
   await app.tapButton('Keep original');
@@ -114,13 +111,10 @@ test('a sprite is found in the starter library by searching', async ({ app }) =>
   await expect(app.getButton('Options for fox_run')).toBeVisible();
 });
 
-test('a sprite sheet is cut by a typed cell size, without its empty cells', async ({
-  app,
-  page,
-}) => {
+test('a sprite sheet is cut by a typed cell size, without its empty cells', async ({ app }) => {
   const sheet = encodePng(48, 32, (x, y) => (x < 32 || y < 16 ? COLORS[0] : [0, 0, 0, 0]));
-  await pickPictures(app, page, { 'sheet.png': sheet }, 'Sprite sheet');
-  await page.getByRole('radio', { name: 'Cell size' }).tap();
+  await pickPictures(app, { 'sheet.png': sheet }, 'Sprite sheet');
+  await app.chooseOption('Cell size');
   await app.getField('Width').fill('8');
   await app.tapButton('Add 10 frames of 8 × 16');
 

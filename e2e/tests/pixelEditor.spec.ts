@@ -15,7 +15,7 @@ const test = baseTest.extend<{ editor: PixelEditorScreen }>({
 test('a new drawing survives a restart', async ({ app, editor, touch }) => {
   await app.launchProject(buildProject());
   await editor.openNewSprite();
-  await editor.chooseOption('16 × 16');
+  await app.chooseOption('16 × 16');
   await app.tapButton('Start drawing');
 
   await touch.dragFinger(await editor.getPixelPoint(2, 2), await editor.getPixelPoint(12, 12));
@@ -72,7 +72,7 @@ test.describe('on a red frame', () => {
   test('filling a duplicate leaves the original frame unchanged', async ({ app, editor, page }) => {
     await app.tapButton('Duplicate frame');
     await page.getByRole('tab', { name: 'Frame 2', selected: true }).waitFor();
-    await editor.chooseOption('Fill');
+    await app.chooseOption('Fill');
     await editor.tapPixel(3, 3);
     await expect.poll(() => editor.readPixelColor(12, 12)).toEqual(BLACK);
 
@@ -86,7 +86,7 @@ test.describe('on a red frame', () => {
     await app.tapButton('New frame');
     await expect.poll(readGreen).toBeGreaterThan(200);
 
-    await editor.toggleOption('Onion skin');
+    await app.toggleSwitch('Onion skin');
 
     await expect.poll(readGreen).toBeLessThan(200);
   });

@@ -79,7 +79,7 @@ test('a cancelled drag moves nothing, and the next tap works', async ({ app, edi
 });
 
 test('Paint lays a row along a drag', async ({ app, editor, touch }) => {
-  await editor.chooseOption('Paint');
+  await app.chooseOption('Paint');
 
   await touch.dragFinger(
     await editor.getCanvasPoint(-128, 128),

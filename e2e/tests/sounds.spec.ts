@@ -1,7 +1,6 @@
 import { buildProject, buildSound } from '@spritefold/core/test';
 
 import { encodeToneWav } from '../../client/test/mediaFiles';
-import { chooseSoundFile } from '../support/chooseSoundFile';
 import { expect, test } from '../support/fixtures';
 
 async function readSounds(app) {
@@ -23,7 +22,7 @@ test.describe('adding a sound', () => {
   });
 
   test('a long file opens in the editor as music', async ({ app, page }) => {
-    await chooseSoundFile({ app, page }, 'Main thème.wav', encodeToneWav(12_000));
+    await app.chooseFiles('Choose a file', { 'Main thème.wav': encodeToneWav(12_000) });
 
     await expect(page.getByRole('radio', { name: 'Music' })).toBeChecked();
     await expect
@@ -31,8 +30,8 @@ test.describe('adding a sound', () => {
       .toMatchObject([{ name: 'Main_theme', durationMs: 12_000 }]);
   });
 
-  test('a damaged file is refused with the formats that work', async ({ app, page }) => {
-    await chooseSoundFile({ app, page }, 'song.mp3', Buffer.from('<html>Not found</html>'));
+  test('a damaged file is refused with the formats that work', async ({ app }) => {
+    await app.chooseFiles('Choose a file', { 'song.mp3': Buffer.from('<html>Not found</html>') });
 
     await expect(app.getText(/“song.mp3” is damaged.*MP3, WAV and M4A/)).toBeVisible();
     expect(await readSounds(app)).toEqual([]);
@@ -53,7 +52,7 @@ test.describe('adding a sound', () => {
 
   test('a starter sound plays until it is chosen', async ({ app, page }) => {
     await app.tapButton('Starter library');
-    await page.getByRole('radio', { name: 'Music' }).tap();
+    await app.chooseOption('Music');
     await app.tapButton('Listen to Sunny meadow');
     await expect.poll(() => listPlayers(page)).toMatchObject([{ paused: false }]);
 
@@ -93,12 +92,12 @@ test.describe('the preview of a looping sound', () => {
   }
 });
 
-test('Replace changes the audio and keeps the name and settings', async ({ app, page }) => {
+test('Replace changes the audio and keeps the name and settings', async ({ app }) => {
   await app.launchProject(buildProject({ sounds: [buildSound({ id: 'theme', volume: 0.5 })] }));
   await app.openResource('sound', 'theme');
 
   await app.tapButton('Replace');
-  await chooseSoundFile({ app, page }, 'other.wav', encodeToneWav(2000));
+  await app.chooseFiles('Choose a file', { 'other.wav': encodeToneWav(2000) });
 
   await expect
     .poll(() => readSounds(app))

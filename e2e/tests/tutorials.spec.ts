@@ -55,7 +55,7 @@ test('"Your first game" is completed by touch', async ({ app, page }) => {
   await app.tapButton('Next');
 
   await addAction(app, 'Move', 'Follow finger');
-  await page.getByRole('radio', { name: 'Left and right' }).tap();
+  await app.chooseOption('Left and right');
   await editor.closeSheet();
   await app.tapButton('Next');
 
@@ -67,7 +67,7 @@ test('"Your first game" is completed by touch', async ({ app, page }) => {
   await app.tapButton('Next');
 
   await app.tapButton('Take me there');
-  await roomEditor.chooseOption('apple');
+  await app.chooseOption('apple');
   for (const x of [-80, 0, 80]) await roomEditor.tapCanvas(x, -40);
   await app.tapButton('Next');
 
