@@ -7,7 +7,7 @@ export * from './Game';
 export type * from './GameDefinition';
 export type * from './GameHost';
 export type { GameOutcome, GameState } from './GameState';
-export { normalizeDegrees } from './geometry/angles';
+export { getDirection, normalizeDegrees } from './geometry/angles';
 export * from './handles';
 export * from './inspection/inspectGame';
 export type { Instance } from './instances/Instance';
