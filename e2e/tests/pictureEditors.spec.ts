@@ -176,7 +176,7 @@ test.describe('the Background editor', () => {
 
   test('previews a replaced picture', async ({ app, page }) => {
     await app.tapButton('Replace picture');
-    await pickPictures(app, page, { 'sea.png': encodeSolidPng({ color: BLUE }) });
+    await pickPictures(app, { 'sea.png': encodeSolidPng({ color: BLUE }) });
 
     await expect.poll(() => readPreviewColor(page)).toEqual(BLUE);
   });
