@@ -1,3 +1,4 @@
+import type { Point } from '@spritefold/core';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import {
@@ -6,7 +7,7 @@ import {
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 
-import { clampNumber, type Point } from '../../editing/geometry';
+import { clampNumber } from '../../editing/geometry';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 import type { StageLayout } from './stageLayout';
 

@@ -1,6 +1,4 @@
-import type { Rectangle, Size } from '@spritefold/core';
-
-import type { Point } from '../../editing/geometry';
+import type { Point, Rectangle, Size } from '@spritefold/core';
 
 /** Maps an image's pixels to a stage's points. `x, y` is the image's top-left corner. */
 export interface StageLayout extends Point {

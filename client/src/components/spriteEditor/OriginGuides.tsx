@@ -1,6 +1,6 @@
+import type { Point } from '@spritefold/core';
 import { View } from 'react-native';
 
-import type { Point } from '../../editing/geometry';
 import { BORDER_WIDTH, createThemedStyles } from '../../theme';
 import type { StageLayout } from '../imageStage';
 

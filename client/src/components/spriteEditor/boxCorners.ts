@@ -1,6 +1,4 @@
-import type { Rectangle, Size } from '@spritefold/core';
-
-import type { Point } from '../../editing/geometry';
+import type { Point, Rectangle, Size } from '@spritefold/core';
 
 interface BoxCorner {
   label: string;

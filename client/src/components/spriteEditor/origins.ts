@@ -1,6 +1,6 @@
-import { getSpriteSize, type Size, type Sprite } from '@spritefold/core';
+import { getSpriteSize, type Point, type Size, type Sprite } from '@spritefold/core';
 
-import { clampNumber, type Point } from '../../editing/geometry';
+import { clampNumber } from '../../editing/geometry';
 import type { IconName } from '../shared';
 
 type Origin = Pick<Sprite, 'originX' | 'originY'>;
