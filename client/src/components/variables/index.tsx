@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useApplyEdit } from '../../stores/useProject';
 import { FormField, IconButton, ListRow, RowGroup } from '../shared';
 import { NewVariableDialog } from './NewVariableDialog';
+import { RenameVariableDialog } from './RenameVariableDialog';
 import { VariableRow } from './VariableRow';
 
 const SCOPE_TEXTS: Record<VariableScope['kind'], { label: string; hint: string }> = {
@@ -28,6 +29,7 @@ interface VariableListProps {
 export function VariableList({ scope, variables }: VariableListProps) {
   const applyEdit = useApplyEdit();
   const [isAdding, setIsAdding] = useState(false);
+  const [nameToRename, setNameToRename] = useState<string>();
   return (
     <FormField {...SCOPE_TEXTS[scope.kind]}>
       <RowGroup>
@@ -42,6 +44,12 @@ export function VariableList({ scope, variables }: VariableListProps) {
               )
             }
           >
+            <IconButton
+              icon="pencil-outline"
+              label={`Rename variable ${variable.name}`}
+              color="textSecondary"
+              onPress={() => setNameToRename(variable.name)}
+            />
             <IconButton
               icon="trash-can-outline"
               label={`Delete variable ${variable.name}`}
@@ -59,6 +67,11 @@ export function VariableList({ scope, variables }: VariableListProps) {
         />
       </RowGroup>
       <NewVariableDialog isOpen={isAdding} scope={scope} onClose={() => setIsAdding(false)} />
+      <RenameVariableDialog
+        variableName={nameToRename}
+        isGlobal={scope.kind === 'global'}
+        onClose={() => setNameToRename(undefined)}
+      />
     </FormField>
   );
 }

@@ -6,6 +6,7 @@ export * from './instanceEdits';
 export { setInstanceVariable } from './instanceVariableEdits';
 export * from './projectEdits';
 export * from './renameMentions';
+export * from './renameVariable';
 export * from './resourceEdits';
 export * from './resourceNames';
 export * from './variableEdits';
