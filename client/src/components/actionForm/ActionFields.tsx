@@ -16,6 +16,7 @@ import { CodePanel } from './CodePanel';
 import type { ActionProblem, FormState } from './formState';
 import { ParameterGroup } from './ParameterGroup';
 import { groupParameters } from './parameterGroups';
+import { ScoreboardHint } from './ScoreboardHint';
 
 export interface ActionFieldsProps {
   objectId: string;
@@ -55,6 +56,7 @@ export function ActionFields({
       {definition.requires3d && !has3dRoom && (
         <Banner tone="warning" message="This needs a 3D room. Turn on 3D in a room’s settings." />
       )}
+      <ScoreboardHint actionType={action.type} />
       {groupParameters(definition.parameters).map((parameters) => (
         <ParameterGroup key={parameters[0].name} parameters={parameters} form={form} />
       ))}
