@@ -1,6 +1,7 @@
 import { type ActionDefinition, createAction } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { CORNER_RADIUS, getTint, SPACING, useColors } from '../../theme';
 import { getGroupColor, getIconName } from '../actionAppearance';
 import { DragSource, type ListPosition } from '../actionDrag';
@@ -19,13 +20,14 @@ export function PaletteTile({ definition, size, onAdd }: PaletteTileProps) {
   const { type, label, description, group, requires3d } = definition;
   const color = getGroupColor(group);
   const backgroundColor = getTint(useColors()[color]);
+  const addByTap = useSingleTap(() => onAdd(type));
   return (
     <DragSource
       kind="tile"
       label={`Add ${label}`}
       accessibilityHint={description}
       getAction={() => createAction(type)}
-      onPress={() => onAdd(type)}
+      onPress={addByTap}
       onDrop={(position) => onAdd(type, position)}
       style={[styles.tile, size, { backgroundColor }]}
     >
