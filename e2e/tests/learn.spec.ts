@@ -120,6 +120,19 @@ test('a bug report is sent with the app version filled in', async ({ app, page }
   await expect(form.getByRole('heading', { name: 'Thank you' })).toBeVisible();
 });
 
+test('Back asks before it discards a typed bug report', async ({ app, page }) => {
+  await openCatalog(app);
+  await app.tapButton('Report a bug');
+  const field = page.getByTitle('Web page').contentFrame().getByLabel('What went wrong?');
+  await field.tap();
+  await field.fill('The fox falls.');
+
+  await app.tapButton('Back');
+  await app.tapButton('Stay');
+
+  await expect(field).toHaveValue('The fox falls.');
+});
+
 test('Release notes open without a connection', async ({ app, network }) => {
   network.fault = 'serverError';
   await app.selectTab('Learn');

@@ -10,7 +10,7 @@ export type RouteParams = {
   Home: undefined;
   NewsArticle: { item: NewsItem };
   ReleaseNotes: undefined;
-  Browser: { title: string; url: string };
+  Browser: { title: string; url: string; isForm?: boolean };
   ProjectHub: undefined;
   GameSettings: undefined;
   ResourceList: { resourceType: ResourceType };

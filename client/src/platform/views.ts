@@ -7,6 +7,8 @@ export interface BrowserViewProps {
   isUrlAllowed: (url: string) => boolean;
   onLoadEnd: () => void;
   onLoadError: () => void;
+  /** Reports whether a text area of the page holds text, after each load and each edit. */
+  onDraftChange?: (hasDraft: boolean) => void;
 }
 
 export interface TextSpan {

@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
+import type { BrowserViewProps } from '../../platform';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useColors } from '../../theme';
 import { Button, EmptyState } from '../shared';
 
-interface BrowserProps {
-  url: string;
-}
+type BrowserProps = Pick<BrowserViewProps, 'url' | 'onDraftChange'>;
 
 /** Shows a web page. It opens, and follows links to, only http and https URLs. */
-export function Browser({ url }: BrowserProps) {
+export function Browser({ url, onDraftChange }: BrowserProps) {
   const { BrowserView } = usePlatform();
   const { accent, background } = useColors();
   const marginBottom = useBottomInset();
@@ -47,6 +46,7 @@ export function Browser({ url }: BrowserProps) {
         isUrlAllowed={isWebUrl}
         onLoadEnd={() => setStatus('loaded')}
         onLoadError={() => setStatus('failed')}
+        onDraftChange={onDraftChange}
       />
       {status === 'loading' && (
         <ActivityIndicator

@@ -9,7 +9,7 @@ export function HelpLinks() {
 
   function openBugForm(): void {
     const url = getBugFormUrl(platform.contentUrl, platform.getDeviceDetails());
-    navigation.navigate('Browser', { title: 'Report a bug', url });
+    navigation.navigate('Browser', { title: 'Report a bug', url, isForm: true });
   }
 
   return (

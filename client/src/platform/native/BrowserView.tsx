@@ -6,11 +6,21 @@ import type { BrowserViewProps } from '../views';
 /** The library hands a URL outside this list to other apps, without consulting `isUrlAllowed`. */
 const ALL_ORIGINS = ['*'];
 
+const DRAFT_REPORTER_SCRIPT = `(() => {
+  function reportDraft() {
+    const hasDraft = [...document.querySelectorAll('textarea')].some(({ value }) => value.trim());
+    window.ReactNativeWebView.postMessage(String(hasDraft));
+  }
+  document.addEventListener('input', reportDraft);
+  reportDraft();
+})(); true;`;
+
 export function BrowserView({
   url,
   isUrlAllowed,
   onLoadEnd,
   onLoadError,
+  onDraftChange,
 }: BrowserViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
 
@@ -34,6 +44,8 @@ export function BrowserView({
         event.preventDefault();
         onLoadError();
       }}
+      injectedJavaScript={onDraftChange && DRAFT_REPORTER_SCRIPT}
+      onMessage={onDraftChange && ((event) => onDraftChange(event.nativeEvent.data === 'true'))}
       onContentProcessDidTerminate={onLoadError}
       onRenderProcessGone={onLoadError}
     />

@@ -12,7 +12,7 @@ jest.mock('react-native-webview', () => {
 });
 
 function renderBrowserView() {
-  const callbacks = { onLoadEnd: jest.fn(), onLoadError: jest.fn() };
+  const callbacks = { onLoadEnd: jest.fn(), onLoadError: jest.fn(), onDraftChange: jest.fn() };
   render(
     <BrowserView
       url="https://example.com"
@@ -92,4 +92,12 @@ it("hides the library's error page", () => {
   emitNativeEvent('onLoadingError', { code: -1009 });
 
   expect(screen.queryByText('Error loading page')).toBeNull();
+});
+
+it.each([true, false])('reports the page’s message that hasDraft is %s', (hasDraft) => {
+  const { onDraftChange } = renderBrowserView();
+
+  emitNativeEvent('onMessage', { data: String(hasDraft) });
+
+  expect(onDraftChange).toHaveBeenCalledWith(hasDraft);
 });
