@@ -6,15 +6,12 @@ import {
   findEvent,
   findResource,
   type GameEvent,
-  insertAction,
   type Project,
-  removeAction,
   updateAction,
   updateResource,
 } from '@spritefold/core';
-import { checkProject, type CompileProblem } from '@spritefold/engine';
 
-type ActionLocation = CodeLocation & { kind: 'action' };
+export type ActionLocation = CodeLocation & { kind: 'action' };
 
 function findEventAt(
   project: Project,
@@ -23,7 +20,7 @@ function findEventAt(
   return findEvent(findResource(project, 'objects', objectId)?.events ?? [], eventKey);
 }
 
-function findActionAt(project: Project, location: ActionLocation): Action | undefined {
+export function findActionAt(project: Project, location: ActionLocation): Action | undefined {
   return findAction(findEventAt(project, location)?.actions ?? [], location.actionId);
 }
 
@@ -68,33 +65,4 @@ export function describeLocation(
     title: findResource(project, 'objects', location.objectId)?.name ?? '',
     subtitle: event ? `Code · ${describeEvent(project, event).label}` : 'Code',
   };
-}
-
-function getHolderId(location: CodeLocation): string {
-  if (location.kind === 'action') return location.actionId;
-  return location.kind === 'script' ? location.scriptId : location.roomId;
-}
-
-/** The compiler skips an action that is turned off or inside one that is, so this moves it out. */
-function enableAction(project: Project, location: ActionLocation): Project {
-  const action = findActionAt(project, location);
-  if (!action) return project;
-  const withoutAction = removeAction(project, location.objectId, action.id);
-  return insertAction(
-    withoutAction,
-    location.objectId,
-    { eventKey: location.eventKey, index: 0 },
-    { ...action, disabled: false, appliesTo: 'self' },
-  );
-}
-
-/** Returns the first problem of the code at `location`, whatever is wrong elsewhere. */
-export function findFirstProblem(
-  project: Project,
-  location: CodeLocation,
-): CompileProblem | undefined {
-  const checkedProject = location.kind === 'action' ? enableAction(project, location) : project;
-  const isSelected = (other: CodeLocation) =>
-    other.kind === location.kind && getHolderId(other) === getHolderId(location);
-  return checkProject(checkedProject, isSelected).problems[0];
 }

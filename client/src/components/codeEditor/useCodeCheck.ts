@@ -3,7 +3,7 @@ import type { CompileProblem } from '@spritefold/engine';
 import { useEffect, useState } from 'react';
 
 import { useProjectGetter } from '../../stores/useProject';
-import { findFirstProblem } from './codeLocations';
+import { findFirstProblem } from './findFirstProblem';
 
 const RECHECK_DELAY_MS = 700;
 

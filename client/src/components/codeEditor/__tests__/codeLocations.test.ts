@@ -6,7 +6,8 @@ import {
   buildScript,
 } from '@spritefold/core/test';
 
-import { findFirstProblem, readCode, writeCode } from '../codeLocations';
+import { readCode, writeCode } from '../codeLocations';
+import { findFirstProblem } from '../findFirstProblem';
 import { addRoomStartCall, isScriptUnused } from '../scriptUsage';
 
 const ACTION = buildAction('runCode', { code: '' });
