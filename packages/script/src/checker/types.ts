@@ -5,7 +5,7 @@ import { getDeclaredType } from './treeQueries';
 /** `undefined` means that no value has been seen yet. */
 type InferredType = StaticType | undefined;
 
-export function toStaticType(type: ValueType = 'any'): StaticType {
+export function convertToStaticType(type: ValueType = 'any'): StaticType {
   if (type === 'any') return 'unknown';
   if (type === 'string' || type === 'text') return 'string';
   return type === 'array' ? 'array' : 'number';
@@ -47,7 +47,7 @@ export function inferType(expression: CheckedExpression): InferredType {
     case 'conditional':
       return joinTypes(inferType(expression.whenTrue), inferType(expression.whenFalse));
     default:
-      return toStaticType(getDeclaredType(expression));
+      return convertToStaticType(getDeclaredType(expression));
   }
 }
 

@@ -1,6 +1,6 @@
 import type { CheckedExpression, Owner } from '../checker/checkedTree';
 import { getDeclaredType } from '../checker/treeQueries';
-import { toStaticType } from '../checker/types';
+import { convertToStaticType } from '../checker/types';
 import type { FunctionSignature } from '../signatures';
 
 /** Adding less than this to a finite number cannot overflow, because the sum is rounded. */
@@ -10,7 +10,7 @@ const BOOLEAN_OPERATORS = ['!', '&&', '||', '^^', '==', '!=', '<', '<=', '>', '>
 
 /** True for a function of numbers alone. It is fast, and tolerates a number that overflowed. */
 export function isArithmetic({ context, parameters, returns }: FunctionSignature): boolean {
-  const isNumeric = parameters.every(({ type }) => toStaticType(type) === 'number');
+  const isNumeric = parameters.every(({ type }) => convertToStaticType(type) === 'number');
   return context === 'none' && returns === 'number' && isNumeric;
 }
 

@@ -2,7 +2,7 @@
 // makes a call, because the optimizer of Hermes does not run on generated code.
 
 import type { CheckedExpression, Site, StaticType } from '../checker/checkedTree';
-import { getStaticType, toStaticType } from '../checker/types';
+import { getStaticType, convertToStaticType } from '../checker/types';
 import { LONG_STRING_LENGTH } from '../runtimeContract';
 import type { ValueType } from '../signatures';
 import { isAlwaysFinite, isBoolean, mayBeUnset } from './analysis';
@@ -113,7 +113,7 @@ export function generateArgument(
     context.failureSites.push(expression.site);
     return context.callSupport('formatValue', generateValue(context, expression));
   }
-  const staticType = toStaticType(type);
+  const staticType = convertToStaticType(type);
   if (staticType === 'number') return generateFinite(context, expression);
   return generateTyped(context, expression, staticType);
 }
