@@ -1,15 +1,13 @@
 import { buildProject } from '@spritefold/core/test';
 
 import { test } from '../support/fixtures';
-import { RoomEditorScreen } from '../support/RoomEditorScreen';
 import { readContentProject } from '../support/seeds';
 
-test('a level', async ({ app, page, touch }) => {
-  const editor = new RoomEditorScreen(page);
+test('a level', async ({ app, page, roomEditor, touch }) => {
   const { project, media } = readContentProject('samples/platformer');
   await app.launchProject(project, media);
   await app.openResource('room', 'meadow');
-  await editor.getCanvas().waitFor();
+  await roomEditor.getCanvas().waitFor();
   await app.captureScreen('room');
 
   await app.tapButton('Placed objects');
@@ -22,8 +20,8 @@ test('a level', async ({ app, page, touch }) => {
 
   await app.tapButton('Show the whole room');
   await app.chooseOption('Select');
-  await touch.pressFinger(await editor.getCanvasPoint(90, 110));
-  await touch.moveFinger(await editor.getCanvasPoint(-20, -10));
+  await touch.pressFinger(await roomEditor.getCanvasPoint(90, 110));
+  await touch.moveFinger(await roomEditor.getCanvasPoint(-20, -10));
   await app.captureScreen('room-box-selection');
   await touch.cancelTouches();
 
@@ -33,9 +31,9 @@ test('a level', async ({ app, page, touch }) => {
   await app.captureScreen('room-settings-keyboard');
 });
 
-test('a project with no objects', async ({ app, page }) => {
+test('a project with no objects', async ({ app, roomEditor }) => {
   await app.launchProject(buildProject());
   await app.openResource('room', 'room1');
-  await new RoomEditorScreen(page).getCanvas().waitFor();
+  await roomEditor.getCanvas().waitFor();
   await app.captureScreen('room-no-objects');
 });

@@ -41,6 +41,19 @@ export class ObjectEditorScreen {
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
+  /** `buttonNames` lead through the event picker. */
+  async addEvent(...buttonNames) {
+    await this.app.tapButton('New event');
+    const dialog = this.page.getByRole('dialog');
+    for (const name of buttonNames) await dialog.getByRole('button', { name, exact: true }).tap();
+    await expect(dialog).toHaveCount(0);
+  }
+
+  async addAction(groupLabel, actionLabel) {
+    await this.getTab(`${groupLabel} actions`).tap();
+    await this.app.tapButton(`Add ${actionLabel}`);
+  }
+
   async runActionCommand(summary, command) {
     await this.getHandle(summary).tap();
     await this.closeSheet(command);

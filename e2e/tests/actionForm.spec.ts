@@ -1,22 +1,22 @@
 import { buildAction } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
-import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
 import { getPoint } from '../support/TouchScreen';
 
-async function openForm(page, app, type, summary) {
-  const editor = new ObjectEditorScreen(page, app);
-  await editor.launchObject([{ kind: 'create', actions: [buildAction(type)] }]);
-  await editor.getAction(summary).tap();
-  return editor;
+async function openForm(objectEditor, type, summary) {
+  await objectEditor.launchObject([{ kind: 'create', actions: [buildAction(type)] }]);
+  await objectEditor.getAction(summary).tap();
 }
 
-function openMotionForm(page, app) {
-  return openForm(page, app, 'setMotion', 'Move right at speed 4');
+function openMotionForm(objectEditor) {
+  return openForm(objectEditor, 'setMotion', 'Move right at speed 4');
 }
 
-test('a number takes a minus sign, a decimal comma or an expression', async ({ page, app }) => {
-  const editor = await openMotionForm(page, app);
+test('a number takes a minus sign, a decimal comma or an expression', async ({
+  app,
+  objectEditor,
+}) => {
+  await openMotionForm(objectEditor);
 
   for (const [text, expectedValue] of [
     ['-0.5', -0.5],
@@ -27,12 +27,12 @@ test('a number takes a minus sign, a decimal comma or an expression', async ({ p
     await app.getField('Speed').pressSequentially(text);
 
     await expect(app.getText(`motion_set(0, ${expectedValue});`)).toBeVisible();
-    expect((await editor.readActions())[0].params.speed).toBe(expectedValue);
+    expect((await objectEditor.readActions())[0].params.speed).toBe(expectedValue);
   }
 });
 
-test('the last field and Done stay above the keyboard', async ({ page, app }) => {
-  await openForm(page, app, 'burstParticles', /^Burst/);
+test('the last field and Done stay above the keyboard', async ({ app, objectEditor }) => {
+  await openForm(objectEditor, 'burstParticles', /^Burst/);
 
   await app.getField('Y').tap();
 
@@ -45,17 +45,19 @@ test('the last field and Done stay above the keyboard', async ({ page, app }) =>
   }
 });
 
-test('turning the dial sets the direction', async ({ page, app, touch }) => {
-  const editor = await openMotionForm(page, app);
+test('turning the dial sets the direction', async ({ objectEditor, page, touch }) => {
+  await openMotionForm(objectEditor);
   const { x, y } = await getPoint(page.getByRole('slider', { name: 'Direction' }));
 
   await touch.dragFinger({ x: x + 60, y }, { x, y: y - 60 });
 
-  await expect.poll(() => editor.readActions()).toMatchObject([{ params: { direction: 90 } }]);
+  await expect
+    .poll(() => objectEditor.readActions())
+    .toMatchObject([{ params: { direction: 90 } }]);
 });
 
-test('a variable is declared from the form that needs it', async ({ page, app }) => {
-  await openForm(page, app, 'setVariable', 'Set choose a variable to 1');
+test('a variable is declared from the form that needs it', async ({ app, objectEditor }) => {
+  await openForm(objectEditor, 'setVariable', 'Set choose a variable to 1');
 
   await app.tapButton('Variable: Choose…');
   await app.tapButton('New variable');

@@ -2,17 +2,13 @@ import { buildAction, buildInstance, buildObject } from '@spritefold/core/test';
 
 import { buildGameProject } from '../support/buildGameProject';
 import { expect, test } from '../support/fixtures';
-import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
-import { RoomEditorScreen } from '../support/RoomEditorScreen';
 
 /** Opens an object that no room holds, and gives it an empty Create event. */
-async function addCreateEvent(page, app) {
-  const editor = new ObjectEditorScreen(page, app);
+async function addCreateEvent(app, objectEditor) {
   await app.launchProject(buildGameProject({ room: { instances: [] } }));
   await app.openResource('object', 'hero');
   await app.tapButton('New event');
-  await editor.closeSheet('Create');
-  return editor;
+  await objectEditor.closeSheet('Create');
 }
 
 /** Plays the game, and returns how far "hero" moves in each of its first `tickCount` ticks. */
@@ -29,46 +25,46 @@ async function measureMotion(play, tickCount) {
 }
 
 test('acceptance 3: Set motion, dragged into Create, moves an instance 4 px each tick', async ({
-  page,
   app,
-  touch,
+  objectEditor,
   play,
+  roomEditor,
+  touch,
 }) => {
-  const editor = await addCreateEvent(page, app);
+  await addCreateEvent(app, objectEditor);
 
-  await touch.dragFinger(app.getButton('Add Set motion'), editor.list);
+  await touch.dragFinger(app.getButton('Add Set motion'), objectEditor.list);
   await app.getField('Speed').fill('4');
   await app.getField('Direction').fill('0');
-  await editor.closeSheet();
+  await objectEditor.closeSheet();
   await app.tapButton('Place in room');
-  await new RoomEditorScreen(page).tapCanvas();
+  await roomEditor.tapCanvas();
 
   expect(await measureMotion(play, 3)).toEqual(Array(3).fill({ x: 4, y: 0 }));
 });
 
 test('a moving instance is made with labelled controls, without dragging', async ({
-  page,
   app,
+  objectEditor,
   play,
 }) => {
-  const editor = await addCreateEvent(page, app);
+  await addCreateEvent(app, objectEditor);
 
   await app.tapButton('Add Set motion');
   await app.getField('Speed').fill('6');
-  await editor.closeSheet();
+  await objectEditor.closeSheet();
   await app.tapButton('Place in room');
   await app.tapButton('Placed objects');
-  await editor.closeSheet('Place hero');
+  await objectEditor.closeSheet('Place hero');
 
   expect(await measureMotion(play, 1)).toEqual([{ x: 6, y: 0 }]);
 });
 
 test('acceptance 4: Destroy self in a Collision event removes the instance on contact', async ({
-  page,
   app,
+  objectEditor,
   play,
 }) => {
-  const editor = new ObjectEditorScreen(page, app);
   const events = [{ kind: 'create', actions: [buildAction('setMotion', { speed: 4 })] }];
   const objects = [
     buildObject({ id: 'ball', spriteId: 'picture', events }),
@@ -84,8 +80,8 @@ test('acceptance 4: Destroy self in a Collision event removes the instance on co
 
   await app.tapButton('New event');
   await app.tapButton('Collision');
-  await editor.closeSheet('wall');
-  await editor.getTab('Main actions').tap();
+  await objectEditor.closeSheet('wall');
+  await objectEditor.getTab('Main actions').tap();
   await app.tapButton('Add Destroy self');
   await play.startPausedGame();
 

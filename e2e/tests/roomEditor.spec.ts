@@ -7,7 +7,6 @@ import {
 } from '@spritefold/core/test';
 
 import { expect, test as baseTest } from '../support/fixtures';
-import { RoomEditorScreen } from '../support/RoomEditorScreen';
 
 // The room is smaller than the canvas, so the editor centres it, and the slime with it.
 const slime = buildInstance({ objectId: 'slime', x: 128, y: 128 });
@@ -19,11 +18,11 @@ const project = buildProject({
   rooms: [buildRoom({ width: 288, height: 288, instances: [slime] })],
 });
 
-const test = baseTest.extend<{ editor: RoomEditorScreen }>({
-  editor: async ({ app, page }, use) => {
+const test = baseTest.extend({
+  roomEditor: async ({ app, roomEditor }, use) => {
     await app.launchProject(project);
     await app.openResource('room', 'room1');
-    await use(new RoomEditorScreen(page));
+    await use(roomEditor);
   },
 });
 
@@ -31,19 +30,19 @@ function pollInstances(app) {
   return expect.poll(async () => (await app.readStoredProject()).rooms[0].instances);
 }
 
-test('a tap places the chosen object on the grid', async ({ app, editor }) => {
-  await editor.tapCanvas(-60, 70);
+test('a tap places the chosen object on the grid', async ({ app, roomEditor }) => {
+  await roomEditor.tapCanvas(-60, 70);
 
   await pollInstances(app).toMatchObject([slime, { x: 64, y: 192 }]);
 });
 
 test('a drag that pauses moves the instance and deletes nothing', async ({
   app,
-  editor,
+  roomEditor,
   touch,
 }) => {
-  await touch.pressFinger(await editor.getCanvasPoint());
-  await touch.moveFinger(await editor.getCanvasPoint(64, 0));
+  await touch.pressFinger(await roomEditor.getCanvasPoint());
+  await touch.moveFinger(await roomEditor.getCanvasPoint(64, 0));
 
   await touch.holdFingers();
   await touch.releaseFinger();
@@ -51,16 +50,16 @@ test('a drag that pauses moves the instance and deletes nothing', async ({
   await pollInstances(app).toEqual([{ ...slime, x: 192 }]);
 });
 
-test('a long press removes the instance', async ({ app, editor, touch }) => {
-  await touch.performLongPress(await editor.getCanvasPoint());
+test('a long press removes the instance', async ({ app, roomEditor, touch }) => {
+  await touch.performLongPress(await roomEditor.getCanvasPoint());
 
   await pollInstances(app).toEqual([]);
 });
 
-test('a pinch that starts on an instance only zooms', async ({ app, editor, touch }) => {
-  await touch.pressFinger(await editor.getCanvasPoint(), 0);
-  await touch.pressFinger(await editor.getCanvasPoint(0, 60), 1);
-  await touch.moveFinger(await editor.getCanvasPoint(0, -60), 0);
+test('a pinch that starts on an instance only zooms', async ({ app, roomEditor, touch }) => {
+  await touch.pressFinger(await roomEditor.getCanvasPoint(), 0);
+  await touch.pressFinger(await roomEditor.getCanvasPoint(0, 60), 1);
+  await touch.moveFinger(await roomEditor.getCanvasPoint(0, -60), 0);
   await touch.releaseFinger(1);
   await touch.releaseFinger(0);
 
@@ -68,29 +67,33 @@ test('a pinch that starts on an instance only zooms', async ({ app, editor, touc
   await expect(app.getButton('Undo')).toBeDisabled();
 });
 
-test('a cancelled drag moves nothing, and the next tap works', async ({ app, editor, touch }) => {
-  await touch.pressFinger(await editor.getCanvasPoint());
-  await touch.moveFinger(await editor.getCanvasPoint(64, 0));
+test('a cancelled drag moves nothing, and the next tap works', async ({
+  app,
+  roomEditor,
+  touch,
+}) => {
+  await touch.pressFinger(await roomEditor.getCanvasPoint());
+  await touch.moveFinger(await roomEditor.getCanvasPoint(64, 0));
 
   await touch.cancelTouches();
-  await editor.tapCanvas(-64, 0);
+  await roomEditor.tapCanvas(-64, 0);
 
   await pollInstances(app).toMatchObject([slime, { x: 64, y: 128 }]);
 });
 
-test('Paint lays a row along a drag', async ({ app, editor, touch }) => {
+test('Paint lays a row along a drag', async ({ app, roomEditor, touch }) => {
   await app.chooseOption('Paint');
 
   await touch.dragFinger(
-    await editor.getCanvasPoint(-128, 128),
-    await editor.getCanvasPoint(128, 128),
+    await roomEditor.getCanvasPoint(-128, 128),
+    await roomEditor.getCanvasPoint(128, 128),
   );
 
   await pollInstances(app).toHaveLength(10);
 });
 
-test('a selected instance gets its own variable value', async ({ app, editor }) => {
-  await editor.tapCanvas();
+test('a selected instance gets its own variable value', async ({ app, roomEditor }) => {
+  await roomEditor.tapCanvas();
   await app.tapButton('Edit selection');
 
   await app.getField('Starting value of hp').fill('5');
@@ -98,8 +101,8 @@ test('a selected instance gets its own variable value', async ({ app, editor }) 
   await pollInstances(app).toMatchObject([{ variables: [{ name: 'hp', initialValue: 5 }] }]);
 });
 
-test('a room size past the limit is refused beside the field', async ({ app, editor }) => {
-  await editor.getCanvas().waitFor();
+test('a room size past the limit is refused beside the field', async ({ app, roomEditor }) => {
+  await roomEditor.getCanvas().waitFor();
   await app.tapButton('Room settings');
 
   await app.getField('Width').fill('8193');
