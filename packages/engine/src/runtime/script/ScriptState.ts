@@ -33,6 +33,8 @@ export class ScriptState {
   /** Supplies the seeds of `randomize`, which must not depend on `random_set_seed`. */
   readonly seedSource: RandomSource;
   readonly watchdog: Watchdog;
+  /** The argument of `ini_open`, until `ini_close`. */
+  iniFileName = '';
   /** By handle. Set by `linkProgram`, as is `getSourceMap`. */
   scripts: readonly ScriptFunction[] = [];
   getSourceMap?: () => SourceMap;

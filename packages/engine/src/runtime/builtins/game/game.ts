@@ -1,23 +1,5 @@
-import type { Game } from '../../Game';
-import type { Instance } from '../../instances/Instance';
-import { createLimitError, MAX_SAVED_STRING_LENGTH, MAX_SAVED_VALUE_COUNT } from '../../limits';
-import { createTypeError, type ScriptValue } from '../../script/values';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
 import { declareGameNumber, TEXT } from './parameters';
-
-const NAME = { name: 'name', type: 'string' } as const;
-
-function saveValue({ host }: Game, _self: Instance, name: string, value: ScriptValue): void {
-  if (Array.isArray(value)) throw createTypeError(value, 'number');
-  if (Math.max(name.length, String(value).length) > MAX_SAVED_STRING_LENGTH) {
-    throw createLimitError('stringTooLong', MAX_SAVED_STRING_LENGTH);
-  }
-  const savedValue = host.savedValues.get(name);
-  if (savedValue === undefined && host.savedValues.size >= MAX_SAVED_VALUE_COUNT) {
-    throw createLimitError('tooManySavedValues', MAX_SAVED_VALUE_COUNT);
-  }
-  if (value !== savedValue) host.savedValues.set(name, value);
-}
 
 export const GAME_BUILTINS: readonly Builtin[] = [
   defineVariable({
@@ -129,21 +111,5 @@ export const GAME_BUILTINS: readonly Builtin[] = [
     },
     description: 'Adds a line to the debug log, which you can read when you pause a play test.',
     example: 'show_debug_message("x is " + string(x));',
-  }),
-  defineFunction({
-    name: 'save_value',
-    parameters: [NAME, { name: 'value', type: 'any' }],
-    returns: 'void',
-    call: saveValue,
-    description: 'Keeps a number or text under a name, also after the game is closed.',
-    example: 'save_value("best", max(score, load_value("best", 0)));',
-  }),
-  defineFunction({
-    name: 'load_value',
-    parameters: [NAME, { name: 'default', type: 'any', isOptional: true }],
-    returns: 'any',
-    call: (game, _self, name, defaultValue) => game.host.savedValues.get(name) ?? defaultValue ?? 0,
-    description: 'Returns what save_value kept under a name, or else the default, or else 0.',
-    example: 'level = load_value("level", 1); // 1',
   }),
 ];

@@ -11,6 +11,7 @@ import { MOTION_FUNCTIONS } from './motion';
 import { MOTION_VARIABLES } from './motionVariables';
 import { OBJECT_BUILTINS } from './objects';
 import { ROOM_BUILTINS } from './rooms';
+import { SAVED_VALUE_BUILTINS } from './savedValues';
 import { SOUND_BUILTINS } from './sounds';
 import { SPRITE_BUILTINS } from './sprites';
 import { STEERING_BUILTINS } from './steering';
@@ -24,6 +25,7 @@ export const GAME_FAMILIES: readonly BuiltinFamily[] = [
   { title: 'Touch', builtins: TOUCH_BUILTINS },
   { title: 'Keys', builtins: KEY_BUILTINS },
   { title: 'Game', builtins: GAME_BUILTINS },
+  { title: 'Saved values', builtins: SAVED_VALUE_BUILTINS },
   { title: 'Alarms and events', builtins: EVENT_BUILTINS },
   { title: 'Sprites', builtins: SPRITE_BUILTINS },
   { title: 'Sound', builtins: SOUND_BUILTINS },
