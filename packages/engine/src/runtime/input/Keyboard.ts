@@ -4,6 +4,8 @@ import type { KeyInputEvent } from '../TickInput';
 
 export const NO_KEY = 0;
 export const ANY_KEY = 1;
+export const FIRST_NUMPAD_KEY = 96;
+export const FIRST_FUNCTION_KEY = 112;
 
 /** The keys of the pad and of a real keyboard, as one tick sees them. */
 export class Keyboard {

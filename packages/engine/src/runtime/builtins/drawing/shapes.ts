@@ -55,6 +55,17 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     example: 'draw_roundrect(10, 10, 110, 40, false);',
   }),
   defineFunction({
+    name: 'draw_roundrect_ext',
+    parameters: [...CORNERS, ...declareNumbers('xradius', 'yradius'), OUTLINE],
+    returns: 'void',
+    call({ painter }, _self, x1, y1, x2, y2, radiusX, radiusY, isOutline) {
+      const radius = Math.max(0, Math.min(radiusX, radiusY));
+      drawRectangle(painter, { x1, y1, x2, y2 }, isOutline, painter.color, radius);
+    },
+    description: 'Draws a rectangle whose corners are rounded by the smaller radius.',
+    example: 'draw_roundrect_ext(10, 10, 110, 40, 12, 12, false);',
+  }),
+  defineFunction({
     name: 'draw_roundrect_color',
     parameters: [...CORNERS, ...TWO_COLORS, OUTLINE],
     returns: 'void',

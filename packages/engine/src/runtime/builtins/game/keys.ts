@@ -1,4 +1,4 @@
-import { ANY_KEY, NO_KEY } from '../../input/Keyboard';
+import { ANY_KEY, FIRST_FUNCTION_KEY, FIRST_NUMPAD_KEY, NO_KEY } from '../../input/Keyboard';
 import {
   type Builtin,
   defineAlias,
@@ -8,7 +8,9 @@ import {
 } from '../definition';
 import { declareGameNumber } from './parameters';
 
-const KEY_CONSTANTS: [name: string, value: number, description: string][] = [
+type KeyConstant = [name: string, value: number, description: string];
+
+const KEY_CONSTANTS: KeyConstant[] = [
   ['vk_left', 37, 'The left arrow key.'],
   ['vk_right', 39, 'The right arrow key.'],
   ['vk_up', 38, 'The up arrow key.'],
@@ -27,6 +29,16 @@ const KEY_CONSTANTS: [name: string, value: number, description: string][] = [
   ['vk_home', 36, 'The Home key.'],
   ['vk_insert', 45, 'The Insert key.'],
   ['vk_delete', 46, 'The Delete key.'],
+  ...Array.from({ length: 10 }, (_, digit): KeyConstant => [
+    `vk_numpad${digit}`,
+    FIRST_NUMPAD_KEY + digit,
+    `The ${digit} of the number pad.`,
+  ]),
+  ...Array.from({ length: 12 }, (_, index): KeyConstant => [
+    `vk_f${index + 1}`,
+    FIRST_FUNCTION_KEY + index,
+    `The F${index + 1} key.`,
+  ]),
   ['vk_anykey', ANY_KEY, 'Stands for any key.'],
   ['vk_nokey', NO_KEY, 'Stands for no key at all.'],
 ];

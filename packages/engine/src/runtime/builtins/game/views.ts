@@ -38,6 +38,17 @@ function defineScreenSizeGetters(dimension: 'width' | 'height'): Builtin[] {
   ];
 }
 
+/** Classic code also assigns these to size its window, which the phone decides here. */
+function definePortSize(name: string, dimension: 'width' | 'height'): Builtin {
+  return defineVariable({
+    name,
+    ...declareViewNumber(dimension),
+    set: () => undefined,
+    description: `The ${dimension} of the screen in a Draw HUD event. Setting it changes nothing, because a game always fits the screen.`,
+    example: `middle = ${name} / 2;`,
+  });
+}
+
 export const VIEW_BUILTINS: readonly Builtin[] = [
   defineVariable({
     name: 'view_xview',
@@ -66,6 +77,8 @@ export const VIEW_BUILTINS: readonly Builtin[] = [
     description: 'The height of the part of the room that is on the screen.',
     example: 'bottom = view_yview + view_hview;',
   }),
+  definePortSize('view_wport', 'width'),
+  definePortSize('view_hport', 'height'),
   defineVariable({
     name: 'view_object',
     ...declareViewNumber('followHandle'),

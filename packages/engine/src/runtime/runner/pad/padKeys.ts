@@ -1,3 +1,4 @@
+import { FIRST_FUNCTION_KEY, FIRST_NUMPAD_KEY } from '../../input/Keyboard';
 import type { ScreenPoint } from '../screen';
 
 export interface PadKey {
@@ -17,7 +18,7 @@ export interface PadKeys {
 
 export const ENTER_KEY_CODE = 13;
 
-const KEY_LABELS = new Map([
+const KEY_LABELS = new Map<number, string>([
   [8, 'Back'],
   [9, 'Tab'],
   [ENTER_KEY_CODE, 'Enter'],
@@ -26,6 +27,11 @@ const KEY_LABELS = new Map([
   [18, 'Alt'],
   [27, 'Esc'],
   [32, 'Space'],
+  ...Array.from({ length: 10 }, (_, digit) => [FIRST_NUMPAD_KEY + digit, `N${digit}`] as const),
+  ...Array.from(
+    { length: 12 },
+    (_, index) => [FIRST_FUNCTION_KEY + index, `F${index + 1}`] as const,
+  ),
 ]);
 
 function createDirectionKeys(
