@@ -1,5 +1,6 @@
 import type { BuiltinFamily } from '../definition';
 import { IMAGE_BUILTINS } from './images';
+import { PARTICLE_BUILTINS } from './particles';
 import { PRIMITIVE_BUILTINS } from './primitives';
 import { DRAW_SETTING_BUILTINS } from './settings';
 import { SHAPE_BUILTINS } from './shapes';
@@ -11,6 +12,7 @@ export const DRAWING_FAMILIES: readonly BuiltinFamily[] = [
     builtins: [
       ...IMAGE_BUILTINS,
       ...DRAW_SETTING_BUILTINS,
+      ...PARTICLE_BUILTINS,
       ...SHAPE_BUILTINS,
       ...PRIMITIVE_BUILTINS,
     ],

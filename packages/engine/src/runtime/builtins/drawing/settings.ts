@@ -1,7 +1,7 @@
 import { toAlpha, toColor } from '../../drawing/paints';
 import { BlendMode } from '../../drawList';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
-import { ALPHA, COLOR, POINT } from '../game/parameters';
+import { ALPHA, COLOR } from '../game/parameters';
 import { requireOption } from './requireOption';
 
 const BLEND_MODES = [
@@ -71,22 +71,4 @@ export const DRAW_SETTING_BUILTINS: readonly Builtin[] = [
     example: 'draw_set_blend_mode(bm_add);\ndraw_self();\ndraw_set_blend_mode(bm_normal);',
   }),
   ...BLEND_MODES.map(defineConstant),
-  defineFunction({
-    name: 'burst_particles',
-    parameters: [...POINT, COLOR, ...declareNumbers('count', 'speed')],
-    returns: 'void',
-    call({ room }, self, x, y, color, count, speed) {
-      const origin = self.type.definition.isHud ? room.view : { x: 0, y: 0 };
-      room.particles.addBurst({
-        x: origin.x + x,
-        y: origin.y + y,
-        z: self.z,
-        color: toColor(color),
-        count,
-        speed: speed * room.ticksPerSecond,
-      });
-    },
-    description: 'Sends small squares flying out from a point. It works in any event.',
-    example: 'burst_particles(x, y, c_yellow, 20, 4);',
-  }),
 ];
