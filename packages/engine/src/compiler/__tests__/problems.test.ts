@@ -30,6 +30,14 @@ describe('compile problems', () => {
     expect(findCodeProblem(code, { sprites: [buildSprite({ id: 'hero' })] }).message).toBe(message);
   });
 
+  it.each([
+    ['file_exists("a");', 'save_value'],
+    ['mp_grid_create();', 'chase_object'],
+    ['window_set_fullscreen(true);', 'remove this call'],
+  ])('says what to do instead of %s', (code, expectedAdvice) => {
+    expect(findCodeProblem(code).message).toContain(expectedAdvice);
+  });
+
   it('locates a problem in a nested Code action', () => {
     const action = buildAction('runCode', { code: 'x = 1;\ny = * 2;' });
 

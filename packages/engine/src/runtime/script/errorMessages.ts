@@ -1,25 +1,13 @@
 import type { ProblemCode, ProblemDetails } from '@spritefold/script';
 
 import type { ErrorSite, GameError, GameErrorCode } from './GameError';
+import { appendHint } from './missingFeatureHints';
 
 const TYPE_NAMES: Record<string, string> = {
   number: 'a number',
   string: 'text',
   array: 'an array',
 };
-
-/** Advice about the functions that pasted GML often uses and that this language lacks. */
-const MISSING_FUNCTION_HINTS: [pattern: RegExp, hint: string][] = [
-  [/^is_undefined$/, 'A missing map value is 0 here, so use ds_map_exists.'],
-  [/^(ini|file)_/, 'Games have no files. Use save_value and load_value.'],
-  [/^(surface|shader|vertex|buffer)_/, 'Surfaces, shaders and buffers are not available.'],
-];
-
-function describeUnknownFunction({ name = '' }: ProblemDetails): string {
-  const message = `There is no function or script named “${name}”.`;
-  const [, hint] = MISSING_FUNCTION_HINTS.find(([pattern]) => pattern.test(name)) ?? [];
-  return hint ? `${message} ${hint}` : message;
-}
 
 function formatCount(count = 0): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -47,7 +35,8 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
   nestingTooDeep: ({ limit }) =>
     `This code is nested more than ${limit} levels deep. Split it into smaller parts.`,
 
-  unknownFunction: describeUnknownFunction,
+  unknownFunction: ({ name }) =>
+    appendHint(`There is no function or script named “${name}”.`, name),
   unknownResource: ({ name, expected }) => `There is no ${expected} named “${name}”.`,
   unknownMember: ({ name, expected }) => `“${expected}” has nothing named “${name}”.`,
   missingMember: ({ name }) => `“${name}” needs a dot and a name after it, as in ${name}.coins.`,
