@@ -4,17 +4,26 @@ import { getErrorMessage } from '@spritefold/engine';
 import { getSourceLine, parseProgram } from '@spritefold/script';
 import type { Command } from 'commander';
 
-import { EXIT_STATUS_CODE_ERROR } from './exitStatus';
+import { EXIT_STATUS_BAD_INPUT, EXIT_STATUS_CODE_ERROR } from './exitStatus';
+
+/** Prints the file's first syntax error, or why it cannot be read. Returns the exit status. */
+async function parseFile(path: string): Promise<number> {
+  const bytes = await readFile(path).catch((error: Error) =>
+    console.error(`${path}: ${error.message}`),
+  );
+  if (!bytes) return EXIT_STATUS_BAD_INPUT;
+  const source = new TextDecoder().decode(bytes);
+  const { problem } = parseProgram(source);
+  if (!problem) return 0;
+  const { line } = getSourceLine(source, problem);
+  console.log(`${path}:${line}: ${getErrorMessage(problem.code, problem.details)}`);
+  return EXIT_STATUS_CODE_ERROR;
+}
 
 async function parseFiles(paths: string[]): Promise<void> {
-  for (const path of paths) {
-    const source = new TextDecoder().decode(await readFile(path));
-    const { problem } = parseProgram(source);
-    if (!problem) continue;
-    const { line } = getSourceLine(source, problem);
-    console.log(`${path}:${line}: ${getErrorMessage(problem.code, problem.details)}`);
-    process.exitCode = EXIT_STATUS_CODE_ERROR;
-  }
+  let exitStatus = 0;
+  for (const path of paths) exitStatus = Math.max(exitStatus, await parseFile(path));
+  process.exitCode = exitStatus;
 }
 
 export function addParseCommand(program: Command): void {

@@ -120,4 +120,14 @@ describe('game parse', () => {
     expect(stdout).toMatch(/^invalid\.gml:2: .+\n$/);
     expect(status).toBe(1);
   });
+
+  it('names an unreadable file, still checks the others, and exits 2', () => {
+    writeFile('invalid.gml', 'x = ;');
+
+    expect(runGameCommand('parse missing.gml invalid.gml')).toMatchObject({
+      status: 2,
+      stderr: expect.stringMatching(/^missing\.gml: /),
+      stdout: expect.stringMatching(/^invalid\.gml:1: /),
+    });
+  });
 });
