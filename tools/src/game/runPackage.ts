@@ -15,6 +15,9 @@ import { createCompileFailureReport, createRunReport, type RunReport } from './r
 /** Fixed, so that every run of a project gives the same result. */
 const RANDOM_SEED = 1;
 
+/** An endless loop around `show_debug_message` would otherwise exhaust the memory. */
+const MAX_DEBUG_CHARACTER_COUNT = 10_000_000;
+
 const SILENT_AUDIO: GameHost['audio'] = { playSound() {}, stopSound() {}, setSoundVolume() {} };
 
 export interface RunOptions {
@@ -36,6 +39,15 @@ function createPackageDataLoader(
     const file = mediaFiles.get(fileUri);
     if (!file) throw new Error(`fileUri ${fileUri} is not in the package`);
     return Skia.Data.fromBytes(await readAllBytes(file));
+  };
+}
+
+function createDebugLogger(debugMessages: string[]): GameHost['logDebugMessage'] {
+  let characterCount = 0;
+  return (message) => {
+    // The line break counts too, so that empty lines are also bounded.
+    characterCount += message.length + 1;
+    if (characterCount <= MAX_DEBUG_CHARACTER_COUNT) debugMessages.push(message);
   };
 }
 
@@ -83,7 +95,7 @@ export async function runPackage(
       savedValues: new Map(),
       measureText: textPainter.measureText,
       getTextureSize: (textureIndex) => getTextureSize(textures[textureIndex]),
-      logDebugMessage: (message) => debugMessages.push(message),
+      logDebugMessage: createDebugLogger(debugMessages),
     };
     const game = new Game(definition, host, (linkedGame) => linkProgram(source, linkedGame));
     game.start();
