@@ -16,6 +16,7 @@ import { CodePanel } from './CodePanel';
 import type { ActionProblem, FormState } from './formState';
 import { ParameterGroup } from './ParameterGroup';
 import { groupParameters } from './parameterGroups';
+import { Room3dHint } from './Room3dHint';
 import { ScoreboardHint } from './ScoreboardHint';
 
 export interface ActionFieldsProps {
@@ -36,7 +37,6 @@ export function ActionFields({
   const applyEdit = useApplyEdit();
   const code = useProject((project) => generateActionsText(project, [action]));
   const missingPrompt = useProject((project) => findMissingValue(project, action)?.prompt);
-  const has3dRoom = useProject((project) => project.rooms.some((room) => room.is3d));
   const definition = getActionDefinition(action.type);
   const scope = getActionScope(objectId, event, action.id);
 
@@ -53,9 +53,7 @@ export function ActionFields({
 
   return (
     <>
-      {definition.requires3d && !has3dRoom && (
-        <Banner tone="warning" message="This needs a 3D room. Turn on 3D in a room’s settings." />
-      )}
+      {definition.requires3d && <Room3dHint />}
       <ScoreboardHint actionType={action.type} />
       {groupParameters(definition.parameters).map((parameters) => (
         <ParameterGroup key={parameters[0].name} parameters={parameters} form={form} />

@@ -35,7 +35,7 @@ export function EventOptionsSheet({
       <ResourcePickerSheet
         {...sheetProps}
         title={`${label} with`}
-        subtitle="Choose the other object. Its children count too."
+        subtitle="Choose the object that it runs into."
         type="objects"
         selectedId={trigger.param}
         footer={

@@ -22,11 +22,10 @@ interface ObjectTrayProps {
   objects: readonly GameObject[];
   selectedId: string | undefined;
   onSelect: (objectId: string) => void;
-  onOpen: (objectId: string) => void;
   onAdd: () => void;
 }
 
-export function ObjectTray({ objects, selectedId, onSelect, onOpen, onAdd }: ObjectTrayProps) {
+export function ObjectTray({ objects, selectedId, onSelect, onAdd }: ObjectTrayProps) {
   const styles = useStyles();
   const [initialIndex] = useState(() => objects.findIndex(({ id }) => id === selectedId));
   return (
@@ -53,7 +52,6 @@ export function ObjectTray({ objects, selectedId, onSelect, onOpen, onAdd }: Obj
             label={item.name}
             aria-checked={item.id === selectedId}
             onPress={() => onSelect(item.id)}
-            onLongPress={() => onOpen(item.id)}
             style={styles.item}
           >
             <View style={[styles.tile, item.id === selectedId && styles.selectedTile]}>

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import type { RoomSession } from '../../editing/room/RoomSession';
 import type { RoomToolName } from '../../editing/room/tools';
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
-import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { useProject } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
 import { useAddResource } from '../resources';
 import { AppText, Button, SegmentedControl, type SegmentOption } from '../shared';
 import { ObjectTray } from './ObjectTray';
+import { ToolHint } from './ToolHint';
 
 const TOOL_OPTIONS: SegmentOption<RoomToolName>[] = [
   { value: 'place', label: 'Place', icon: 'cursor-move' },
@@ -28,7 +28,6 @@ export function ToolPanel({ session }: ToolPanelProps) {
   const objects = useProject((project) => project.objects);
   const toolName = useStore(session.store, (state) => state.toolName);
   const objectId = useStore(session.store, (state) => state.objectId);
-  const { openResource } = useEditorNavigation();
   const { adderElement, startAdding } = useAddResource((id) => session.chooseObject(id));
 
   return (
@@ -49,14 +48,14 @@ export function ToolPanel({ session }: ToolPanelProps) {
               value={toolName}
               onChange={(name) => session.chooseTool(name)}
             />
+            {objectId !== undefined && <ToolHint toolName={toolName} objectId={objectId} />}
           </View>
           <ObjectTray
-            // A new tray starts scrolled to the selected object, which a new object is.
+            // Remounts for a new object, which scrolls it into view.
             key={objects.length}
             objects={objects}
             selectedId={objectId}
             onSelect={(id) => session.chooseObject(id)}
-            onOpen={(id) => openResource('objects', id)}
             onAdd={() => startAdding('objects')}
           />
         </>
