@@ -65,6 +65,13 @@ export class TouchScreen {
     await this.releaseFinger();
   }
 
+  /** Sends both taps without waiting for the app, as a finger does. */
+  async performDoubleTap(target) {
+    const point = await getPoint(target);
+    const types = ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'];
+    await Promise.all(types.map((type) => this.dispatchTouch(type, [point])));
+  }
+
   async performLongPress(target) {
     await this.pressFinger(target);
     await this.holdFingers();

@@ -9,6 +9,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useApplyEdit, useProject } from '../../stores/useProject';
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { EventPicker } from '../eventPicker';
@@ -35,6 +36,7 @@ export function EventToolbar({ object, entry, commands, onSelectEvent }: EventTo
   const applyEdit = useApplyEdit();
   const applyUndoableEdit = useUndoableEdit();
   const { copiedActions, copyActions } = useActionClipboard();
+  const pasteActions = useSingleTap(() => commands.pasteActions(copiedActions));
   const [openSheet, setOpenSheet] = useState<'menu' | 'code' | 'picker'>();
   const isEmpty = event.actions.length === 0;
   const closeSheet = () => setOpenSheet(undefined);
@@ -69,7 +71,7 @@ export function EventToolbar({ object, entry, commands, onSelectEvent }: EventTo
           icon="content-paste"
           label="Paste"
           color="textSecondary"
-          onPress={() => commands.pasteActions(copiedActions)}
+          onPress={pasteActions}
         />
       )}
       <IconButton

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PixelSession } from '../../editing/pixels/PixelSession';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
@@ -21,6 +22,7 @@ export function FrameBar({ session }: FrameBarProps) {
   const applyEdit = useApplyEdit();
   const frames = useResource('sprites', document.spriteId)?.frames ?? NO_FRAMES;
   const { frameIndex, frameStatus, isFitted } = useStore(session.store);
+  const handleDuplicatePress = useSingleTap(() => document.saveStrokes(duplicateFrame));
   const isBlankFrame = frameIndex >= frames.length;
 
   function openBlankFrame(): void {
@@ -55,7 +57,7 @@ export function FrameBar({ session }: FrameBarProps) {
         icon="content-copy"
         label="Duplicate frame"
         isDisabled={isBlankFrame}
-        onPress={() => document.saveStrokes(duplicateFrame)}
+        onPress={handleDuplicatePress}
       />
       <IconButton
         icon={isFitted ? 'magnify-plus-outline' : 'fit-to-screen-outline'}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { clampNumber, getCenter } from '../../editing/geometry';
 import type { RoomSession } from '../../editing/room/RoomSession';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { FloatingCard } from '../canvas';
@@ -37,6 +38,7 @@ export function SelectionBar({ session, onOpenDetails }: SelectionBarProps) {
   const area = useStore(session.store, (state) => state.selectionArea);
   const instance = selection.at(0);
   const object = useResource('objects', instance?.objectId);
+  const duplicateSelection = useSingleTap(() => session.duplicateSelection());
   if (!area || !instance) return null;
 
   return (
@@ -47,11 +49,7 @@ export function SelectionBar({ session, onOpenDetails }: SelectionBarProps) {
           : `${object?.name} ${instance.x},\u00A0${instance.y}`}
       </AppText>
       <IconButton icon="pencil-outline" label="Edit selection" onPress={onOpenDetails} />
-      <IconButton
-        icon="content-copy"
-        label="Duplicate selection"
-        onPress={() => session.duplicateSelection()}
-      />
+      <IconButton icon="content-copy" label="Duplicate selection" onPress={duplicateSelection} />
       <IconButton
         icon="trash-can-outline"
         label="Delete selection"

@@ -56,7 +56,8 @@ export function ModalLayer({ isOpen, progress, onClose, children }: ModalLayerPr
           aria-hidden
           tabIndex={-1}
           disabled={!isOpen}
-          onPress={() => onClose()}
+          // The second tap of a double tap arrives while the layer is opening.
+          onPress={() => progress.get() === 1 && onClose()}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
