@@ -1,4 +1,4 @@
-import { flattenActions, type GameEvent, type GameObject } from '@spritefold/core';
+import { findAction, flattenActions, type GameEvent, type GameObject } from '@spritefold/core';
 
 import { showDialog } from '../../stores/feedbackStore';
 import { useApplyEdit } from '../../stores/useProject';
@@ -7,7 +7,7 @@ import { ActionForm } from '../actionForm';
 import { EventPicker } from '../eventPicker';
 import { ActionMenu } from './ActionMenu';
 import type { ActionProblems } from './actionProblems';
-import { findAction, setOtherwiseBranch } from './objectEdits';
+import { setOtherwiseBranch } from './objectEdits';
 import type { ActionCommands, ActionSelection } from './useActionCommands';
 
 function confirmOtherwiseRemoval(actionCount: number): Promise<boolean> {

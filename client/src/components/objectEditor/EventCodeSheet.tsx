@@ -1,6 +1,7 @@
 import {
   convertActionsToCode,
   describeEvent,
+  findAction,
   type GameEvent,
   generateActionsText,
 } from '@spritefold/core';
@@ -10,7 +11,7 @@ import { useProject, useProjectGetter } from '../../stores/useProject';
 import { CodePanel } from '../actionForm';
 import { Button, Sheet } from '../shared';
 import type { EventEntry } from './eventEntries';
-import { findAction, replaceEventActions } from './objectEdits';
+import { replaceEventActions } from './objectEdits';
 import type { ActionCommands } from './useActionCommands';
 import { useUndoableEdit } from './useUndoableEdit';
 

@@ -6,7 +6,9 @@ import {
   createAction,
   createInitialActions,
   type EventTrigger,
+  findAction,
   findActionPosition,
+  findEvent,
   findResource,
   flattenActions,
   type GameEvent,
@@ -26,23 +28,16 @@ import type { BranchReference } from '../actionList';
 
 // Each edit here combines several of core's, so that they are one undo step.
 
-export function findAction(
-  actions: readonly Action[],
-  actionId: string | undefined,
-): Action | undefined {
-  return flattenActions(actions).find(({ id }) => id === actionId);
-}
-
 function listEvents(project: Project, objectId: string): GameEvent[] {
   return findResource(project, 'objects', objectId)?.events ?? [];
 }
 
-function findEvent(
+function findObjectEvent(
   project: Project,
   objectId: string,
   trigger: EventTrigger,
 ): GameEvent | undefined {
-  return listEvents(project, objectId).find((event) => getEventKey(event) === getEventKey(trigger));
+  return findEvent(listEvents(project, objectId), getEventKey(trigger));
 }
 
 function inheritsEvent(project: Project, objectId: string, trigger: EventTrigger): boolean {
@@ -69,7 +64,7 @@ export function getDefaultTrigger(type: string): EventTrigger {
 
 /** Adds the event unless the object has it. One that it inherits keeps the parent's behaviour. */
 export function ensureEvent(project: Project, objectId: string, trigger: EventTrigger): Project {
-  if (findEvent(project, objectId, trigger)) return project;
+  if (findObjectEvent(project, objectId, trigger)) return project;
   const actions = inheritsEvent(project, objectId, trigger)
     ? [createAction('callParentEvent')]
     : createInitialActions(trigger.kind);
@@ -88,7 +83,7 @@ function resolvePosition(
 ): ActionPosition {
   const eventKey = getEventKey(trigger);
   if (index !== undefined) return { eventKey, parent, index };
-  const actions = findEvent(project, objectId, trigger)?.actions ?? [];
+  const actions = findObjectEvent(project, objectId, trigger)?.actions ?? [];
   return { eventKey, ...getEndPosition(actions, parent) };
 }
 
@@ -101,7 +96,7 @@ export function insertActions(
 ): Project {
   const { trigger } = destination;
   // A new Draw event would otherwise start with a second Draw self.
-  if (actions[0].type === 'drawSelf' && !findEvent(project, objectId, trigger))
+  if (actions[0].type === 'drawSelf' && !findObjectEvent(project, objectId, trigger))
     return addEvent(project, objectId, trigger, [...actions]);
 
   let result = ensureEvent(project, objectId, trigger);

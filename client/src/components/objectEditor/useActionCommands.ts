@@ -3,6 +3,7 @@ import {
   createAction,
   describeEvent,
   type EventTrigger,
+  findAction,
   type GameEvent,
   getActionDefinition,
   getEventKey,
@@ -14,13 +15,7 @@ import { showToast } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import type { ListPosition } from '../actionDrag';
 import type { BranchReference, ListCommands } from '../actionList';
-import {
-  cloneForPasting,
-  findAction,
-  getDefaultTrigger,
-  insertActions,
-  relocateAction,
-} from './objectEdits';
+import { cloneForPasting, getDefaultTrigger, insertActions, relocateAction } from './objectEdits';
 
 export type ActionSheetKind = 'form' | 'menu' | 'eventPicker';
 
