@@ -54,13 +54,6 @@ export class PlayScreen {
     return Number((await this.getTickHeading().textContent()).match(/\d+/)[0]);
   }
 
-  async readInstanceCount() {
-    const statistics = await this.getDebugger()
-      .getByText(/ fps · /)
-      .textContent();
-    return Number(statistics.match(/(\d+) instance/)[1]);
-  }
-
   /** Returns the game's pixels as `{ width, height, data, getPixel }`. */
   captureFrame() {
     return captureFrame(this.page);
