@@ -1,6 +1,5 @@
 import { buildGameProject } from '../support/buildGameProject';
 import { expect, test } from '../support/fixtures';
-import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
 
 test('a double tap on Create makes one project', async ({ app, touch }) => {
   await app.launchApp();
@@ -21,13 +20,12 @@ test('a double tap on Add room adds one room', async ({ app, touch }) => {
   expect((await app.readStoredProject()).rooms).toHaveLength(2);
 });
 
-test('a double tap in the palette adds one action', async ({ app, page, touch }) => {
-  const editor = new ObjectEditorScreen(page, app);
-  await editor.launchObject([{ kind: 'create', actions: [] }]);
+test('a double tap in the palette adds one action', async ({ app, objectEditor, touch }) => {
+  await objectEditor.launchObject([{ kind: 'create', actions: [] }]);
   await app.selectTab('Main actions');
 
   await touch.performDoubleTap(app.getButton('Add Destroy self'));
 
   await expect(app.getButton('Undo')).toBeEnabled();
-  expect(await editor.readActions()).toHaveLength(1);
+  expect(await objectEditor.readActions()).toHaveLength(1);
 });

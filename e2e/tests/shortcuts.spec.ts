@@ -2,7 +2,6 @@ import { buildAction, buildObject, buildProject } from '@spritefold/core/test';
 
 import { buildGameProject } from '../support/buildGameProject';
 import { expect, test } from '../support/fixtures';
-import { ObjectEditorScreen } from '../support/ObjectEditorScreen';
 
 async function openRoom(app) {
   const project = buildGameProject();
@@ -32,8 +31,8 @@ test('a picker chooses the resource that its New button adds', async ({ app }) =
   await expect(app.getButton('Background: meadow')).toBeVisible();
 });
 
-test('the form of a 3D action turns on 3D mode in the only room', async ({ app, page }) => {
-  await new ObjectEditorScreen(page, app).launchObject();
+test('the form of a 3D action turns on 3D mode in the only room', async ({ app, objectEditor }) => {
+  await objectEditor.launchObject();
   await app.tapButton('Add First-person');
 
   await app.tapButton('Turn on 3D mode');
@@ -41,7 +40,7 @@ test('the form of a 3D action turns on 3D mode in the only room', async ({ app, 
   await expect.poll(async () => (await app.readStoredProject()).rooms[0].is3d).toBe(true);
 });
 
-test('an action shows the new name of a renamed variable', async ({ app, page }) => {
+test('an action shows the new name of a renamed variable', async ({ app, objectEditor }) => {
   const events = [{ kind: 'create', actions: [buildAction('setVariable', { variable: 'hp' })] }];
   const hero = buildObject({ id: 'hero', events, variables: [{ name: 'hp', initialValue: 3 }] });
   await app.launchProject(buildProject({ objects: [hero] }));
@@ -51,7 +50,7 @@ test('an action shows the new name of a renamed variable', async ({ app, page })
   await app.tapButton('Rename variable hp');
   await app.getField('Name').fill('energy');
   await app.tapButton('Rename');
-  await new ObjectEditorScreen(page, app).closeSheet();
+  await objectEditor.closeSheet();
 
   await expect(app.getButton('Set energy to 1')).toBeVisible();
 });
