@@ -30,10 +30,12 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
   useEffect(() => {
     const scheduler = new FrameScheduler(drawFrame);
     const requestFrame = () => scheduler.requestFrame();
+    // A crowded room takes too long to draw again after every image.
+    const redrawAfterLoads = (): void => void textures.waitForLoads().then(requestFrame);
     const textures = new LazyTextures(
       skia,
       createMediaDataLoader(skia, fileSystem, directory),
-      requestFrame,
+      redrawAfterLoads,
     );
     const pictures = new FramePictures({ skia, textures: textures.images, scaling });
     const list = new DrawList();
