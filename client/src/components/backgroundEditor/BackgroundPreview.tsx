@@ -17,9 +17,10 @@ function selectPreviewRoom({ rooms }: Project, backgroundId: string): Room {
 }
 
 function usePreviewScale({ width, height }: Size): number {
-  const window = useWindowDimensions();
-  const maxWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_PADDING + BORDER_WIDTH);
-  return Math.min(maxWidth / width, (window.height * MAX_WINDOW_HEIGHT_FRACTION) / height);
+  const windowSize = useWindowDimensions();
+  const maxWidth =
+    Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_PADDING + BORDER_WIDTH);
+  return Math.min(maxWidth / width, (windowSize.height * MAX_WINDOW_HEIGHT_FRACTION) / height);
 }
 
 interface BackgroundPreviewProps {

@@ -1,7 +1,7 @@
-import { type Background, updateResource } from '@spritefold/core';
+import type { Background } from '@spritefold/core';
 import { useState } from 'react';
 
-import { useApplyEdit } from '../../stores/useProject';
+import { useResourceUpdater } from '../../stores/useProject';
 import { useImageImport } from '../imageImport';
 import { UsedByRow } from '../resources';
 import { Button, FormField, FormScrollView, RowGroup, SegmentedControl } from '../shared';
@@ -23,16 +23,12 @@ interface BackgroundEditorProps {
 
 export function BackgroundEditor({ background }: BackgroundEditorProps) {
   const { id } = background;
-  const applyEdit = useApplyEdit();
+  const updateBackground = useResourceUpdater('backgrounds', id);
   const { chooseSource, importerElement } = useImageImport();
   // What a drag in progress would change.
   const [draftChanges, setDraftChanges] = useState<Partial<Background>>();
   const draftBackground = { ...background, ...draftChanges };
   const fillMode = getFillMode(background);
-
-  function updateBackground(changes: Partial<Background>, mergeKey?: string): void {
-    applyEdit((project) => updateResource(project, 'backgrounds', id, changes), mergeKey);
-  }
 
   return (
     <FormScrollView>

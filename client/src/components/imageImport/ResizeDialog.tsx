@@ -1,3 +1,4 @@
+import { VALIDATION_MESSAGES } from '@spritefold/core';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,15 +8,14 @@ import type { SizeChoice } from '../../services/images/ImageImport';
 import type { ResizeOffer } from '../../services/images/resizeOffer';
 import { formatSize } from '../../text/formatting';
 import { AsyncPicture, type ButtonProps, Card, Checkerboard, Dialog } from '../shared';
-import { IMAGE_SIZE_LIMIT_MESSAGE } from './importMessages';
 
 function describeOffer({ type, source, reducedSize, canKeepOriginal }: ResizeOffer): string {
-  const fact = `“${source.name}” is ${formatSize(source)} pixels`;
+  const sizeText = `“${source.name}” is ${formatSize(source)} pixels`;
   const proposal = `Shrink it to ${formatSize(reducedSize)}?`;
-  if (!canKeepOriginal) return `${fact}. ${IMAGE_SIZE_LIMIT_MESSAGE} ${proposal}`;
+  if (!canKeepOriginal) return `${sizeText}. ${VALIDATION_MESSAGES.imageTooLarge} ${proposal}`;
   return type === 'sprites'
-    ? `${fact}, so it won’t fit in your room. ${proposal}`
-    : `${fact}, more than a phone’s screen shows. ${proposal}`;
+    ? `${sizeText}, so it won’t fit in your room. ${proposal}`
+    : `${sizeText}, more than a phone’s screen shows. ${proposal}`;
 }
 
 function PickedPicture({ path }: { path: string }) {

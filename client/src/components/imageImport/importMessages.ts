@@ -1,8 +1,4 @@
-import {
-  describeValidationError,
-  ValidationError,
-  type ValidationErrorCode,
-} from '@spritefold/core';
+import { VALIDATION_MESSAGES } from '@spritefold/core';
 
 import type { ImageFault, Inspection } from '../../services/images/ImageInspector';
 import type { DialogRequest } from '../../stores/feedbackStore';
@@ -17,20 +13,14 @@ export const PHOTO_ACCESS_DIALOG: DialogRequest = {
   confirmLabel: 'Open settings',
 };
 
-function describeLimit(code: ValidationErrorCode): string {
-  return describeValidationError(new ValidationError(code, code));
-}
-
-export const IMAGE_SIZE_LIMIT_MESSAGE = describeLimit('imageTooLarge');
-
 const FAULT_MESSAGES: Record<ImageFault, { cause: string; advice: string }> = {
   damaged: { cause: 'is damaged', advice: 'Save or download it again, then try once more.' },
   unsupportedFormat: {
     cause: 'is damaged, or isn’t a picture that Spritefold can read',
     advice: 'PNG, JPEG, GIF, WebP and BMP pictures work.',
   },
-  fileTooLarge: { cause: 'is too large', advice: describeLimit('imageFileTooLarge') },
-  tooManyPixels: { cause: 'is too large', advice: IMAGE_SIZE_LIMIT_MESSAGE },
+  fileTooLarge: { cause: 'is too large', advice: VALIDATION_MESSAGES.imageFileTooLarge },
+  tooManyPixels: { cause: 'is too large', advice: VALIDATION_MESSAGES.imageTooLarge },
 };
 
 /** Names each rejected file with its cause, then says what to do about them. */

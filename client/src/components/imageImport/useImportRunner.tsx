@@ -1,7 +1,9 @@
 import { CancellationError, type Rectangle } from '@spritefold/core';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { usePrompt } from '../../hooks/usePrompt';
 import { useTransfer } from '../../hooks/useTransfer';
 import type { PickedFile } from '../../platform';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -16,8 +18,6 @@ import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
 import { SheetSlicer } from '../sheetSlicer';
 import { describeRejectedFiles, PHOTO_ACCESS_DIALOG } from './importMessages';
 import { ResizeDialog } from './ResizeDialog';
-import { useDelayedFlag } from './useDelayedFlag';
-import { usePrompt } from './usePrompt';
 
 /** An import that ends sooner would only flash its progress. */
 const PROGRESS_DELAY_MS = 300;

@@ -1,9 +1,9 @@
-import { MAX_ANIMATION_FPS, type Sprite, updateResource } from '@spritefold/core';
+import { MAX_ANIMATION_FPS, type Sprite } from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useApplyEdit } from '../../stores/useProject';
+import { useResourceUpdater } from '../../stores/useProject';
 import { SPACING } from '../../theme';
 import { useImageImport } from '../imageImport';
 import { UsedByRow } from '../resources';
@@ -18,7 +18,7 @@ interface SpriteEditorProps {
 }
 
 export function SpriteEditor({ sprite }: SpriteEditorProps) {
-  const applyEdit = useApplyEdit();
+  const updateSprite = useResourceUpdater('sprites', sprite.id);
   const importer = useImageImport();
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const [requestedIndex, setRequestedIndex] = useState(0);
@@ -27,10 +27,6 @@ export function SpriteEditor({ sprite }: SpriteEditorProps) {
   // What a drag in progress would change.
   const [draftChanges, setDraftChanges] = useState<Partial<Sprite>>();
   const draftSprite = { ...sprite, ...draftChanges };
-
-  function updateSprite(changes: Partial<Sprite>, mergeKey?: string): void {
-    applyEdit((project) => updateResource(project, 'sprites', sprite.id, changes), mergeKey);
-  }
 
   function selectFrame(index: number): void {
     setRequestedIndex(index);

@@ -1,4 +1,5 @@
 import { STARTER_CATEGORY_LABELS } from '@spritefold/content/starter';
+import { matchesQuery } from '@spritefold/core';
 
 import type { StarterImage } from '../../services/images/starterImages';
 
@@ -16,11 +17,9 @@ export function listCategories(starters: readonly StarterImage[]): StarterCatego
 
 /** Returns the `starters` in whose label, name or category every word of `query` occurs. */
 export function searchStarters(starters: readonly StarterImage[], query: string): StarterImage[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return starters.filter(({ label, name, category }) => {
-    const text = `${label} ${name} ${STARTER_CATEGORY_LABELS[category]}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  return starters.filter(({ label, name, category }) =>
+    matchesQuery(`${label} ${name} ${STARTER_CATEGORY_LABELS[category]}`, query),
+  );
 }
 
 export function groupIntoSections(

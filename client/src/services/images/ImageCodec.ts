@@ -2,7 +2,7 @@ import type { SkAnimatedImage, SkData, SkImage } from '@shopify/react-native-ski
 import type { Rectangle, Size } from '@spritefold/core';
 
 import type { FileSystem } from '../../platform';
-import type { SkiaModule } from '../../rendering';
+import { encodeDrawing, type SkiaModule } from '../../rendering';
 import type { PixelBuffer } from './opaquePixels';
 
 const FORMAT_NAMES = { png: 'PNG', jpg: 'JPEG' } as const;
@@ -86,25 +86,16 @@ export class ImageCodec {
     extension: ImageExtension,
   ): Uint8Array {
     const { FilterMode, ImageFormat, MipmapMode, Skia } = this.skia;
-    const surface = Skia.Surface.Make(width, height);
-    if (!surface) throw new Error(`cannot allocate a ${width}x${height} surface`);
     const isReduced = width < region.width || height < region.height;
-    surface
-      .getCanvas()
-      .drawImageRectOptions(
-        image,
-        region,
-        { x: 0, y: 0, width, height },
-        isReduced ? FilterMode.Linear : FilterMode.Nearest,
-        isReduced ? MipmapMode.Linear : MipmapMode.None,
-      );
-    const snapshot = surface.makeImageSnapshot();
-    try {
-      return snapshot.encodeToBytes(ImageFormat[FORMAT_NAMES[extension]], JPEG_QUALITY);
-    } finally {
-      snapshot.dispose();
-      surface.dispose();
-    }
+    const filterMode = isReduced ? FilterMode.Linear : FilterMode.Nearest;
+    const mipmapMode = isReduced ? MipmapMode.Linear : MipmapMode.None;
+    const bounds = { x: 0, y: 0, width, height };
+    return encodeDrawing(
+      Skia,
+      bounds,
+      (canvas) => canvas.drawImageRectOptions(image, region, bounds, filterMode, mipmapMode),
+      (snapshot) => snapshot.encodeToBytes(ImageFormat[FORMAT_NAMES[extension]], JPEG_QUALITY),
+    );
   }
 
   private async decodeFile<Decoded>(

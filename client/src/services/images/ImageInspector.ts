@@ -13,7 +13,7 @@ import type { ImageCodec } from './ImageCodec';
 import { type ImageFileFormat, readImageContainer } from './imageContainer';
 
 /** Admits a 50-megapixel photo. Decoding more, even to reduce it, can exhaust a phone's memory. */
-export const MAX_DECODED_PIXEL_COUNT = 8192 * 6144;
+const MAX_DECODED_PIXEL_COUNT = 8192 * 6144;
 
 export type ImageFault = 'unsupportedFormat' | 'damaged' | 'fileTooLarge' | 'tooManyPixels';
 

@@ -1,5 +1,7 @@
 import { MAX_ANIMATION_FPS } from '@spritefold/core';
 
+import { clampNumber } from '../../editing/geometry';
+
 // Browsers show a frame of 10 ms or less for 100 ms, and GIFs are made to look right in browsers.
 const MAX_IGNORED_DURATION_MS = 10;
 const DEFAULT_DURATION_MS = 100;
@@ -11,5 +13,5 @@ export function getAnimationFps(durationsMs: readonly number[]): number {
     .map((durationMs) => (durationMs > MAX_IGNORED_DURATION_MS ? durationMs : DEFAULT_DURATION_MS))
     .reduce((sum, durationMs) => sum + durationMs);
   const fps = Number(((durationsMs.length * 1000) / totalMs).toFixed(1));
-  return Math.min(Math.max(fps, MIN_FPS), MAX_ANIMATION_FPS);
+  return clampNumber(fps, MIN_FPS, MAX_ANIMATION_FPS);
 }

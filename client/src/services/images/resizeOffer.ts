@@ -3,6 +3,7 @@ import {
   getSpriteSize,
   MAX_IMAGE_SIZE,
   type Project,
+  scaleSize,
   type Size,
 } from '@spritefold/core';
 
@@ -25,13 +26,6 @@ export interface ResizeOffer {
 
 function getLongerSide({ width, height }: Size): number {
   return Math.max(width, height);
-}
-
-function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }
 
 /** Returns the longer side that suits an image of `size` in `target`. */
