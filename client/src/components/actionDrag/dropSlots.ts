@@ -1,9 +1,5 @@
 import type { ActionPosition } from '@spritefold/core';
 
-const EDGE_ZONE_HEIGHT = 56;
-/** In points per second. */
-const MAX_EDGE_SCROLL_SPEED = 900;
-
 /** A gap in the displayed event. */
 export type ListPosition = Omit<ActionPosition, 'eventKey'>;
 
@@ -31,14 +27,4 @@ export function findNearestSlot(slots: readonly DropSlot[], y: number): DropSlot
       nearestSlot = slot;
   }
   return nearestSlot;
-}
-
-/** Returns points per second: negative near the top edge, positive near the bottom, else 0. */
-export function getEdgeScrollSpeed(pointerY: number, viewportHeight: number): number {
-  'worklet';
-  const zoneHeight = Math.min(EDGE_ZONE_HEIGHT, viewportHeight / 4);
-  const topDepth = Math.max(0, zoneHeight - pointerY);
-  const bottomDepth = Math.max(0, pointerY - (viewportHeight - zoneHeight));
-  const fraction = Math.max(-1, Math.min(1, (bottomDepth - topDepth) / zoneHeight));
-  return fraction * Math.abs(fraction) * MAX_EDGE_SCROLL_SPEED;
 }

@@ -7,13 +7,8 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {
-  type ActiveDrag,
-  type DropSlot,
-  findNearestSlot,
-  getEdgeScrollSpeed,
-  useDragController,
-} from '../actionDrag';
+import { type ActiveDrag, type DropSlot, findNearestSlot, useDragController } from '../actionDrag';
+import { getEdgeScrollSpeed } from '../dragScrolling';
 import { getGrabOffset } from './listMetrics';
 import type { ListScroll } from './useListScroll';
 

@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
   type ScrollHandlerProcessed,
   type SharedValue,
-  useAnimatedReaction,
   useAnimatedRef,
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+
+import { useScrollPageIndex } from '../dragScrolling';
 
 /** The mounted range moves in steps of this height, and extends at least as far past each edge. */
 const PAGE_HEIGHT = 480;
@@ -31,14 +30,7 @@ export function useListScroll(): ListScroll {
     scrollOffset.set(contentOffset.y);
   });
   const windowHeight = useWindowDimensions().height;
-  const [pageIndex, setPageIndex] = useState(0);
-
-  useAnimatedReaction(
-    () => Math.floor(scrollOffset.get() / PAGE_HEIGHT),
-    (index, previousIndex) => {
-      if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
-    },
-  );
+  const pageIndex = useScrollPageIndex(scrollOffset, PAGE_HEIGHT);
 
   const mountedRange = {
     top: (pageIndex - 1) * PAGE_HEIGHT,

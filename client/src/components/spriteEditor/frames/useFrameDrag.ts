@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { LONG_PRESS_DURATION_MS } from '../../../theme';
-import { getEdgeScrollSpeed } from '../../actionDrag';
+import { getEdgeScrollSpeed } from '../../dragScrolling';
 import { type FrameMove, getTileIndexAt, TILE_SIZE, TILE_STRIDE } from './stripLayout';
 import type { StripScroll } from './useStripScroll';
 

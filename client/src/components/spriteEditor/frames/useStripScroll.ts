@@ -1,16 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
   clamp,
   type SharedValue,
-  useAnimatedReaction,
   useAnimatedRef,
   useReducedMotion,
   useScrollOffset,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
+import { useScrollPageIndex } from '../../dragScrolling';
 import { TILE_GAP, TILE_SIZE, TILE_STRIDE } from './stripLayout';
 
 /** The mounted range moves in steps of this many tiles, and extends as far past each edge. */
@@ -34,16 +33,9 @@ export function useStripScroll(
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const isMotionReduced = useReducedMotion();
-  const [pageIndex, setPageIndex] = useState(0);
+  const pageIndex = useScrollPageIndex(scrollOffset, PAGE_TILE_COUNT * TILE_STRIDE);
   const contentWidth = frameCount * TILE_STRIDE - TILE_GAP;
   const maxScrollOffset = Math.max(0, contentWidth - viewportWidth);
-
-  useAnimatedReaction(
-    () => Math.floor(scrollOffset.get() / (PAGE_TILE_COUNT * TILE_STRIDE)),
-    (index, previousIndex) => {
-      if (index !== previousIndex) scheduleOnRN(setPageIndex, index);
-    },
-  );
 
   useEffect(() => {
     if (viewportWidth === 0) return;

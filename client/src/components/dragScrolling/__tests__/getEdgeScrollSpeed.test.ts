@@ -1,4 +1,4 @@
-import { getEdgeScrollSpeed } from '../dropSlots';
+import { getEdgeScrollSpeed } from '../getEdgeScrollSpeed';
 
 describe('getEdgeScrollSpeed', () => {
   it.each([

@@ -1,0 +1,2 @@
+export * from './getEdgeScrollSpeed';
+export * from './useScrollPageIndex';
