@@ -1,7 +1,6 @@
 import { type Action, type EventTrigger, getActionDefinition } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, useColors } from '../../theme';
 import { getGroupColor, getIconName } from '../actionAppearance';
 import { EventHintBanner } from '../actionList';
@@ -28,13 +27,12 @@ export function ActionForm({
 }: ActionFormProps) {
   const { action, event } = fieldsProps;
   const definition = getActionDefinition(action.type);
-  const isKeyboardVisible = useKeyboardHeight() > 0;
   const backgroundColor = useColors()[getGroupColor(definition.group)];
   return (
     <Sheet
       isOpen={isOpen}
       title={definition.label}
-      subtitle={isKeyboardVisible ? undefined : definition.description}
+      subtitle={definition.description}
       leading={
         <View style={[styles.icon, { backgroundColor }]}>
           <Icon name={getIconName(definition)} size={24} color="onAccent" />

@@ -1,10 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '../../theme';
-import { Button, IconButton, SearchField, TabHeader, TextButton } from '../shared';
-
-/** Below this width the title leaves no room for the New button's text. */
-const MIN_LABELED_BUTTON_WIDTH = 360;
+import { SCREEN_PADDING, SPACING } from '../../theme';
+import { HeaderButton, IconButton, SearchField, TabHeader, TextButton } from '../shared';
 
 interface ProjectsHeaderProps {
   /** Undefined while the search field is closed. */
@@ -15,8 +12,6 @@ interface ProjectsHeaderProps {
 }
 
 export function ProjectsHeader({ query, onQueryChange, onNew, onImport }: ProjectsHeaderProps) {
-  const { width, fontScale } = useWindowDimensions();
-
   if (query !== undefined) {
     return (
       <View style={styles.searchRow}>
@@ -36,11 +31,7 @@ export function ProjectsHeader({ query, onQueryChange, onNew, onImport }: Projec
     <TabHeader title="Projects">
       <IconButton icon="magnify" label="Search projects" onPress={() => onQueryChange('')} />
       <IconButton icon="tray-arrow-down" label="Import package" onPress={onImport} />
-      {width / fontScale < MIN_LABELED_BUTTON_WIDTH ? (
-        <IconButton icon="plus" label="New" variant="primary" onPress={onNew} />
-      ) : (
-        <Button label="New" icon="plus" onPress={onNew} style={styles.newButton} />
-      )}
+      <HeaderButton icon="plus" label="New" onPress={onNew} />
     </TabHeader>
   );
 }
@@ -54,10 +45,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
   },
   searchField: { flex: 1 },
-  newButton: {
-    minHeight: MIN_TARGET_SIZE,
-    gap: SPACING.xs,
-    marginLeft: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
 });

@@ -1,6 +1,7 @@
 import type { Resource, ResourceType } from '@spritefold/core';
 import { type ReactNode, useState } from 'react';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppNavigation } from '../../navigation/routes';
 import { capitalizeText } from '../../text/formatting';
 import { Header } from '../shared';
@@ -13,7 +14,7 @@ import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
 interface EditorHeaderProps {
   type: ResourceType;
   resource: Resource;
-  /** Shown after the type in the subtitle, such as the size. */
+  /** Shown after the type in the subtitle, such as the size. A narrow window omits the type. */
   details?: string[];
   /** Replaces Undo, Redo and Play. */
   children?: ReactNode;
@@ -23,7 +24,9 @@ interface EditorHeaderProps {
 export function EditorHeader({ type, resource, details = [], children }: EditorHeaderProps) {
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const subtitle = [capitalizeText(RESOURCE_TYPE_INFO[type].noun), ...details].join(' · ');
+  const omitsType = useIsNarrowWindow() && details.length > 0;
+  const typeLabel = capitalizeText(RESOURCE_TYPE_INFO[type].noun);
+  const subtitle = (omitsType ? details : [typeLabel, ...details]).join(' · ');
 
   return (
     <>

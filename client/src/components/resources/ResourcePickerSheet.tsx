@@ -38,13 +38,14 @@ export function ResourcePickerSheet({
   onSelect,
   ...choiceProps
 }: ResourcePickerSheetProps) {
+  const resourceCount = useProject((project) => getResources(project, choiceProps.type).length);
   return (
     <Sheet
       isOpen={isOpen}
       title={title}
       subtitle={subtitle}
       footer={footer}
-      layout="list"
+      layout={resourceCount < MIN_SEARCHABLE_COUNT ? 'shortList' : 'list'}
       onClose={onClose}
     >
       <ResourceChoices

@@ -61,7 +61,7 @@ export function useAddResource(onAdded?: (resourceId: string) => void): Resource
     const project = getProject();
     const { noun } = RESOURCE_TYPE_INFO[type];
     const capacityError = validateResourceCapacity(project, type);
-    if (capacityError) return showError(`No room for another ${noun}`, capacityError);
+    if (capacityError) return showError(`Can’t add another ${noun}`, capacityError);
 
     switch (type) {
       case 'sprites':

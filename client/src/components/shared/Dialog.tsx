@@ -8,6 +8,7 @@ import {
   CORNER_RADIUS,
   createThemedStyles,
   getFloatingShadow,
+  SCREEN_PADDING,
   SPACING,
 } from '../../theme';
 import { AppText } from './AppText';
@@ -83,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SCREEN_PADDING,
     pointerEvents: 'box-none',
   },
   dialog: {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { type ColorName, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -17,16 +18,18 @@ interface EmptyStateProps {
 
 /** Fills an area that has nothing to show, or that failed to load. */
 export function EmptyState({ icon, color = 'accent', title, message, children }: EmptyStateProps) {
+  // Above the keyboard, a small screen fits only the text.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
     <View style={styles.container}>
-      <IconCircle icon={icon} color={color} size={64} />
+      {!isKeyboardOpen && <IconCircle icon={icon} color={color} size={64} />}
       <AppText variant="title" role="heading" style={styles.text}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>
-      <View style={styles.buttons}>{children}</View>
+      {children && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }

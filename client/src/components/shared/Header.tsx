@@ -23,7 +23,12 @@ export function Header({ title, subtitle, onTitlePress, children }: HeaderProps)
   const titleContent = (
     <>
       <View style={styles.titleLine}>
-        <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={subtitle === undefined ? 2 : 1}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {onTitlePress && <Icon name="menu-down" size={18} color="textSecondary" />}

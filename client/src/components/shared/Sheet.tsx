@@ -21,8 +21,11 @@ const DISMISS_DISTANCE = 80;
 
 interface SheetProps extends SheetHeaderProps {
   isOpen: boolean;
-  /** `form` fits and scrolls its content. `list` is tall, and its content scrolls itself. */
-  layout?: 'form' | 'list';
+  /**
+   * `form` fits and scrolls its content. The content of the others scrolls itself: `shortList`
+   * fits it, and `list` is tall, so that it keeps its height while it is filtered.
+   */
+  layout?: 'form' | 'shortList' | 'list';
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -63,7 +66,9 @@ export function Sheet({ isOpen, layout = 'form', footer, children, ...headerProp
         {layout === 'form' ? (
           <FormScrollView contentStyle={styles.formContent}>{children}</FormScrollView>
         ) : (
-          <View style={styles.listContent}>{children}</View>
+          <View style={layout === 'list' ? styles.listContent : styles.shortListContent}>
+            {children}
+          </View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
@@ -85,5 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
   listSheet: { height: 680 },
   formContent: { paddingBottom: SPACING.xs },
   listContent: { flex: 1 },
+  shortListContent: { flexShrink: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.md },
 }));

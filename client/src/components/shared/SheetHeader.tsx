@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 export interface SheetHeaderProps {
   title: string;
+  /** Hidden while the keyboard is open. */
   subtitle?: string;
   /** A picture or icon before the title. */
   leading?: ReactNode;
@@ -17,6 +19,7 @@ export interface SheetHeaderProps {
 
 export function SheetHeader({ title, subtitle, leading, trailing, onClose }: SheetHeaderProps) {
   const styles = useStyles();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
     <>
       <View style={styles.handle} />
@@ -26,7 +29,7 @@ export function SheetHeader({ title, subtitle, leading, trailing, onClose }: She
           <AppText variant="title" role="heading" numberOfLines={1}>
             {title}
           </AppText>
-          {subtitle !== undefined && (
+          {subtitle !== undefined && !isKeyboardOpen && (
             <AppText variant="caption" color="textSecondary">
               {subtitle}
             </AppText>

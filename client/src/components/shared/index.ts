@@ -21,6 +21,7 @@ export * from './filterByName';
 export * from './FormField';
 export * from './FormScrollView';
 export * from './Header';
+export * from './HeaderButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';

@@ -14,7 +14,7 @@ export function FunctionSheet({ isOpen, onInsert, onClose }: FunctionSheetProps)
       isOpen={isOpen}
       layout="list"
       title="Functions"
-      subtitle="Tap one for an example, or + to insert it."
+      subtitle="Tap for an example, or + to insert."
       onClose={onClose}
     >
       <FunctionList onInsert={onInsert} />
