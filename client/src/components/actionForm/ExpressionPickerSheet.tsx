@@ -22,7 +22,7 @@ export function ExpressionPickerSheet({
   }
 
   return (
-    <Sheet {...sheetProps} subtitle="Let the game work the value out as it runs.">
+    <Sheet {...sheetProps} subtitle="Worked out while the game runs.">
       <OptionSection title="Calculations" options={CALCULATION_OPTIONS} onSelect={selectTerm} />
       <VariableSections objectId={objectId} onSelect={selectTerm} />
     </Sheet>

@@ -1,6 +1,6 @@
 import { getActionDefinition } from '@spritefold/core';
 
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, SPACING } from '../../theme';
 import { getIconName } from '../actionAppearance';
 import { AppText, Card } from '../shared';
 import { ActionSentence } from './ActionSentence';
@@ -32,5 +32,5 @@ export function ReadOnlyRow({ row }: ReadOnlyRowProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { backgroundColor: colors.background },
+  card: { paddingRight: SPACING.md, backgroundColor: colors.background },
 }));

@@ -48,7 +48,7 @@ export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, paddingLeft: SPACING.sm },
+  tabs: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
   label: { fontSize: 14 },
   indicator: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: 2, height: 2 },

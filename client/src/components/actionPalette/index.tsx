@@ -11,7 +11,7 @@ import {
   SHEET_CORNER_RADIUS,
   SPACING,
 } from '../../theme';
-import { IconButton, SearchField, TextButton } from '../shared';
+import { IconButton, ScrollFade, SearchField, TextButton } from '../shared';
 import { GroupTabs } from './GroupTabs';
 import { PaletteGrid } from './PaletteGrid';
 import type { AddActionHandler } from './PaletteTile';
@@ -63,6 +63,7 @@ export const ActionPalette = memo(function ActionPalette({
       ) : (
         <View style={styles.tabBar}>
           <GroupTabs selectedGroup={isCollapsed ? undefined : group} onSelect={showGroup} />
+          <ScrollFade edge="right" color="surface" />
           <IconButton
             icon="magnify"
             label="Search actions"

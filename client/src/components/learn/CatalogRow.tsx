@@ -32,7 +32,7 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
 
   async function downloadItem(): Promise<void> {
     const isImported = await downloadStore.getState().downloadItem(item);
-    if (isImported) showToast(`“${item.title}” is in your projects`);
+    if (isImported) showToast(`“${item.title}” is in your projects.`);
   }
 
   return (

@@ -1,5 +1,4 @@
 import { describeEvent, findMissingValue, flattenActions } from '@spritefold/core';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useProject, useResource } from '../../stores/useProject';
@@ -34,27 +33,21 @@ export function EventChip({
   const notes = [owner && 'inherited', needsAttention && 'needs attention'].filter(Boolean);
 
   return (
-    <View style={owner && styles.inheritedChip}>
-      <Chip
-        text={other?.spriteId ? label.replace(` with ${other.name}`, '') : label}
-        label={[label, ...notes].join(', ')}
-        icon={getIconName(description)}
-        isSelected={isSelected}
-        isDashed={owner !== undefined}
-        trailing={
-          <>
-            {other?.spriteId && <ResourcePicture type="objects" id={other.id} height={20} />}
-            {needsAttention && (
-              <Icon name="alert-circle" size={16} color={isSelected ? 'background' : 'error'} />
-            )}
-          </>
-        }
-        onPress={onPress}
-      />
-    </View>
+    <Chip
+      text={other?.spriteId ? label.replace(` with ${other.name}`, '') : label}
+      label={[label, ...notes].join(', ')}
+      icon={getIconName(description)}
+      isSelected={isSelected}
+      isDashed={owner !== undefined}
+      trailing={
+        <>
+          {other?.spriteId && <ResourcePicture type="objects" id={other.id} height={20} />}
+          {needsAttention && (
+            <Icon name="alert-circle" size={16} color={isSelected ? 'background' : 'error'} />
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  inheritedChip: { opacity: 0.75 },
-});

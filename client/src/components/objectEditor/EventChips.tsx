@@ -1,11 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
-import { Chip } from '../shared';
+import { SCREEN_PADDING, SPACING } from '../../theme';
+import { Chip, ScrollFade } from '../shared';
 import type { ActionProblems } from './actionProblems';
 import { EventChip } from './EventChip';
 import type { EventEntry } from './eventEntries';
+
+/** In a narrower window, the add chip drops its text once there are several events. */
+const MIN_LABELLED_WIDTH = 360;
 
 interface EventChipsProps {
   entries: readonly EventEntry[];
@@ -16,7 +19,9 @@ interface EventChipsProps {
 }
 
 export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: EventChipsProps) {
-  const styles = useStyles();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isCompact = entries.length > 1 && windowWidth / fontScale < MIN_LABELLED_WIDTH;
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const selectedChipRef = useRef<View>(null);
@@ -34,13 +39,22 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
 
   return (
     <View style={styles.row}>
-      <Chip text="Event" label="New event" icon="plus" isDashed onPress={onAdd} />
-      {entries.length > 0 && <View style={styles.divider} />}
+      <Chip
+        text="Event"
+        label="New event"
+        icon="plus"
+        isTextHidden={isCompact}
+        isDashed
+        onPress={onAdd}
+      />
+      {isScrolled && <ScrollFade edge="left" />}
       <ScrollView
         ref={scrollViewRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > SPACING.sm)}
         onLayout={({ nativeEvent }) => {
           viewportWidthRef.current = nativeEvent.layout.width;
           centerSelectedChip();
@@ -70,13 +84,12 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  divider: { width: BORDER_WIDTH, marginLeft: SPACING.sm, backgroundColor: colors.border },
   chips: {
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingLeft: SPACING.sm,
     paddingRight: SCREEN_PADDING,
   },
-}));
+});

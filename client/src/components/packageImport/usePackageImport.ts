@@ -32,7 +32,7 @@ export function usePackageImport(openProject: (projectId: string) => void): Pack
     const archive = await openDeviceFile(fileSystem, file.path);
     const projectId = await packageImporter.importPackage(archive, options);
     void projectListStore.getState().refreshList();
-    showToast('Game imported', { label: 'Open', onPress: () => openProject(projectId) });
+    showToast('Game imported.', { label: 'Open', onPress: () => openProject(projectId) });
   }
 
   const { runTask: importPackage } = useExclusiveTask(async () => {

@@ -36,7 +36,7 @@ export function ProjectMenu({ summary: { id, name }, isOpen, onClose }: ProjectM
         { id, project, files: projectLibrary.getFiles(id) },
         copyName,
       );
-      showToast(`Made “${copyName}”`);
+      showToast(`Made “${copyName}”.`);
     }).catch((error) => showError('The project wasn’t duplicated', error));
     await refreshList();
   }

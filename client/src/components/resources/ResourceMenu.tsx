@@ -37,7 +37,7 @@ export function ResourceMenu({ isOpen, type, resource, onDeleted, onClose }: Res
   function addCopy(): void {
     const copyId = generateId();
     if (!applyEdit((project) => duplicateResource(project, resource.id, copyId))) return;
-    showToast(`Made ${findResource(getProject(), type, copyId)?.name}`);
+    showToast(`Made ${findResource(getProject(), type, copyId)?.name}.`);
   }
 
   return (

@@ -11,6 +11,8 @@ interface ChipProps extends Pick<TouchableProps, 'onLongPress' | 'onLayout'> {
   /** What a screen reader announces, when `text` alone is ambiguous. */
   label?: string;
   icon?: IconName;
+  /** Shows only `icon`. */
+  isTextHidden?: boolean;
   trailing?: ReactNode;
   /** When given, the chip has `selectionRole`; otherwise it is a button. */
   isSelected?: boolean;
@@ -24,6 +26,7 @@ export function Chip({
   text,
   label = text,
   icon,
+  isTextHidden,
   trailing,
   isSelected,
   selectionRole = 'tab',
@@ -51,14 +54,16 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText
-          variant={isSelected ? 'bodyStrong' : 'body'}
-          color={color}
-          numberOfLines={1}
-          style={styles.text}
-        >
-          {text}
-        </AppText>
+        {!isTextHidden && (
+          <AppText
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            color={color}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+        )}
         {trailing}
       </View>
     </Touchable>
@@ -80,5 +85,5 @@ const useStyles = createThemedStyles((colors) => ({
   solidChip: { borderColor: colors.border, backgroundColor: colors.surface },
   dashedChip: { borderColor: colors.inputBorder, borderStyle: 'dashed' },
   selectedChip: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
-  text: { maxWidth: 220, fontSize: 14 },
+  text: { maxWidth: 180, fontSize: 14 },
 }));

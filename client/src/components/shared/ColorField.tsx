@@ -1,11 +1,19 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { BORDER_WIDTH, CORNER_RADIUS, createThemedStyles, SWATCHES } from '../../theme';
+import {
+  BORDER_WIDTH,
+  CORNER_RADIUS,
+  createThemedStyles,
+  MIN_TARGET_SIZE,
+  SCREEN_PADDING,
+  SWATCHES,
+} from '../../theme';
 import { ColorSwatch } from './ColorSwatch';
 import { FormField } from './FormField';
 import { ValidatedTextField } from './ValidatedTextField';
 
 const HEX_COLOR_PATTERN = /^#?[0-9a-f]{6}$/i;
+const MIN_WIDTH_FOR_EIGHT_COLUMNS = 8 * MIN_TARGET_SIZE + 2 * SCREEN_PADDING;
 
 interface ColorFieldProps {
   label: string;
@@ -21,6 +29,7 @@ function validateHexColor(text: string): string | undefined {
 /** Swatches, and a field for any other colour's code. */
 export function ColorField({ label, value, onChange }: ColorFieldProps) {
   const styles = useStyles();
+  const columnCount = useWindowDimensions().width < MIN_WIDTH_FOR_EIGHT_COLUMNS ? 6 : 8;
   return (
     <FormField label={label}>
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
@@ -31,7 +40,7 @@ export function ColorField({ label, value, onChange }: ColorFieldProps) {
             color={color}
             isSelected={color === value.toUpperCase()}
             onPress={() => onChange(color)}
-            style={styles.swatch}
+            style={{ width: `${Math.floor(100 / columnCount)}%`, flexGrow: 1 }}
           />
         ))}
       </View>
@@ -50,7 +59,6 @@ export function ColorField({ label, value, onChange }: ColorFieldProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  swatch: { width: '12.5%' },
   currentColor: {
     width: 20,
     height: 20,

@@ -37,6 +37,7 @@ export * from './ProgressBar';
 export * from './RowGroup';
 export * from './rowStyles';
 export * from './Screen';
+export * from './ScrollFade';
 export * from './SearchField';
 export * from './SegmentedControl';
 export * from './Sheet';

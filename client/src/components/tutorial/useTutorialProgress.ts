@@ -21,7 +21,7 @@ export function useTutorialProgress(): [TutorialProgress, UpdateProgress] {
       tutorialStore
         .getState()
         .updateProgress(projectId, changes)
-        .catch(() => showToast('Your place in the tutorial couldn’t be saved'));
+        .catch(() => showToast('Your place in the tutorial couldn’t be saved.'));
     },
     [tutorialStore, projectId],
   );

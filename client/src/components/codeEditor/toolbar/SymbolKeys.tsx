@@ -1,6 +1,3 @@
-import { View } from 'react-native';
-
-import { BORDER_WIDTH, createThemedStyles, SPACING } from '../../../theme';
 import { AppText, Icon } from '../../shared';
 import { INDENTATION } from '../editing/typing';
 import { KeyRow } from './KeyRow';
@@ -14,7 +11,6 @@ interface SymbolKeysProps {
 }
 
 export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
-  const styles = useStyles();
   return (
     <>
       <KeyRow>
@@ -27,7 +23,6 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
           <Icon name="keyboard-tab" size={20} />
         </ToolbarKey>
       </KeyRow>
-      <View style={styles.divider} />
       <ToolbarKey label="Move left" onPress={() => onMoveCaret(-1)}>
         <Icon name="chevron-left" />
       </ToolbarKey>
@@ -37,7 +32,3 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  divider: { width: BORDER_WIDTH, marginRight: SPACING.xs, backgroundColor: colors.border },
-}));
