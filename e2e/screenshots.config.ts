@@ -11,6 +11,9 @@ const DEVICES = {
 export default defineConfig({
   ...testConfig,
   testDir: 'screenshots',
+  // A test here visits several screens of a whole sample, and draws them at double resolution.
+  timeout: 240_000,
+  expect: { timeout: 60_000 },
   projects: Object.entries(DEVICES).flatMap(([deviceName, device]) =>
     (['light', 'dark'] as const).map((colorScheme) => ({
       name: `${deviceName}-${colorScheme}`,

@@ -15,6 +15,8 @@ declare global {
     isPhotoAccessDenied?: boolean;
     /** Set by the frame or a test, to make every write fail. */
     isStorageFull?: boolean;
+    /** Set by a test, to delay or fail database queries: each one first awaits its result. */
+    interceptQuery?: () => Promise<void>;
     /** Set by a test that runs its own content server. */
     contentUrl?: string;
     /** Set by a test: returns the projects to store before the app starts. */

@@ -1,5 +1,5 @@
 import { MAX_RESOURCE_COUNT } from '@spritefold/core';
-import { buildObject, buildProject } from '@spritefold/core/test';
+import { buildObject, buildProject, buildScript, buildSprite } from '@spritefold/core/test';
 
 import { test } from '../support/fixtures';
 import { readContentProject } from '../support/seeds';
@@ -40,6 +40,39 @@ test('an empty project and its settings', async ({ app }) => {
   await app.tapButton('Add');
   await app.getField('Starting value of coins').fill('many');
   await app.captureScreen('settings-not-saved');
+});
+
+test('adding an object, then undoing it', async ({ app }) => {
+  await app.launchProject(buildProject({ sprites: [buildSprite({ id: 'block' })] }));
+  await app.tapButton('Add object');
+  await app.captureScreen('resource-new-object');
+  await app.tapButton('block');
+  await app.getButton('Object settings').waitFor();
+  await app.tapButton('Undo');
+  await app.captureScreen('resource-removed');
+});
+
+test('renaming and deleting an object that code names', async ({ app }) => {
+  const objects = [buildObject({ id: 'coin' })];
+  const scripts = [buildScript({ id: 'drop_coin', code: 'instance_create(x, y, coin);' })];
+  await app.launchProject(buildProject({ objects, scripts }));
+  await app.tapButton('See all objects');
+  await app.tapButton('Options for coin');
+  await app.tapButton('Rename');
+  await app.getField('Name').fill('gem');
+  await app.getField('Name').press('Enter');
+  await app.captureScreen('resource-rename-code');
+  await app.tapButton('Only rename');
+
+  await app.tapButton('Options for gem');
+  await app.tapButton('Used by');
+  await app.captureScreen('resource-unused');
+  await app.tapButton('Close');
+  await app.tapButton('Options for gem');
+  await app.tapButton('Delete');
+  await app.captureScreen('resource-delete-unused');
+  await app.tapButton('Delete');
+  await app.captureScreen('resource-list-empty-toast');
 });
 
 test('a project at the object limit', async ({ app }) => {

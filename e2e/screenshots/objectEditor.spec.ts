@@ -69,6 +69,10 @@ test('a new object and the event picker', async ({ app, objectEditor }) => {
   await app.tapButton('New event');
   await app.tapButton('Key/Button');
   await app.captureScreen('object-event-key');
+  await objectEditor.closeSheet('Add event');
+  await app.tapButton('Event options');
+  await objectEditor.closeSheet('Delete event');
+  await app.captureScreen('object-undo-toast');
 });
 
 test('action forms', async ({ app, objectEditor }) => {

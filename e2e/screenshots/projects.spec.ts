@@ -32,6 +32,10 @@ test('several projects', async ({ app, page }) => {
   await app.tapButton('Delete');
   await app.captureScreen('projects-delete');
   await app.tapButton('Cancel');
+  await app.tapButton('Options for Fox Run');
+  await app.tapButton('Rename');
+  await app.captureScreen('projects-rename');
+  await app.tapButton('Cancel');
 
   await app.tapButton('Search projects');
   await app.getField('Search projects').fill('fox');

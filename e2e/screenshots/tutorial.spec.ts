@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { readContentProject } from '../support/seeds';
 
 test('the tutorial card over the Object editor', async ({ app, objectEditor, tutorialCard }) => {
   await tutorialCard.launchTutorial('first-game');
@@ -22,4 +23,14 @@ test('the tutorial card over the Code editor', async ({ app, tutorialCard }) => 
   await app.tapButton('Back');
   await tutorialCard.skipSteps(3);
   await app.captureScreen('tutorial-complete');
+});
+
+test('the tutorial card over the other editors', async ({ app }) => {
+  const { project, media } = readContentProject('tutorials/first-game');
+  await app.launchProject(project, media);
+  for (const noun of ['room', 'sprite', 'sound', 'background']) {
+    await app.openResource(noun, project[`${noun}s`][0].name);
+    await app.captureScreen(`tutorial-${noun}`);
+    await app.tapButton('Back');
+  }
 });

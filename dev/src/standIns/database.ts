@@ -16,7 +16,10 @@ export async function loadDatabase(): Promise<Database> {
   const runSerially = createLimiter(1);
 
   return {
-    queryRows: (sql, parameters) => runSerially(() => querySqlJsRows(connection, sql, parameters)),
+    async queryRows(sql, parameters) {
+      await window.interceptQuery?.();
+      return runSerially(() => querySqlJsRows(connection, sql, parameters));
+    },
     executeBatch: (statements) =>
       runSerially(async () => {
         assertStorageAvailable();

@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { Chip, ScrollFade } from '../shared';
 import type { ActionProblems } from './actionProblems';
 import { EventChip } from './EventChip';
 import type { EventEntry } from './eventEntries';
-
-/** In a narrower window, the add chip drops its text once there are several events. */
-const MIN_LABELLED_WIDTH = 360;
 
 interface EventChipsProps {
   entries: readonly EventEntry[];
@@ -19,8 +17,7 @@ interface EventChipsProps {
 }
 
 export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: EventChipsProps) {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isCompact = entries.length > 1 && windowWidth / fontScale < MIN_LABELLED_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -43,7 +40,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
         text="Event"
         label="New event"
         icon="plus"
-        isTextHidden={isCompact}
+        isTextHidden={isNarrowWindow && entries.length > 1}
         isDashed
         onPress={onAdd}
       />

@@ -7,7 +7,7 @@ import { useSingleTap } from '../../hooks/useSingleTap';
 import { showError } from '../../stores/feedbackStore';
 import { useApplyEdit, useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
-import { IconButton } from '../shared';
+import { IconButton, ScrollFade } from '../shared';
 import { FrameTabs } from './FrameTabs';
 
 const NO_FRAMES: readonly FrameRef[] = [];
@@ -28,7 +28,7 @@ export function FrameBar({ session }: FrameBarProps) {
   function openBlankFrame(): void {
     const frameCount = document.getFrames().length;
     const error = catchValidationError(() => assertFrameCount(frameCount + 1));
-    if (error) showError('No room for another frame', error);
+    if (error) showError('Can’t add another frame', error);
     else void session.selectFrame(frameCount);
   }
 
@@ -47,6 +47,7 @@ export function FrameBar({ session }: FrameBarProps) {
         selectedIndex={frameIndex}
         onSelect={(index) => session.selectFrame(index)}
       />
+      <ScrollFade edge="right" />
       <IconButton
         icon="plus"
         label="New frame"

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, useColors } from '../../theme';
 
-export const SCROLL_FADE_WIDTH = 24;
+const SCROLL_FADE_WIDTH = 24;
 
 interface ScrollFadeProps {
   /** `left` when it directly precedes the scroll view in a row, and `right` when it follows it. */
@@ -19,7 +19,7 @@ export function ScrollFade({ edge, color = 'background' }: ScrollFadeProps) {
 }
 
 const styles = StyleSheet.create({
-  fade: { width: SCROLL_FADE_WIDTH, zIndex: 1, pointerEvents: 'none' },
+  fade: { alignSelf: 'stretch', width: SCROLL_FADE_WIDTH, zIndex: 1, pointerEvents: 'none' },
   left: { marginRight: -SCROLL_FADE_WIDTH },
   right: { marginLeft: -SCROLL_FADE_WIDTH },
 });
