@@ -9,22 +9,24 @@ import { useResource } from '../../stores/useProject';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { FloatingCard } from '../canvas';
 import { AppText, IconButton } from '../shared';
+import { VIEW_CONTROLS_EXTENT } from './ViewControls';
 
-const BAR_WIDTH = 256;
+const BAR_WIDTH = 246;
 const BAR_HEIGHT = MIN_TARGET_SIZE + 2 * BORDER_WIDTH;
 const MARGIN = SPACING.sm;
+const MIN_TOP = VIEW_CONTROLS_EXTENT + MARGIN;
 
-/** Above the selection if there is room and else below it, and always inside the viewport. */
+/** Above the selection if it fits and else below it, in view and clear of the view controls. */
 function getBarPosition(area: Rectangle, viewport: Size): { left: number; top: number } {
   const topIfAbove = area.y - MARGIN - BAR_HEIGHT;
-  const top = topIfAbove >= MARGIN ? topIfAbove : area.y + area.height + MARGIN;
+  const top = topIfAbove >= MIN_TOP ? topIfAbove : area.y + area.height + MARGIN;
   return {
     left: clampNumber(
       getCenter(area).x - BAR_WIDTH / 2,
       MARGIN,
-      viewport.width - BAR_WIDTH - MARGIN,
+      viewport.width - VIEW_CONTROLS_EXTENT - BAR_WIDTH - MARGIN,
     ),
-    top: clampNumber(top, MARGIN, viewport.height - BAR_HEIGHT - MARGIN),
+    top: clampNumber(top, MIN_TOP, viewport.height - BAR_HEIGHT - MARGIN),
   };
 }
 

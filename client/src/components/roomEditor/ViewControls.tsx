@@ -2,9 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RoomSession } from '../../editing/room/RoomSession';
-import { SPACING } from '../../theme';
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { FloatingCard } from '../canvas';
 import { AppText, IconButton, Touchable } from '../shared';
+
+/** How far the controls reach from the top and right edges of the viewport. */
+export const VIEW_CONTROLS_EXTENT = SPACING.md + MIN_TARGET_SIZE + 2 * BORDER_WIDTH;
 
 interface ViewControlsProps {
   session: RoomSession;
