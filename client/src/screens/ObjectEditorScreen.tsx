@@ -7,11 +7,16 @@ import { useResource } from '../stores/useProject';
 export function ObjectEditorScreen({ route }: ScreenProps<'ObjectEditor'>) {
   const { objectId, eventKey, actionId } = route.params;
   const object = useResource('objects', objectId);
-  if (!object) return <RemovedState noun="object" />;
   return (
     <Screen>
-      <EditorHeader type="objects" resource={object} />
-      <ObjectEditor object={object} initialEventKey={eventKey} initialActionId={actionId} />
+      {object ? (
+        <>
+          <EditorHeader type="objects" resource={object} />
+          <ObjectEditor object={object} initialEventKey={eventKey} initialActionId={actionId} />
+        </>
+      ) : (
+        <RemovedState noun="object" />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,26 @@
 import { FIRST_GAME_ILLUSTRATION } from '@spritefold/content/starter';
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, getFloatingShadow, getTint, SPACING } from '../../theme';
 import { AppText, Card, Icon } from '../shared';
 
+/** In a shorter window the scene is cropped, so that the buttons below it stay in view. */
+const MIN_HEIGHT_FOR_WHOLE_SCENE = 720;
+
 /** A game scene with an action card lying on it. */
 export function FirstGameIllustration() {
   const styles = useStyles();
+  const aspectRatio = useWindowDimensions().height < MIN_HEIGHT_FOR_WHOLE_SCENE ? 2.4 : 1.5;
   return (
     <View aria-hidden style={styles.illustration}>
       <Card style={styles.photo}>
-        <Image source={FIRST_GAME_ILLUSTRATION} alt="" style={styles.scene} />
+        <Image
+          source={FIRST_GAME_ILLUSTRATION}
+          alt=""
+          contentPosition="bottom"
+          style={{ aspectRatio }}
+        />
       </Card>
       <Card style={styles.action}>
         <View style={styles.actionIcon}>
@@ -49,7 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: getFloatingShadow(colors.shadow),
     transform: [{ rotate: '-3deg' }],
   },
-  scene: { aspectRatio: 1.5 },
   action: {
     alignSelf: 'flex-end',
     flexDirection: 'row',

@@ -12,6 +12,9 @@ import { getInitialRoomSize } from './initialRoomSize';
 import { getDefaultName, getProjectNameError } from './projectNames';
 import { TemplateField } from './TemplateField';
 
+/** In a shorter window the keyboard would cover the templates. */
+const MIN_HEIGHT_FOR_KEYBOARD = 720;
+
 interface NewProjectDialogProps {
   isOpen: boolean;
   onCreated: (projectId: string) => void;
@@ -41,6 +44,7 @@ export function NewProjectDialog({ isOpen, onCreated, onClose }: NewProjectDialo
       isOpen={isOpen}
       title="New game"
       initialName={getDefaultName(summaries)}
+      autoFocus={screenSize.height >= MIN_HEIGHT_FOR_KEYBOARD}
       confirmLabel="Create"
       validateName={getProjectNameError}
       onConfirm={addProject}

@@ -1,10 +1,13 @@
 import type { ProjectSummary } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { capitalizeText, formatFileSize, formatPastDate } from '../../text/formatting';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { AppText, Card, IconButton, Touchable } from '../shared';
 import { ProjectThumbnail } from './ProjectThumbnail';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface ProjectCardProps {
   summary: ProjectSummary;
@@ -16,11 +19,12 @@ interface ProjectCardProps {
   onOpenMenu: () => void;
 }
 
-function formatDetails({ modifiedAt, sizeBytes }: ProjectSummary, isFeatured: boolean): string {
+function listDetails({ modifiedAt, sizeBytes }: ProjectSummary, isFeatured: boolean): string[] {
   const date = formatPastDate(modifiedAt);
   const dateText = isFeatured ? `Edited ${date}` : capitalizeText(date);
   // The size is 0 until it has been measured.
-  return sizeBytes > 0 ? `${dateText} · ${formatFileSize(sizeBytes)}` : dateText;
+  if (sizeBytes === 0) return [dateText];
+  return [dateText, formatFileSize(sizeBytes).replace(' ', NO_BREAK_SPACE)];
 }
 
 export function ProjectCard({
@@ -33,7 +37,10 @@ export function ProjectCard({
   onOpenMenu,
 }: ProjectCardProps) {
   const { name } = summary;
-  const details = isUnreadable ? 'Can’t be opened' : formatDetails(summary, isFeatured);
+  const separator = useIsNarrowWindow() && !isFeatured ? '\n' : ' · ';
+  const details = isUnreadable
+    ? 'Can’t be opened'
+    : listDetails(summary, isFeatured).join(separator);
   return (
     <Card style={{ width }}>
       <Touchable

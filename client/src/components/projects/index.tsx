@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { useProjectList } from '../../stores/useProjectList';
 import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
 import { usePackageImport } from '../packageImport/usePackageImport';
-import { Button, EmptyState, filterByName } from '../shared';
+import { Button, EmptyState, filterByName, TabHeader } from '../shared';
 import { FirstGameState } from './FirstGameState';
 import { NewProjectDialog } from './NewProjectDialog';
 import { ProjectGrid } from './ProjectGrid';
@@ -30,14 +30,17 @@ export function Projects() {
   if (status === 'loading') return <ProjectsSkeleton />;
   if (status === 'failed') {
     return (
-      <EmptyState
-        icon="database-alert-outline"
-        color="error"
-        title="Your projects can’t be listed"
-        message="They couldn’t be read, and haven’t been changed."
-      >
-        <Button label="Try again" onPress={refreshList} />
-      </EmptyState>
+      <>
+        <TabHeader title="Projects" />
+        <EmptyState
+          icon="database-alert-outline"
+          color="error"
+          title="Your projects can’t be listed"
+          message="They couldn’t be read, and haven’t been changed."
+        >
+          <Button label="Try again" onPress={refreshList} />
+        </EmptyState>
+      </>
     );
   }
 

@@ -46,9 +46,11 @@ export function ResourceList({ type }: ResourceListProps) {
         <HistoryButtons />
         <PlayButton />
       </Header>
-      <View style={styles.column}>
-        <SearchField label={`Search ${noun}s`} query={query} onChange={setQuery} />
-      </View>
+      {resources.length > 0 && (
+        <View style={styles.column}>
+          <SearchField label={`Search ${noun}s`} query={query} onChange={setQuery} />
+        </View>
+      )}
       <FlatList
         data={matches}
         windowSize={5}

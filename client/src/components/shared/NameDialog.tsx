@@ -10,6 +10,8 @@ interface NameDialogProps {
   confirmLabel: string;
   /** True for a name that scripts use. */
   isCode?: boolean;
+  /** Whether the keyboard opens with the dialog. Defaults to true. */
+  autoFocus?: boolean;
   /** Returns the message to show, or undefined when `name` is valid. */
   validateName: (name: string) => string | undefined;
   /** Receives the trimmed name, after the dialog has been asked to close. */
@@ -24,6 +26,7 @@ export function NameDialog({
   initialName,
   confirmLabel,
   isCode,
+  autoFocus = true,
   validateName,
   onConfirm,
   onClose,
@@ -55,7 +58,7 @@ export function NameDialog({
     >
       <TextField
         label="Name"
-        autoFocus
+        autoFocus={autoFocus}
         selectTextOnFocus
         isCode={isCode}
         returnKeyType="done"

@@ -10,7 +10,8 @@ import Animated, {
 import { CORNER_RADIUS, createThemedStyles } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_MIN_OPACITY = 0.4;
+const PULSE_MIN_OPACITY = 0.3;
+const PULSE_MAX_OPACITY = 0.6;
 
 interface SkeletonProps {
   /** The size of the content that is loading. */
@@ -19,7 +20,7 @@ interface SkeletonProps {
 
 export function Skeleton({ style }: SkeletonProps) {
   const styles = useStyles();
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(PULSE_MAX_OPACITY);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
