@@ -16,7 +16,7 @@ test('a start that stalls, then fails', async ({ app, page }) => {
   await app.captureScreen('launch');
 
   await page.evaluate(() => window.failQuery(new Error('disk I/O error')));
-  await app.getButton('Try again').waitFor();
+  await app.getButton('Retry').waitFor();
   await app.captureScreen('launch-failed');
 });
 
@@ -32,7 +32,7 @@ test('a project list that stalls, then fails', async ({ app, page }) => {
   await app.captureScreen('projects-loading', { isLoadingState: true });
 
   await page.evaluate(() => window.failQuery(new Error('disk I/O error')));
-  await app.getButton('Try again').waitFor();
+  await app.getButton('Retry').waitFor();
   await app.captureScreen('projects-failed');
 });
 

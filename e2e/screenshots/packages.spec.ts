@@ -26,7 +26,7 @@ test('exporting', async ({ app, page }) => {
   await resumeWrites();
   await app.setDeviceState({ isStorageFull: true });
   await app.tapButton('Start again');
-  await app.getButton('Try again').waitFor();
+  await app.getButton('Retry').waitFor();
   await app.captureScreen('export-failed');
 });
 

@@ -67,7 +67,7 @@ test.describe('Export', () => {
     await expect(app.getText('Check that your phone has free space')).toBeVisible();
 
     await app.setDeviceState({ isStorageFull: false });
-    await app.tapButton('Try again');
+    await app.tapButton('Retry');
 
     await expect(app.getText('Test game.zip is ready')).toBeVisible();
   });

@@ -16,14 +16,15 @@
   flex: none;
   overflow: hidden;
   border: 8px solid #2a2622;
-  border-radius: 36px;
+  border-radius: 28px;
   background: light-dark(#f5f0e8, #1e1b18);
 }
 
 .phone.portrait {
   width: 390px;
   height: min(824px, 100vh - 56px);
-  padding-top: 20px;
+  border-top-width: 20px;
+  border-bottom-width: 16px;
 }
 
 .phone.landscape {

@@ -45,7 +45,7 @@ function LoadAttempt({ onRetry, children }: PropsWithChildren<{ onRetry: () => v
           title="Spritefold can’t start"
           message={describeStartupError(result.error)}
         >
-          <Button label="Try again" onPress={onRetry} />
+          <Button label="Retry" icon="refresh" onPress={onRetry} />
         </EmptyState>
       );
     case 'loaded':

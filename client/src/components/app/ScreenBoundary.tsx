@@ -23,7 +23,7 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps) {
         title="This screen stopped working"
         message="Your changes are kept. If it happens again, please report it from the Learn tab."
       >
-        <Button label="Try again" onPress={resetErrorBoundary} />
+        <Button label="Retry" icon="refresh" onPress={resetErrorBoundary} />
         {navigation.canGoBack() && (
           <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
         )}

@@ -53,7 +53,7 @@ function JobControls({ job, fraction, startJob, cancelJob, shareFile }: ExportCo
             title="Export didn’t finish."
             message={describeExportError(job.error)}
           />
-          <Button label="Try again" icon="refresh" onPress={startJob} />
+          <Button label="Retry" icon="refresh" onPress={startJob} />
         </>
       );
   }

@@ -27,7 +27,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
   function centerSelectedChip(): void {
     if (!contentRef.current) return;
     selectedChipRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
-      const x = Math.max(0, left - Math.max(SPACING.sm, (viewportWidthRef.current - width) / 2));
+      const x = Math.max(0, left - Math.max(SPACING.lg, (viewportWidthRef.current - width) / 2));
       scrollViewRef.current?.scrollTo({ x });
     });
   }
@@ -36,14 +36,16 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
 
   return (
     <View style={styles.row}>
-      <Chip
-        text="Event"
-        label="New event"
-        icon="plus"
-        isTextHidden={isNarrowWindow && entries.length > 1}
-        isDashed
-        onPress={onAdd}
-      />
+      <View style={styles.addChip}>
+        <Chip
+          text="Event"
+          label="New event"
+          icon="plus"
+          isTextHidden={isNarrowWindow && entries.length > 1}
+          isDashed
+          onPress={onAdd}
+        />
+      </View>
       {isScrolled && <ScrollFade edge="left" />}
       <ScrollView
         ref={scrollViewRef}
@@ -51,7 +53,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > SPACING.sm)}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > SPACING.xs)}
         onLayout={({ nativeEvent }) => {
           viewportWidthRef.current = nativeEvent.layout.width;
           centerSelectedChip();
@@ -77,16 +79,18 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
           })}
         </View>
       </ScrollView>
+      <ScrollFade edge="right" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
+  addChip: { marginRight: SPACING.xs },
   chips: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    paddingLeft: SPACING.sm,
+    paddingLeft: SPACING.xs,
     paddingRight: SCREEN_PADDING,
   },
 });

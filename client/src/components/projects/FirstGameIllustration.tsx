@@ -1,17 +1,16 @@
 import { FIRST_GAME_ILLUSTRATION } from '@spritefold/content/starter';
 import { Image } from 'expo-image';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, getFloatingShadow, getTint, SPACING } from '../../theme';
 import { AppText, Card, Icon } from '../shared';
-
-/** In a shorter window the scene is cropped, so that the buttons below it stay in view. */
-const MIN_HEIGHT_FOR_WHOLE_SCENE = 720;
 
 /** A game scene with an action card lying on it. */
 export function FirstGameIllustration() {
   const styles = useStyles();
-  const aspectRatio = useWindowDimensions().height < MIN_HEIGHT_FOR_WHOLE_SCENE ? 2.4 : 1.5;
+  // A cropped scene keeps the buttons below it in view.
+  const aspectRatio = useIsShortWindow() ? 2.4 : 1.5;
   return (
     <View aria-hidden style={styles.illustration}>
       <Card style={styles.photo}>

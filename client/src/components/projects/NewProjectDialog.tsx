@@ -3,6 +3,7 @@ import { createProject, type Orientation, renameProject, updateSettings } from '
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useAppServices } from '../../services/AppServicesContext';
 import { showError } from '../../stores/feedbackStore';
 import { useProjectList } from '../../stores/useProjectList';
@@ -11,9 +12,6 @@ import { NameDialog } from '../shared';
 import { getInitialRoomSize } from './initialRoomSize';
 import { getDefaultName, getProjectNameError } from './projectNames';
 import { TemplateField } from './TemplateField';
-
-/** In a shorter window the keyboard would cover the templates. */
-const MIN_HEIGHT_FOR_KEYBOARD = 720;
 
 interface NewProjectDialogProps {
   isOpen: boolean;
@@ -25,6 +23,7 @@ export function NewProjectDialog({ isOpen, onCreated, onClose }: NewProjectDialo
   const { projectLibrary } = useAppServices();
   const summaries = useProjectList((state) => state.summaries);
   const screenSize = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const [template, setTemplate] = useState<ProjectTemplate>();
   const [orientation, setOrientation] = useState<Orientation>('landscape');
 
@@ -44,7 +43,8 @@ export function NewProjectDialog({ isOpen, onCreated, onClose }: NewProjectDialo
       isOpen={isOpen}
       title="New game"
       initialName={getDefaultName(summaries)}
-      autoFocus={screenSize.height >= MIN_HEIGHT_FOR_KEYBOARD}
+      // In a short window the keyboard would cover the templates.
+      autoFocus={!isShortWindow}
       confirmLabel="Create"
       validateName={getProjectNameError}
       onConfirm={addProject}

@@ -38,7 +38,7 @@ export function Projects() {
           title="Your projects can’t be listed"
           message="They couldn’t be read, and haven’t been changed."
         >
-          <Button label="Try again" onPress={refreshList} />
+          <Button label="Retry" icon="refresh" onPress={refreshList} />
         </EmptyState>
       </>
     );

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RoomSession } from '../../editing/room/RoomSession';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { FloatingCard } from '../canvas';
 import { AppText, IconButton, Touchable } from '../shared';
@@ -18,6 +19,7 @@ interface ViewControlsProps {
 export function ViewControls({ session, onOpenSettings, onOpenInstanceList }: ViewControlsProps) {
   const zoomPercent = useStore(session.store, (state) => state.zoomPercent);
   const isSnapping = useStore(session.store, (state) => state.isSnapping);
+  const flexDirection = useIsShortWindow() ? 'row' : 'column';
   return (
     <>
       <FloatingCard style={styles.zoomCard}>
@@ -29,7 +31,7 @@ export function ViewControls({ session, onOpenSettings, onOpenInstanceList }: Vi
           <AppText variant="codeSmall">{zoomPercent}%</AppText>
         </Touchable>
       </FloatingCard>
-      <FloatingCard style={styles.buttonCard}>
+      <FloatingCard style={[styles.buttonCard, { flexDirection }]}>
         <IconButton icon="tune-variant" label="Room settings" onPress={onOpenSettings} />
         <IconButton
           icon={isSnapping ? 'grid' : 'grid-off'}

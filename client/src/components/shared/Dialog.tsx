@@ -105,5 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: SPACING.lg,
   },
   // When it wraps a row, Yoga takes this percentage of the dialog's width, padding included.
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACING.sm },
 }));

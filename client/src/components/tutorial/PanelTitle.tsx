@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SPACING } from '../../theme';
 import { AppText, Icon, Touchable } from '../shared';
 
@@ -15,6 +16,7 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
   const label = [position && `Step ${position}`, title, isDone && 'done']
     .filter(Boolean)
     .join(', ');
+  const hasIcon = !useIsNarrowWindow() || isDone;
   return (
     <Touchable
       label={label}
@@ -23,10 +25,12 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
       onPress={() => onPress()}
       style={styles.line}
     >
-      <Icon
-        name={isDone ? 'check-circle' : 'school-outline'}
-        color={isDone ? 'success' : 'accent'}
-      />
+      {hasIcon && (
+        <Icon
+          name={isDone ? 'check-circle' : 'school-outline'}
+          color={isDone ? 'success' : 'accent'}
+        />
+      )}
       <AppText variant="bodyStrong" numberOfLines={isExpanded ? 2 : 1} style={styles.title}>
         {title}
       </AppText>
@@ -42,5 +46,5 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
 
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
 });

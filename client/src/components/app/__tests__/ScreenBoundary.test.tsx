@@ -21,11 +21,11 @@ describe('ScreenBoundary', () => {
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   });
 
-  it('renders the screen again on "Try again"', async () => {
+  it('renders the screen again on "Retry"', async () => {
     const Content = await renderFailingScreen();
     Content.mockImplementation(() => <Text>Recovered</Text>);
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
