@@ -19,6 +19,9 @@ const BITWISE_FUNCTIONS = {
   '>>': 'shiftRight',
 } as const;
 
+/** Numbers this close are equal, so that adding 0.1 ten times gives 1, as in classic GML. */
+const EQUALITY_TOLERANCE = 1e-10;
+
 function hasOperandOfType({ left, right }: Binary, type: StaticType): boolean {
   return getStaticType(right) === type || getStaticType(left) === type;
 }
@@ -28,6 +31,7 @@ function generateOverloaded(
   context: FunctionContext,
   expression: Binary,
   generateSlowPath: (left: string, right: string) => string,
+  generateFastPath = (left: string, right: string) => `${left} ${expression.operator} ${right}`,
 ): string {
   const leftCode = generateValue(context, expression.left);
   const rightCode = generateValue(context, expression.right);
@@ -36,7 +40,7 @@ function generateOverloaded(
   const left = context.allocateTemporary();
   const right = context.useScratch();
   const test = `typeof ${left} === "number" && typeof ${right} === "number"`;
-  const fastPath = `${left} ${expression.operator} ${right}`;
+  const fastPath = generateFastPath(left, right);
   const slowPath = generateSlowPath(left, right);
   return `(${left} = ${leftCode}, ${right} = ${rightCode}, ${test} ? ${fastPath} : ${slowPath})`;
 }
@@ -53,6 +57,21 @@ function generateSum(context: FunctionContext, expression: Binary): string {
       context.callSupportAt(addend.site, 'rejectAddend', value, ...generateNameArgument(addend)),
     );
   return `(${generateAddend(left)} + ${generateAddend(right)})`;
+}
+
+function generateEquality(context: FunctionContext, expression: Binary): string {
+  // Squaring the difference takes fewer instructions than testing both of its signs.
+  function compareNumbers(leftCode: string, rightCode: string): string {
+    const difference = context.useScratch();
+    return `((${difference} = ${leftCode} - ${rightCode}) * ${difference} < ${EQUALITY_TOLERANCE ** 2})`;
+  }
+
+  const { left, right } = expression;
+  if (getStaticType(left) === 'number' && getStaticType(right) === 'number') {
+    return compareNumbers(generateValue(context, left), generateValue(context, right));
+  }
+  const compareValues = (leftCode: string, rightCode: string) => `(${leftCode} === ${rightCode})`;
+  return generateOverloaded(context, expression, compareValues, compareNumbers);
 }
 
 function generateDivision(context: FunctionContext, expression: Binary, operator: '/' | '%') {
@@ -80,8 +99,9 @@ export function generateBinary(context: FunctionContext, expression: Binary): st
     case 'div':
       return context.callSupport('truncate', generateDivision(context, expression, '/'));
     case '==':
+      return generateEquality(context, expression);
     case '!=':
-      return joinOperands(generateValue, `${operator}=`);
+      return `(!${generateEquality(context, expression)})`;
     case '<':
     case '<=':
     case '>':

@@ -124,3 +124,14 @@ describe('arrays', () => {
     expect(runCode(code)).toBe(9);
   });
 });
+
+describe('equality', () => {
+  it.each([
+    ['0.1 + 0.2 == 0.3', 1],
+    ['0.1 + 0.2 != 0.3', 0],
+    ['choose(0.1 + 0.2) == 0.3', 1],
+    ['0.000001 == 0', 0],
+  ])('ignores only rounding errors in %s', (expression, expected) => {
+    expect(evaluateExpression(expression)).toBe(expected);
+  });
+});

@@ -4,6 +4,11 @@ import { runCode } from '../../../test/runCode';
 
 const FAILURE = 'failure';
 
+function areEqual(left, right) {
+  const areNumbers = typeof left === 'number' && typeof right === 'number';
+  return areNumbers ? Math.abs(left - right) < 1e-10 : left === right;
+}
+
 function requireNumber(value) {
   if (typeof value !== 'number') throw new TypeError(`value ${value} is not a number`);
   return value;
@@ -40,8 +45,8 @@ const BINARY_OPERATORS = {
   '&': (left, getRight) => Number(toBigInt(left) & toBigInt(getRight())),
   '|': (left, getRight) => Number(toBigInt(left) | toBigInt(getRight())),
   '^': (left, getRight) => Number(toBigInt(left) ^ toBigInt(getRight())),
-  '==': (left, getRight) => Number(left === getRight()),
-  '!=': (left, getRight) => Number(left !== getRight()),
+  '==': (left, getRight) => Number(areEqual(left, getRight())),
+  '!=': (left, getRight) => Number(!areEqual(left, getRight())),
   '<': (left, getRight) => Number(left < requireSameType(left, getRight())),
   '>=': (left, getRight) => Number(left >= requireSameType(left, getRight())),
   and: (left, getRight) => Number(isTrue(left) && isTrue(getRight())),
