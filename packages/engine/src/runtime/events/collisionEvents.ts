@@ -1,4 +1,5 @@
 import type { Contact, ContactTracker } from '../collisions/ContactTracker';
+import { COORDINATE_QUANTUM, getBoundsDistance } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 import type { SolidHit } from '../motion/SolidMotion';
@@ -49,6 +50,15 @@ function runEventsAfterRebound(events: EventRunner, contact: Contact, hit: Solid
   );
 }
 
+/** False once an event has removed the solid, or put more than a tick's motion between the two. */
+function isStillBlocking({ instance, solid, horizontalSpeed, verticalSpeed }: SolidHit): boolean {
+  if (solid.isRemoved || !solid.isSolid) return false;
+  const gap = getBoundsDistance(instance.getBox(), solid.getBox());
+  return (
+    gap === 0 || gap <= Math.abs(horizontalSpeed) + Math.abs(verticalSpeed) + COORDINATE_QUANTUM
+  );
+}
+
 function runSolidEvents(
   events: EventRunner,
   tracker: ContactTracker,
@@ -66,7 +76,7 @@ function runSolidEvents(
     else runTouchingEvents(events, contact);
   }
   for (const hit of hits) {
-    if (!hit.solid.isRemoved) removeInwardSpeed(hit.instance, hit);
+    if (isStillBlocking(hit)) removeInwardSpeed(hit.instance, hit);
   }
 }
 

@@ -90,6 +90,15 @@ describe('a solid', () => {
     expect(driver.runTicks(30).game.scoreboard.score).toBe(1);
   });
 
+  it.each(['x = xstart;', 'other.solid = false;'])(
+    'leaves the speed of an instance whose event runs %s',
+    (code) => {
+      const player = buildMover([0, 0], 'hspeed = 8;', code);
+
+      expect(runPlayer(player, buildWalls([[100, 0]]), 10).horizontalSpeed).toBe(8);
+    },
+  );
+
   it('does not stop an assignment to x', () => {
     const player = { events: { step: 'x += 200;', 'collision:wall': '' } };
 
