@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { MissingMediaError } from '../../services/packages/GameExporter';
 import { describeError } from '../../stores/feedbackStore';
 import { formatFileSize, formatPercentage } from '../../text/formatting';
@@ -14,6 +15,7 @@ function describeExportError(error: unknown): string {
 }
 
 function JobControls({ job, fraction, startJob, cancelJob, shareFile }: ExportControls) {
+  const handleSharePress = useSingleTap(() => job.state === 'ready' && shareFile(job.file));
   switch (job.state) {
     case 'building':
       return (
@@ -35,7 +37,7 @@ function JobControls({ job, fraction, startJob, cancelJob, shareFile }: ExportCo
             title={job.file.name}
             message={`is ready · ${formatFileSize(job.file.sizeBytes)}`}
           />
-          <Button label="Share" icon="export-variant" onPress={() => shareFile(job.file)} />
+          <Button label="Share" icon="export-variant" onPress={handleSharePress} />
         </>
       );
     case 'cancelled':
