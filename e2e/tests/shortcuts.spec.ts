@@ -31,6 +31,17 @@ test('a picker chooses the resource that its New button adds', async ({ app }) =
   await expect(app.getButton('Background: meadow')).toBeVisible();
 });
 
+test('the starter library opens on Music for a room’s music', async ({ app, page }) => {
+  await openRoom(app);
+  await app.tapButton('Room settings');
+  await app.tapButton('Music: None');
+
+  await app.tapButton('New sound');
+  await app.tapButton('Starter library');
+
+  await expect(page.getByRole('radio', { name: 'Music' })).toBeChecked();
+});
+
 test('the form of a 3D action turns on 3D mode in the only room', async ({ app, objectEditor }) => {
   await objectEditor.launchObject();
   await app.tapButton('Add First-person');

@@ -1,4 +1,4 @@
-import type { ResourceType } from '@spritefold/core';
+import type { ResourceType, SoundKind } from '@spritefold/core';
 
 import { Button } from '../shared';
 import { RESOURCE_TYPE_INFO } from './resourceTypeInfo';
@@ -6,12 +6,13 @@ import { useAddResource } from './useAddResource';
 
 interface NewResourceButtonProps {
   type: ResourceType;
+  starterSoundKind?: SoundKind;
   onAdded: (resourceId: string) => void;
 }
 
 /** The footer of a resource picker. */
-export function NewResourceButton({ type, onAdded }: NewResourceButtonProps) {
-  const { startAdding, adderElement } = useAddResource(onAdded);
+export function NewResourceButton({ type, starterSoundKind, onAdded }: NewResourceButtonProps) {
+  const { startAdding, adderElement } = useAddResource(onAdded, starterSoundKind);
   return (
     <>
       <Button

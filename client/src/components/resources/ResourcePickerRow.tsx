@@ -1,3 +1,4 @@
+import type { SoundKind } from '@spritefold/core';
 import { useState } from 'react';
 
 import { useResource } from '../../stores/useProject';
@@ -9,10 +10,17 @@ import { ResourcePicture } from './ResourcePicture';
 interface ResourcePickerRowProps extends ResourceChoiceProps {
   label: string;
   description?: string;
+  /** The tab on which the starter library opens for a new sound. */
+  starterSoundKind?: SoundKind;
 }
 
 /** A row of a `RowGroup` that shows the chosen resource and opens the picker. */
-export function ResourcePickerRow({ label, description, ...pickerProps }: ResourcePickerRowProps) {
+export function ResourcePickerRow({
+  label,
+  description,
+  starterSoundKind,
+  ...pickerProps
+}: ResourcePickerRowProps) {
   const { type, selectedId, noneLabel = 'Choose…', onSelect } = pickerProps;
   const [isOpen, setIsOpen] = useState(false);
   const resource = useResource(type, selectedId);
@@ -40,7 +48,13 @@ export function ResourcePickerRow({ label, description, ...pickerProps }: Resour
         {...pickerProps}
         isOpen={isOpen}
         title={label}
-        footer={<NewResourceButton type={type} onAdded={selectNewResource} />}
+        footer={
+          <NewResourceButton
+            type={type}
+            starterSoundKind={starterSoundKind}
+            onAdded={selectNewResource}
+          />
+        }
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -6,6 +6,7 @@ import {
   getUniqueResourceName,
   type ResourceByType,
   type ResourceType,
+  type SoundKind,
   validateResourceCapacity,
 } from '@spritefold/core';
 import { type ReactNode, useState } from 'react';
@@ -31,12 +32,15 @@ interface ResourceAdder {
  * Without `onAdded`, the new resource's editor opens. With it the user stays on the current screen,
  * unless the resource is a room or a script, which starts empty.
  */
-export function useAddResource(onAdded?: (resourceId: string) => void): ResourceAdder {
+export function useAddResource(
+  onAdded?: (resourceId: string) => void,
+  starterSoundKind?: SoundKind,
+): ResourceAdder {
   const getProject = useProjectGetter();
   const applyEdit = useApplyEdit();
   const { openResource } = useEditorNavigation();
   const imageImport = useImageImport(({ type, id }) => finishAdding(type, id));
-  const soundImport = useSoundImport('New sound', addSound);
+  const soundImport = useSoundImport('New sound', addSound, starterSoundKind);
   const [isChoosingSprite, setIsChoosingSprite] = useState(false);
 
   function finishAdding(type: ResourceType, id: string): void {

@@ -48,6 +48,7 @@ export function RoomSettingsSheet({ isOpen, room, onClose }: RoomSettingsSheetPr
         <ResourcePickerRow
           label="Music"
           type="sounds"
+          starterSoundKind="music"
           noneLabel="None"
           selectedId={room.musicId}
           onSelect={(musicId) => updateRoom({ musicId })}

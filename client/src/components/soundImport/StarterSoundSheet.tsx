@@ -14,15 +14,21 @@ import { StarterSoundRow } from './StarterSoundRow';
 
 interface StarterSoundSheetProps {
   isOpen: boolean;
+  initialKind: SoundKind;
   onSelect: (sound: StarterSound) => void;
   onClose: () => void;
 }
 
-export function StarterSoundSheet({ isOpen, onSelect, onClose }: StarterSoundSheetProps) {
+export function StarterSoundSheet({
+  isOpen,
+  initialKind,
+  onSelect,
+  onClose,
+}: StarterSoundSheetProps) {
   const { bundledAssets } = usePlatform();
   const preview = useSoundPreview(isOpen);
   const playingName = useStore(preview.store, (state) => state.activeKey);
-  const [kind, setKind] = useState<SoundKind>('effect');
+  const [kind, setKind] = useState(initialKind);
 
   function playSound({ name, audio }: StarterSound): void {
     preview

@@ -1,3 +1,4 @@
+import type { SoundKind } from '@spritefold/core';
 import { type ReactNode, useState } from 'react';
 
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
@@ -23,6 +24,7 @@ interface SoundImportControls {
 export function useSoundImport(
   title: string,
   onImported: (sound: ImportedSound) => void,
+  starterKind: SoundKind = 'effect',
 ): SoundImportControls {
   const importer = new SoundImporter(
     usePlatform(),
@@ -69,6 +71,7 @@ export function useSoundImport(
       />
       <StarterSoundSheet
         isOpen={sheetName === 'starter'}
+        initialKind={starterKind}
         onSelect={(sound) => runImport(() => importer.importStarterSound(sound))}
         onClose={closeSheet}
       />
