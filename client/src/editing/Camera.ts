@@ -1,6 +1,7 @@
 import type { Point, Rectangle, Size } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 
-import { clampNumber, getCenter } from './geometry';
+import { getCenter } from './geometry';
 
 const MIN_ZOOM = 0.03;
 /** Fitting leaves this share of the viewport as a margin. */

@@ -1,9 +1,5 @@
 import type { Point, Rectangle } from '@spritefold/core';
 
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }

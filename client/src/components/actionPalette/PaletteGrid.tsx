@@ -1,7 +1,7 @@
 import type { ActionDefinition } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { clampNumber } from '../../editing/geometry';
 import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from '../shared';
 import { arrangeColumns } from './arrangeColumns';

@@ -1,8 +1,8 @@
 import { type CodeLocation, generateId } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 import type { SourceRange } from '@spritefold/script';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-import { clampNumber } from '../../editing/geometry';
 import { useApplyEdit } from '../../stores/useProject';
 import { writeCode } from './codeLocations';
 import { findTextChange } from './editing/textChange';

@@ -1,4 +1,5 @@
 import type { Point } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import {
@@ -7,7 +8,6 @@ import {
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 
-import { clampNumber } from '../../editing/geometry';
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 import type { StageLayout } from './stageLayout';
 

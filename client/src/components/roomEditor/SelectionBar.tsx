@@ -1,8 +1,9 @@
 import type { Rectangle, Size } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { clampNumber, getCenter } from '../../editing/geometry';
+import { getCenter } from '../../editing/geometry';
 import type { RoomSession } from '../../editing/room/RoomSession';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { useResource } from '../../stores/useProject';

@@ -1,6 +1,6 @@
 import { getSpriteSize, type Point, type Size, type Sprite } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 
-import { clampNumber } from '../../editing/geometry';
 import type { IconName } from '../shared';
 
 type Origin = Pick<Sprite, 'originX' | 'originY'>;

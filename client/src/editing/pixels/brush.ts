@@ -1,6 +1,6 @@
 import type { Point, Size } from '@spritefold/core';
+import { clampNumber } from '@spritefold/engine';
 
-import { clampNumber } from '../geometry';
 import type { Bitmap, Pixel } from './bitmap';
 
 export interface Mirroring {

@@ -1,6 +1,5 @@
 import type { Rectangle, Room, Size } from '@spritefold/core';
-
-import { clampNumber } from '../geometry';
+import { clampNumber } from '@spritefold/engine';
 
 /** Returns where a span of `length` starts if it is centred on `focus` but kept in the room. */
 function getSpanStart(focus: number, length: number, roomLength: number): number {

@@ -1,6 +1,5 @@
 import { MAX_ANIMATION_FPS } from '@spritefold/core';
-
-import { clampNumber } from '../../editing/geometry';
+import { clampNumber } from '@spritefold/engine';
 
 // Browsers show a frame of 10 ms or less for 100 ms, and GIFs are made to look right in browsers.
 const MAX_IGNORED_DURATION_MS = 10;

@@ -8,6 +8,7 @@ export type * from './GameDefinition';
 export type * from './GameHost';
 export type { GameOutcome, GameState } from './GameState';
 export { getDirection, normalizeDegrees } from './geometry/angles';
+export * from './geometry/clampNumber';
 export * from './handles';
 export * from './inspection/inspectGame';
 export type { Instance } from './instances/Instance';

@@ -1,6 +1,5 @@
-import type { InputPhase } from '@spritefold/core';
+import type { InputPhase, Point } from '@spritefold/core';
 
-import type { Point } from '../geometry/Box';
 import type { Keyboard } from '../input/Keyboard';
 
 export const HORIZONTAL_KEY_CODES = [37, 39] as const;

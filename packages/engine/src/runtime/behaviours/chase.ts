@@ -1,4 +1,6 @@
-import { getSweptBounds, type Point } from '../geometry/Box';
+import type { Point } from '@spritefold/core';
+
+import { getSweptBounds } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
 import { findHit } from '../motion/sweeps';
 import { DistanceField, NODE_SPACING } from './DistanceField';

@@ -1,4 +1,6 @@
-import type { Bounds, Point } from '../geometry/Box';
+import type { Point } from '@spritefold/core';
+
+import type { Bounds } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
 
 /** Returns `value` moved toward `target` by at most `maxStep`. */

@@ -1,6 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import type { Game } from '../Game';
 import { getDirection } from '../geometry/angles';
-import type { Point } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
 import { readArrowKeys } from './arrowKeys';

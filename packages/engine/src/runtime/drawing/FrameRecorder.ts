@@ -1,9 +1,9 @@
-import type { Size } from '@spritefold/core';
+import type { Point, Size } from '@spritefold/core';
 
 import { sortNearlySorted } from '../collections/sortNearlySorted';
 import { BlendMode, DrawList, FILLED } from '../drawList';
 import type { Game } from '../Game';
-import type { Bounds, Point } from '../geometry/Box';
+import type { Bounds } from '../geometry/Box';
 import type { Layer } from '../rooms/Layer';
 import { renderRoomScene } from '../scene3d/renderRoomScene';
 import type { Scene3d } from '../scene3d/Scene3d';

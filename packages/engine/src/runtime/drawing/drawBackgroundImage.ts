@@ -1,8 +1,8 @@
-import type { Size } from '@spritefold/core';
+import type { Point, Size } from '@spritefold/core';
 
 import { type DrawTarget, WHITE } from '../drawList';
 import type { BackgroundDefinition, FrameDefinition } from '../GameDefinition';
-import type { Bounds, Point } from '../geometry/Box';
+import type { Bounds } from '../geometry/Box';
 
 /** Draws a room's background, in room coordinates, where it shows within `bounds`. */
 export function drawBackgroundImage(

@@ -1,5 +1,6 @@
+import type { Point } from '@spritefold/core';
+
 import { type Color, FILLED } from '../drawList';
-import type { Point } from '../geometry/Box';
 import type { Painter } from './Painter';
 
 /** The values are those of classic GML. */

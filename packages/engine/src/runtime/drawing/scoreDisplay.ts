@@ -1,6 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import { type DrawList, FILLED, Font, LINE_HEIGHT_RATIO, parseHexColor, WHITE } from '../drawList';
 import type { Game } from '../Game';
-import type { Point } from '../geometry/Box';
 import { formatValue } from '../script/strings';
 import { drawHeart } from './heart';
 

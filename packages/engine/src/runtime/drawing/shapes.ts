@@ -1,4 +1,5 @@
 import { type Color, FILLED } from '../drawList';
+import { clampNumber } from '../geometry/clampNumber';
 import type { Painter } from './Painter';
 import { interpolateColors } from './paints';
 
@@ -94,7 +95,7 @@ export function drawBar(
   fullColor: Color,
 ): void {
   const { x1, y1, x2, y2 } = corners;
-  const filledFraction = Math.max(0, Math.min(1, fraction));
+  const filledFraction = clampNumber(fraction, 0, 1);
   const width = (x2 - x1) * filledFraction;
   const height = (y2 - y1) * filledFraction;
   const movingEdges = [

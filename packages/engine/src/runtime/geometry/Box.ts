@@ -11,11 +11,6 @@ export interface Bounds {
   bottom: number;
 }
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 export const COORDINATE_QUANTUM = 2 ** -20;
 
 /** Adding and then subtracting this rounds a double to a multiple of `COORDINATE_QUANTUM`. */

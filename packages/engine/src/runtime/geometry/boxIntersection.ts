@@ -1,4 +1,6 @@
-import type { Bounds, Box, Point } from './Box';
+import type { Point } from '@spritefold/core';
+
+import type { Bounds, Box } from './Box';
 
 /** Contact with a rotated box cannot be exact, so a shallower overlap counts as touching. */
 const ROTATED_OVERLAP_TOLERANCE = 1e-4;

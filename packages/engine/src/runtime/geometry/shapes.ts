@@ -1,4 +1,6 @@
-import { Box, type Point } from './Box';
+import type { Point } from '@spritefold/core';
+
+import { Box } from './Box';
 import { doBoxesOverlap, sweepBox } from './boxIntersection';
 
 /** A point is a tiny box, so it hits a box on the left and top edges but not on the other two. */

@@ -1,6 +1,5 @@
-import type { InputPhase, SwipeDirection } from '@spritefold/core';
+import type { InputPhase, Point, SwipeDirection } from '@spritefold/core';
 
-import type { Point } from '../geometry/Box';
 import type { PointerInputEvent } from '../TickInput';
 
 /** In points on the screen. */

@@ -1,6 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import { compareDrawOrder } from '../drawing/DrawOrder';
 import type { Game } from '../Game';
-import type { Point } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import { createPointBox } from '../geometry/shapes';
 import type { Instance } from '../instances/Instance';

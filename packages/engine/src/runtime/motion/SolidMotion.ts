@@ -1,5 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import { getSine } from '../geometry/angles';
-import { type Box, getSweptBounds, type Point, quantizeCoordinate } from '../geometry/Box';
+import { type Box, getSweptBounds, quantizeCoordinate } from '../geometry/Box';
 import { doBoxesOverlap, type Normal } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 import { createLimitError, MAX_CONTACT_COUNT } from '../limits';

@@ -1,6 +1,8 @@
+import type { Point } from '@spritefold/core';
+
 import { findOverlaps, type QueryTarget } from '../collisions/queries';
 import { getCosine, getSine } from '../geometry/angles';
-import { getSweptBounds, type Point, quantizeCoordinate } from '../geometry/Box';
+import { getSweptBounds, quantizeCoordinate } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import { createRectangleBox } from '../geometry/shapes';
 import type { Instance } from '../instances/Instance';

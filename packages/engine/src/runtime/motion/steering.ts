@@ -1,6 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import { countOverlapsAt, type QueryTarget } from '../collisions/queries';
 import { getCosine, getDirection, getSine, normalizeDegrees } from '../geometry/angles';
-import type { Point } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
 

@@ -1,4 +1,6 @@
-import { Box, COORDINATE_QUANTUM, type Point } from '../geometry/Box';
+import type { Point } from '@spritefold/core';
+
+import { Box, COORDINATE_QUANTUM } from '../geometry/Box';
 import { type Sweep, sweepBox } from '../geometry/boxIntersection';
 import type { Instance } from '../instances/Instance';
 

@@ -1,5 +1,7 @@
+import type { Point } from '@spritefold/core';
+
 import type { RoomDefinition } from '../GameDefinition';
-import type { Bounds, Point } from '../geometry/Box';
+import type { Bounds } from '../geometry/Box';
 
 /** The short side of a phone's screen, in points. */
 const REFERENCE_SCREEN_SIZE = 360;

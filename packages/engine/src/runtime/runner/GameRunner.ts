@@ -1,3 +1,5 @@
+import type { Point } from '@spritefold/core';
+
 import { BLACK, DrawList, FILLED } from '../drawList';
 import type { Game } from '../Game';
 import { formatValue } from '../script/strings';
@@ -9,7 +11,7 @@ import { InputRouter } from './InputRouter';
 import { drawPad } from './pad/drawPad';
 import { ENTER_KEY_CODE } from './pad/padKeys';
 import { layOutPad } from './pad/padLayout';
-import { fitView, type GameScreen, type ScreenPoint } from './screen';
+import { fitView, type GameScreen } from './screen';
 
 const END_TITLES = { won: 'You win!', lost: 'Game over', quit: 'The end' };
 
@@ -121,7 +123,7 @@ export class GameRunner {
     this.isFrameStale = true;
   }
 
-  convertToViewPoint(point: ScreenPoint): ScreenPoint {
+  convertToViewPoint(point: Point): Point {
     const { x, y, scale } = fitView(this.game.frameSize, this.screen);
     return { x: (point.x - x) / scale, y: (point.y - y) / scale };
   }

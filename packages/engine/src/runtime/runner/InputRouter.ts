@@ -1,7 +1,8 @@
+import type { Point } from '@spritefold/core';
+
 import type { InputEvent, KeyInputEvent, PointerInputEvent, TickInput } from '../TickInput';
 import { findPadKeyCodes, findPadZone, type PadZone } from './pad/padHitTest';
 import type { PadLayout } from './pad/padLayout';
-import type { ScreenPoint } from './screen';
 
 interface PadTouch {
   zone: PadZone;
@@ -20,7 +21,7 @@ export class InputRouter {
   private readonly padTouches = new Map<number, PadTouch>();
   private readonly gamePointerIds = new Set<number>();
 
-  constructor(private readonly convertToViewPoint: (point: ScreenPoint) => ScreenPoint) {}
+  constructor(private readonly convertToViewPoint: (point: Point) => Point) {}
 
   /** `event` is in screen points. A hovering mouse moves without a `pointerDown`. */
   handlePointer(event: PointerInputEvent): void {

@@ -1,2 +1,2 @@
 export * from './GameRunner';
-export type { GameScreen, ScreenPoint } from './screen';
+export type { GameScreen } from './screen';

@@ -1,9 +1,4 @@
-import type { Rectangle, Size } from '@spritefold/core';
-
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
+import type { Point, Rectangle, Size } from '@spritefold/core';
 
 export interface SafeAreaInsets {
   left: number;
@@ -44,7 +39,7 @@ export function getSafeArea({ width, height, insets }: GameScreen, margin: numbe
 }
 
 /** Tells whether `point` is inside `area` after that has grown by `margin` on every side. */
-export function containsPoint(area: Rectangle, point: ScreenPoint, margin: number): boolean {
+export function containsPoint(area: Rectangle, point: Point, margin: number): boolean {
   return (
     point.x >= area.x - margin &&
     point.x <= area.x + area.width + margin &&

@@ -1,9 +1,8 @@
-import type { Rectangle, Size } from '@spritefold/core';
+import type { Point, Rectangle, Size } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
 import { toAlpha, toColor } from '../drawing/paints';
 import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
-import type { Point } from '../geometry/Box';
 import { type Camera, VIEW_MARGIN } from './camera/camera';
 import { resolveCamera } from './camera/resolveCamera';
 import type { Billboard } from './geometry/billboard';

@@ -1,6 +1,6 @@
+import type { Point } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
-import type { Point } from '../geometry/Box';
 import type { Camera } from './camera/camera';
 import { clipToFrustum, cullBounds, type Frustum, getFullMask, OUTSIDE } from './camera/frustum';
 import { BILLBOARD_MESH } from './geometry/meshes';

@@ -1,3 +1,5 @@
+import { clampNumber } from '@spritefold/engine/runtime';
+
 const MAX_SEGMENTS_PER_CORNER = 32;
 
 /** A rectangle with elliptical corners. It is an ellipse when the radii are its half sizes. */
@@ -13,7 +15,7 @@ export interface RoundedBox {
 /** Returns how many segments keep a corner of `box` within a third of a pixel of its arc. */
 export function countCornerSegments(box: RoundedBox, pixelsPerUnit: number): number {
   const radiusPixels = Math.max(box.radiusX, box.radiusY) * pixelsPerUnit;
-  return Math.min(Math.max(Math.ceil(Math.sqrt(radiusPixels)), 1), MAX_SEGMENTS_PER_CORNER);
+  return clampNumber(Math.ceil(Math.sqrt(radiusPixels)), 1, MAX_SEGMENTS_PER_CORNER);
 }
 
 /** Returns `box` with its outline moved outward by `distance`. Square corners stay square. */

@@ -1,5 +1,6 @@
 import { toColor } from '../../drawing/paints';
 import type { Game } from '../../Game';
+import { clampNumber } from '../../geometry/clampNumber';
 import type { Instance } from '../../instances/Instance';
 import {
   type Builtin,
@@ -47,7 +48,7 @@ const createEffect = defineFunction({
   returns: 'void',
   call(game, self, kind, x, y, size, color) {
     const { count, speed } = requireOption(EFFECTS, kind, 'kind');
-    const scale = 1 + Math.max(0, Math.min(MAX_EFFECT_SIZE, size));
+    const scale = 1 + clampNumber(size, 0, MAX_EFFECT_SIZE);
     burstParticles(game, self, x, y, color, count * scale, speed * scale);
   },
   description: 'Makes a ready-made burst of particles. The size is 0, 1 or 2.',

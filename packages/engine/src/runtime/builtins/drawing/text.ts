@@ -3,6 +3,7 @@ import { mixColors, toAlpha } from '../../drawing/paints';
 import { drawTextLayout, getLayoutWidth, layOutText, type TextLayout } from '../../drawing/text';
 import { Font } from '../../drawList';
 import { getCosine, getSine } from '../../geometry/angles';
+import { clampNumber } from '../../geometry/clampNumber';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, FOUR_COLORS, POINT, TEXT } from '../game/parameters';
 import { requireOption } from './requireOption';
@@ -129,8 +130,7 @@ export const TEXT_BUILTINS: readonly Builtin[] = [
     name: 'draw_set_font_size',
     parameters: declareNumbers('size'),
     returns: 'void',
-    call: ({ painter }, _self, size) =>
-      (painter.fontSize = Math.max(1, Math.min(MAX_FONT_SIZE, size))),
+    call: ({ painter }, _self, size) => (painter.fontSize = clampNumber(size, 1, MAX_FONT_SIZE)),
     description: 'Sets the size of text in pixels, from 1 to 512. It starts as 16.',
     example: 'draw_set_font_size(32);',
   }),

@@ -1,4 +1,5 @@
 import type { Game } from '../../Game';
+import { clampNumber } from '../../geometry/clampNumber';
 import { NO_RESOURCE } from '../../handles';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
 
@@ -69,7 +70,7 @@ export const ROOM_BUILTINS: readonly Builtin[] = [
     scope: 'game',
     get: (game) => game.room.ticksPerSecond,
     set(game, _self, ticksPerSecond) {
-      game.room.ticksPerSecond = Math.max(1, Math.min(MAX_TICKS_PER_SECOND, ticksPerSecond));
+      game.room.ticksPerSecond = clampNumber(ticksPerSecond, 1, MAX_TICKS_PER_SECOND);
     },
     description:
       'The number of ticks in a second, from 1 to 120. Each room starts at the game’s own speed.',

@@ -1,10 +1,11 @@
+import { clampNumber } from '../../geometry/clampNumber';
 import { type Builtin, defineAlias, defineFunction } from '../definition';
 
 const SOUND = { name: 'sound', type: 'sound' } as const;
 const VOLUME = { name: 'volume', type: 'number' } as const;
 
 function toVolume(value: number): number {
-  return Math.max(0, Math.min(1, value));
+  return clampNumber(value, 0, 1);
 }
 
 const stopSound = defineFunction({

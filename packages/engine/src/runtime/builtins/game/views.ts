@@ -1,4 +1,5 @@
 import type { Game } from '../../Game';
+import { clampNumber } from '../../geometry/clampNumber';
 import {
   type Builtin,
   declareNumbers,
@@ -18,7 +19,7 @@ function declareViewNumber(
 }
 
 function setViewSize(game: Game, property: 'width' | 'height', size: number): void {
-  game.room.view[property] = Math.max(1, Math.min(MAX_VIEW_SIZE, size));
+  game.room.view[property] = clampNumber(size, 1, MAX_VIEW_SIZE);
 }
 
 /** A game knows the screen only in view pixels, so all the classic names give the view's size. */

@@ -1,5 +1,6 @@
 import { interpolateColors } from '../../drawing/paints';
 import { getBlue, getGreen, getRed, packColor, parseHexColor } from '../../drawList';
+import { clampNumber } from '../../geometry/clampNumber';
 import {
   type BuiltinFamily,
   declareNumbers,
@@ -35,7 +36,7 @@ const NAMED_COLORS = {
 };
 
 function toChannel(value: number): number {
-  return Math.min(Math.max(Math.round(value), 0), MAX_CHANNEL);
+  return clampNumber(Math.round(value), 0, MAX_CHANNEL);
 }
 
 function createRgbColor(red: number, green: number, blue: number): number {
@@ -75,7 +76,7 @@ function getHue(color: number): number {
 }
 
 function mergeColors(first: number, second: number, amount: number): number {
-  return interpolateColors(first, second, Math.min(Math.max(amount, 0), 1));
+  return interpolateColors(first, second, clampNumber(amount, 0, 1));
 }
 
 const COMPONENTS = [

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../geometry/clampNumber';
 import { checkStringLength } from '../../script/strings';
 import { requireNumber, type ScriptValue } from '../../script/values';
 import { type BuiltinFamily, declareNumbers, definePureFunction } from '../definition';
@@ -17,7 +18,7 @@ function parseNumber(value: ScriptValue): number {
 
 function formatNumber(value: number, width: number, decimalCount: number): string {
   checkStringLength(width);
-  return value.toFixed(Math.min(Math.max(decimalCount, 0), MAX_DECIMAL_COUNT)).padStart(width);
+  return value.toFixed(clampNumber(decimalCount, 0, MAX_DECIMAL_COUNT)).padStart(width);
 }
 
 function getCharacter(code: number): string {

@@ -1,5 +1,6 @@
+import type { Point } from '@spritefold/core';
+
 import { BLACK, type DrawList, FILLED, Font, LINE_HEIGHT_RATIO, WHITE } from '../../drawList';
-import type { ScreenPoint } from '../screen';
 import { getPadLabel } from './padKeys';
 import type { PadButton, PadLayout } from './padLayout';
 
@@ -13,7 +14,7 @@ const ARROW_STROKE_WIDTH = 3;
 const WORD_FONT_RATIO = 0.42;
 const CHARACTER_FONT_RATIO = 0.62;
 
-function drawArrow(list: DrawList, center: ScreenPoint, { x, y }: ScreenPoint): void {
+function drawArrow(list: DrawList, center: Point, { x, y }: Point): void {
   const tipX = ARROW_HALF_WIDTH;
   // Each stroke runs half its width past the tip, which makes a mitred corner.
   const overlap = (ARROW_STROKE_WIDTH / 2) * Math.SQRT1_2;

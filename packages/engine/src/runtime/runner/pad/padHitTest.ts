@@ -1,4 +1,6 @@
-import { containsPoint, type ScreenPoint } from '../screen';
+import type { Point } from '@spritefold/core';
+
+import { containsPoint } from '../screen';
 import type { PadLayout } from './padLayout';
 
 /** A thumb that misses a button by this many points still presses it. */
@@ -13,7 +15,7 @@ export type PadZone = 'directions' | 'actions';
 
 function findDirectionKeyCodes(
   { directionArea, directionButtons }: PadLayout,
-  point: ScreenPoint,
+  point: Point,
 ): number[] {
   if (!directionArea) return [];
   const hasHorizontalAxis = directionButtons.some(({ direction }) => direction.x !== 0);
@@ -23,13 +25,13 @@ function findDirectionKeyCodes(
   const distance = Math.hypot(offsetX, offsetY);
   if (distance < DEAD_ZONE_RADIUS) return [];
 
-  const getCosine = ({ x, y }: ScreenPoint) => (offsetX * x + offsetY * y) / distance;
+  const getCosine = ({ x, y }: Point) => (offsetX * x + offsetY * y) / distance;
   return directionButtons
     .filter(({ direction }) => getCosine(direction) > MIN_DIRECTION_COSINE)
     .map(({ keyCode }) => keyCode);
 }
 
-function findActionKeyCodes({ actionButtons }: PadLayout, point: ScreenPoint): number[] {
+function findActionKeyCodes({ actionButtons }: PadLayout, point: Point): number[] {
   let keyCodes: number[] = [];
   let minDistance = HIT_MARGIN;
   for (const { x, y, radius, keyCode } of actionButtons) {
@@ -42,7 +44,7 @@ function findActionKeyCodes({ actionButtons }: PadLayout, point: ScreenPoint): n
   return keyCodes;
 }
 
-export function findPadZone(layout: PadLayout, point: ScreenPoint): PadZone | undefined {
+export function findPadZone(layout: PadLayout, point: Point): PadZone | undefined {
   if (findActionKeyCodes(layout, point).length > 0) return 'actions';
   const { directionArea } = layout;
   return directionArea && containsPoint(directionArea, point, HIT_MARGIN)
@@ -51,7 +53,7 @@ export function findPadZone(layout: PadLayout, point: ScreenPoint): PadZone | un
 }
 
 /** Returns the keys that a touch which began in `zone` holds at `point`. */
-export function findPadKeyCodes(layout: PadLayout, zone: PadZone, point: ScreenPoint): number[] {
+export function findPadKeyCodes(layout: PadLayout, zone: PadZone, point: Point): number[] {
   return zone === 'directions'
     ? findDirectionKeyCodes(layout, point)
     : findActionKeyCodes(layout, point);

@@ -1,10 +1,11 @@
+import type { Point } from '@spritefold/core';
+
 import { FIRST_FUNCTION_KEY, FIRST_NUMPAD_KEY } from '../../input/Keyboard';
-import type { ScreenPoint } from '../screen';
 
 export interface PadKey {
   keyCode: number;
   /** A unit vector, for a key that is drawn as an arrow. */
-  direction?: ScreenPoint;
+  direction?: Point;
 }
 
 export type DirectionKey = Required<PadKey>;

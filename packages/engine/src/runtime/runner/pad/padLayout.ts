@@ -1,6 +1,6 @@
-import type { Rectangle } from '@spritefold/core';
+import type { Point, Rectangle } from '@spritefold/core';
 
-import { containsPoint, type GameScreen, getSafeArea, type ScreenPoint } from '../screen';
+import { containsPoint, type GameScreen, getSafeArea } from '../screen';
 import { type DirectionKey, groupPadKeys, type PadKey } from './padKeys';
 
 const SCREEN_MARGIN = 16;
@@ -18,7 +18,7 @@ const ACTION_BUTTON_SIZES = [
 const SMALLEST_ACTION_BUTTON_SIZE = { radius: 22, gap: 4 };
 const PREFERRED_ROW_COUNT = 3;
 
-interface Circle extends ScreenPoint {
+interface Circle extends Point {
   radius: number;
 }
 

@@ -1,0 +1,4 @@
+/** If `minimum` exceeds `maximum`, the result is `maximum`. */
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
