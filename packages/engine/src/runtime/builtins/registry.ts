@@ -1,4 +1,4 @@
-import { BEHAVIOUR_FAMILY } from '../behaviours/builtins';
+import { BEHAVIOR_FAMILY } from '../behaviors/builtins';
 import { D3D_FAMILIES } from './d3d';
 import { type Builtin, type BuiltinFamily, defineAlias } from './definition';
 import { DRAWING_FAMILIES } from './drawing';
@@ -8,7 +8,7 @@ import { LANGUAGE_FAMILIES } from './language';
 /** In the order of the function list and the reference page. */
 export const BUILTIN_FAMILIES: readonly BuiltinFamily[] = [
   ...GAME_FAMILIES,
-  BEHAVIOUR_FAMILY,
+  BEHAVIOR_FAMILY,
   ...DRAWING_FAMILIES,
   ...D3D_FAMILIES,
   ...LANGUAGE_FAMILIES,

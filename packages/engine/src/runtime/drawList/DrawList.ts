@@ -7,7 +7,7 @@ const INITIAL_CAPACITY = 1024;
 /** Each character of a text counts as a command. */
 export const MAX_DRAW_COMMAND_COUNT = 200_000;
 
-function createLimitError(commandCount: number): GameError {
+function createCommandCountError(commandCount: number): GameError {
   const message = `commandCount ${commandCount} exceeds MAX_DRAW_COMMAND_COUNT ${MAX_DRAW_COMMAND_COUNT}`;
   return new GameError('tooManyDrawCommands', message, { limit: MAX_DRAW_COMMAND_COUNT });
 }
@@ -246,7 +246,8 @@ export class DrawList implements DrawTarget {
 
   /** Returns the index of the first of `count` new values. It may replace `this.values`. */
   private reserveValues(count: number): number {
-    if (++this.commandCount > MAX_DRAW_COMMAND_COUNT) throw createLimitError(this.commandCount);
+    if (++this.commandCount > MAX_DRAW_COMMAND_COUNT)
+      throw createCommandCountError(this.commandCount);
     const index = this.length;
     const length = index + count;
     if (length > this.capacity) this.growStorage(length);

@@ -2,7 +2,7 @@ import type { Rectangle } from '@spritefold/core';
 
 import type { FrameDefinition } from '../GameDefinition';
 import type { Painter } from './Painter';
-import { toAlpha, toColor } from './paints';
+import { clampAlpha, convertToColor } from './paints';
 import { drawPlacedImage, type ImagePlacement } from './sprites';
 
 /** A frame of a sprite, or a background. The functions here draw nothing for `undefined`. */
@@ -81,8 +81,8 @@ export function drawImagePart(
     height,
     left - part.x,
     top - part.y,
-    toColor(imageBlend),
-    toAlpha(imageAlpha),
+    convertToColor(imageBlend),
+    clampAlpha(imageAlpha),
   );
   list.popState();
 }
@@ -107,8 +107,8 @@ export function drawTiledImage(
     (bottom - top) / scaleY,
     (placement.x - left) / scaleX - image.originX,
     (placement.y - top) / scaleY - image.originY,
-    toColor(placement.imageBlend),
-    toAlpha(placement.imageAlpha),
+    convertToColor(placement.imageBlend),
+    clampAlpha(placement.imageAlpha),
   );
   list.popState();
 }

@@ -2,7 +2,7 @@ import { type Color, type DrawList, WHITE } from '../drawList';
 import { getCosine, getSine } from '../geometry/angles';
 import type { Instance } from '../instances/Instance';
 import type { Scene3d } from '../scene3d/Scene3d';
-import { toAlpha, toColor } from './paints';
+import { clampAlpha, convertToColor } from './paints';
 
 /** Where and how an image is drawn. An `Instance` is one. */
 export interface ImagePlacement {
@@ -33,11 +33,11 @@ export function drawPlacedImage(
   const d = cosine * imageYScale;
   const tx = placement.x - a * originX - c * originY;
   const ty = placement.y - b * originX - d * originY;
-  const color = toColor(placement.imageBlend);
+  const color = convertToColor(placement.imageBlend);
   if (a === 1 && d === 1 && sine === 0 && color === WHITE && imageAlpha >= 1) {
     list.drawImage(textureIndex, tx, ty);
   } else {
-    list.drawTransformedImage(textureIndex, a, b, c, d, tx, ty, color, toAlpha(imageAlpha));
+    list.drawTransformedImage(textureIndex, a, b, c, d, tx, ty, color, clampAlpha(imageAlpha));
   }
 }
 

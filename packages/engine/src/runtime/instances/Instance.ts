@@ -208,7 +208,7 @@ export class Instance {
   blockByAllSolids(): void {
     if (this.isBlockedByAllSolids) return;
     this.isBlockedByAllSolids = true;
-    this.group.layer.blocking.addBehaviourGroup(this.group);
+    this.group.layer.blocking.addBehaviorGroup(this.group);
     this.markChanged();
   }
 

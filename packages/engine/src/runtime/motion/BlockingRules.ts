@@ -13,7 +13,7 @@ interface GroupRelations {
 export class BlockingRules {
   /** The groups that have had a solid instance. */
   readonly solidGroups: InstanceGroup[] = [];
-  private readonly behaviourGroups = new Set<InstanceGroup>();
+  private readonly behaviorGroups = new Set<InstanceGroup>();
   /** A cache, by object index. */
   private relations: (GroupRelations | undefined)[] = [];
 
@@ -30,9 +30,9 @@ export class BlockingRules {
     this.invalidateRelations();
   }
 
-  addBehaviourGroup(group: InstanceGroup): void {
-    if (this.behaviourGroups.has(group)) return;
-    this.behaviourGroups.add(group);
+  addBehaviorGroup(group: InstanceGroup): void {
+    if (this.behaviorGroups.has(group)) return;
+    this.behaviorGroups.add(group);
     this.invalidateRelations();
   }
 
@@ -76,7 +76,7 @@ export class BlockingRules {
     return {
       blockingGroups: this.solidGroups.filter((group) => type.hasCollisionEvent(group.type)),
       blockedGroups: this.groups.filter(
-        (group) => this.behaviourGroups.has(group) || group.type.hasCollisionEvent(type),
+        (group) => this.behaviorGroups.has(group) || group.type.hasCollisionEvent(type),
       ),
     };
   }

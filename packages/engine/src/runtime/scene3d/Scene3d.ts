@@ -1,7 +1,7 @@
 import type { Point, Rectangle, Size } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
-import { toAlpha, toColor } from '../drawing/paints';
+import { clampAlpha, convertToColor } from '../drawing/paints';
 import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
 import { type Camera, VIEW_MARGIN } from './camera/camera';
 import { resolveCamera } from './camera/resolveCamera';
@@ -115,8 +115,8 @@ export class Scene3d {
     isSolid: boolean,
   ): void {
     if (instance === this.hiddenInstance) return;
-    const color = toColor(instance.imageBlend);
-    const alpha = toAlpha(instance.imageAlpha);
+    const color = convertToColor(instance.imageBlend);
+    const alpha = clampAlpha(instance.imageAlpha);
     if (!isSolid) {
       const billboard = getInstanceBillboard(instance, sprite, texture);
       this.queueBillboard(billboard, texture, color, alpha, instance);

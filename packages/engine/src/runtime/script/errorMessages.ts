@@ -9,7 +9,7 @@ const TYPE_NAMES: Record<string, string> = {
   array: 'an array',
 };
 
-function formatCount(count = 0): string {
+function formatInteger(count = 0): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
@@ -72,21 +72,23 @@ const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) =>
     '3D shapes cannot be drawn on the HUD. Draw them in the Draw event of an object that is not a HUD object.',
   infiniteLoop: () => 'The game stopped responding for 5 seconds: possible infinite loop.',
   callDepthExceeded: () => 'A script or event keeps starting itself and never finishes.',
-  tooManyInstances: ({ limit }) => `A room can hold up to ${formatCount(limit)} instances at once.`,
+  tooManyInstances: ({ limit }) =>
+    `A room can hold up to ${formatInteger(limit)} instances at once.`,
   tooManyNewInstances: ({ limit }) =>
-    `More than ${formatCount(limit)} instances were created in one tick: possible infinite loop.`,
+    `More than ${formatInteger(limit)} instances were created in one tick: possible infinite loop.`,
   tooManyStructures: ({ limit }) =>
-    `A game can have up to ${formatCount(limit)} lists, maps or grids. Destroy those that you no longer need.`,
-  tooManyDrawCommands: ({ limit }) => `A game can draw up to ${formatCount(limit)} things at once.`,
-  tooManyTimers: ({ limit }) => `Up to ${formatCount(limit)} timers can be waiting at once.`,
+    `A game can have up to ${formatInteger(limit)} lists, maps or grids. Destroy those that you no longer need.`,
+  tooManyDrawCommands: ({ limit }) =>
+    `A game can draw up to ${formatInteger(limit)} things at once.`,
+  tooManyTimers: ({ limit }) => `Up to ${formatInteger(limit)} timers can be waiting at once.`,
   tooManyCollisions: ({ limit }) =>
-    `Too many instances are touching each other: a game can follow up to ${formatCount(limit)} collisions at once.`,
-  tooManyMessages: ({ limit }) => `Up to ${formatCount(limit)} messages can be waiting at once.`,
-  tooManySavedValues: ({ limit }) => `A game can save up to ${formatCount(limit)} values.`,
+    `Too many instances are touching each other: a game can follow up to ${formatInteger(limit)} collisions at once.`,
+  tooManyMessages: ({ limit }) => `Up to ${formatInteger(limit)} messages can be waiting at once.`,
+  tooManySavedValues: ({ limit }) => `A game can save up to ${formatInteger(limit)} values.`,
   tooManyValues: () => 'The game’s arrays, lists and texts take up too much memory.',
   arrayTooLong: ({ limit }) =>
-    `An array, list or grid can hold up to ${formatCount(limit)} values.`,
-  stringTooLong: ({ limit }) => `A text can be up to ${formatCount(limit)} characters long.`,
+    `An array, list or grid can hold up to ${formatInteger(limit)} values.`,
+  stringTooLong: ({ limit }) => `A text can be up to ${formatInteger(limit)} characters long.`,
   textureMemoryExceeded: ({ limit }) =>
     `The game’s pictures need more than ${limit} MB of memory. Use fewer or smaller pictures.`,
   internalError: () => 'The game stopped unexpectedly.',

@@ -1,4 +1,4 @@
-import { toColor } from '../../drawing/paints';
+import { convertToColor } from '../../drawing/paints';
 import { getUnitVector } from '../../scene3d/geometry/vector';
 import { createFog } from '../../scene3d/shading/fog';
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
@@ -39,7 +39,7 @@ export const LIGHT_BUILTINS: readonly Builtin[] = [
       getScene3d(game).lighting.defineLight(
         SUNLIGHT_INDEX,
         getUnitVector(direction, elevation),
-        toColor(color),
+        convertToColor(color),
       ),
   }),
   defineFunction({
@@ -53,7 +53,7 @@ export const LIGHT_BUILTINS: readonly Builtin[] = [
       getScene3d(game).lighting.defineLight(
         requireLightIndex(index),
         [-dx, -dy, -dz],
-        toColor(color),
+        convertToColor(color),
       ),
   }),
   defineFunction({
@@ -62,7 +62,7 @@ export const LIGHT_BUILTINS: readonly Builtin[] = [
     returns: 'void',
     description: 'Sets the light that reaches every face, even one in the shade.',
     example: 'd3d_light_define_ambient(c_navy);',
-    call: (game, _self, color) => getScene3d(game).lighting.setAmbientColor(toColor(color)),
+    call: (game, _self, color) => getScene3d(game).lighting.setAmbientColor(convertToColor(color)),
   }),
   defineFunction({
     name: 'd3d_light_enable',
@@ -81,6 +81,6 @@ export const LIGHT_BUILTINS: readonly Builtin[] = [
       'Fades things into a colour between two distances from the camera. The sky takes that colour too.',
     example: 'd3d_set_fog(true, c_black, 32, 400);',
     call: (game, _self, isEnabled, color, start, end) =>
-      getScene3d(game).setFog(isEnabled ? createFog(toColor(color), start, end) : undefined),
+      getScene3d(game).setFog(isEnabled ? createFog(convertToColor(color), start, end) : undefined),
   }),
 ];

@@ -1,4 +1,4 @@
-import { toColor } from '../../drawing/paints';
+import { convertToColor } from '../../drawing/paints';
 import type { Game } from '../../Game';
 import { clampNumber } from '../../geometry/clampNumber';
 import type { Instance } from '../../instances/Instance';
@@ -36,7 +36,7 @@ function burstParticles(
     x: origin.x + x,
     y: origin.y + y,
     z: self.z,
-    color: toColor(color),
+    color: convertToColor(color),
     count,
     speed: speed * room.ticksPerSecond,
   });

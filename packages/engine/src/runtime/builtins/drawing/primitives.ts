@@ -1,4 +1,4 @@
-import { toAlpha, toColor } from '../../drawing/paints';
+import { clampAlpha, convertToColor } from '../../drawing/paints';
 import { addVertex, PrimitiveKind } from '../../drawing/primitives';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, COLOR, POINT } from '../game/parameters';
@@ -66,7 +66,7 @@ export const PRIMITIVE_BUILTINS: readonly Builtin[] = [
     parameters: [...POINT, COLOR, ALPHA],
     returns: 'void',
     call: ({ painter }, _self, x, y, color, alpha) =>
-      addVertex(painter, { x, y }, toColor(color), toAlpha(alpha)),
+      addVertex(painter, { x, y }, convertToColor(color), clampAlpha(alpha)),
     description:
       'Adds a corner with a colour. A line or triangle has the colour of its last corner.',
     example:

@@ -1,4 +1,4 @@
-import { toAlpha, toColor } from '../../drawing/paints';
+import { clampAlpha, convertToColor } from '../../drawing/paints';
 import { BlendMode } from '../../drawList';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, COLOR } from '../game/parameters';
@@ -29,7 +29,7 @@ export const DRAW_SETTING_BUILTINS: readonly Builtin[] = [
     parameters: [COLOR],
     returns: 'void',
     call({ painter }, _self, color) {
-      painter.color = toColor(color);
+      painter.color = convertToColor(color);
       painter.isColorSet = true;
     },
     description:
@@ -48,7 +48,7 @@ export const DRAW_SETTING_BUILTINS: readonly Builtin[] = [
     name: 'draw_set_alpha',
     parameters: [ALPHA],
     returns: 'void',
-    call: (game, _self, alpha) => (game.painter.alpha = toAlpha(alpha)),
+    call: (game, _self, alpha) => (game.painter.alpha = clampAlpha(alpha)),
     description: 'Sets the opacity of what is drawn from now on, from 0 (invisible) to 1.',
     example: 'draw_set_alpha(0.5);',
   }),

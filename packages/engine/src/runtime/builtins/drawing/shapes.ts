@@ -1,4 +1,4 @@
-import { mixColors, toAlpha, toColor } from '../../drawing/paints';
+import { mixColors, clampAlpha, convertToColor } from '../../drawing/paints';
 import {
   drawArrow,
   drawBar,
@@ -191,7 +191,7 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     name: 'draw_point_color',
     parameters: [...POINT, COLOR],
     returns: 'void',
-    call: ({ painter }, _self, x, y, color) => drawPoint(painter, x, y, toColor(color)),
+    call: ({ painter }, _self, x, y, color) => drawPoint(painter, x, y, convertToColor(color)),
     description: 'Draws one pixel in a colour.',
     example: 'draw_point_color(x, y, c_white);',
   }),
@@ -199,7 +199,7 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     name: 'draw_clear',
     parameters: [COLOR],
     returns: 'void',
-    call: ({ painter }, _self, color) => fillScreen(painter, toColor(color), 1),
+    call: ({ painter }, _self, color) => fillScreen(painter, convertToColor(color), 1),
     description: 'Fills the whole screen with a colour.',
     example: 'draw_clear(c_black);',
   }),
@@ -207,7 +207,8 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     name: 'draw_clear_alpha',
     parameters: [COLOR, ALPHA],
     returns: 'void',
-    call: ({ painter }, _self, color, alpha) => fillScreen(painter, toColor(color), toAlpha(alpha)),
+    call: ({ painter }, _self, color, alpha) =>
+      fillScreen(painter, convertToColor(color), clampAlpha(alpha)),
     description: 'Covers the whole screen with a see-through colour.',
     example: 'draw_clear_alpha(c_black, 0.5);',
   }),
@@ -227,7 +228,7 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     call({ painter }, _self, x1, y1, x2, y2, amount, ...style) {
       const [backColor, minColor, maxColor, direction, showsBack, showsBorder] = style;
       const corners = { x1, y1, x2, y2 };
-      if (showsBack) drawRectangle(painter, corners, false, toColor(backColor));
+      if (showsBack) drawRectangle(painter, corners, false, convertToColor(backColor));
       drawBar(painter, corners, amount / 100, direction, minColor, maxColor);
       if (showsBorder) drawRectangle(painter, corners, true, BLACK);
     },

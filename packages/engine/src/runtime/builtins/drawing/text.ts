@@ -1,5 +1,5 @@
 import type { Painter } from '../../drawing/Painter';
-import { mixColors, toAlpha } from '../../drawing/paints';
+import { mixColors, clampAlpha } from '../../drawing/paints';
 import { drawTextLayout, getLayoutWidth, layOutText, type TextLayout } from '../../drawing/text';
 import { Font } from '../../drawList';
 import { getCosine, getSine } from '../../geometry/angles';
@@ -74,7 +74,7 @@ export const TEXT_BUILTINS: readonly Builtin[] = [
     returns: 'void',
     call(game, _self, x, y, text, color1, color2, color3, color4, alpha) {
       const color = mixColors(color1, color2, color3, color4);
-      drawTextLayout(game.painter, layOutText(game, text), x, y, color, toAlpha(alpha));
+      drawTextLayout(game.painter, layOutText(game, text), x, y, color, clampAlpha(alpha));
     },
     description: 'Draws text in a mix of four colours.',
     example: 'draw_text_color(8, 8, "Ouch!", c_red, c_red, c_red, c_red, 1);',
@@ -86,7 +86,7 @@ export const TEXT_BUILTINS: readonly Builtin[] = [
     call(game, _self, x, y, text, spacing, width, color1, color2, color3, color4, alpha) {
       const layout = layOutText(game, text, spacing, width);
       const color = mixColors(color1, color2, color3, color4);
-      drawTextLayout(game.painter, layout, x, y, color, toAlpha(alpha));
+      drawTextLayout(game.painter, layout, x, y, color, clampAlpha(alpha));
     },
     description: 'Draws text to fit a width, in a mix of four colours.',
     example: 'draw_text_ext_color(8, 8, "Mind the gap", -1, 60, c_red, c_red, c_red, c_red, 1);',
@@ -120,7 +120,13 @@ export const TEXT_BUILTINS: readonly Builtin[] = [
     call(game, _self, x, y, text, scaleX, scaleY, degrees, color1, color2, color3, color4, alpha) {
       const color = mixColors(color1, color2, color3, color4);
       const transform = [x, y, scaleX, scaleY, degrees];
-      drawTransformedText(game.painter, layOutText(game, text), transform, color, toAlpha(alpha));
+      drawTransformedText(
+        game.painter,
+        layOutText(game, text),
+        transform,
+        color,
+        clampAlpha(alpha),
+      );
     },
     description: 'Draws text scaled and turned, in a mix of four colours.',
     example:

@@ -1,4 +1,4 @@
-import { toColor } from '../../drawing/paints';
+import { convertToColor } from '../../drawing/paints';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
 import { BACKGROUND, declareGameNumber, ONLY_INDEX_ZERO } from './parameters';
 
@@ -12,7 +12,7 @@ export const BACKGROUND_BUILTINS: readonly Builtin[] = [
     type: 'color',
     scope: 'game',
     get: (game) => game.room.backdrop.color,
-    set: (game, _self, color) => (game.room.backdrop.color = toColor(color)),
+    set: (game, _self, color) => (game.room.backdrop.color = convertToColor(color)),
     description: 'The colour behind everything in the room.',
     example: 'background_color = c_navy;',
   }),

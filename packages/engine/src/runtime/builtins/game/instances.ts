@@ -8,7 +8,7 @@ import {
   runCreateEvent,
 } from '../../instances/lifecycle';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
-import { OBJECT, POINT, toInstanceHandle } from './parameters';
+import { OBJECT, POINT, getInstanceHandle } from './parameters';
 
 export const INSTANCE_BUILTINS: readonly Builtin[] = [
   defineVariable({
@@ -149,7 +149,7 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     parameters: [OBJECT, { name: 'index', type: 'number' }],
     returns: 'number',
     call: (game, _self, object, index) =>
-      toInstanceHandle(game.room.instances.findAt(object, Math.floor(index))),
+      getInstanceHandle(game.room.instances.findAt(object, Math.floor(index))),
     description: 'Returns one instance of an object, counting from 0 for the oldest, or noone.',
     example: 'target = instance_find(enemy, irandom(instance_number(enemy) - 1));',
   }),
@@ -158,7 +158,7 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     parameters: [...POINT, OBJECT],
     returns: 'number',
     call: (game, _self, x, y, object) =>
-      toInstanceHandle(findNearest(game.room.instances, object, x, y)),
+      getInstanceHandle(findNearest(game.room.instances, object, x, y)),
     description: 'Returns the instance of an object that is nearest to a point, or noone.',
     example: 'target = instance_nearest(x, y, enemy);',
   }),
@@ -167,7 +167,7 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     parameters: [...POINT, OBJECT],
     returns: 'number',
     call: (game, _self, x, y, object) =>
-      toInstanceHandle(findFurthest(game.room.instances, object, x, y)),
+      getInstanceHandle(findFurthest(game.room.instances, object, x, y)),
     description: 'Returns the instance of an object that is furthest from a point, or noone.',
     example: 'target = instance_furthest(x, y, enemy);',
   }),

@@ -1,4 +1,4 @@
-import { wrapAroundRoom } from '../../behaviours/roomBounds';
+import { wrapAroundRoom } from '../../behaviors/roomBounds';
 import { getCosine, getDirection, getSine } from '../../geometry/angles';
 import { ALL_INSTANCES } from '../../handles';
 import { bounceInstance } from '../../motion/bounce';

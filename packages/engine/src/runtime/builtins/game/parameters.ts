@@ -23,7 +23,7 @@ export const ALPHA = { name: 'alpha', type: 'number' } as const;
 export const TEXT = { name: 'text', type: 'text' } as const;
 export const NOT_ME = { name: 'notme', type: 'boolean' } as const;
 
-export function toInstanceHandle(instance: Instance | undefined): number {
+export function getInstanceHandle(instance: Instance | undefined): number {
   return instance === undefined ? NO_INSTANCE : instance.id;
 }
 

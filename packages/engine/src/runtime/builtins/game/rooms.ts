@@ -18,7 +18,7 @@ function goToRoom({ definition, events, resources }: Game, roomIndex: number): v
   events.requestTransition({ kind: 'room', roomIndex });
 }
 
-function toRoomHandle(game: Game, roomIndex: number): number {
+function getRoomHandle(game: Game, roomIndex: number): number {
   return roomIndex in game.definition.rooms ? roomIndex : NO_RESOURCE;
 }
 
@@ -114,7 +114,7 @@ export const ROOM_BUILTINS: readonly Builtin[] = [
     name: 'room_next',
     parameters: [ROOM],
     returns: 'room',
-    call: (game, _self, room) => toRoomHandle(game, room + 1),
+    call: (game, _self, room) => getRoomHandle(game, room + 1),
     description: 'Returns the room after a room, or -1.',
     example: 'if (room_next(room) != -1) room_goto_next();',
   }),
@@ -122,7 +122,7 @@ export const ROOM_BUILTINS: readonly Builtin[] = [
     name: 'room_previous',
     parameters: [ROOM],
     returns: 'room',
-    call: (game, _self, room) => toRoomHandle(game, room - 1),
+    call: (game, _self, room) => getRoomHandle(game, room - 1),
     description: 'Returns the room before a room, or -1.',
     example: 'before = room_previous(level1); // -1',
   }),

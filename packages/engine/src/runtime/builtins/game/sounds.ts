@@ -4,7 +4,7 @@ import { type Builtin, defineAlias, defineFunction } from '../definition';
 const SOUND = { name: 'sound', type: 'sound' } as const;
 const VOLUME = { name: 'volume', type: 'number' } as const;
 
-function toVolume(value: number): number {
+function clampVolume(value: number): number {
   return clampNumber(value, 0, 1);
 }
 
@@ -60,7 +60,7 @@ export const SOUND_BUILTINS: readonly Builtin[] = [
     name: 'sound_volume',
     parameters: [SOUND, VOLUME],
     returns: 'void',
-    call: (game, _self, sound, volume) => game.sounds.setVolume(sound, toVolume(volume)),
+    call: (game, _self, sound, volume) => game.sounds.setVolume(sound, clampVolume(volume)),
     description: 'Sets the volume of a sound, from 0 to 1.',
     example: 'sound_volume(theme, 0.5);',
   }),
@@ -68,7 +68,7 @@ export const SOUND_BUILTINS: readonly Builtin[] = [
     name: 'sound_global_volume',
     parameters: [VOLUME],
     returns: 'void',
-    call: (game, _self, volume) => game.sounds.setMasterVolume(toVolume(volume)),
+    call: (game, _self, volume) => game.sounds.setMasterVolume(clampVolume(volume)),
     description: 'Sets the volume of the whole game, from 0 to 1.',
     example: 'sound_global_volume(0);',
   }),

@@ -35,12 +35,12 @@ const NAMED_COLORS = {
   yellow: '#FFFF00',
 };
 
-function toChannel(value: number): number {
+function clampChannel(value: number): number {
   return clampNumber(Math.round(value), 0, MAX_CHANNEL);
 }
 
 function createRgbColor(red: number, green: number, blue: number): number {
-  return packColor(toChannel(red), toChannel(green), toChannel(blue));
+  return packColor(clampChannel(red), clampChannel(green), clampChannel(blue));
 }
 
 function createHsvColor(hue: number, saturation: number, value: number): number {

@@ -4,7 +4,7 @@ import { GAMEPLAY_BUILTINS } from './gameplay';
 import { MOVEMENT_BUILTINS } from './movement';
 
 /** The functions behind the actions that classic GML has no function for. */
-export const BEHAVIOUR_FAMILY: BuiltinFamily = {
+export const BEHAVIOR_FAMILY: BuiltinFamily = {
   title: 'Behaviours',
   builtins: [...CONTROL_BUILTINS, ...MOVEMENT_BUILTINS, ...GAMEPLAY_BUILTINS],
 };

@@ -43,7 +43,7 @@ interface GridState {
 
 const getState = createStateGetter((): GridState => ({ moves: [], keyPressSeconds: 0 }));
 
-function toSingleAxis({ x, y }: Point): Point | undefined {
+function restrictToOneAxis({ x, y }: Point): Point | undefined {
   if (x !== 0) return { x, y: 0 };
   return y === 0 ? undefined : { x: 0, y };
 }
@@ -51,7 +51,7 @@ function toSingleAxis({ x, y }: Point): Point | undefined {
 function queueInput({ keyboard, touchscreen }: Game, self: Instance): void {
   const state = getState(self);
   const seconds = getElapsedSeconds(self);
-  const pressedDirection = toSingleAxis(readArrowKeys(keyboard, 'pressed'));
+  const pressedDirection = restrictToOneAxis(readArrowKeys(keyboard, 'pressed'));
   if (pressedDirection) {
     state.queuedDirection = pressedDirection;
     state.keyPressSeconds = seconds;
@@ -61,7 +61,7 @@ function queueInput({ keyboard, touchscreen }: Game, self: Instance): void {
     state.moves.length === 0 &&
     seconds - state.keyPressSeconds > KEY_REPEAT_DELAY_SECONDS
   ) {
-    state.queuedDirection ??= toSingleAxis(readArrowKeys(keyboard));
+    state.queuedDirection ??= restrictToOneAxis(readArrowKeys(keyboard));
   }
 }
 
