@@ -101,7 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   buttons: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink` instead, Yoga would squeeze the buttons beside the pager and never wrap.
+    maxWidth: '100%',
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
