@@ -6,7 +6,7 @@ export function HighlightedTextInput({ spans, style, ...inputProps }: Highlighte
   const invisibleText = { color: 'transparent', caretColor: inputProps.cursorColor };
   return (
     <View style={styles.container}>
-      <Text aria-hidden style={style}>
+      <Text aria-hidden allowFontScaling={inputProps.allowFontScaling} style={style}>
         {spans.map((span, index) => (
           <Text key={index} style={span.style}>
             {span.text}

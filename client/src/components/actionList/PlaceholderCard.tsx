@@ -42,5 +42,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlActions,
     backgroundColor: getTint(colors.controlActions),
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.xs },
 }));

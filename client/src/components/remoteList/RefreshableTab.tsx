@@ -1,13 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import {
-  MAX_CONTENT_WIDTH,
-  MIN_TARGET_SIZE,
-  SCREEN_PADDING,
-  SPACING,
-  useColors,
-} from '../../theme';
+import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING, useColors } from '../../theme';
 import { IconButton, TabHeader } from '../shared';
 
 interface RefreshableTabProps {
@@ -64,9 +58,6 @@ const styles = StyleSheet.create({
   spinner: { width: MIN_TARGET_SIZE },
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     gap: SPACING.md,
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: SPACING.lg,

@@ -85,5 +85,5 @@ const useStyles = createThemedStyles((colors) => ({
   solidChip: { borderColor: colors.border, backgroundColor: colors.surface },
   dashedChip: { borderColor: colors.inputBorder, borderStyle: 'dashed' },
   selectedChip: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
-  text: { maxWidth: 180, fontSize: 14 },
+  text: { maxWidth: 200, fontSize: 14 },
 }));

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: 6,
     paddingLeft: 6,
     paddingRight: SCREEN_PADDING,
   },

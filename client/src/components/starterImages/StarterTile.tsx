@@ -38,7 +38,7 @@ export function StarterTile({ starter, width, onPress }: StarterTileProps) {
           </View>
         )}
       </View>
-      <AppText variant="caption" numberOfLines={2} style={styles.label}>
+      <AppText variant="caption" numberOfLines={3} style={styles.label}>
         {starter.label}
       </AppText>
     </Touchable>

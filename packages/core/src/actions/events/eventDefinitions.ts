@@ -61,7 +61,7 @@ export const EVENT_DEFINITIONS: Record<EventKind, EventDefinition> = {
   step: { label: 'Step', icon: 'shoe-print', explanation: 'On every tick, many times a second.' },
   collision: {
     label: 'Collision',
-    icon: 'set-center',
+    icon: 'vector-combine',
     explanation: 'When it runs into another object.',
     parameter: { kind: 'object', label: 'With' },
     phases: [
