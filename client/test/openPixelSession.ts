@@ -15,11 +15,11 @@ export async function openPixelSession(
   const opened = await openTestProject(project, media);
   const { services, files, getState } = opened;
   const bitmaps = new FrameBitmaps(files, services.imageCodec);
-  const document = new SpriteDocument(services.projectStore, bitmaps, spriteId, {
+  const spriteDocument = new SpriteDocument(services.projectStore, bitmaps, spriteId, {
     width: 3,
     height: 1,
   });
-  const session = new PixelSession(document, frameIndex);
+  const session = new PixelSession(spriteDocument, frameIndex);
   session.setViewport({ width: 400, height: 400 });
   await session.selectFrame(frameIndex);
   const recognizer = new TouchRecognizer(createPixelTouchListener(session));
@@ -46,14 +46,14 @@ export async function openPixelSession(
     redoEdit: () => session.runHistoryCommand(getState().redoEdit),
     getVisibleRows: () => formatRows(session.findCurrentBitmap()),
     async countUndoSteps() {
-      await document.saveStrokes();
+      await spriteDocument.saveStrokes();
       return getState().opened.history.undoStack.length;
     },
     /** Resolves to the rows of each frame's file. */
     async readSavedFrames() {
-      await document.saveStrokes();
+      await spriteDocument.saveStrokes();
       return Promise.all(
-        document
+        spriteDocument
           .getFrames()
           .map(async ({ fileUri }) => decodePngAsRows(await files.readBytes(fileUri))),
       );

@@ -12,14 +12,17 @@ import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
 export function DrawingEditor(options: PixelSessionOptions) {
   const session = usePixelSession(options);
   const { frameIndex, frameStatus } = useStore(session.store);
-  useSaveBeforeLeaving(session.document);
+  useSaveBeforeLeaving(session.spriteDocument);
 
   return (
     <>
       <DrawingHeader session={session} />
       <FrameBar session={session} />
       {frameStatus === 'tooLarge' || frameStatus === 'unreadable' ? (
-        <UnavailableFrame status={frameStatus} size={session.document.getFrameSize(frameIndex)} />
+        <UnavailableFrame
+          status={frameStatus}
+          size={session.spriteDocument.getFrameSize(frameIndex)}
+        />
       ) : (
         <>
           <Workspace

@@ -14,11 +14,11 @@ interface DrawingHeaderProps {
 }
 
 export function DrawingHeader({ session }: DrawingHeaderProps) {
-  const { document } = session;
-  const sprite = useResource('sprites', document.spriteId);
+  const { spriteDocument } = session;
+  const sprite = useResource('sprites', spriteDocument.spriteId);
   const frameIndex = useStore(session.store, (state) => state.frameIndex);
-  const saveError = useStore(document.store, (state) => state.saveError);
-  const frameSize = document.getFrameSize(frameIndex);
+  const saveError = useStore(spriteDocument.store, (state) => state.saveError);
+  const frameSize = spriteDocument.getFrameSize(frameIndex);
 
   return (
     <>
@@ -27,7 +27,7 @@ export function DrawingHeader({ session }: DrawingHeaderProps) {
         subtitle={`Frame ${frameIndex + 1} · ${formatSize(frameSize)}`}
       >
         <HistoryButtons runCommand={(command) => session.runHistoryCommand(command)} />
-        <PlayButton runCommand={(command) => document.saveStrokes(command)} />
+        <PlayButton runCommand={(command) => spriteDocument.saveStrokes(command)} />
       </Header>
       {saveError !== undefined && (
         <Banner
@@ -35,7 +35,7 @@ export function DrawingHeader({ session }: DrawingHeaderProps) {
           icon="content-save-alert-outline"
           title="Drawing not saved."
           message={describeError(saveError)}
-          action={{ label: 'Retry', onPress: () => document.saveStrokes() }}
+          action={{ label: 'Retry', onPress: () => spriteDocument.saveStrokes() }}
           style={styles.banner}
         />
       )}

@@ -17,26 +17,26 @@ interface FrameBarProps {
 }
 
 export function FrameBar({ session }: FrameBarProps) {
-  const { document } = session;
+  const { spriteDocument } = session;
   const styles = useStyles();
   const applyEdit = useApplyEdit();
-  const frames = useResource('sprites', document.spriteId)?.frames ?? NO_FRAMES;
+  const frames = useResource('sprites', spriteDocument.spriteId)?.frames ?? NO_FRAMES;
   const { frameIndex, frameStatus, isFitted } = useStore(session.store);
-  const handleDuplicatePress = useSingleTap(() => document.saveStrokes(duplicateFrame));
+  const handleDuplicatePress = useSingleTap(() => spriteDocument.saveStrokes(duplicateFrame));
   const isBlankFrame = frameIndex >= frames.length;
 
   function openBlankFrame(): void {
-    const frameCount = document.getFrames().length;
+    const frameCount = spriteDocument.getFrames().length;
     const error = catchValidationError(() => assertFrameCount(frameCount + 1));
     if (error) showError('Can’t add another frame', error);
     else void session.selectFrame(frameCount);
   }
 
   function duplicateFrame(): void {
-    const copies = document.getFrames().slice(frameIndex, frameIndex + 1);
+    const copies = spriteDocument.getFrames().slice(frameIndex, frameIndex + 1);
     const isAdded =
       copies.length > 0 &&
-      applyEdit((project) => addFrames(project, document.spriteId, copies, frameIndex + 1));
+      applyEdit((project) => addFrames(project, spriteDocument.spriteId, copies, frameIndex + 1));
     if (isAdded) void session.selectFrame(frameIndex + 1);
   }
 
@@ -52,7 +52,7 @@ export function FrameBar({ session }: FrameBarProps) {
         icon="plus"
         label="New frame"
         isDisabled={isBlankFrame}
-        onPress={() => document.saveStrokes(openBlankFrame)}
+        onPress={() => spriteDocument.saveStrokes(openBlankFrame)}
       />
       <IconButton
         icon="content-copy"

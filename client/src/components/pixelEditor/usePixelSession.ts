@@ -25,14 +25,14 @@ export function usePixelSession({
   const files = useProjectFiles();
   const [session] = useState(() => {
     const bitmaps = new FrameBitmaps(files, imageCodec);
-    const document = new SpriteDocument(projectStore, bitmaps, spriteId, blankSize);
-    return new PixelSession(document, initialFrameIndex ?? document.getFrames().length);
+    const spriteDocument = new SpriteDocument(projectStore, bitmaps, spriteId, blankSize);
+    return new PixelSession(spriteDocument, initialFrameIndex ?? spriteDocument.getFrames().length);
   });
 
   // A screen that covered this one may have changed the frames.
   useFocusEffect(
     useCallback(() => {
-      const frameCount = session.document.getFrames().length;
+      const frameCount = session.spriteDocument.getFrames().length;
       void session.selectFrame(Math.min(session.store.getState().frameIndex, frameCount));
     }, [session]),
   );

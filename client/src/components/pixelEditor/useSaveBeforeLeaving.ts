@@ -16,19 +16,19 @@ function confirmDiscarding(): Promise<boolean> {
 }
 
 /** Delays closing the screen until every stroke is saved, and asks first if that fails. */
-export function useSaveBeforeLeaving(document: SpriteDocument): void {
+export function useSaveBeforeLeaving(spriteDocument: SpriteDocument): void {
   const navigation = useAppNavigation();
   useEffect(() => {
     let isLeaving = false;
     return navigation.addListener('beforeRemove', async (event) => {
-      if (!document.hasUnsavedStrokes) return;
+      if (!spriteDocument.hasUnsavedStrokes) return;
       event.preventDefault();
       if (isLeaving) return;
       isLeaving = true;
-      const canLeave = (await document.saveStrokes()) || (await confirmDiscarding());
+      const canLeave = (await spriteDocument.saveStrokes()) || (await confirmDiscarding());
       isLeaving = false;
       // React Navigation does not emit `beforeRemove` again for the same action.
       if (canLeave) navigation.dispatch(event.data.action);
     });
-  }, [navigation, document]);
+  }, [navigation, spriteDocument]);
 }

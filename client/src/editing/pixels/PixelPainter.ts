@@ -88,10 +88,10 @@ export class PixelPainter {
   }
 
   private drawFrames(canvas: SkCanvas): void {
-    const { document, toolStore, preview } = this.session;
+    const { spriteDocument, toolStore, preview } = this.session;
     const previousIndex = this.session.findPreviousFrameIndex();
     // The lookup keeps the previous frame cached, so it also runs while onion skin is off.
-    const previousBitmap = previousIndex !== undefined && document.findBitmap(previousIndex);
+    const previousBitmap = previousIndex !== undefined && spriteDocument.findBitmap(previousIndex);
     if (previousBitmap && toolStore.getState().hasOnionSkin) {
       this.drawBitmap(canvas, previousBitmap, ONION_SKIN_OPACITY);
     }

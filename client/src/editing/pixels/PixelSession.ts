@@ -42,7 +42,7 @@ export class PixelSession {
 
   /** The caller must call `selectFrame` next, which loads the frame. */
   constructor(
-    readonly document: SpriteDocument,
+    readonly spriteDocument: SpriteDocument,
     frameIndex: number,
   ) {
     this.store = createStore<PixelSessionState>(() => ({
@@ -50,20 +50,20 @@ export class PixelSession {
       frameStatus: 'loading',
       isFitted: true,
     }));
-    this.toolStore = createToolStore(frameIndex === document.getFrames().length);
+    this.toolStore = createToolStore(frameIndex === spriteDocument.getFrames().length);
     for (const store of [this.store, this.toolStore])
       store.subscribe(() => this.onRedrawNeeded?.());
   }
 
   getFrameArea(): Rectangle {
-    return { x: 0, y: 0, ...this.document.getFrameSize(this.store.getState().frameIndex) };
+    return { x: 0, y: 0, ...this.spriteDocument.getFrameSize(this.store.getState().frameIndex) };
   }
 
   /** Returns the frame that plays before the current one; undefined if there is no other. */
   findPreviousFrameIndex(): number | undefined {
     const { frameIndex } = this.store.getState();
     if (frameIndex > 0) return frameIndex - 1;
-    const lastIndex = this.document.getFrames().length - 1;
+    const lastIndex = this.spriteDocument.getFrames().length - 1;
     return lastIndex > 0 ? lastIndex : undefined;
   }
 
@@ -76,15 +76,15 @@ export class PixelSession {
   }
 
   findCurrentBitmap(): Bitmap | undefined {
-    return this.document.findBitmap(this.store.getState().frameIndex);
+    return this.spriteDocument.findBitmap(this.store.getState().frameIndex);
   }
 
   /** Runs Undo or Redo after the strokes drawn so far, and shows the frame that it changed. */
   runHistoryCommand(command: () => void): Promise<boolean> {
-    return this.document.saveStrokes(() => {
-      const previousFrames = this.document.getFrames();
+    return this.spriteDocument.saveStrokes(() => {
+      const previousFrames = this.spriteDocument.getFrames();
       command();
-      const frameIndex = findChangedFrameIndex(previousFrames, this.document.getFrames());
+      const frameIndex = findChangedFrameIndex(previousFrames, this.spriteDocument.getFrames());
       if (frameIndex !== undefined) void this.showFrame(frameIndex);
     });
   }
@@ -118,7 +118,7 @@ export class PixelSession {
   }
 
   private async showFrame(frameIndex: number): Promise<void> {
-    const isDrawable = isDrawableSize(this.document.getFrameSize(frameIndex));
+    const isDrawable = isDrawableSize(this.spriteDocument.getFrameSize(frameIndex));
     this.store.setState({ frameIndex, frameStatus: isDrawable ? 'loading' : 'tooLarge' });
     if (!isDrawable) return;
     if (this.store.getState().isFitted) this.fitFrame();
@@ -134,10 +134,10 @@ export class PixelSession {
 
   /** Resolves to whether the frame's pixels are available. */
   private async loadFrame(frameIndex: number | undefined): Promise<boolean> {
-    if (frameIndex === undefined || !isDrawableSize(this.document.getFrameSize(frameIndex))) {
+    if (frameIndex === undefined || !isDrawableSize(this.spriteDocument.getFrameSize(frameIndex))) {
       return false;
     }
-    return this.document.loadSavedBitmap(frameIndex).then(
+    return this.spriteDocument.loadSavedBitmap(frameIndex).then(
       () => true,
       () => false,
     );

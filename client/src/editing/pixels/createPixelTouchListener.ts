@@ -42,7 +42,7 @@ function startDrawing(session: PixelSession, tool: DrawingTool, start: Point): T
       return tool === DRAWING_TOOLS.fill ? { target: { point, color } } : { stroke };
     },
     commitTouch() {
-      session.document.addStroke(frameIndex, stroke);
+      session.spriteDocument.addStroke(frameIndex, stroke);
       addPaletteColor(color);
     },
   };

@@ -46,7 +46,7 @@ describe('touches', () => {
     const stores = [
       session.store,
       session.toolStore,
-      session.document.store,
+      session.spriteDocument.store,
       services.projectStore,
     ];
     stores.forEach((store) => store.subscribe(listener));
@@ -168,7 +168,7 @@ it('leaks no Skia object while drawing and saving', async () => {
     editor.performTouch([x, 0]);
     painter.recordPicture();
   }
-  await editor.session.document.saveStrokes();
+  await editor.session.spriteDocument.saveStrokes();
   painter.dispose();
 
   expect(listLiveObjects()).toEqual([]);

@@ -45,9 +45,9 @@ it('keeps a translucent pixel that a stroke does not touch', async () => {
   const { performTouch, session, files } = await openPixelSession({ project, media });
 
   performTouch([0, 0]);
-  await session.document.saveStrokes();
+  await session.spriteDocument.saveStrokes();
 
-  const png = decodePng(await files.readBytes(session.document.getFrames()[0].fileUri));
+  const png = decodePng(await files.readBytes(session.spriteDocument.getFrames()[0].fileUri));
   expect(png.getPixel(1, 0)).toEqual([255, 0, 0, 128]);
 });
 
@@ -56,7 +56,7 @@ it('leaves a duplicated sprite, which shares the file, unchanged', async () => {
   editor.getState().applyEdit((project) => duplicateResource(project, 'hero'));
 
   editor.performTouch([2, 0]);
-  await editor.session.document.saveStrokes();
+  await editor.session.spriteDocument.saveStrokes();
 
   const [frame] = editor.getProject().sprites[1].frames;
   expect(decodePngAsRows(await editor.files.readBytes(frame.fileUri))).toEqual(['r..']);
@@ -113,14 +113,14 @@ describe('when a write fails', () => {
     editor.platform.faults.failAllWrites();
     editor.performTouch([0, 0]);
     editor.performTouch([2, 0]);
-    await editor.session.document.saveStrokes();
+    await editor.session.spriteDocument.saveStrokes();
     return editor;
   }
 
   it('reports the error', async () => {
     const { session } = await drawOnFullDisk();
 
-    expect(session.document.store.getState().saveError).toBeInstanceOf(Error);
+    expect(session.spriteDocument.store.getState().saveError).toBeInstanceOf(Error);
   });
 
   it('saves every stroke on the next attempt', async () => {
@@ -152,7 +152,7 @@ describe('the blank frame', () => {
     const editor = await openPixelSession(buildDrawingSeed(), { spriteId: 'drawn' });
 
     editor.performTouch([0, 0]);
-    await editor.session.document.saveStrokes();
+    await editor.session.spriteDocument.saveStrokes();
 
     expect(editor.getProject().sprites[1]).toMatchObject({
       id: 'drawn',
@@ -169,8 +169,8 @@ describe('the blank frame', () => {
     const { session, performTouch } = await openPixelSession(seed, { frameIndex: frameCount });
 
     performTouch([0, 0]);
-    await session.document.saveStrokes();
+    await session.spriteDocument.saveStrokes();
 
-    expect(session.document.store.getState().saveError?.code).toBe(expectedCode);
+    expect(session.spriteDocument.store.getState().saveError?.code).toBe(expectedCode);
   });
 });
