@@ -19,8 +19,8 @@ const FILE_TYPES: Record<DocumentPickOptions['kind'], string> = {
 
 async function showPicker(type: string): Promise<DocumentPickerResponse | undefined> {
   try {
-    const [document] = await pick({ type });
-    return document;
+    const [pickedDocument] = await pick({ type });
+    return pickedDocument;
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return undefined;
@@ -38,19 +38,19 @@ function getAsciiFileName(name: string): string {
 export function createDocumentPicker(fileSystem: FileSystem): DocumentPicker {
   return {
     async pickDocument({ kind, destinationDirectory }) {
-      const document = await showPicker(FILE_TYPES[kind]);
-      if (!document) {
+      const pickedDocument = await showPicker(FILE_TYPES[kind]);
+      if (!pickedDocument) {
         return undefined;
       }
-      const name = document.name ?? 'document';
+      const name = pickedDocument.name ?? 'document';
       const fileName = getAsciiFileName(name);
       const path = `${destinationDirectory}/${fileName}`;
 
       const [copy] = await keepLocalCopy({
-        files: [{ uri: document.uri, fileName }],
+        files: [{ uri: pickedDocument.uri, fileName }],
         destination: 'cachesDirectory',
       });
-      if (copy.status === 'error' && document.size === 0) {
+      if (copy.status === 'error' && pickedDocument.size === 0) {
         // Android cannot copy an empty file, which the caller must still be able to report as empty.
         await fileSystem.writeFile(path, new Uint8Array());
         return { path, name };
