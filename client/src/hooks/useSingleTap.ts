@@ -1,13 +1,23 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Wraps the handler of a control that stays on screen, so that a double tap runs it once. */
 export function useSingleTap(onTap: () => void): () => void {
-  const lastTapTimeRef = useRef(-Infinity);
+  const isLockedRef = useRef(false);
+  const [tapCount, setTapCount] = useState(0);
+
+  // The interval starts after the first tap has rendered, since a slow render delays the second.
+  useEffect(() => {
+    if (tapCount === 0) return undefined;
+    const timer = setTimeout(() => (isLockedRef.current = false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [tapCount]);
+
   return () => {
-    if (Math.abs(Date.now() - lastTapTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setTapCount((count) => count + 1);
     onTap();
-    lastTapTimeRef.current = Date.now();
   };
 }

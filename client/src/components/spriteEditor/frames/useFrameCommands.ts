@@ -1,5 +1,6 @@
 import { addFrames, moveFrame, removeFrame, type Sprite } from '@spritefold/core';
 
+import { useSingleTap } from '../../../hooks/useSingleTap';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useApplyEdit } from '../../../stores/useProject';
 import type { FrameCommand } from './FrameToolbar';
@@ -19,6 +20,7 @@ export function useFrameCommands(
 ): FrameCommands {
   const applyEdit = useApplyEdit();
   const navigation = useAppNavigation();
+  const handleDuplicatePress = useSingleTap(duplicateFrame);
 
   function applyMove({ fromIndex, toIndex }: FrameMove): void {
     if (applyEdit((project) => moveFrame(project, spriteId, fromIndex, toIndex))) {
@@ -39,7 +41,12 @@ export function useFrameCommands(
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('PixelEditor', { spriteId, frameIndex: index }),
     },
-    { text: 'Duplicate', label: 'Duplicate frame', icon: 'content-copy', onPress: duplicateFrame },
+    {
+      text: 'Duplicate',
+      label: 'Duplicate frame',
+      icon: 'content-copy',
+      onPress: handleDuplicatePress,
+    },
     {
       text: 'Earlier',
       label: 'Move frame earlier',
