@@ -1,4 +1,4 @@
-import { buildAction, buildObject, buildProject } from '@spritefold/core/test';
+import { buildAction, buildObject, buildProject, buildSprite } from '@spritefold/core/test';
 
 import { buildGameProject } from '../support/buildGameProject';
 import { expect, test } from '../support/fixtures';
@@ -17,6 +17,16 @@ test('the tray makes an object from a starter picture and selects it', async ({ 
   await app.tapButton('Add Fox');
 
   await expect(page.getByRole('radio', { name: 'fox' })).toBeChecked();
+});
+
+test('an unused sprite becomes an object from its editor', async ({ app }) => {
+  await app.launchProject(buildProject({ sprites: [buildSprite({ id: 'cat' })] }));
+  await app.openResource('sprite', 'cat');
+
+  await app.tapButton('Make an object');
+
+  await expect(app.getButton('Object settings')).toBeVisible();
+  expect((await app.readStoredProject()).objects).toMatchObject([{ name: 'cat', spriteId: 'cat' }]);
 });
 
 test('a picker chooses the resource that its New button adds', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { addResource } from '@spritefold/core';
 
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import { Banner } from '../shared';
@@ -18,6 +19,7 @@ export function UnusedSpriteHint({ spriteId }: UnusedSpriteHintProps) {
   const { openResource } = useEditorNavigation();
   const isFocused = useIsFocused();
   const isUsed = useReferences(spriteId, isFocused).length > 0;
+  const onPress = useSingleTap(addObject);
 
   function addObject(): void {
     const object = createObjectForSprite(getProject(), spriteId);
@@ -30,7 +32,7 @@ export function UnusedSpriteHint({ spriteId }: UnusedSpriteHintProps) {
     <Banner
       tone="info"
       message="Not in the game yet."
-      action={{ label: 'Make an object', onPress: addObject }}
+      action={{ label: 'Make an object', onPress }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useResourceUpdater } from '../../stores/useProject';
 import { SPACING } from '../../theme';
 import { useImageImport } from '../imageImport';
-import { UsedByRow } from '../resources';
+import { UnusedSpriteHint, UsedByRow } from '../resources';
 import { Button, EmptyState, FormScrollView, RowGroup, SliderRow } from '../shared';
 import { CollisionBoxRow } from './CollisionBoxRow';
 import { FrameSection } from './frames';
@@ -51,6 +51,7 @@ export function SpriteEditor({ sprite }: SpriteEditorProps) {
         </EmptyState>
       ) : (
         <FormScrollView contentStyle={styles.content}>
+          <UnusedSpriteHint spriteId={sprite.id} />
           <SpritePreview
             sprite={draftSprite}
             selectedIndex={selectedIndex}
