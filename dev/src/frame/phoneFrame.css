@@ -17,14 +17,12 @@
   overflow: hidden;
   border: 8px solid #2a2622;
   border-radius: 28px;
-  background: light-dark(#f5f0e8, #1e1b18);
+  background: #2a2622;
 }
 
 .phone.portrait {
   width: 390px;
   height: min(824px, 100vh - 56px);
-  border-top-width: 20px;
-  border-bottom-width: 16px;
 }
 
 .phone.landscape {
