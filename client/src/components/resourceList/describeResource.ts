@@ -1,5 +1,6 @@
 import { getSpriteSize, type ResourceByType, type ResourceType } from '@spritefold/core';
 
+import { formatDuration } from '../../text/formatDuration';
 import { capitalizeText, formatCount, formatLineCount, formatSize } from '../../text/formatting';
 
 const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type]) => string[] } = {
@@ -7,7 +8,7 @@ const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type])
     if (sprite.frames.length === 0) return ['No frames'];
     return [formatSize(getSpriteSize(sprite)), formatCount(sprite.frames.length, 'frame')];
   },
-  sounds: (sound) => [capitalizeText(sound.kind), `${(sound.durationMs / 1000).toFixed(1)} s`],
+  sounds: (sound) => [capitalizeText(sound.kind), formatDuration(sound.durationMs)],
   backgrounds: ({ tile, fitsHeight }) => {
     if (!tile) return ['Stretched'];
     return [fitsHeight ? 'Fitted to height' : 'Tiled'];
