@@ -106,3 +106,17 @@ test('a 501st object is refused with the limit', async ({ app, page }) => {
 
   await expect(page.getByRole('dialog')).toContainText('500');
 });
+
+test('deleting a variable that code uses asks first', async ({ app, page }) => {
+  await app.launchProject(
+    buildProject({
+      settings: { globalVariables: [{ name: 'coins', initialValue: 0 }] },
+      scripts: [buildScript({ code: 'global.coins += 1;' })],
+    }),
+  );
+  await app.tapButton('Game settings');
+
+  await app.tapButton('Delete variable coins');
+
+  await expect(page.getByRole('dialog', { name: 'Delete coins?' })).toBeVisible();
+});

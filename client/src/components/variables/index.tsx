@@ -1,4 +1,5 @@
 import {
+  isVariableUsed,
   removeVariable,
   setVariableValue,
   type VariableDeclaration,
@@ -6,7 +7,8 @@ import {
 } from '@spritefold/core';
 import { useState } from 'react';
 
-import { useApplyEdit } from '../../stores/useProject';
+import { showDialog } from '../../stores/feedbackStore';
+import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import { FormField, IconButton, ListRow, RowGroup } from '../shared';
 import { NewVariableDialog } from './NewVariableDialog';
 import { RenameVariableDialog } from './RenameVariableDialog';
@@ -20,6 +22,17 @@ const SCOPE_TEXTS: Record<VariableScope['kind'], { label: string; hint: string }
   object: { label: 'Variables', hint: 'Each copy of this object in a room has its own.' },
 };
 
+function confirmDeletion(name: string): Promise<boolean> {
+  return showDialog({
+    title: `Delete ${name}?`,
+    message: 'Actions or code use it. The game will stop if they read it before it has a value.',
+    icon: 'trash-can-outline',
+    cancelLabel: 'Cancel',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  });
+}
+
 interface VariableListProps {
   scope: VariableScope;
   variables: readonly VariableDeclaration[];
@@ -28,8 +41,16 @@ interface VariableListProps {
 /** Edits the variables that the game or an object declares, and their starting values. */
 export function VariableList({ scope, variables }: VariableListProps) {
   const applyEdit = useApplyEdit();
+  const getProject = useProjectGetter();
   const [isAdding, setIsAdding] = useState(false);
   const [nameToRename, setNameToRename] = useState<string>();
+
+  async function deleteVariable(name: string): Promise<void> {
+    const isUsed = isVariableUsed(getProject(), name, scope.kind === 'global');
+    if (isUsed && !(await confirmDeletion(name))) return;
+    applyEdit((project) => removeVariable(project, scope, name));
+  }
+
   return (
     <FormField {...SCOPE_TEXTS[scope.kind]}>
       <RowGroup>
@@ -54,7 +75,7 @@ export function VariableList({ scope, variables }: VariableListProps) {
               icon="trash-can-outline"
               label={`Delete variable ${variable.name}`}
               color="textSecondary"
-              onPress={() => applyEdit((project) => removeVariable(project, scope, variable.name))}
+              onPress={() => deleteVariable(variable.name)}
             />
           </VariableRow>
         ))}
