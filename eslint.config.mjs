@@ -88,7 +88,15 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: [...TEST_FILES, 'e2e/**'],
+    languageOptions: {
+      globals: { ...globals.jest, ...globals.node, requestAnimationFrame: 'readonly' },
+    },
+    // Tests are not type-checked, so nothing else finds an undefined name in them.
+    rules: { 'no-undef': 'error' },
+  },
+  { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['{client,dev}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

@@ -249,7 +249,7 @@ describe('caches', () => {
     lines.forEach((line) => list.drawText(line, 0, 0, 0, 12, Font.Regular, WHITE, 1));
 
   it('draws a constant list whose commands lie at negative coordinates', () => {
-    const { getPixel } = render((list) => {
+    const { getPixel } = renderCommands((list) => {
       list.pushTransform(1, 0, 0, 1, 5000, 0);
       list.drawNestedList(createConstantList(-5000));
     });
