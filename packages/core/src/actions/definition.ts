@@ -28,18 +28,20 @@ export interface SummaryContext<Name extends string = string> {
   /** Every parameter's value, with defaults in place of missing or invalid ones. */
   values: Record<Name, ActionParamValue>;
   isRelative: boolean;
+  appliesToSelf: boolean;
 }
 
 /** Returns a call of a built-in function, qualified if one of the project's scripts overrides it. */
 export type FormatCall = (functionName: string, ...args: (string | number)[]) => string;
 
 export interface CodeContext<Name extends string = string> extends SummaryContext<Name> {
-  actionId: string;
   /** Every parameter as script text; `''` for an optional one that is empty. */
   args: Record<Name, string>;
   /** `Action.appliesTo` as script text: `self`, `other` or an object's name. */
   target: string;
   formatCall: FormatCall;
+  /** Returns a cooldown name that no other action or code uses. */
+  getDefaultTimerName: () => string;
 }
 
 /** Everything that the palette, form, summary, reference search, compiler and docs derive from. */
@@ -47,6 +49,8 @@ export interface ActionDefinition {
   /** Stored in `Action.type`, so it never changes. */
   type: string;
   label: string;
+  /** Replaces `label` when the action applies to the other instance or to an object. */
+  targetLabels?: { other: string; object: string };
   /** A Material Design icon name. */
   icon: string;
   group: ActionGroup;
@@ -65,8 +69,11 @@ export interface ActionDefinition {
   /** True when the action works only in a room with 3D mode on. */
   requires3d: boolean;
   /**
-   * Returns the summary sentence. `{name}` stands for a parameter, `{-name}` for its negated number
-   * and `{target}` for `Action.appliesTo`.
+   * Returns the summary sentence, with these placeholders:
+   * - `{name}`: a parameter. `{|name|}` is its number without the sign.
+   * - `{x,y}`: parameters that are the coordinates of one point.
+   * - `{target}`: `Action.appliesTo`. `{targets}` puts "every" before an object.
+   * - `(s)`: a plural ending, which is left out after the value 1.
    */
   getSummaryTemplate(context: SummaryContext): string;
   /** Returns statements or, for a block or condition, a header such as `repeat (3)`. */

@@ -9,7 +9,7 @@ import { getKeyLabel } from './keyLabels';
 import { RESOURCE_PROMPTS, VARIABLE_PROMPT } from './missingValues';
 import type { ActionParameter } from './parameter';
 import { getActionDefinition } from './registry';
-import { createSummaryContext, getAppliesTo, getTargetObjectId } from './values';
+import { createSummaryContext, getAppliesTo, getParameterValue, getTargetObjectId } from './values';
 
 /** A part of an action's sentence. `text` has no space at either end. */
 export type SummarySegment =
@@ -84,24 +84,51 @@ function summarizeTarget(project: Project, action: Action): SummarySegment {
     : summarizeResource(project, 'objects', objectId);
 }
 
+/** Returns the segments for `placeholder`, the text between a pair of braces in a template. */
+function resolvePlaceholder(
+  project: Project,
+  action: Action,
+  placeholder: string,
+): SummarySegment[] {
+  if (placeholder === 'target' || placeholder === 'targets') {
+    const target = summarizeTarget(project, action);
+    const isEveryInstance = placeholder === 'targets' && target.kind === 'resource';
+    return isEveryInstance ? [{ kind: 'text', text: 'every' }, target] : [target];
+  }
+
+  const names = placeholder.split(/[,|]/);
+  const parameters = getActionDefinition(action.type).parameters.filter(({ name }) =>
+    names.includes(name),
+  );
+  const values = parameters.map((parameter) => getParameterValue(action, parameter));
+  if (values.every((value) => typeof value === 'number')) {
+    if (placeholder.includes(',')) return [{ kind: 'value', text: values.join(', ') }];
+    if (placeholder.includes('|')) return [{ kind: 'value', text: String(Math.abs(values[0])) }];
+  }
+  return parameters.map((parameter, index) =>
+    summarizeParameter(project, parameter, values[index]),
+  );
+}
+
+function getTemplate(action: Action): string {
+  const context = createSummaryContext(action);
+  const template = getActionDefinition(action.type).getSummaryTemplate(context);
+  const isTargetImplied = context.appliesToSelf || template.includes('{target');
+  return isTargetImplied ? template : `${template} for {targets}`;
+}
+
 /** Returns `action` as a sentence, such as Move [right] at speed [4]. */
 export function summarizeAction(project: Project, action: Action): SummarySegment[] {
-  const definition = getActionDefinition(action.type);
-  const context = createSummaryContext(action);
-  const sentence = definition.getSummaryTemplate(context);
-  const isTargetImplied = getAppliesTo(action) === 'self' || sentence.includes('{target}');
-  const template = isTargetImplied ? sentence : `${sentence} for {target}`;
-
-  const placeholders = new Map([['{target}', summarizeTarget(project, action)]]);
-  for (const parameter of definition.parameters) {
-    const value = context.values[parameter.name];
-    placeholders.set(`{${parameter.name}}`, summarizeParameter(project, parameter, value));
-    placeholders.set(`{-${parameter.name}}`, { kind: 'value', text: String(-value) });
+  const segments: SummarySegment[] = [];
+  for (const part of getTemplate(action).split(/(\{.+?\})/)) {
+    if (part.startsWith('{')) {
+      segments.push(...resolvePlaceholder(project, action, part.slice(1, -1)));
+    } else {
+      const pluralEnding = segments.at(-1)?.text === '1' ? '' : 's';
+      segments.push({ kind: 'text', text: part.replace('(s)', pluralEnding).trim() });
+    }
   }
-  return template
-    .split(/(\{-?\w+\})/)
-    .map((part): SummarySegment => placeholders.get(part) ?? { kind: 'text', text: part.trim() })
-    .filter((segment) => segment.text !== '');
+  return segments.filter((segment) => segment.text !== '');
 }
 
 /** Returns the sentence of `action` as plain text, for accessibility labels and lists of uses. */
@@ -109,4 +136,11 @@ export function getActionSummaryText(project: Project, action: Action): string {
   return summarizeAction(project, action)
     .map((segment) => segment.text)
     .join(' ');
+}
+
+/** Returns the title of `action`, such as "Set motion" or "Destroy other". */
+export function getActionLabel(action: Action): string {
+  const { label, targetLabels } = getActionDefinition(action.type);
+  if (!targetLabels || action.appliesTo === 'self') return label;
+  return action.appliesTo === 'other' ? targetLabels.other : targetLabels.object;
 }

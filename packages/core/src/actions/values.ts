@@ -69,5 +69,6 @@ export function createSummaryContext(action: Action): SummaryContext {
       parameters.map((parameter) => [parameter.name, getParameterValue(action, parameter)]),
     ),
     isRelative: action.relative && relativeDescription !== undefined,
+    appliesToSelf: getAppliesTo(action) === 'self',
   };
 }

@@ -1,6 +1,7 @@
 import { buildAction, buildObject, buildProject } from '../../../test';
 import { ACTION_DEFINITIONS } from '../registry';
-import { getActionSummaryText, summarizeAction } from '../summary';
+import { getActionLabel, summarizeAction } from '../summary';
+import { createSummaryContext } from '../values';
 
 const project = buildProject({ objects: [buildObject({ id: 'object-1', name: 'slime' })] });
 
@@ -21,7 +22,23 @@ describe('summarizeAction', () => {
     ['If it is not on the ground', 'testOnGround', { not: true }, {}],
     ['Destroy [self]', 'destroyInstance', {}, {}],
     ['Destroy [other]', 'destroyInstance', {}, { appliesTo: 'other' }],
-    ['Stop moving for [slime]', 'stopMotion', {}, { appliesTo: 'object-1' }],
+    ['Stop moving for every [slime]', 'stopMotion', {}, { appliesTo: 'object-1' }],
+    ['Destroy every [slime]', 'destroyInstance', {}, { appliesTo: 'object-1' }],
+    [
+      'If [x] of [slime] is equal to [0]',
+      'testVariable',
+      { variable: 'x' },
+      { appliesTo: 'object-1' },
+    ],
+    ['If the health is above [0]', 'testHealth', { comparison: 'lessOrEqual', not: true }, {}],
+    ['Turn left by [90] degrees', 'setDirection', { value: 90 }, { relative: true }],
+    ['Turn right by [5] degrees', 'setDirection', { value: -5 }, { relative: true }],
+    ['Jump to [8, -16]', 'jumpToPosition', { x: 8, y: -16 }, {}],
+    ['Jump to [max(x, 8)] [0]', 'jumpToPosition', { x: 'max(x, 8)' }, {}],
+    ['Draw a line between [0, 0] and [64, 0] from here', 'drawLine', {}, { relative: true }],
+    ['After [1] second', 'delayActions', { seconds: 1 }, {}],
+    ['After [2] seconds', 'delayActions', { seconds: 2 }, {}],
+    ['Turn alarm [0] off', 'setAlarm', { duration: -1 }, {}],
     ['Show the message [{target}]', 'showMessage', { text: '{target}' }, {}],
   ])('reads "%s"', (expectedSentence, type, params, fields) => {
     expect(formatSentence(buildAction(type, params, fields))).toBe(expectedSentence);
@@ -43,15 +60,26 @@ describe('summarizeAction', () => {
 
     expect(segments[1]).toEqual({ kind: 'missing', text: 'choose a sound' });
   });
+});
 
-  it.each([true, false])(
-    'fills every placeholder of every action when relative is %s',
-    (relative) => {
-      const sentences = ACTION_DEFINITIONS.map(({ type }) =>
-        getActionSummaryText(project, buildAction(type, {}, { relative })),
-      );
+it.each([true, false])('has a value for every placeholder when relative is %s', (relative) => {
+  const unknownNames = ACTION_DEFINITIONS.flatMap(({ type, getSummaryTemplate }) => {
+    const context = createSummaryContext(buildAction(type, {}, { relative }));
+    const placeholders = getSummaryTemplate(context).match(/\{.+?\}/g) ?? [];
+    return placeholders
+      .flatMap((placeholder) => placeholder.match(/\w+/g))
+      .filter((name) => !(name in context.values) && !['target', 'targets'].includes(name));
+  });
 
-      expect(sentences.filter((sentence) => /[{}]|undefined|NaN/.test(sentence))).toEqual([]);
-    },
-  );
+  expect(unknownNames).toEqual([]);
+});
+
+describe('getActionLabel', () => {
+  it.each([
+    ['self', 'Destroy self'],
+    ['other', 'Destroy other'],
+    ['object-1', 'Destroy all'],
+  ])('labels destroyInstance that applies to %s "%s"', (appliesTo, expectedLabel) => {
+    expect(getActionLabel(buildAction('destroyInstance', {}, { appliesTo }))).toBe(expectedLabel);
+  });
 });

@@ -8,6 +8,7 @@ import { createSummaryContext, getAppliesTo, getTargetObjectId } from '../values
 import { removeComments } from './expressions';
 import { formatColor, formatKey, formatNumberLiteral } from './literals';
 import { createCallFormatter, formatResourceName, formatVariableName } from './names';
+import { getDefaultTimerName } from './timerNames';
 
 function formatArgument(
   project: Project,
@@ -39,21 +40,20 @@ function formatArgument(
 }
 
 export function createCodeContext(project: Project, action: Action): CodeContext {
-  const { values, isRelative } = createSummaryContext(action);
+  const summaryContext = createSummaryContext(action);
   const args = getActionDefinition(action.type).parameters.map((parameter) => [
     parameter.name,
-    formatArgument(project, parameter, values[parameter.name]),
+    formatArgument(project, parameter, summaryContext.values[parameter.name]),
   ]);
   const objectId = getTargetObjectId(action);
   return {
-    actionId: action.id,
-    values,
-    isRelative,
+    ...summaryContext,
     args: Object.fromEntries(args),
     target:
       objectId === undefined
         ? getAppliesTo(action)
         : formatResourceName(project, 'objects', objectId),
     formatCall: createCallFormatter(project),
+    getDefaultTimerName: () => getDefaultTimerName(project, action.id),
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_ANIMATION_FPS } from '../../model';
-import { formatAssignment, formatOperand } from '../code/expressions';
+import { formatAssignments, formatOperand } from '../code/expressions';
 import { defineAction } from './defineAction';
 import { defineSetter } from './defineSetter';
 import { STEP_REQUIREMENT } from './eventRequirements';
@@ -41,7 +41,7 @@ export const APPEARANCE_ACTIONS = [
     eventRequirement: STEP_REQUIREMENT,
     summary: ({ values }) =>
       values.airborneSprite
-        ? 'Stand as {idleSprite} move as {movingSprite} and jump as {airborneSprite}'
+        ? 'Stand as {idleSprite} and move as {movingSprite} and jump as {airborneSprite}'
         : 'Stand as {idleSprite} and move as {movingSprite}',
     generateCode: ({ args, formatCall }) => {
       const sprites = [args.idleSprite, args.movingSprite, args.airborneSprite].filter(Boolean);
@@ -109,12 +109,11 @@ export const APPEARANCE_ACTIONS = [
     supportsAppliesTo: true,
     relativeDescription: 'Add to the current scale',
     summary: ({ isRelative }) =>
-      `${isRelative ? 'Grow by' : 'Scale to'} {xScale} wide and {yScale} high`,
+      isRelative
+        ? 'Add {xScale} to the scale across and {yScale} down'
+        : 'Make it {xScale} times as wide and {yScale} times as high',
     generateCode: ({ args, isRelative }) =>
-      [
-        formatAssignment('image_xscale', args.xScale, isRelative),
-        formatAssignment('image_yscale', args.yScale, isRelative),
-      ].join('\n'),
+      formatAssignments({ image_xscale: args.xScale, image_yscale: args.yScale }, isRelative),
   }),
   defineSetter({
     type: 'setRotation',
@@ -127,7 +126,7 @@ export const APPEARANCE_ACTIONS = [
     value: defineNumber('Angle', 45, {
       unit: 'degrees',
       range: { min: -180, max: 180, step: 5 },
-      help: 'Type direction to point the way it is moving.',
+      help: 'Type “direction” to point the way it is moving.',
     }),
   }),
   defineAction({
@@ -167,8 +166,8 @@ export const APPEARANCE_ACTIONS = [
     supportsAppliesTo: true,
     summary: ({ values }) =>
       values.visibility === 'toggled'
-        ? 'Switch {target} between hidden and visible'
-        : 'Make {target} {visibility}',
+        ? 'Switch {targets} between hidden and visible'
+        : 'Make {targets} {visibility}',
     generateCode: ({ args }) => `visible = ${args.visibility};`,
   }),
   defineSetter({

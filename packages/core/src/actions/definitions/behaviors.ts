@@ -34,7 +34,7 @@ export const BEHAVIOR_ACTIONS = [
       ladder: defineOptionalResource('Ladder', 'objects', 'An object to climb with Up and Down.'),
     },
     eventRequirement: STEP_REQUIREMENT,
-    summary: 'Run at speed {speed} and jump {jumpHeight} high with {jumpKey}',
+    summary: 'Run at speed {speed} and jump {jumpHeight} pixel(s) high with {jumpKey}',
     generateCode: ({ args, values, formatCall }) => {
       const required = [args.speed, args.jumpHeight, args.gravity, args.jumpKey];
       const optional = values.airJumpCount === 0 ? [] : [args.airJumpCount];
@@ -79,8 +79,8 @@ export const BEHAVIOR_ACTIONS = [
     eventRequirement: STEP_REQUIREMENT,
     summary: ({ values }) =>
       values.pushable
-        ? 'Move on a grid of {cellSize} and push {pushable}'
-        : 'Move on a grid of {cellSize}',
+        ? 'Move on a grid of {cellSize} pixel(s) and push {pushable}'
+        : 'Move on a grid of {cellSize} pixel(s)',
     generateCode: ({ args, formatCall }) => {
       const optional = args.pushable ? [args.pushable] : [];
       return `${formatCall('move_on_grid', args.cellSize, args.speed, ...optional)};`;
@@ -119,7 +119,7 @@ export const BEHAVIOR_ACTIONS = [
     summary: ({ values }) =>
       values.distance === 0
         ? 'Patrol {axis} at speed {speed}'
-        : 'Patrol {distance} pixels {axis} at speed {speed}',
+        : 'Patrol {distance} pixel(s) {axis} at speed {speed}',
     generateCode: ({ args, values, formatCall }) => {
       const optional = values.distance === 0 ? [] : [args.distance];
       return `${formatCall(args.axis, args.speed, ...optional)};`;

@@ -10,13 +10,21 @@ export const COMPARISON_PARAMETER = defineChoice('Is', [
   { value: 'lessOrEqual', label: 'At most', code: '<=' },
 ]);
 
+/** With Not on, these replace "is not at least" and "is not at most". */
+const NEGATED_PHRASES = new Map([
+  ['greaterOrEqual', 'is below'],
+  ['lessOrEqual', 'is above'],
+]);
+
 /** Returns the template of "If `subject` is above [value]". */
 export function summarizeComparison(
   subject: string,
-  { values, is }: SummaryContext<'comparison'> & { is: string },
+  { values, is }: SummaryContext<'comparison' | 'not'> & { is: string },
 ): string {
   const option = COMPARISON_PARAMETER.options.find(({ value }) => value === values.comparison);
-  return `If ${subject} ${is} ${option?.label.toLowerCase()} {value}`;
+  const negatedPhrase = values.not && NEGATED_PHRASES.get(String(values.comparison));
+  const phrase = negatedPhrase || `${is} ${option?.label.toLowerCase()}`;
+  return `If ${subject} ${phrase} {value}`;
 }
 
 export function formatComparison(

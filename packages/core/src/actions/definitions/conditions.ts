@@ -104,7 +104,7 @@ export const CONDITION_ACTIONS = [
       object: defineResource('Object', 'objects'),
       distance: definePixels('Distance', 128),
     },
-    summary: ({ is }) => `If {object} ${is} within {distance} pixels`,
+    summary: ({ is }) => `If {object} ${is} within {distance} pixel(s)`,
     generateExpression: ({ args, formatCall }) =>
       `${formatCall('distance_to_object', args.object)} <= ${formatArithmeticOperand(args.distance)}`,
   }),

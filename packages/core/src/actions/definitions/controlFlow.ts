@@ -3,6 +3,7 @@ import { quoteString } from '@spritefold/script';
 import { formatOperand } from '../code/expressions';
 import { ALARM_OPTIONS } from '../events/eventDefinitions';
 import { defineAction } from './defineAction';
+import { isNegativeNumber } from './defineSetter';
 import {
   defineChoice,
   defineNumber,
@@ -20,7 +21,7 @@ export const CONTROL_FLOW_ACTIONS = [
     keywords: ['wait', 'delay', 'timer', 'seconds'],
     structure: 'block',
     parameters: { seconds: defineSeconds('Wait', 2) },
-    summary: 'After {seconds} seconds',
+    summary: 'After {seconds} second(s)',
     generateCode: ({ args }) => `after (${args.seconds})`,
   }),
   defineAction({
@@ -36,9 +37,9 @@ export const CONTROL_FLOW_ACTIONS = [
         help: 'Optional. Actions that use the same name share one timer.',
       }),
     },
-    summary: 'At most every {seconds} seconds',
-    generateCode: ({ actionId, args, values, formatCall }) => {
-      const timerName = values.timerName ? args.timerName : quoteString(actionId);
+    summary: 'At most every {seconds} second(s)',
+    generateCode: ({ args, values, formatCall, getDefaultTimerName }) => {
+      const timerName = values.timerName ? args.timerName : quoteString(getDefaultTimerName());
       return `if (${formatCall('use_cooldown', timerName, args.seconds)})`;
     },
   }),
@@ -50,14 +51,14 @@ export const CONTROL_FLOW_ACTIONS = [
     keywords: ['loop', 'times'],
     structure: 'block',
     parameters: { count: defineNumber('Times', 3) },
-    summary: 'Repeat {count} times',
+    summary: 'Repeat {count} time(s)',
     generateCode: ({ args }) => `repeat (${args.count})`,
   }),
   defineAction({
     type: 'iterateInstances',
     label: 'For each',
     icon: 'select-group',
-    description: 'Run actions as every instance of an object. Inside, "other" is this instance.',
+    description: 'Run actions as every instance of an object. Inside, “other” is this instance.',
     keywords: ['loop', 'with', 'all'],
     structure: 'block',
     parameters: { object: defineResource('Object', 'objects') },
@@ -82,7 +83,10 @@ export const CONTROL_FLOW_ACTIONS = [
       ]),
     },
     supportsAppliesTo: true,
-    summary: 'Set alarm {alarm} to {duration} {unit}',
+    summary: ({ values }) => {
+      if (isNegativeNumber(values.duration)) return 'Turn alarm {alarm} off';
+      return `Set alarm {alarm} to {duration} ${values.unit === 'ticks' ? 'tick' : 'second'}(s)`;
+    },
     generateCode: ({ args }) => {
       const ticks = args.unit ? `${formatOperand(args.duration)} * ${args.unit}` : args.duration;
       return `alarm[${args.alarm}] = ${ticks};`;
@@ -101,9 +105,9 @@ export const CONTROL_FLOW_ACTIONS = [
     type: 'callParentEvent',
     label: 'Call parent',
     icon: 'file-tree-outline',
-    description: "Run the parent object's actions for this event.",
+    description: 'Run the parent object’s actions for this event.',
     keywords: ['inherit', 'super'],
-    summary: "Run the parent's event",
+    summary: 'Run the parent’s event',
     generateCode: ({ formatCall }) => `${formatCall('event_inherited')};`,
   }),
   defineAction({

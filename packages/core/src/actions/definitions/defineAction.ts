@@ -1,6 +1,6 @@
+import { negateExpression } from '../code/expressions';
 import type { ActionDefinition, CodeContext, SummaryContext } from '../definition';
 import type { ParameterSpecification } from '../parameter';
-import { formatOperand } from '../code/expressions';
 import { defineToggle } from './parameterFactories';
 
 /** A definition before the registry assigns it to a palette group. */
@@ -12,6 +12,7 @@ interface CommonFields<Name extends string>
     Partial<
       Pick<
         ActionDefinition,
+        | 'targetLabels'
         | 'supportsAppliesTo'
         | 'relativeDescription'
         | 'isRelativeByDefault'
@@ -68,7 +69,7 @@ export function defineCondition<Name extends string = never>({
     summary: (context) => summary({ ...context, is: context.values.not ? 'is not' : 'is' }),
     generateCode: (context) => {
       const expression = generateExpression(context);
-      return context.values.not ? `if (!${formatOperand(expression)})` : `if (${expression})`;
+      return `if (${context.values.not ? negateExpression(expression) : expression})`;
     },
   });
 }

@@ -1,6 +1,7 @@
+import type { ActionParamValue } from '../../model';
 import { formatAssignment } from '../code/expressions';
 import type { SummaryContext } from '../definition';
-import type { DirectionParameter, NumberParameter } from '../parameter';
+import type { NumberParameter } from '../parameter';
 import { defineAction, type UngroupedDefinition } from './defineAction';
 
 interface SetterFields
@@ -11,7 +12,11 @@ interface SetterFields
   variable: string;
   /** What sentences call the variable, for example "the score". */
   noun: string;
-  value: NumberParameter | DirectionParameter;
+  value: NumberParameter;
+}
+
+export function isNegativeNumber(value: ActionParamValue): boolean {
+  return typeof value === 'number' && value < 0;
 }
 
 export function summarizeAssignment(
@@ -19,8 +24,7 @@ export function summarizeAssignment(
   { values, isRelative }: SummaryContext<'value'>,
 ): string {
   if (!isRelative) return `Set ${noun} to {value}`;
-  const isNegative = typeof values.value === 'number' && values.value < 0;
-  return isNegative ? `Take {-value} from ${noun}` : `Add {value} to ${noun}`;
+  return isNegativeNumber(values.value) ? `Take {|value|} from ${noun}` : `Add {value} to ${noun}`;
 }
 
 /** Defines an action that sets one built-in variable to its `value` or, if relative, adds to it. */

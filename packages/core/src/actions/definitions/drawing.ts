@@ -13,6 +13,7 @@ import {
   formatCoordinates,
   POSITION_PARAMETERS,
   RELATIVE_POSITION_DESCRIPTION,
+  summarizeCorners,
   summarizePosition,
 } from './placement';
 
@@ -97,7 +98,7 @@ export const DRAWING_ACTIONS = [
     keywords: ['color', 'paint'],
     parameters: { color: defineColor('#FFFFFF') },
     eventRequirement: DRAW_REQUIREMENT,
-    summary: 'Draw in {color}',
+    summary: 'Draw in the colour {color}',
     generateCode: ({ args, formatCall }) => `${formatCall('draw_set_color', args.color)};`,
   }),
   defineAction({
@@ -123,7 +124,7 @@ export const DRAWING_ACTIONS = [
       isRounded: defineToggle('Round corners', false),
     },
     ...DRAWING_FIELDS,
-    summary: 'Draw a {style} rectangle from {x1} {y1} to {x2} {y2}',
+    summary: (context) => `Draw a {style} rectangle ${summarizeCorners(context)}`,
     generateCode: (context) => {
       const corners = formatCoordinates(context, ...CORNER_NAMES);
       const functionName = context.values.isRounded ? 'draw_roundrect' : 'draw_rectangle';
@@ -157,7 +158,7 @@ export const DRAWING_ACTIONS = [
     keywords: ['laser', 'rope', 'shape'],
     parameters: { ...defineCorners(0, 0, 64, 0), width: definePixels('Thickness', 2) },
     ...DRAWING_FIELDS,
-    summary: 'Draw a line from {x1} {y1} to {x2} {y2}',
+    summary: (context) => `Draw a line ${summarizeCorners(context)}`,
     generateCode: (context) => {
       const points = formatCoordinates(context, ...CORNER_NAMES);
       return `${context.formatCall('draw_line_width', ...points, context.args.width)};`;
@@ -193,7 +194,7 @@ export const DRAWING_ACTIONS = [
       ...defineCorners(16, 80, 136, 92),
     },
     ...HUD_DRAWING_FIELDS,
-    summary: 'Draw a bar for {amount} from {x1} {y1} to {x2} {y2}',
+    summary: (context) => `Draw a bar for {amount} ${summarizeCorners(context)}`,
     generateCode: (context) => {
       const corners = formatCoordinates(context, ...CORNER_NAMES);
       const style = `c_black, c_red, ${context.args.color}, 0, true, true`;

@@ -10,7 +10,7 @@ import {
   defineResource,
   defineToggle,
 } from './parameterFactories';
-import { formatCoordinates, POSITION_PARAMETERS } from './placement';
+import { formatCoordinates, POSITION_PARAMETERS, summarizeCorners } from './placement';
 
 const PRIMITIVE_FIELDS = {
   ...DRAWING_FIELDS,
@@ -53,9 +53,9 @@ function definePrimitive({
       horizontalRepeatCount: defineNumber('Repeats across', 1),
       verticalRepeatCount: defineNumber('Repeats down', 1),
     },
-    summary: ({ values }) => {
-      const texture = values.texture ? '{texture} ' : '';
-      return `Draw a ${texture}${fields.label.toLowerCase()} from {x1} {y1} {z1} to {x2} {y2} {z2}`;
+    summary: (context) => {
+      const texture = context.values.texture ? '{texture} ' : '';
+      return `Draw a ${texture}${fields.label.toLowerCase()} ${summarizeCorners(context)}`;
     },
     generateCode: (context) => {
       const { texture, horizontalRepeatCount, verticalRepeatCount } = context.args;
@@ -93,7 +93,7 @@ export const DRAWING_3D_ACTIONS = [
     },
     supportsAppliesTo: true,
     requires3d: true,
-    summary: 'Follow {target} from {distance} behind and {height} above',
+    summary: 'Follow {target} from {distance} pixel(s) behind and {height} above',
     generateCode: ({ args, values, formatCall }) => {
       const optional = values.isTurning ? [] : [FIXED_CAMERA_DIRECTION];
       return `${formatCall('d3d_set_follow_camera', args.distance, args.height, ...optional)};`;
@@ -205,7 +205,7 @@ export const DRAWING_3D_ACTIONS = [
       end: definePixels('Hides everything at', 480),
     },
     requires3d: true,
-    summary: 'Fade into {color} fog from {start} to {end} away',
+    summary: 'Fade into {color} fog from {start} to {end} pixels away',
     generateCode: ({ args, formatCall }) =>
       `${formatCall('d3d_set_fog', 'true', args.color, args.start, args.end)};`,
   }),

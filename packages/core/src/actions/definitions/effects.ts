@@ -61,7 +61,7 @@ export const EFFECT_ACTIONS = [
       }),
       seconds: defineSeconds('For', 0.25),
     },
-    summary: 'Shake the camera by {strength} for {seconds} seconds',
+    summary: 'Shake the camera by {strength} pixel(s) for {seconds} second(s)',
     generateCode: ({ args, formatCall }) =>
       `${formatCall('shake_camera', args.strength, args.seconds)};`,
   }),

@@ -40,11 +40,12 @@ export const INSTANCE_ACTIONS = [
   defineAction({
     type: 'destroyInstance',
     label: 'Destroy self',
+    targetLabels: { other: 'Destroy other', object: 'Destroy all' },
     icon: 'trash-can-outline',
     description: 'Remove this instance, or another one, from the room.',
     keywords: ['other', 'delete', 'kill', 'collect'],
     supportsAppliesTo: true,
-    summary: 'Destroy {target}',
+    summary: 'Destroy {targets}',
     generateCode: ({ formatCall }) => `${formatCall('instance_destroy')};`,
   }),
   defineAction({
@@ -113,7 +114,7 @@ export const INSTANCE_ACTIONS = [
     keywords: ['transform', 'become', 'replace'],
     parameters: { object: OBJECT_PARAMETER },
     supportsAppliesTo: true,
-    summary: 'Turn {target} into {object}',
+    summary: 'Turn {targets} into {object}',
     generateCode: ({ args, formatCall }) =>
       `${formatCall('instance_change', args.object, 'true')};`,
   }),

@@ -6,12 +6,7 @@ import {
   defineResource,
   defineSpeed,
 } from './parameterFactories';
-import {
-  formatCoordinates,
-  POSITION_PARAMETERS,
-  RELATIVE_POSITION_DESCRIPTION,
-  summarizePosition,
-} from './placement';
+import { formatCoordinates, POSITION_PARAMETERS, RELATIVE_POSITION_DESCRIPTION } from './placement';
 
 export const MOTION_ACTIONS = [
   defineAction({
@@ -24,7 +19,7 @@ export const MOTION_ACTIONS = [
     supportsAppliesTo: true,
     relativeDescription: 'Add to the current motion',
     summary: ({ isRelative }) =>
-      isRelative ? 'Push {direction} by {speed}' : 'Move {direction} at speed {speed}',
+      isRelative ? 'Push {direction} with speed {speed}' : 'Move {direction} at speed {speed}',
     generateCode: ({ args, isRelative, formatCall }) =>
       `${formatCall(isRelative ? 'motion_add' : 'motion_set', args.direction, args.speed)};`,
   }),
@@ -49,7 +44,8 @@ export const MOTION_ACTIONS = [
     parameters: { ...POSITION_PARAMETERS, speed: defineSpeed(3) },
     supportsAppliesTo: true,
     relativeDescription: RELATIVE_POSITION_DESCRIPTION,
-    summary: (context) => `Move toward the point ${summarizePosition(context)} at speed {speed}`,
+    summary: ({ isRelative }) =>
+      `Move toward {x,y}${isRelative ? ' from here' : ''} at speed {speed}`,
     generateCode: (context) => {
       const position = formatCoordinates(context, 'x', 'y');
       return `${context.formatCall('move_towards_point', ...position, context.args.speed)};`;

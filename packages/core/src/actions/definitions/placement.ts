@@ -7,8 +7,14 @@ export const POSITION_PARAMETERS = { x: definePixels('X', 0), y: definePixels('Y
 export const RELATIVE_POSITION_DESCRIPTION = 'Measure from this instance';
 
 export function summarizePosition({ values, isRelative }: SummaryContext<'x' | 'y'>): string {
-  if (!isRelative) return 'at {x} {y}';
-  return values.x === 0 && values.y === 0 ? 'here' : 'at {x} {y} from here';
+  if (!isRelative) return 'at {x,y}';
+  return values.x === 0 && values.y === 0 ? 'here' : 'at {x,y} from here';
+}
+
+/** Returns the template of "between [0, 0] and [64, 0]" for parameters named `x1` to `z2`. */
+export function summarizeCorners({ values, isRelative }: SummaryContext): string {
+  const corners = 'z1' in values ? '{x1,y1,z1} and {x2,y2,z2}' : '{x1,y1} and {x2,y2}';
+  return isRelative ? `between ${corners} from here` : `between ${corners}`;
 }
 
 /**

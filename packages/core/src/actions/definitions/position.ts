@@ -1,4 +1,4 @@
-import { formatAssignment } from '../code/expressions';
+import { formatAssignments } from '../code/expressions';
 import { defineAction } from './defineAction';
 import { defineAxes, definePixels, defineResource } from './parameterFactories';
 import { POSITION_PARAMETERS, RELATIVE_POSITION_DESCRIPTION } from './placement';
@@ -13,9 +13,8 @@ export const POSITION_ACTIONS = [
     parameters: POSITION_PARAMETERS,
     supportsAppliesTo: true,
     relativeDescription: RELATIVE_POSITION_DESCRIPTION,
-    summary: ({ isRelative }) => (isRelative ? 'Jump by {x} {y}' : 'Jump to {x} {y}'),
-    generateCode: ({ args, isRelative }) =>
-      `${formatAssignment('x', args.x, isRelative)}\n${formatAssignment('y', args.y, isRelative)}`,
+    summary: ({ isRelative }) => (isRelative ? 'Jump by {x,y}' : 'Jump to {x,y}'),
+    generateCode: ({ args, isRelative }) => formatAssignments({ x: args.x, y: args.y }, isRelative),
   }),
   defineAction({
     type: 'jumpToObject',
@@ -30,7 +29,7 @@ export const POSITION_ACTIONS = [
     },
     supportsAppliesTo: true,
     summary: ({ values }) =>
-      values.x === 0 && values.y === 0 ? 'Jump to {object}' : 'Jump to {x} {y} from {object}',
+      values.x === 0 && values.y === 0 ? 'Jump to {object}' : 'Jump to {x,y} from {object}',
     generateCode: ({ args, formatCall }) =>
       `${formatCall('jump_to_object', args.object, args.x, args.y)};`,
   }),
@@ -64,7 +63,7 @@ export const POSITION_ACTIONS = [
     keywords: ['align', 'cell', 'tile'],
     parameters: { gridSize: definePixels('Grid size', 32) },
     supportsAppliesTo: true,
-    summary: 'Snap to a grid of {gridSize}',
+    summary: 'Snap to a grid of {gridSize} pixel(s)',
     generateCode: ({ args, formatCall }) =>
       `${formatCall('move_snap', args.gridSize, args.gridSize)};`,
   }),

@@ -1,5 +1,6 @@
+import { formatAssignment } from '../code/expressions';
 import { defineAction } from './defineAction';
-import { defineSetter } from './defineSetter';
+import { defineSetter, isNegativeNumber } from './defineSetter';
 import { defineDirection, defineNumber, defineSpeed } from './parameterFactories';
 
 export const SPEED_ACTIONS = [
@@ -43,15 +44,20 @@ export const SPEED_ACTIONS = [
     noun: 'the speed',
     value: defineSpeed(4),
   }),
-  defineSetter({
+  defineAction({
     type: 'setDirection',
     label: 'Set direction',
     icon: 'compass-outline',
     description: 'Head another way at the same speed.',
     keywords: ['turn', 'steer', 'angle'],
-    variable: 'direction',
-    noun: 'the direction',
-    value: defineDirection(90),
+    parameters: { value: defineDirection(90) },
+    supportsAppliesTo: true,
+    relativeDescription: 'Turn left by this angle',
+    summary: ({ values, isRelative }) => {
+      if (!isRelative) return 'Set the direction to {value}';
+      return `Turn ${isNegativeNumber(values.value) ? 'right' : 'left'} by {|value|} degree(s)`;
+    },
+    generateCode: ({ args, isRelative }) => formatAssignment('direction', args.value, isRelative),
   }),
   defineAction({
     type: 'limitSpeed',

@@ -127,7 +127,7 @@ export const TEXT_ACTIONS = [
       ]),
     },
     eventRequirement: DRAW_REQUIREMENT,
-    summary: 'Align text {horizontal} and {vertical}',
+    summary: 'Align text at its {vertical} {horizontal}',
     generateCode: ({ args, formatCall }) =>
       [
         `${formatCall('draw_set_halign', args.horizontal)};`,

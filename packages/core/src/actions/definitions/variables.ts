@@ -29,7 +29,8 @@ export const VARIABLE_ACTIONS = [
       value: defineExpression('Value', 0),
     },
     supportsAppliesTo: true,
-    summary: (context) => summarizeComparison('{variable}', context),
+    summary: (context) =>
+      summarizeComparison(context.appliesToSelf ? '{variable}' : '{variable} of {target}', context),
     generateExpression: (context) => {
       const { args, values, target, formatCall } = context;
       if (target === 'self' || args.variable.startsWith('global.')) {

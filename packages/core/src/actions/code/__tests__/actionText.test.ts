@@ -59,6 +59,12 @@ describe('parameters', () => {
 
     expect(generateText(action)).toBe('lives -= 1;');
   });
+
+  it('leaves out the axis on which a relative jump is 0', () => {
+    const action = buildAction('jumpToPosition', { x: 0, y: -8 }, { relative: true });
+
+    expect(generateText(action)).toBe('y -= 8;');
+  });
 });
 
 describe('names', () => {
@@ -117,10 +123,16 @@ describe('structure', () => {
   });
 
   it.each([
-    ['testOnGround', 'if (!is_on_ground()) {\n}'],
-    ['testScore', 'if (!(score >= 100)) {\n}'],
-  ])('negates the whole expression of %s', (type, expectedCode) => {
-    expect(generateText(buildAction(type, { not: true }))).toBe(expectedCode);
+    ['is_on_ground()', '!is_on_ground()'],
+    ['a == 0', 'a != 0'],
+    ['a >= 100', 'a < 100'],
+    ['(a < b) == (c > d)', '(a < b) != (c > d)'],
+    ['a > 0 and b > 0', '!(a > 0 and b > 0)'],
+    ['a > 0 ? b : c', '!(a > 0 ? b : c)'],
+  ])('writes %s with Not as %s', (expression, expectedCode) => {
+    const action = buildAction('testExpression', { expression, not: true });
+
+    expect(generateText(action)).toBe(`if (${expectedCode}) {\n}`);
   });
 
   it('keeps a disabled action as a comment', () => {
