@@ -9,7 +9,7 @@ import type { GameDefinition } from './GameDefinition';
 import type { GameHost } from './GameHost';
 import type { GameProgram } from './GameProgram';
 import type { GameState, Transition } from './GameState';
-import { ALL_INSTANCES, FIRST_INSTANCE_ID } from './handles';
+import { ALL_INSTANCES } from './handles';
 import { Keyboard } from './input/Keyboard';
 import { Touchscreen } from './input/Touchscreen';
 import { DebugLog } from './inspection/DebugLog';
@@ -62,7 +62,7 @@ export class Game {
     this.script = this.createScriptState(host.seed);
     this.events = new EventRunner(this.script.watchdog);
     this.sounds = new SoundPlayer(host.audio, this.resources, this.clock);
-    this.room = new Room(definition.firstRoomIndex, definition, this.resources, FIRST_INSTANCE_ID);
+    this.room = new Room(definition.firstRoomIndex, definition, this.resources);
   }
 
   get state(): GameState {
@@ -203,7 +203,7 @@ export class Game {
   }
 
   private enterRoom(roomIndex: number, persistentInstances: readonly Instance[]): void {
-    this.room = new Room(roomIndex, this.definition, this.resources, this.room.instances.nextId);
+    this.room = new Room(roomIndex, this.definition, this.resources, this.room);
     startRoom(this, this.program.roomStartCodes[roomIndex], persistentInstances);
   }
 

@@ -2,7 +2,7 @@ import type { Point } from '@spritefold/core';
 
 import { getSweptBounds } from '../geometry/Box';
 import type { Instance } from '../instances/Instance';
-import { findHit } from '../motion/sweeps';
+import { findHit } from '../motion/findHit';
 import { DistanceField, NODE_SPACING } from './DistanceField';
 import { createStateGetter, getElapsedSeconds } from './instanceState';
 import { faceHorizontally, getCenter, limitLength } from './steering';

@@ -16,11 +16,13 @@ export function compareDrawOrder(left: Instance, right: Instance): number {
  * frame's cost does not depend on the size of the room.
  */
 export class DrawOrder {
-  private readonly instances: Instance[] = [];
+  private instances: Instance[] = [];
   /** Kept apart until the next frame, because a Draw event may create instances. */
   private addedInstances: Instance[] = [];
   private readonly offscreenIndex: SpatialIndex<Instance>;
   private isSorted = true;
+  /** An instance that left for the other layer is listed twice if it returns before a frame. */
+  private hasFormerMembers = false;
 
   constructor(size: Size) {
     this.offscreenIndex = new SpatialIndex(size);
@@ -28,6 +30,7 @@ export class DrawOrder {
 
   add(instance: Instance): void {
     if (instance.drawOrder === this) return;
+    if (instance.drawOrder !== undefined) instance.drawOrder.hasFormerMembers = true;
     instance.drawOrder = this;
     instance.offscreenBox?.grid?.remove(instance.offscreenBox);
     this.addedInstances[this.addedInstances.length] = instance;
@@ -73,11 +76,13 @@ export class DrawOrder {
     for (const instance of enteringInstances) this.add(instance);
 
     const { instances, addedInstances } = this;
-    const sortedCount = this.isSorted ? instances.length : 0;
+    const sortedCount = this.isSorted && !this.hasFormerMembers ? instances.length : 0;
     for (const instance of addedInstances) instances[instances.length] = instance;
     this.addedInstances = [];
     sortNearlySorted(instances, compareDrawOrder, sortedCount);
     this.isSorted = true;
+    if (this.hasFormerMembers) this.instances = [...new Set(instances)];
+    this.hasFormerMembers = false;
   }
 
   private removeInstance(instance: Instance): void {

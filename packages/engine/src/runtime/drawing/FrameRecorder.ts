@@ -61,9 +61,7 @@ export class FrameRecorder {
     drawList.pushTransform(1, 0, 0, 1, 0 - bounds.left, 0 - bounds.top);
     room.backdrop.drawImage(drawList, bounds);
     this.drawLayer(room.world, drawList, bounds, undefined);
-    room.particles.forEachVisible(bounds, (x, y, _z, size, color, alpha) =>
-      drawList.drawRectangle(x - size / 2, y - size / 2, size, size, 0, FILLED, color, alpha),
-    );
+    this.drawParticles(room.world, bounds);
     drawList.popState();
   }
 
@@ -72,7 +70,7 @@ export class FrameRecorder {
     painter.visibleBounds = screenBounds;
     this.overlayList.clear();
     this.drawLayer(room.world, this.overlayList, UNBOUNDED, scene);
-    room.particles.forEachVisible(UNBOUNDED, scene.addParticle.bind(scene));
+    room.world.particles.forEachVisible(UNBOUNDED, scene.addParticle.bind(scene));
     renderRoomScene(this.game, scene, this.drawList);
     this.drawList.drawNestedList(this.overlayList);
   }
@@ -82,6 +80,7 @@ export class FrameRecorder {
     painter.visibleBounds = screenBounds;
     painter.isDrawingHud = true;
     this.drawLayer(room.hud, this.drawList, screenBounds, undefined);
+    this.drawParticles(room.hud, screenBounds);
     if (this.runsEvents) this.runDrawHudEvents();
     painter.isDrawingHud = false;
   }
@@ -99,6 +98,13 @@ export class FrameRecorder {
       else addInstanceToScene(scene, instance);
     });
     painter.setBlendMode(BlendMode.Normal);
+  }
+
+  private drawParticles({ particles }: Layer, bounds: Bounds): void {
+    const { drawList } = this;
+    particles.forEachVisible(bounds, (x, y, _z, size, color, alpha) =>
+      drawList.drawRectangle(x - size / 2, y - size / 2, size, size, 0, FILLED, color, alpha),
+    );
   }
 
   private runDrawHudEvents(): void {

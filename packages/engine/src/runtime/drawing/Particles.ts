@@ -10,7 +10,7 @@ const MAX_SIZE = 6;
 
 // Multiples of irrational numbers scatter evenly, and leave the game's random numbers untouched.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const REACH_STEP = Math.SQRT2;
+const DISTANCE_STEP = Math.SQRT2;
 
 interface BurstOptions {
   readonly x: number;
@@ -49,12 +49,12 @@ const pattern: Particle[] = [];
 const PATTERN_START_COUNT = 64;
 
 function createParticle(index: number): Particle {
-  const reach = 0.25 + 0.75 * ((index * REACH_STEP) % 1);
+  const distance = 0.25 + 0.75 * ((index * DISTANCE_STEP) % 1);
   return {
-    offsetX: reach * Math.cos(index * GOLDEN_ANGLE),
-    offsetY: reach * Math.sin(index * GOLDEN_ANGLE),
-    offsetZ: Math.sqrt(1 - reach * reach),
-    size: MAX_SIZE * (1.125 - reach / 2),
+    offsetX: distance * Math.cos(index * GOLDEN_ANGLE),
+    offsetY: distance * Math.sin(index * GOLDEN_ANGLE),
+    offsetZ: Math.sqrt(1 - distance * distance),
+    size: MAX_SIZE * (1.125 - distance / 2),
   };
 }
 
@@ -86,9 +86,9 @@ export class Particles {
       const progress = this.getProgress(burst);
       // The speed falls linearly to 0 over the lifetime.
       const radius = Math.abs(burst.speed) * LIFETIME_SECONDS * progress * (1 - progress / 2);
-      const reach = radius + MAX_SIZE;
-      if (x + reach < bounds.left || x - reach > bounds.right) continue;
-      if (y + reach < bounds.top || y - reach > bounds.bottom) continue;
+      const extent = radius + MAX_SIZE;
+      if (x + extent < bounds.left || x - extent > bounds.right) continue;
+      if (y + extent < bounds.top || y - extent > bounds.bottom) continue;
 
       const scale = 1 - progress / 2;
       const alpha = Math.min(1, 2 * (1 - progress));

@@ -30,8 +30,8 @@ export function drawImage(
   placement: ImagePlacement,
 ): void {
   const list = painter.requireTarget();
-  if (image)
-    drawPlacedImage(list, image.frame.textureIndex, image.originX, image.originY, placement);
+  if (image === undefined) return;
+  drawPlacedImage(list, image.frame.textureIndex, image.originX, image.originY, placement);
 }
 
 /** Ignores the origin. */

@@ -19,7 +19,7 @@ const MAX_HEART_COUNT = 5;
 const LABEL_COLOR = parseHexColor('#2B2433');
 const LABEL_ALPHA = 0.62;
 
-/** Draws `text` on a plate, which keeps it readable over any scene. Returns the plate's width. */
+/** Draws `text` on a dark background, so that it is readable over any scene. Returns the width. */
 function drawLabel(game: Game, list: DrawList, text: string, x: number): number {
   const width = game.host.measureText(text, FONT_SIZE, Font.Monospace) + 2 * LABEL_PADDING;
   const textY = (HEART_SIZE - FONT_SIZE * LINE_HEIGHT_RATIO) / 2;

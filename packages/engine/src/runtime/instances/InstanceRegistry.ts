@@ -1,6 +1,6 @@
 import type { EventKind } from '@spritefold/core';
 
-import { ALL_INSTANCES, FIRST_INSTANCE_ID } from '../handles';
+import { ALL_INSTANCES, FIRST_INSTANCE_ID, NO_RESOURCE } from '../handles';
 import { createLimitError, MAX_INSTANCE_COUNT, MAX_NEW_INSTANCES_PER_TICK } from '../limits';
 import type { Layer } from '../rooms/Layer';
 import { Clock } from '../timing/Clock';
@@ -157,6 +157,7 @@ export class InstanceRegistry {
     instance.group.removeInstance(instance);
     this.getGroup(type).restoreInstance(instance);
     instance.isBlockedByAllSolids = instance.isDirectionLocked = false;
+    instance.setMask(NO_RESOURCE);
     instance.animation.setPosition(0);
     applyObjectSettings(instance);
   }

@@ -44,12 +44,12 @@ function searchGroup(search: Search, group: InstanceGroup): void {
     const { width, height } = group.layer.size;
     const meanSpacing = Math.sqrt((width * height) / count);
     for (let radius = meanSpacing; radius < (width + height) / 4; radius *= 2) {
-      const reach = radius + group.maxBoxOffset;
+      const margin = radius + group.maxBoxOffset;
       const area = {
-        left: left - reach,
-        top: top - reach,
-        right: right + reach,
-        bottom: bottom + reach,
+        left: left - margin,
+        top: top - margin,
+        right: right + margin,
+        bottom: bottom + margin,
       };
       const candidates: Instance[] = [];
       spatialIndex.collectOwners(area, candidates, 0);
@@ -71,8 +71,9 @@ function runSearch(
 }
 
 /** `sign` is 1 to find the nearest position, and -1 the furthest. */
-function createPointSearch(x: number, y: number, sign: number): Search {
+function createPointSearch(x: number, y: number, sign: number, excluded?: Instance): Search {
   return createSearch({ left: x, top: y, right: x, bottom: y }, (instance) => {
+    if (instance === excluded) return Infinity;
     const deltaX = instance.x - x;
     const deltaY = instance.y - y;
     return sign * (deltaX * deltaX + deltaY * deltaY);
@@ -85,8 +86,9 @@ export function findNearest(
   handle: number,
   x: number,
   y: number,
+  excluded?: Instance,
 ): Instance | undefined {
-  return runSearch(createPointSearch(x, y, 1), instances, handle);
+  return runSearch(createPointSearch(x, y, 1, excluded), instances, handle);
 }
 
 export function findFurthest(

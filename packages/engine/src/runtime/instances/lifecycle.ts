@@ -2,6 +2,18 @@ import { resetBoundaryFlags } from '../events/boundaryEvents';
 import type { Game } from '../Game';
 import type { Instance } from './Instance';
 
+/** The numbers that have no `set…` method. */
+const COPIED_FIELDS = [
+  'z',
+  'startX',
+  'startY',
+  'friction',
+  'gravity',
+  'gravityDirection',
+  'imageAlpha',
+  'imageBlend',
+] as const;
+
 export function runCreateEvent(game: Game, instance: Instance, creator: Instance): void {
   game.events.trigger(instance.type.createEvent, instance, creator);
   // Measured after Create, so that an instance which moves itself outside there has not left.
@@ -44,10 +56,12 @@ export function changeInstance(
   resetBoundaryFlags(instance);
 }
 
+/** Throws for the instance of a room's start code, which has no object. */
 export function copyInstance(game: Game, source: Instance, runsCreateEvent: boolean): Instance {
-  const copy = game.room.instances.add(source.type, source.x, source.y);
-  const { z, friction, gravity, gravityDirection, imageAlpha, imageBlend } = source;
-  Object.assign(copy, { z, friction, gravity, gravityDirection, imageAlpha, imageBlend });
+  const copy = game.room.instances.add(game.getObjectType(source.type.index), source.x, source.y);
+  for (const field of COPIED_FIELDS) copy[field] = source[field];
+  copy.isPersistent = source.isPersistent;
+  if (source.timers) copy.getTimers().copyAlarms(source.timers);
   Object.assign(copy.variables, source.variables);
   copy.setMotion(source.speed, source.direction);
   copy.setVelocity(source.horizontalSpeed, source.verticalSpeed);

@@ -41,6 +41,10 @@ export class BlockingRules {
     return this.getRelations(group).blockingGroups.length > 0;
   }
 
+  canBeBlocked(instance: Instance): boolean {
+    return this.listBlockingGroups(instance).length > 0;
+  }
+
   doesBlock(solid: Instance, instance: Instance): boolean {
     if (!solid.isSolid || solid === instance) return false;
     return this.listBlockingGroups(instance).includes(solid.group);

@@ -1,5 +1,3 @@
-import type { Point } from '@spritefold/core';
-
 import { getSine } from '../geometry/angles';
 import { type Box, getSweptBounds, quantizeCoordinate } from '../geometry/Box';
 import { doBoxesOverlap, type Normal } from '../geometry/boxIntersection';
@@ -7,7 +5,8 @@ import type { Instance } from '../instances/Instance';
 import { createLimitError, MAX_CONTACT_COUNT } from '../limits';
 import type { Watchdog } from '../script/Watchdog';
 import type { BlockingRules } from './BlockingRules';
-import { findHit, findShortestExit } from './sweeps';
+import { findAxisExit, getExitPosition, isEnclosing } from './exits';
+import { findHit } from './findHit';
 
 /** Records that `solid` stopped or pushed `instance`. The normal points out of the solid. */
 export interface SolidHit extends Normal {
@@ -17,13 +16,6 @@ export interface SolidHit extends Normal {
   readonly horizontalSpeed: number;
   readonly verticalSpeed: number;
 }
-
-const PUSH_OUT_DIRECTIONS: readonly Point[] = [
-  { x: 0, y: -1 },
-  { x: -1, y: 0 },
-  { x: 1, y: 0 },
-  { x: 0, y: 1 },
-];
 
 /** The largest gap between a rider and the solid that it stands on. */
 const MAX_RIDER_GAP = 0.01;
@@ -57,8 +49,12 @@ export class SolidMotion {
   /** All of `solids` move along x before any moves along y, so a row of tiles moves as one. */
   moveSolids(solids: readonly Instance[]): void {
     for (const solid of solids) this.pushOutOfSolids(solid);
-    for (const solid of solids) this.moveAlongAxis(solid, solid.horizontalSpeed, 0);
-    for (const solid of solids) this.moveAlongAxis(solid, 0, solid.verticalSpeed);
+    for (const solid of this.listInMovingOrder(solids, 'x', 'horizontalSpeed')) {
+      this.moveAlongAxis(solid, solid.horizontalSpeed, 0);
+    }
+    for (const solid of this.listInMovingOrder(solids, 'y', 'verticalSpeed')) {
+      this.moveAlongAxis(solid, 0, solid.verticalSpeed);
+    }
     // A solid that code placed on top of an idle instance wakes it, so that it is pushed out.
     for (const solid of solids) {
       const instances = this.rules.findBlockedInstances(solid, solid.getBox());
@@ -85,6 +81,25 @@ export class SolidMotion {
     }
     this.moveAlongAxis(instance, horizontalSpeed, 0, blockers);
     this.moveAlongAxis(instance, 0, verticalSpeed, blockers);
+  }
+
+  /** Solids that can be blocked come last, front one first, so that it does not stop its follower. */
+  private listInMovingOrder(
+    solids: readonly Instance[],
+    axis: 'x' | 'y',
+    speed: 'horizontalSpeed' | 'verticalSpeed',
+  ): Instance[] {
+    const unblockable: Instance[] = [];
+    const blockable: Instance[] = [];
+    for (const solid of solids) {
+      if (solid[speed] !== 0)
+        (this.rules.canBeBlocked(solid) ? blockable : unblockable).push(solid);
+    }
+    const getProgress = (solid: Instance) => Math.sign(solid[speed]) * solid[axis];
+    blockable.sort(
+      (first, second) => getProgress(second) - getProgress(first) || first.id - second.id,
+    );
+    return unblockable.concat(blockable);
   }
 
   /** One of the deltas is 0. `knownBlockers` includes every solid that may be in the way. */
@@ -182,25 +197,30 @@ export class SolidMotion {
     const blockers = this.rules.findBlockers(instance, box);
     if (blockers.length === 0) return blockers;
     this.watchdog.recordWork(blockers.length);
-    return blockers.filter(
-      (solid) => !solid.type.definition.isOneWay && doBoxesOverlap(box, solid.box),
-    );
+    return blockers.filter((solid) => isEnclosing(solid) && doBoxesOverlap(box, solid.box));
   }
 
   private pushOutOfSolids(instance: Instance): void {
     const solids = this.findEnclosingSolids(instance, instance.getBox());
     if (solids.length === 0) return;
-    const { direction, distance } = findShortestExit(instance, PUSH_OUT_DIRECTIONS, (box) =>
-      this.findEnclosingSolids(instance, box),
-    );
-    instance.setPosition(instance.x + direction.x * distance, instance.y + direction.y * distance);
-    for (const solid of solids) this.recordHit(instance, solid, direction.x, direction.y);
+    const exit = findAxisExit(instance, solids, (box) => this.findEnclosingSolids(instance, box));
+    const { sidestep, direction } = exit;
+    const { x, y } = getExitPosition(instance, exit);
+
+    // Each solid's normal is the direction of the part of the exit that clears it.
+    instance.setPosition(instance.x + sidestep.x, instance.y + sidestep.y);
+    for (const solid of solids) {
+      const normal = doBoxesOverlap(instance.getBox(), solid.box) ? direction : sidestep;
+      this.recordHit(instance, solid, Math.sign(normal.x), Math.sign(normal.y));
+    }
+    instance.setPosition(x, y);
   }
 
   private recordHit(instance: Instance, solid: Instance, normalX: number, normalY: number): void {
     const hitCount = this.hits.length;
-    if (hitCount >= MAX_CONTACT_COUNT)
+    if (hitCount >= MAX_CONTACT_COUNT) {
       throw createLimitError('tooManyCollisions', MAX_CONTACT_COUNT);
+    }
     const { horizontalSpeed, verticalSpeed } = instance;
     this.hits[hitCount] = { instance, solid, normalX, normalY, horizontalSpeed, verticalSpeed };
   }

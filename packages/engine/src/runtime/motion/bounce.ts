@@ -37,8 +37,9 @@ function bounceOffOverlap(instance: Instance, other: Instance): void {
 }
 
 function bounceOffContact(instance: Instance, { first, second, solidHits }: Contact): void {
-  if (solidHits === undefined)
+  if (solidHits === undefined) {
     return bounceOffOverlap(instance, instance === first ? second : first);
+  }
   for (const { solid, normalX, normalY } of solidHits) {
     const sign = solid === instance ? -1 : 1;
     reflectVelocity(instance, { normalX: sign * normalX, normalY: sign * normalY });

@@ -2,12 +2,13 @@ import type { Point } from '@spritefold/core';
 
 import { findOverlaps, type QueryTarget } from '../collisions/queries';
 import { getCosine, getSine } from '../geometry/angles';
-import { getSweptBounds, quantizeCoordinate } from '../geometry/Box';
+import { type Box, getSweptBounds, quantizeCoordinate } from '../geometry/Box';
 import { doBoxesOverlap } from '../geometry/boxIntersection';
 import { createRectangleBox } from '../geometry/shapes';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
-import { findHit, findShortestExit } from './sweeps';
+import { findAxisExit, findExitDistance, getExitPosition, isEnclosing } from './exits';
+import { findHit } from './findHit';
 
 /** As in classic GML, this applies when `maxDistance` is 0 or less. */
 const DEFAULT_MAX_DISTANCE = 1000;
@@ -16,7 +17,7 @@ function getUnitVector(degrees: number): Point {
   return { x: getCosine(degrees), y: -getSine(degrees) };
 }
 
-function moveAlong(instance: Instance, direction: Point, distance: number): void {
+function moveInDirection(instance: Instance, direction: Point, distance: number): void {
   const { x, y } = instance;
   instance.setPosition(
     direction.x === 0 ? x : quantizeCoordinate(x) + direction.x * distance,
@@ -24,8 +25,13 @@ function moveAlong(instance: Instance, direction: Point, distance: number): void
   );
 }
 
-function isEnclosing(obstacle: Instance): boolean {
-  return !obstacle.type.definition.isOneWay;
+function findEnclosingInstances(
+  room: Room,
+  instance: Instance,
+  box: Box,
+  target: QueryTarget,
+): Instance[] {
+  return findOverlaps(room, instance, box, target, instance).filter(isEnclosing);
 }
 
 /** Moves `instance` until it touches `target`. It stays if it already overlaps one. */
@@ -46,7 +52,7 @@ export function moveToContact(
     const hit = findHit(box, obstacle, direction.x, direction.y);
     if (hit) distance = Math.min(distance, hit.entryDistance);
   }
-  moveAlong(instance, direction, distance);
+  moveInDirection(instance, direction, distance);
 }
 
 /** Moves `instance` until it no longer overlaps `target`. */
@@ -57,9 +63,18 @@ export function moveOutside(
   maxDistance: number,
   target: QueryTarget,
 ): void {
-  const { direction, distance } = findShortestExit(instance, [getUnitVector(degrees)], (box) =>
-    findOverlaps(room, instance, box, target, instance).filter(isEnclosing),
+  const direction = getUnitVector(degrees);
+  const distance = findExitDistance(instance, direction, (box) =>
+    findEnclosingInstances(room, instance, box, target),
   );
   const limit = maxDistance > 0 ? maxDistance : DEFAULT_MAX_DISTANCE;
-  if (distance > 0) moveAlong(instance, direction, Math.min(distance, limit));
+  if (distance > 0) moveInDirection(instance, direction, Math.min(distance, limit));
+}
+
+/** Returns the position to which the solids would push `instance`; its own if it is in none. */
+export function findFreePosition(room: Room, instance: Instance): Point {
+  const findSolids = (box: Box) => findEnclosingInstances(room, instance, box, 'solid');
+  const solids = findSolids(instance.getBox());
+  if (solids.length === 0) return { x: instance.x, y: instance.y };
+  return getExitPosition(instance, findAxisExit(instance, solids, findSolids));
 }

@@ -1,14 +1,32 @@
 import { countOverlapsAt } from '../collisions/queries';
 import type { Game } from '../Game';
+import { clampNumber } from '../geometry/clampNumber';
 import type { Instance } from '../instances/Instance';
+import { findFreePosition } from './contactMoves';
 
 const MAX_ATTEMPT_COUNT = 100;
+/** Later attempts are pushed out of solids, since a random point rarely fits a narrow corridor. */
+const UNIFORM_ATTEMPT_COUNT = 50;
 
-function getRandomCoordinate(game: Game, min: number, max: number, cellSize: number): number {
+/** The multiples of `step` from `firstIndex * step` to `lastIndex * step`. */
+interface GridAxis {
+  readonly step: number;
+  readonly firstIndex: number;
+  readonly lastIndex: number;
+}
+
+function createGridAxis(min: number, max: number, cellSize: number): GridAxis {
   const step = Math.max(1, cellSize);
-  const firstCell = Math.ceil(min / step);
-  const cellCount = Math.max(1, Math.floor(max / step) - firstCell + 1);
-  return (firstCell + game.script.random.nextIndex(cellCount)) * step;
+  const firstIndex = Math.ceil(min / step);
+  return { step, firstIndex, lastIndex: Math.max(firstIndex, Math.floor(max / step)) };
+}
+
+function pickCoordinate(game: Game, { step, firstIndex, lastIndex }: GridAxis): number {
+  return (firstIndex + game.script.random.nextIndex(lastIndex - firstIndex + 1)) * step;
+}
+
+function snapCoordinate(coordinate: number, { step, firstIndex, lastIndex }: GridAxis): number {
+  return clampNumber(Math.round(coordinate / step), firstIndex, lastIndex) * step;
 }
 
 /** Moves to a grid point inside the room that is free of solids. Stays if it finds none. */
@@ -20,9 +38,16 @@ export function moveToRandomPosition(
 ): void {
   const { offsetLeft, offsetTop, offsetRight, offsetBottom } = self.getBox();
   const { width, height } = self.group.layer.size;
+  const columns = createGridAxis(0 - offsetLeft, width - offsetRight, cellWidth);
+  const rows = createGridAxis(0 - offsetTop, height - offsetBottom, cellHeight);
+  const start = { x: self.x, y: self.y };
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-    const x = getRandomCoordinate(game, -offsetLeft, width - offsetRight, cellWidth);
-    const y = getRandomCoordinate(game, -offsetTop, height - offsetBottom, cellHeight);
-    if (countOverlapsAt(game.room, self, x, y, 'solid') === 0) return self.setPosition(x, y);
+    self.setPosition(pickCoordinate(game, columns), pickCoordinate(game, rows));
+    if (attempt >= UNIFORM_ATTEMPT_COUNT) {
+      const { x, y } = findFreePosition(game.room, self);
+      self.setPosition(snapCoordinate(x, columns), snapCoordinate(y, rows));
+    }
+    if (countOverlapsAt(game.room, self, self.x, self.y, 'solid') === 0) return;
   }
+  self.setPosition(start.x, start.y);
 }

@@ -23,13 +23,28 @@ export function applyForces(instance: Instance): void {
   }
 }
 
+/**
+ * Sets the velocity that an obstacle leaves. An instance that it stops keeps its direction, unless
+ * it has gravity, which would turn every standing instance downward.
+ */
+export function constrainVelocity(
+  instance: Instance,
+  horizontalSpeed: number,
+  verticalSpeed: number,
+): void {
+  const isStopped = horizontalSpeed === 0 && verticalSpeed === 0;
+  if (isStopped && instance.gravity === 0) instance.setMotion(0, instance.direction);
+  else instance.setVelocity(horizontalSpeed, verticalSpeed);
+}
+
 /** Subtracts `factor` times the part of the velocity that points into the surface, if any does. */
 function subtractInwardSpeed(instance: Instance, normal: Normal, factor: number): void {
   const { horizontalSpeed, verticalSpeed } = instance;
   const { normalX, normalY } = normal;
   const normalSpeed = horizontalSpeed * normalX + verticalSpeed * normalY;
   if (normalSpeed >= 0) return;
-  instance.setVelocity(
+  constrainVelocity(
+    instance,
     horizontalSpeed - factor * normalSpeed * normalX,
     verticalSpeed - factor * normalSpeed * normalY,
   );

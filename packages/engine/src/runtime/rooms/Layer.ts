@@ -2,6 +2,7 @@ import type { Size } from '@spritefold/core';
 
 import { ContactTracker } from '../collisions/ContactTracker';
 import { DrawOrder } from '../drawing/DrawOrder';
+import { Particles } from '../drawing/Particles';
 import type { InstanceGroup } from '../instances/InstanceGroup';
 import { BlockingRules } from '../motion/BlockingRules';
 import type { Resources } from '../Resources';
@@ -14,17 +15,19 @@ import { TimerQueue } from '../timing/TimerQueue';
  */
 export class Layer {
   readonly groups: InstanceGroup[] = [];
-  readonly clock = new Clock();
   readonly timerQueue = new TimerQueue();
   readonly blocking = new BlockingRules(this.groups);
   readonly contacts = new ContactTracker();
   readonly drawOrder: DrawOrder;
+  readonly particles: Particles;
 
   constructor(
     readonly size: Size,
     readonly resources: Resources,
+    readonly clock = new Clock(),
   ) {
     this.drawOrder = new DrawOrder(size);
+    this.particles = new Particles(clock);
   }
 
   addGroup(group: InstanceGroup): void {

@@ -1,5 +1,5 @@
-import { Particles } from '../drawing/Particles';
 import type { GameDefinition, RoomDefinition } from '../GameDefinition';
+import { FIRST_INSTANCE_ID } from '../handles';
 import type { Instance } from '../instances/Instance';
 import { InstanceRegistry } from '../instances/InstanceRegistry';
 import type { Resources } from '../Resources';
@@ -16,7 +16,6 @@ export class Room {
   readonly world: Layer;
   readonly hud: Layer;
   readonly instances: InstanceRegistry;
-  readonly particles: Particles;
   /** Undefined in a 2D room. */
   readonly scene3d: Scene3d | undefined;
   /** Where collision queries collect their matches, so that they need not allocate. */
@@ -25,21 +24,22 @@ export class Room {
   /** Set by `pause_game`. From the next tick on, only the HUD layer runs. */
   isPaused = false;
 
+  /** Instance ids and time continue from `previousRoom`, as persistent instances need. */
   constructor(
     readonly index: number,
     gameDefinition: GameDefinition,
     resources: Resources,
-    firstInstanceId: number,
+    previousRoom?: Room,
   ) {
     const definition = resources.getRoom(index);
     const objectCount = gameDefinition.objects.length;
+    const firstInstanceId = previousRoom?.instances.nextId ?? FIRST_INSTANCE_ID;
     this.definition = definition;
     this.view = new View(definition);
     this.backdrop = new Backdrop(definition, resources);
-    this.world = new Layer(definition, resources);
-    this.hud = new Layer(this.view, resources);
+    this.world = new Layer(definition, resources, previousRoom?.world.clock);
+    this.hud = new Layer(this.view, resources, previousRoom?.hud.clock);
     this.instances = new InstanceRegistry(objectCount, this.world, this.hud, firstInstanceId);
-    this.particles = new Particles(this.world.clock);
     this.scene3d = definition.is3d ? new Scene3d(definition) : undefined;
     this.ticksPerSecond = gameDefinition.settings.fps;
   }

@@ -34,6 +34,10 @@ export class InstanceTimers {
     else this.timersByKey.delete(alarmIndex);
   }
 
+  copyAlarms(source: InstanceTimers): void {
+    for (let index = 0; index < ALARM_COUNT; index++) this.setAlarm(index, source.getAlarm(index));
+  }
+
   scheduleCall(tickCount: number, call: ScheduledCall): void {
     this.startTimer(this.nextCallKey++, tickCount, call);
   }

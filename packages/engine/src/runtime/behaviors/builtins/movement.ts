@@ -1,15 +1,21 @@
 import { type Builtin, declareNumbers, defineFunction } from '../../builtins/definition';
 import { OBJECT } from '../../builtins/game/parameters';
 import { getDirection } from '../../geometry/angles';
+import { findNearest } from '../../instances/findNearest';
+import type { Instance } from '../../instances/Instance';
+import type { Room } from '../../rooms/Room';
 import { chaseInstance } from '../chase';
 import { animateMovement } from '../movementAnimation';
 import { patrolHorizontally, patrolVertically } from '../patrol';
 import { isGrounded } from '../platformer';
 import { keepInRoom, wrapAroundRoom } from '../roomBounds';
-import { findNearestOther } from '../targets';
 import { AXES, SPEED } from './parameters';
 
 const PATROL_PARAMETERS = [SPEED, { name: 'distance', type: 'number', isOptional: true }] as const;
+
+function findNearestOther(room: Room, self: Instance, handle: number): Instance | undefined {
+  return findNearest(room.instances, handle, self.x, self.y, self);
+}
 
 export const MOVEMENT_BUILTINS: Builtin[] = [
   defineFunction({

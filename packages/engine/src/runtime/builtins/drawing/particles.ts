@@ -31,10 +31,9 @@ function burstParticles(
   count: number,
   speed: number,
 ): void {
-  const origin = self.type.definition.isHud ? room.view : { x: 0, y: 0 };
-  room.particles.addBurst({
-    x: origin.x + x,
-    y: origin.y + y,
+  self.group.layer.particles.addBurst({
+    x,
+    y,
     z: self.z,
     color: convertToColor(color),
     count,

@@ -207,15 +207,13 @@ describe('the score display', () => {
 });
 
 describe('a particle burst', () => {
+  function listRedRectangles(driver) {
+    return driver.listDrawCommands('drawRectangle').filter(({ color }) => color === 255);
+  }
+
   function listParticles(count, tickCount) {
-    const driver = startScene(
-      {},
-      { room: { startCode: `burst_particles(300, 200, c_red, ${count}, 4);` } },
-    );
-    return driver
-      .runTicks(tickCount)
-      .listDrawCommands('drawRectangle')
-      .filter(({ color }) => color === 255);
+    const startCode = `burst_particles(300, 200, c_red, ${count}, 4);`;
+    return listRedRectangles(startScene({}, { room: { startCode } }).runTicks(tickCount));
   }
 
   it('spreads its particles in every direction', () => {
@@ -226,6 +224,13 @@ describe('a particle burst', () => {
 
   it('is over within a second', () => {
     expect(listParticles(12, 60)).toEqual([]);
+  });
+
+  it('of a HUD object ends while the game is paused', () => {
+    const create = 'pause_game(); burst_particles(300, 200, c_red, 12, 4);';
+    const driver = startScene({ button: { isHud: true, events: { create } } }).runTicks(1);
+
+    expect(driver.runUntil(() => listRedRectangles(driver).length === 0)).toBe(35);
   });
 
   it('is limited to 10,000 particles', () => {

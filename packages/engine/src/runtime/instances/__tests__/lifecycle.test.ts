@@ -79,6 +79,23 @@ describe('instance_change', () => {
     expect([driver.game.scoreboard.score, driver.listInstances('egg')]).toEqual([2, []]);
   });
 
+  it('drops the mask of the old object', () => {
+    const code = 'mask_index = narrow; instance_change(coin, false);';
+
+    expect(evaluateInScene(code, 'bbox_left', { coin: {} })).toBe(0);
+  });
+
+  it('draws an instance once after it has been a HUD object within a tick', () => {
+    const step = 'instance_change(button, false); instance_change(coin, false);';
+
+    const driver = startScene({
+      coin: { events: { step } },
+      button: { isHud: true, positions: [] },
+    });
+
+    expect(driver.runTicks(3).listDrawCommands('drawImage')).toHaveLength(1);
+  });
+
   it.each([
     [true, ['destroy', 'create']],
     [false, []],
@@ -86,6 +103,13 @@ describe('instance_change', () => {
     expect(startChange(runsEvents).runTicks(1).debugMessages).toEqual(expected);
   });
 });
+
+it.each(['hp', 'alarm[3]', 'xstart', 'persistent', 'hspeed', 'image_index', 'depth'])(
+  'instance_copy copies %s',
+  (variable) => {
+    expect(evaluateInScene(`${variable} = 1;`, `instance_copy(false).${variable}`)).toBe(1);
+  },
+);
 
 describe('a deactivated instance', () => {
   function startDeactivated(enemyEvents) {

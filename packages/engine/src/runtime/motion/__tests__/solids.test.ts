@@ -56,6 +56,14 @@ describe('a solid', () => {
     );
   });
 
+  it('leaves the direction of an instance that it stops', () => {
+    expect(runPlayer(buildMover([0, 60], 'vspeed = 20;'), FLOOR, 2).direction).toBe(270);
+  });
+
+  it('does not turn an instance downward that only stands on it', () => {
+    expect(runPlayer(buildMover([0, 68], 'gravity = 1;'), FLOOR, 2).direction).toBe(0);
+  });
+
   it('shows the Collision event the unchanged speed', () => {
     const driver = startScene({
       player: buildMover([0, 60], 'vspeed = 20;', 'show_debug_message([y, vspeed]);'),
@@ -174,6 +182,26 @@ describe('an instance inside a solid', () => {
     expect(runPlayer(buildMover([34, 90], ''), FLOOR, 1)).toMatchObject({ x: 34, y: 68 });
   });
 
+  it.each(['x -= 2; y += 3;', 'image_xscale = 1.2; image_yscale = 1.2;', 'image_angle = 30;'])(
+    'stays in a corner after %s puts it in both the wall and the floor',
+    (create) => {
+      const corner = buildWalls([...FLOOR.positions, [0, 68], [0, 36], [0, 4]]);
+      const player = { ...buildMover([48, 84], create), spriteId: 'centered' };
+
+      expect(runPlayer(player, corner, 1).getBox()).toMatchObject({
+        left: expect.closeTo(32),
+        bottom: expect.closeTo(100),
+      });
+    },
+  );
+
+  it('loses its speed into both sides of a corner', () => {
+    const corner = buildWalls([...FLOOR.positions, [0, 68], [0, 36], [0, 4]]);
+    const player = buildMover([30, 70], 'hspeed = -1; vspeed = 1;');
+
+    expect(runPlayer(player, corner, 1)).toMatchObject({ x: 32, y: 68, speed: 0 });
+  });
+
   it('is pushed out when it was idle and the solid jumped onto it', () => {
     const wall = buildWalls([[300, 0]], 'after (0.1) { x = 28; }');
 
@@ -234,6 +262,14 @@ describe('a moving solid', () => {
     });
 
     expect(driver.runTicks(10).getInstance('player')).toMatchObject({ x: 20, y: 36 });
+  });
+
+  it.each([2, -2])('at hspeed %d is not stopped by a neighbour that moves with it', (hspeed) => {
+    const wall = { ...FLOOR, events: { create: `hspeed = ${hspeed};`, 'collision:wall': '' } };
+
+    const walls = startScene({ wall }).runTicks(5).listInstances('wall');
+
+    expect(walls.map(({ x, startX }) => x - startX)).toEqual(Array(4).fill(5 * hspeed));
   });
 
   it('does not drag a weightless instance that touches its top', () => {

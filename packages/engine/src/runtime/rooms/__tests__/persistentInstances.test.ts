@@ -42,6 +42,15 @@ describe('a persistent instance', () => {
     expect(driver.runUntil(() => driver.game.scoreboard.score === 1)).toBe(5);
   });
 
+  it('keeps counting down its cooldowns', () => {
+    const driver = startHero('', {
+      create: 'after (0.9) { room_goto_next(); }',
+      step: 'if (use_cooldown("gun", 1)) score += 1;',
+    });
+
+    expect(driver.runUntil(() => driver.game.scoreboard.score === 2)).toBe(61);
+  });
+
   it('gets Room start again, but not Create', () => {
     const driver = startHero('room_goto_next();', {
       create: 'show_debug_message("create");',

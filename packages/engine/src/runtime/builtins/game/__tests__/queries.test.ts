@@ -162,6 +162,15 @@ describe('a move', () => {
 
     expect(evaluateInScene(code, 'score', OBJECTS)).toBe(200);
   });
+
+  it('to a random position finds a corridor that is no wider than the instance', () => {
+    const code = `
+      wall.image_xscale = 20; wall.image_yscale = 6;
+      repeat (50) { x = 0; y = 0; move_random(1, 1); score += y == 192; }`;
+    const wall = { solid: true, positions: [0, 224].map((y) => [0, y]) };
+
+    expect(evaluateInScene(code, 'score', { wall })).toBe(50);
+  });
 });
 
 it.each([
