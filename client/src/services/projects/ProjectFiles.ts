@@ -78,12 +78,14 @@ export class ProjectFiles {
   ): Promise<string> {
     const fileUri = getMediaUri(`${generateId()}.${extension}`);
     const path = this.getPath(fileUri);
-    this.cachedMediaSize ??= sumFileSizes(await this.listMedia());
+    const previousSize = this.cachedMediaSize ?? sumFileSizes(await this.listMedia());
     try {
       await createFile(path);
       const fileSize = await this.fileSystem.getFileSize(path);
-      assertProjectMediaSize(this.cachedMediaSize + fileSize);
-      this.cachedMediaSize += fileSize;
+      // A concurrent call may have updated or cleared the cached size.
+      const mediaSize = (this.cachedMediaSize ?? previousSize) + fileSize;
+      assertProjectMediaSize(mediaSize);
+      this.cachedMediaSize = mediaSize;
       return fileUri;
     } catch (error) {
       await discardEntry(this.fileSystem, path);

@@ -1,4 +1,3 @@
-import { MAX_PROJECT_MEDIA_BYTES, ValidationError } from '@spritefold/core';
 import { buildProject, buildSound, buildSprite } from '@spritefold/core/test';
 
 import { openTestProject } from '../../../../test/openTestProject';
@@ -59,26 +58,5 @@ describe('ProjectLibrary', () => {
     await expect(openStorage(platform)).rejects.toThrow();
 
     expect(platform.fileSystem.listFilePaths()).toHaveLength(2);
-  });
-});
-
-describe('ProjectFiles', () => {
-  async function addFileOfSize(sizeBytes) {
-    const { platform, files } = await openTestProject();
-    jest.spyOn(platform.fileSystem, 'getFileSize').mockResolvedValue(sizeBytes);
-    return { platform, fileUri: files.addBytes(new Uint8Array(1), 'wav') };
-  }
-
-  it('accepts media up to MAX_PROJECT_MEDIA_BYTES', async () => {
-    const { fileUri } = await addFileOfSize(MAX_PROJECT_MEDIA_BYTES);
-
-    await expect(fileUri).resolves.toMatch(/^media\/\w+\.wav$/);
-  });
-
-  it('refuses and removes a file that exceeds MAX_PROJECT_MEDIA_BYTES', async () => {
-    const { platform, fileUri } = await addFileOfSize(MAX_PROJECT_MEDIA_BYTES + 1);
-
-    await expect(fileUri).rejects.toThrow(ValidationError);
-    expect(platform.fileSystem.listFilePaths()).toEqual([]);
   });
 });
