@@ -10,7 +10,6 @@ const NUMBER_KEYBOARD_TYPE: KeyboardTypeOptions =
 interface NumberFieldProps
   extends NumberRules, Omit<ValidatedTextFieldProps, 'value' | 'validateText' | 'onChange'> {
   value: number;
-  /** Runs on each keystroke that leaves a valid number. */
   onChange: (value: number, mergeKey: string) => void;
 }
 

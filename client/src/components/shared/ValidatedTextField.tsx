@@ -10,18 +10,23 @@ export interface ValidatedTextFieldProps extends Omit<
   value: string;
   /** Returns the message to show, or undefined when `text` is valid. */
   validateText?: (text: string) => string | undefined;
-  /** Runs on each keystroke that leaves valid text. `mergeKey` is constant for a run of typing. */
+  /** Receives only valid text. `mergeKey` is constant for a run of typing. */
   onChange: (text: string, mergeKey: string) => void;
 }
 
 interface Draft {
   text: string;
   mergeKey: string;
-  /** `value` when the field lost focus. The draft is obsolete once `value` differs from it. */
-  valueAtBlur?: string;
+  /** `value` before the first keystroke. */
+  initialValue: string;
+  /** True from a call of `onChange` until the `value` that it causes arrives. */
+  isValuePending: boolean;
 }
 
-/** Edits a stored value in place. Invalid text stays in the field, beside its error. */
+/**
+ * Edits a stored value on each keystroke. Invalid text stays in the field, beside its error, and
+ * restores the initial value, so that a refused "9000" does not store its prefix "900".
+ */
 export function ValidatedTextField({
   value,
   validateText,
@@ -29,17 +34,26 @@ export function ValidatedTextField({
   ...fieldProps
 }: ValidatedTextFieldProps) {
   const [draft, setDraft] = useState<Draft>();
-  if (draft?.valueAtBlur !== undefined && draft.valueAtBlur !== value) setDraft(undefined);
   const error = draft && validateText?.(draft.text);
+
+  // A value that another control sets, such as a preset or Undo, replaces the draft.
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setDraft(draft?.isValuePending ? { ...draft, isValuePending: false } : undefined);
+  }
 
   function handleChangeText(text: string): void {
     const mergeKey = draft?.mergeKey ?? generateId();
-    setDraft({ text, mergeKey });
-    if (validateText?.(text) === undefined) onChange(text, mergeKey);
+    const initialValue = draft?.initialValue ?? value;
+    const nextValue = validateText?.(text) === undefined ? text : initialValue;
+    const hasChanged = nextValue !== value;
+    setDraft({ text, mergeKey, initialValue, isValuePending: hasChanged });
+    if (hasChanged) onChange(nextValue, mergeKey);
   }
 
   function handleBlur(): void {
-    setDraft(draft && error !== undefined ? { ...draft, valueAtBlur: value } : undefined);
+    setDraft(draft && error !== undefined ? { ...draft, isValuePending: false } : undefined);
   }
 
   return (

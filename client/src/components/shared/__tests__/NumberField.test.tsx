@@ -4,8 +4,13 @@ import { NumberField } from '../NumberField';
 
 function renderField(props = {}) {
   const onChange = jest.fn();
-  render(<NumberField label="Speed" value={4} onChange={onChange} {...props} />);
-  return { onChange, input: screen.getByLabelText('Speed') };
+  const buildField = (value) => (
+    <NumberField label="Speed" value={value} onChange={onChange} {...props} />
+  );
+  const setValue = (value) => screen.rerender(buildField(value));
+  onChange.mockImplementation(setValue);
+  render(buildField(4));
+  return { onChange, setValue, input: screen.getByLabelText('Speed') };
 }
 
 describe('NumberField', () => {
@@ -41,6 +46,32 @@ describe('NumberField', () => {
     fireEvent.changeText(input, 'fast');
 
     expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it('restores the initial value when a valid prefix becomes invalid', () => {
+    const { input, onChange } = renderField({ maximum: 50 });
+
+    fireEvent.changeText(input, '9');
+    fireEvent.changeText(input, '90');
+
+    expect(onChange).toHaveBeenLastCalledWith(4, expect.any(String));
+  });
+
+  it('keeps the typed form of the value', () => {
+    const { input } = renderField();
+
+    fireEvent.changeText(input, '0,50');
+
+    expect(input).toHaveDisplayValue('0,50');
+  });
+
+  it('shows a value that another control sets during typing', () => {
+    const { input, setValue } = renderField();
+    fireEvent.changeText(input, '7');
+
+    setValue(12);
+
+    expect(input).toHaveDisplayValue('12');
   });
 
   it('keeps invalid text after losing focus', () => {
