@@ -19,6 +19,17 @@ function createFakeBackButton() {
   };
 }
 
+function createFakeKeyboard() {
+  const listeners = new Set();
+  return {
+    addHeightListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setHeight: (height) => listeners.forEach((listener) => listener(height)),
+  };
+}
+
 function createFakeDisplay() {
   const wakeLocks = new Set();
   return {
@@ -54,7 +65,7 @@ export async function createFakePlatform({ databaseBytes } = {}) {
     audioDevice: new FakeAudioDevice(fileSystem),
     shareSheet: { shareFile: jest.fn(async () => undefined) },
     display: createFakeDisplay(),
-    keyboard: { addHeightListener: () => () => undefined },
+    keyboard: createFakeKeyboard(),
     backButton: createFakeBackButton(),
     BrowserView: (props) => <View testID="browser-view" {...props} />,
     HighlightedTextInput: ({ spans, ...props }) => (

@@ -4,6 +4,7 @@ import { renderAsync } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ScreenBoundary } from '../src/components/app/ScreenBoundary';
+import { KeyboardHeightProvider } from '../src/hooks/useKeyboardHeight';
 import { PlatformContext } from '../src/platform/PlatformContext';
 import { AppServicesContext } from '../src/services/AppServicesContext';
 
@@ -15,13 +16,15 @@ export function renderScreen(element, { platform, services }) {
     <PlatformContext value={platform}>
       <AppServicesContext value={services}>
         <GestureHandlerRootView>
-          <NavigationContainer>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">
-                {() => <ScreenBoundary>{element}</ScreenBoundary>}
-              </Stack.Screen>
-            </Stack.Navigator>
-          </NavigationContainer>
+          <KeyboardHeightProvider>
+            <NavigationContainer>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Test">
+                  {() => <ScreenBoundary>{element}</ScreenBoundary>}
+                </Stack.Screen>
+              </Stack.Navigator>
+            </NavigationContainer>
+          </KeyboardHeightProvider>
         </GestureHandlerRootView>
       </AppServicesContext>
     </PlatformContext>,

@@ -21,6 +21,7 @@ export class TouchScreen {
   ) {}
 
   async pressFinger(target, id = 0) {
+    await this.waitUntilInteractive();
     this.fingers.set(id, { ...(await getPoint(target)), id });
     await this.dispatchTouch('touchStart', [...this.fingers.values()]);
   }
@@ -67,6 +68,7 @@ export class TouchScreen {
 
   /** Sends both taps without waiting for the app, as a finger does. */
   async performDoubleTap(target) {
+    await this.waitUntilInteractive();
     const point = await getPoint(target);
     const types = ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'];
     await Promise.all(types.map((type) => this.dispatchTouch(type, [point])));
@@ -76,6 +78,11 @@ export class TouchScreen {
     await this.pressFinger(target);
     await this.holdFingers();
     await this.releaseFinger();
+  }
+
+  /** A sheet or dialog blocks touches while it opens or closes. */
+  private waitUntilInteractive() {
+    return this.page.waitForFunction(() => !document.querySelector('[data-testid=touch-blocker]'));
   }
 
   private dispatchTouch(type, touchPoints) {

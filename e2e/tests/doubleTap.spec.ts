@@ -29,3 +29,17 @@ test('a double tap in the palette adds one action', async ({ app, objectEditor, 
   await expect(app.getButton('Undo')).toBeEnabled();
   expect(await objectEditor.readActions()).toHaveLength(1);
 });
+
+test('a double tap leaves a menu open when it appears without animation', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.launchApp({ project: buildGameProject() });
+
+  await touch.performDoubleTap(app.getButton('Options for Test game'));
+
+  await app.tapButton('Rename');
+  await expect(app.getField('Name')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme';
 
 /** Wraps the handler of a control that stays on screen, so that a double tap runs it once. */
 export function useSingleTap(onTap: () => void): () => void {

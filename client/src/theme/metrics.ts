@@ -12,6 +12,7 @@ export const MAX_CONTENT_WIDTH = 640;
 
 export const TRANSITION_DURATION_MS = 200;
 export const LONG_PRESS_DURATION_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Returns the `boxShadow` of an element that floats above the screen. */
 export function getFloatingShadow(shadowColor: string): string {

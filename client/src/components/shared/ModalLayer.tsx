@@ -5,8 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { createThemedStyles, SPACING, TRANSITION_DURATION_MS } from '../../theme';
+import {
+  createThemedStyles,
+  DOUBLE_TAP_INTERVAL_MS,
+  SPACING,
+  TRANSITION_DURATION_MS,
+} from '../../theme';
 import { Overlay } from './Overlay';
 
 interface ModalLayerProps {
@@ -24,6 +30,8 @@ export function ModalLayer({ isOpen, progress, onClose, children }: ModalLayerPr
   const keyboardHeight = useKeyboardHeight();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useBackButton(onClose, isOpen);
+  // The second tap of a double tap must neither close the layer nor press one of its buttons.
+  const isInteractive = useDelayedFlag(isOpen, DOUBLE_TAP_INTERVAL_MS);
 
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
@@ -55,22 +63,20 @@ export function ModalLayer({ isOpen, progress, onClose, children }: ModalLayerPr
         <Pressable
           aria-hidden
           tabIndex={-1}
-          disabled={!isOpen}
-          // The second tap of a double tap arrives while the layer is opening.
-          onPress={() => progress.get() === 1 && onClose()}
+          // Closing would discard the text that is being typed.
+          onPress={() => (keyboardHeight > 0 ? Keyboard.dismiss() : onClose())}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
       <View
         onAccessibilityEscape={onClose}
-        style={[
-          styles.content,
-          !isOpen && styles.closingContent,
-          { paddingTop: top + SPACING.sm, paddingBottom: keyboardHeight },
-        ]}
+        style={[styles.content, { paddingTop: top + SPACING.sm, paddingBottom: keyboardHeight }]}
       >
         {isOpen ? children : lastOpenChildrenRef.current}
       </View>
+      {!isInteractive && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Overlay>
   );
 }
@@ -78,5 +84,4 @@ export function ModalLayer({ isOpen, progress, onClose, children }: ModalLayerPr
 const useStyles = createThemedStyles((colors) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   content: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
-  closingContent: { pointerEvents: 'box-only' },
 }));

@@ -84,7 +84,6 @@ export function Slider({
         {...getAdjustableProps((direction) => onChange(snapValue(value + direction * step)))}
         aria-label={label}
         aria-valuetext={String(value)}
-
         onLayout={({ nativeEvent }) => setThumbTravel(nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.slider}
       >

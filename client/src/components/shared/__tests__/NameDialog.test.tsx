@@ -9,6 +9,8 @@ import { NameDialog } from '../NameDialog';
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
 
 async function renderDialog() {
+  const context = await openTestProject();
+  jest.useFakeTimers();
   await renderScreen(
     <NameDialog
       isOpen
@@ -19,7 +21,7 @@ async function renderDialog() {
       onConfirm={jest.fn()}
       onClose={jest.fn()}
     />,
-    await openTestProject(),
+    context,
   );
 }
 
@@ -27,7 +29,10 @@ beforeEach(() => {
   jest.spyOn(Commands, 'setTextAndSelection').mockImplementation();
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe('NameDialog', () => {
   it('sends the focus command, which selects the initial name on iOS', async () => {
