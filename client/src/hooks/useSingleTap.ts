@@ -3,7 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { DOUBLE_TAP_INTERVAL_MS } from '../theme';
 
 /** Wraps the handler of a control that stays on screen, so that a double tap runs it once. */
-export function useSingleTap(onTap: () => void): () => void {
+export function useSingleTap<Arguments extends unknown[]>(
+  onTap: (...tapArguments: Arguments) => void,
+): (...tapArguments: Arguments) => void {
   const isLockedRef = useRef(false);
   const [tapCount, setTapCount] = useState(0);
 
@@ -14,10 +16,10 @@ export function useSingleTap(onTap: () => void): () => void {
     return () => clearTimeout(timer);
   }, [tapCount]);
 
-  return () => {
+  return (...tapArguments) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setTapCount((count) => count + 1);
-    onTap();
+    onTap(...tapArguments);
   };
 }
