@@ -32,6 +32,8 @@ export interface Parameter {
   readonly isOptional?: boolean;
   /** Takes zero or more arguments. Only the last parameter may set it. */
   readonly isRest?: boolean;
+  /** For a `key` parameter: what the key does, in a player's word. The pad's button shows it. */
+  readonly keyRole?: string;
 }
 
 /** The leading arguments of an implementation: none, `game, self`, or `game, self, other`. */

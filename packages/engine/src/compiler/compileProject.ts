@@ -71,8 +71,9 @@ function generateSource(project: Project, checked: CheckedProject): string {
 export function compileProject(project: Project): CompileResult {
   const checked = checkProject(project);
   if (checked.problems.length > 0) return { problems: checked.problems };
+  const { keyUsage } = checked.scope;
   return {
-    definition: createGameDefinition(project, checked.scope.keyUsage.listKeyCodes()),
+    definition: createGameDefinition(project, keyUsage.listKeyCodes(), keyUsage.keyRoles),
     source: generateSource(project, checked),
   };
 }

@@ -74,7 +74,11 @@ function listUsedKeyCodes(objects: ObjectDefinition[], codeKeyCodes: number[]): 
  * Replaces the ids in a valid `project` with indices, and leaves out its actions and code.
  * `codeKeyCodes` are the keys that those use.
  */
-export function createGameDefinition(project: Project, codeKeyCodes: number[]): GameDefinition {
+export function createGameDefinition(
+  project: Project,
+  codeKeyCodes: number[],
+  keyRoles: GameDefinition['keyRoles'],
+): GameDefinition {
   const { sprites, sounds, backgrounds, objects, rooms } = project;
   const { firstRoomId, ...settings } = project.settings;
   const images = [...sprites.flatMap((sprite) => sprite.frames), ...backgrounds];
@@ -99,6 +103,7 @@ export function createGameDefinition(project: Project, codeKeyCodes: number[]): 
     firstRoomIndex: getRoomIndex(firstRoomId),
     textureUris,
     usedKeyCodes: listUsedKeyCodes(objectDefinitions, codeKeyCodes),
+    keyRoles,
     sprites: sprites.map((sprite) => ({
       name: sprite.name,
       ...getSpriteSize(sprite),

@@ -31,7 +31,7 @@ function createPreviewDefinition(project: Project, roomId: string): GameDefiniti
     objects: objects.map((object) => ({ ...object, events: [] })),
     rooms: [room],
   };
-  return createGameDefinition(previewProject, []);
+  return createGameDefinition(previewProject, [], {});
 }
 
 /** Returns the image files to load before calling `drawRoomPreview`. */

@@ -105,4 +105,6 @@ export interface GameDefinition {
   rooms: RoomDefinition[];
   /** The keys that the on-screen pad shows. */
   usedKeyCodes: number[];
+  /** What a key does, such as "Jump", by key code. Only keys with a known role have an entry. */
+  keyRoles: Partial<Record<number, string>>;
 }

@@ -5,12 +5,15 @@ const CHARACTER_KEY_PATTERN = /[A-Z0-9]/;
 
 /** Collects the keys that code reads, so that the on-screen pad can show them. */
 export class KeyUsage {
+  /** The `keyRole` of the parameter that each key code is passed to. */
+  readonly keyRoles: Record<number, string> = {};
   private readonly keyCodes = new Set<number>();
   private readonly characterCodes = new Set<number>();
   private hasComputedKey = false;
 
-  addKey(keyCode: number): void {
+  addKey(keyCode: number, role?: string): void {
     this.keyCodes.add(keyCode);
+    if (role !== undefined) this.keyRoles[keyCode] = role;
   }
 
   addCall(call: CheckedExpressionOf<'builtinCall'>): void {
@@ -19,7 +22,7 @@ export class KeyUsage {
     call.arguments.forEach((argument, index) => {
       if (parameters[index]?.type !== 'key') return;
       const keyCode = evaluateConstant(argument);
-      if (typeof keyCode === 'number') this.addKey(keyCode);
+      if (typeof keyCode === 'number') this.addKey(keyCode, parameters[index].keyRole);
       else this.hasComputedKey = true;
     });
 

@@ -4,21 +4,21 @@ export const MAX_TICKS_PER_FRAME = 4;
 const MAX_FRAME_INTERVAL_MS = 250;
 
 /**
- * The share of leftover time that is kept after a frame that ticks. Dropping the rest locks the
+ * The fraction of the accumulator that is kept after a frame that ticks. Dropping the rest locks the
  * ticks to a display whose rate is a fraction off, such as 59.94 Hz, instead of skipping a frame.
  */
-const LEFTOVER_RETENTION = 0.98;
+const ACCUMULATOR_RETENTION = 0.98;
 
 const RATE_SAMPLE_DURATION_MS = 1000;
 
 /** Turns the frame times of a display with any refresh rate into ticks at a fixed rate. */
 export class FixedStepClock {
   private previousTimeMs: number | undefined;
-  private leftoverMs = 0;
+  private accumulatorMs = 0;
   private sampleDurationMs = 0;
   private sampleTickCount = 0;
 
-  /** The rate at which ticks ran lately; 0 before the first. */
+  /** The tick rate over about the last `RATE_SAMPLE_DURATION_MS`; 0 before the first tick. */
   get measuredTicksPerSecond(): number {
     return this.sampleTickCount === 0 ? 0 : (this.sampleTickCount * 1000) / this.sampleDurationMs;
   }
@@ -33,19 +33,19 @@ export class FixedStepClock {
     return tickCount;
   }
 
-  /** Makes the time until the next frame count for nothing. */
+  /** Discards the time between the previous frame and the next. */
   skipElapsedTime(): void {
     this.previousTimeMs = undefined;
-    this.leftoverMs = 0;
+    this.accumulatorMs = 0;
   }
 
   private consumeTime(elapsedMs: number, stepMs: number): number {
-    this.leftoverMs += elapsedMs;
+    this.accumulatorMs += elapsedMs;
     // A tick runs in the frame nearest to its time, so jitter does not move it to the next frame.
     const toleranceMs = Math.min(elapsedMs, stepMs) / 2;
-    const dueTickCount = Math.floor((this.leftoverMs + toleranceMs) / stepMs);
+    const dueTickCount = Math.floor((this.accumulatorMs + toleranceMs) / stepMs);
     if (dueTickCount <= 0) return 0;
-    this.leftoverMs = (this.leftoverMs - dueTickCount * stepMs) * LEFTOVER_RETENTION;
+    this.accumulatorMs = (this.accumulatorMs - dueTickCount * stepMs) * ACCUMULATOR_RETENTION;
     return Math.min(dueTickCount, MAX_TICKS_PER_FRAME);
   }
 

@@ -8,8 +8,8 @@ import type { DialogContent } from './dialog/dialogLayout';
 import { GameDialog } from './dialog/GameDialog';
 import { FixedStepClock } from './FixedStepClock';
 import { InputRouter } from './InputRouter';
+import { ENTER_KEY_CODE } from './keyLabels';
 import { drawPad } from './pad/drawPad';
-import { ENTER_KEY_CODE } from './pad/padKeys';
 import { layOutPad } from './pad/padLayout';
 import { fitView, type GameScreen } from './screen';
 
@@ -174,7 +174,7 @@ export class GameRunner {
     if (this.viewOverlay) drawList.drawNestedList(this.viewOverlay);
     drawList.popState();
     drawList.popState();
-    drawPad(drawList, this.input.padLayout, this.input.heldKeyCodes);
+    drawPad(drawList, this.input.padLayout, this.input.heldKeyCodes, game.definition.keyRoles);
     this.dialog?.draw(drawList);
   }
 }

@@ -1,2 +1,3 @@
 export * from './GameRunner';
+export { getKeyCodeLabel } from './keyLabels';
 export type { GameScreen } from './screen';

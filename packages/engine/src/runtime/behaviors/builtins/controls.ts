@@ -24,7 +24,7 @@ export const CONTROL_BUILTINS: Builtin[] = [
     name: 'move_platformer',
     parameters: [
       ...declareNumbers('speed', 'jump_height', 'gravity'),
-      { name: 'jump_key', type: 'key' },
+      { name: 'jump_key', type: 'key', keyRole: 'Jump' },
       { name: 'air_jump_count', type: 'number', isOptional: true },
     ],
     returns: 'boolean',

@@ -9,16 +9,16 @@ import {
 import { GameDriver, listDrawCommands } from '../../../../test';
 import { GameRunner } from '../GameRunner';
 
-const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
+const SCREEN = { width: 400, height: 180, insets: { left: 0, top: 0, right: 0, bottom: 0 } };
 const FRAME_DURATION_MS = 1000 / 60;
 
-/** Starts a 640 × 360 room that holds one instance with `events`, on a 400 × 180 screen. */
-function startRunner(events = [], screen = { width: 400, height: 180, insets: NO_INSETS }) {
+/** Starts a 640 × 360 room that holds one instance with `events`. */
+function startRunner(events = [], settings = {}) {
   const rooms = [buildRoom({ instances: [buildInstance()] })];
   const { game, debugMessages } = new GameDriver(
-    buildProject({ objects: [buildObject({ events })], rooms }),
+    buildProject({ objects: [buildObject({ events })], rooms, settings }),
   );
-  const runner = new GameRunner(game, screen);
+  const runner = new GameRunner(game, SCREEN);
   let timeMs = 0;
   runner.start();
   runner.advanceFrame(timeMs);
@@ -61,6 +61,23 @@ describe('GameRunner', () => {
     const { listTexts } = startRunner([buildCodeEvent('key', '', { param: 'space' })]);
 
     expect(listTexts()).toEqual(['Space']);
+  });
+
+  it.each([
+    ['vk_space', 'Space'],
+    ['vk_up', 'Up'],
+  ])('labels the jump key %s with its role and its name', (key, keyLabel) => {
+    const event = buildCodeEvent('step', `move_platformer(4, 100, 0.5, ${key})`);
+
+    expect(startRunner([event]).listTexts()).toEqual(['Jump', keyLabel]);
+  });
+
+  it('ticks at the fps of the game settings', () => {
+    const { game, runFrame } = startRunner([], { fps: 15 });
+
+    for (let frameCount = 0; frameCount < 60; frameCount++) runFrame();
+
+    expect(game.tickCount).toBe(15);
   });
 
   it('neither ticks nor redraws while paused', () => {

@@ -1,18 +1,23 @@
 import type { Point } from '@spritefold/core';
 
 import { BLACK, type DrawList, FILLED, Font, LINE_HEIGHT_RATIO, WHITE } from '../../drawList';
-import { getPadLabel } from './padKeys';
+import type { GameDefinition } from '../../GameDefinition';
+import { getKeyCodeLabel, SPACE_KEY_CODE } from '../keyLabels';
 import type { PadButton, PadLayout } from './padLayout';
 
-const IDLE_STYLE = { fillAlpha: 0.42, ringAlpha: 0.7, ringWidth: 2 };
-const HELD_STYLE = { fillAlpha: 0.7, ringAlpha: 1, ringWidth: 3 };
+const IDLE_STYLE = { fillAlpha: 0.5, ringAlpha: 0.7, ringWidth: 2 };
+const HELD_STYLE = { fillAlpha: 0.75, ringAlpha: 1, ringWidth: 3 };
 
 const ARROW_HALF_WIDTH = 3.5;
 const ARROW_STROKE_WIDTH = 3;
 
-/** Font sizes as a multiple of the button's radius. */
-const WORD_FONT_RATIO = 0.42;
+// These are multiples of the button's radius. Offsets are downward from its centre.
+const WORD_FONT_RATIO = 0.45;
 const CHARACTER_FONT_RATIO = 0.62;
+const CAPTION_FONT_RATIO = 0.29;
+const CAPTION_OFFSET_RATIO = 0.42;
+const SYMBOL_OFFSET_RATIO = -0.14;
+const DOT_RADIUS_RATIO = 0.26;
 
 function drawArrow(list: DrawList, center: Point, { x, y }: Point): void {
   const tipX = ARROW_HALF_WIDTH;
@@ -24,25 +29,58 @@ function drawArrow(list: DrawList, center: Point, { x, y }: Point): void {
   list.popState();
 }
 
-function drawLabel(list: DrawList, { x, y, radius, keyCode }: PadButton): void {
-  const label = getPadLabel(keyCode);
-  const fontSize = Math.round(radius * (label.length > 1 ? WORD_FONT_RATIO : CHARACTER_FONT_RATIO));
-  const top = y - (fontSize * LINE_HEIGHT_RATIO) / 2;
-  list.drawText(label, x, top, 0.5, fontSize, Font.Bold, WHITE, 1);
+function drawLabel(
+  list: DrawList,
+  { x, y, radius }: PadButton,
+  text: string,
+  fontRatio: number,
+  offsetRatio = 0,
+): void {
+  const fontSize = Math.round(radius * fontRatio);
+  const top = y + radius * offsetRatio - (fontSize * LINE_HEIGHT_RATIO) / 2;
+  list.drawText(text, x, top, 0.5, fontSize, Font.Bold, WHITE, 1);
+}
+
+function drawDot(list: DrawList, { x, y, radius }: PadButton): void {
+  const dotRadius = radius * DOT_RADIUS_RATIO;
+  list.drawEllipse(x, y + radius * SYMBOL_OFFSET_RATIO, dotRadius, dotRadius, FILLED, WHITE, 1);
+}
+
+/** "Space" tells a player on a phone nothing, so it is only a caption, below the role or a dot. */
+function drawActionSymbol(list: DrawList, button: PadButton, role: string | undefined): void {
+  const keyLabel = getKeyCodeLabel(button.keyCode);
+  if (role !== undefined) {
+    drawLabel(list, button, role, WORD_FONT_RATIO, SYMBOL_OFFSET_RATIO);
+    drawLabel(list, button, keyLabel, CAPTION_FONT_RATIO, CAPTION_OFFSET_RATIO);
+  } else if (button.keyCode === SPACE_KEY_CODE) {
+    drawDot(list, button);
+    drawLabel(list, button, keyLabel, CAPTION_FONT_RATIO, CAPTION_OFFSET_RATIO);
+  } else if (button.direction) {
+    drawArrow(list, button, button.direction);
+  } else {
+    drawLabel(list, button, keyLabel, keyLabel.length > 1 ? WORD_FONT_RATIO : CHARACTER_FONT_RATIO);
+  }
+}
+
+function drawCircle(list: DrawList, { x, y, radius }: PadButton, isHeld: boolean): void {
+  const { fillAlpha, ringAlpha, ringWidth } = isHeld ? HELD_STYLE : IDLE_STYLE;
+  const ringRadius = radius - ringWidth / 2;
+  list.drawEllipse(x, y, radius, radius, FILLED, BLACK, fillAlpha);
+  list.drawEllipse(x, y, ringRadius, ringRadius, ringWidth, WHITE, ringAlpha);
 }
 
 export function drawPad(
   list: DrawList,
-  layout: PadLayout,
+  { directionButtons, actionButtons }: PadLayout,
   heldKeyCodes: ReadonlySet<number>,
+  keyRoles: GameDefinition['keyRoles'],
 ): void {
-  for (const button of [...layout.directionButtons, ...layout.actionButtons]) {
-    const { x, y, radius, keyCode, direction } = button;
-    const { fillAlpha, ringAlpha, ringWidth } = heldKeyCodes.has(keyCode) ? HELD_STYLE : IDLE_STYLE;
-    const ringRadius = radius - ringWidth / 2;
-    list.drawEllipse(x, y, radius, radius, FILLED, BLACK, fillAlpha);
-    list.drawEllipse(x, y, ringRadius, ringRadius, ringWidth, WHITE, ringAlpha);
-    if (direction) drawArrow(list, button, direction);
-    else drawLabel(list, button);
+  for (const button of directionButtons) {
+    drawCircle(list, button, heldKeyCodes.has(button.keyCode));
+    drawArrow(list, button, button.direction);
+  }
+  for (const button of actionButtons) {
+    drawCircle(list, button, heldKeyCodes.has(button.keyCode));
+    drawActionSymbol(list, button, keyRoles[button.keyCode]);
   }
 }

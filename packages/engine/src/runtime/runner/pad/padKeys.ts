@@ -1,7 +1,5 @@
 import type { Point } from '@spritefold/core';
 
-import { FIRST_FUNCTION_KEY, FIRST_NUMPAD_KEY } from '../../input/Keyboard';
-
 export interface PadKey {
   keyCode: number;
   /** A unit vector, for a key that is drawn as an arrow. */
@@ -16,24 +14,6 @@ export interface PadKeys {
   /** For the right thumb. */
   actionKeys: PadKey[];
 }
-
-export const ENTER_KEY_CODE = 13;
-
-const KEY_LABELS = new Map<number, string>([
-  [8, 'Back'],
-  [9, 'Tab'],
-  [ENTER_KEY_CODE, 'Enter'],
-  [16, 'Shift'],
-  [17, 'Ctrl'],
-  [18, 'Alt'],
-  [27, 'Esc'],
-  [32, 'Space'],
-  ...Array.from({ length: 10 }, (_, digit) => [FIRST_NUMPAD_KEY + digit, `N${digit}`] as const),
-  ...Array.from(
-    { length: 12 },
-    (_, index) => [FIRST_FUNCTION_KEY + index, `F${index + 1}`] as const,
-  ),
-]);
 
 function createDirectionKeys(
   left: number,
@@ -51,11 +31,6 @@ function createDirectionKeys(
 
 const ARROW_KEYS = createDirectionKeys(37, 39, 38, 40);
 const WASD_KEYS = createDirectionKeys(65, 68, 87, 83);
-
-export function getPadLabel(keyCode: number): string {
-  const character = String.fromCharCode(keyCode);
-  return KEY_LABELS.get(keyCode) ?? (/[0-9A-Z]/.test(character) ? character : `#${keyCode}`);
-}
 
 /** Returns those of `keys` whose opposite direction is among them too. */
 function filterOpposedKeys(keys: DirectionKey[]): DirectionKey[] {
