@@ -2,7 +2,7 @@ import * as core from '../src';
 import { SAMPLE_BUILTINS } from './builtins';
 import { createPicker, EmptyListError } from './projectPicker';
 
-// An edit is generated before the project that it will meet exists. It is therefore a name with
+// An edit is generated before the project that it applies to exists. It is therefore a name with
 // plain inputs, and chooses its targets by index when it is applied.
 
 const BLOCK_DEFINITIONS = core.ACTION_DEFINITIONS.filter(

@@ -1,5 +1,5 @@
 import { getActionResourceReferences } from '../actions';
-import type { Action, GameObject, Project, Room } from '../model';
+import { type Action, type GameObject, type Project, type Room, TARGET_KEYWORDS } from '../model';
 import { OBJECT_REFERENCE_FIELDS, ROOM_REFERENCE_FIELDS } from '../references/resourceReference';
 import { applyChanges } from './applyChanges';
 import { mapEventActions } from './mapActions';
@@ -9,8 +9,9 @@ function getActionChanges(action: Action, id: string): Pick<Action, 'params' | '
   for (const { resourceId, paramName } of getActionResourceReferences(action)) {
     if (resourceId === id && paramName) params[paramName] = '';
   }
+  const isTargetDeleted = action.appliesTo === id && !TARGET_KEYWORDS.includes(id);
   // An empty target makes the action do nothing, whereas 'self' would change its meaning.
-  return { params, appliesTo: action.appliesTo === id ? '' : action.appliesTo };
+  return { params, appliesTo: isTargetDeleted ? '' : action.appliesTo };
 }
 
 function clearObjectReferences(object: GameObject, id: string): GameObject {

@@ -11,7 +11,7 @@ import {
 } from '../model';
 import { findNameMentions } from '../references/codeMentions';
 import { listCodeSources } from '../references/codeSources';
-import { findVariableMentions, listGlobalvarNames } from '../references/variableMentions';
+import { findVariableMentions, isGlobalvarName } from '../references/variableMentions';
 import { validateVariableName, ValidationError } from '../validation';
 import { requireResourceById } from '../validation/values';
 import { updateInstances } from './instanceEdits';
@@ -59,9 +59,7 @@ function renameInCode(
   { isGlobal, oldName, newName }: VariableRename,
   builtins: BuiltinSignatures,
 ): Project {
-  const isGlobalvar = listCodeSources(project).some(({ text }) =>
-    listGlobalvarNames(text).includes(oldName),
-  );
+  const isGlobalvar = isGlobalvarName(project, oldName);
   const resources = listResourcesNamed(project, oldName).map(({ id }) =>
     requireResourceById(project, id),
   );

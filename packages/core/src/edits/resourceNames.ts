@@ -21,20 +21,20 @@ function convertToIdentifier(text: string): string {
 
 /**
  * Returns a valid name that no resource of `type` has. `preferredName` may be any text, such as a
- * file name without its extension. A taken name gets the next free number: `coin2`, `level4`.
+ * file name without its extension. A used name gets the next unused number: `coin2`, `level4`.
  */
 export function getUniqueResourceName(
   project: Project,
   type: ResourceType,
   preferredName = '',
 ): string {
-  const takenNames = new Set(getResources(project, type).map((resource) => resource.name));
-  const firstChoice = convertToIdentifier(preferredName) || DEFAULT_NAMES[type];
-  const stem = firstChoice.replace(/\d{1,9}$/, '');
+  const usedNames = new Set(getResources(project, type).map((resource) => resource.name));
+  const baseName = convertToIdentifier(preferredName) || DEFAULT_NAMES[type];
+  const stem = baseName.replace(/\d{1,9}$/, '');
 
-  let name = firstChoice;
-  let suffix = Number(firstChoice.slice(stem.length) || 1);
-  while (takenNames.has(name)) {
+  let name = baseName;
+  let suffix = Number(baseName.slice(stem.length) || 1);
+  while (usedNames.has(name)) {
     suffix += 1;
     name = `${stem.slice(0, MAX_NAME_LENGTH - String(suffix).length)}${suffix}`;
   }

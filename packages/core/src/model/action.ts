@@ -1,6 +1,9 @@
 /** A number parameter holds a number or an expression; a resource parameter holds an id. */
 export type ActionParamValue = string | number | boolean;
 
+/** The values of `Action.appliesTo` that are not object ids. */
+export const TARGET_KEYWORDS: readonly string[] = ['self', 'other'];
+
 export interface Action {
   id: string;
   /** The `type` of an action definition. */

@@ -1,7 +1,8 @@
 import { getActionDefinition } from '../actions';
-import { type Action, flattenActions, type Project } from '../model';
+import type { Action, Project } from '../model';
+import { listActionContexts } from './actionContexts';
 import { listCodeSources } from './codeSources';
-import { findVariableMentions } from './variableMentions';
+import { findVariableMentions, isGlobalvarName } from './variableMentions';
 
 function hasVariableParameter(action: Action, value: string): boolean {
   return getActionDefinition(action.type).parameters.some(
@@ -11,13 +12,12 @@ function hasVariableParameter(action: Action, value: string): boolean {
 
 /** Searches every object and script, since any of them can reach another instance's variable. */
 export function isVariableUsed(project: Project, name: string, isGlobal: boolean): boolean {
-  const actions = project.objects
-    .flatMap(({ events }) => events)
-    .flatMap((event) => flattenActions(event.actions));
+  const parameterValue = isGlobal ? `global.${name}` : name;
+  const isGlobalvar = isGlobalvarName(project, name);
+  const mentions = listCodeSources(project).flatMap(({ text }) => findVariableMentions(text, name));
   return (
-    actions.some((action) => hasVariableParameter(action, isGlobal ? `global.${name}` : name)) ||
-    listCodeSources(project).some(({ text }) =>
-      findVariableMentions(text, name).some((mention) => mention.isGlobal === isGlobal),
-    )
+    listActionContexts(project).some(({ action }) =>
+      hasVariableParameter(action, parameterValue),
+    ) || mentions.some((mention) => (mention.isGlobal || isGlobalvar) === isGlobal)
   );
 }

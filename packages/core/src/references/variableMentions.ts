@@ -1,5 +1,8 @@
 import { type Token, tokenize } from '@spritefold/script';
 
+import type { Project } from '../model';
+import { listCodeSources } from './codeSources';
+
 export interface VariableMention extends Token {
   isGlobal: boolean;
 }
@@ -9,7 +12,7 @@ function listCodeTokens(text: string): Token[] {
 }
 
 /** Returns the names that `globalvar` statements in `text` declare. */
-export function listGlobalvarNames(text: string): string[] {
+function listGlobalvarNames(text: string): string[] {
   const tokens = listCodeTokens(text);
   const nameTokens: Token[] = [];
   tokens.forEach((token, index) => {
@@ -18,6 +21,11 @@ export function listGlobalvarNames(text: string): string[] {
     if (previousText === 'globalvar' || continuesList) nameTokens.push(token);
   });
   return nameTokens.map((token) => token.text);
+}
+
+/** Returns whether a `globalvar` statement makes `name` a global variable without its prefix. */
+export function isGlobalvarName(project: Project, name: string): boolean {
+  return listCodeSources(project).some(({ text }) => listGlobalvarNames(text).includes(name));
 }
 
 /**

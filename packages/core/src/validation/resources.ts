@@ -1,13 +1,14 @@
 import {
   type GameObject,
+  getResources,
   listAncestors,
+  MAX_RESOURCE_COUNT,
   type Project,
   type ResourceByType,
   type ResourceType,
   type Room,
   type Sprite,
-  MAX_RESOURCE_COUNT,
-  getResources,
+  TARGET_KEYWORDS,
 } from '../model';
 import { assertValidEvents } from './events';
 import {
@@ -36,7 +37,7 @@ function assertValidSprite(sprite: Sprite): void {
 }
 
 function assertValidObject(object: GameObject, project: Project, previous?: GameObject): void {
-  if (object.id === 'self' || object.id === 'other') {
+  if (TARGET_KEYWORDS.includes(object.id)) {
     throw new ValidationError('invalidData', `object id "${object.id}" is reserved for appliesTo`);
   }
   assertFields(ObjectRules, object);
@@ -97,7 +98,7 @@ export function assertResourceCount(type: ResourceType, count: number): void {
   assertWithinLimit('tooManyResources', `${type} count`, count, MAX_RESOURCE_COUNT);
 }
 
-/** Checks that `project` has room for one more resource of `type`. */
+/** Checks that one more resource of `type` would not exceed `MAX_RESOURCE_COUNT`. */
 export function validateResourceCapacity(
   project: Project,
   type: ResourceType,

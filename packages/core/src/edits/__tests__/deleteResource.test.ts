@@ -89,6 +89,14 @@ it('empties appliesTo instead of applying the action to self', () => {
   expect(action.appliesTo).toBe('');
 });
 
+it('keeps appliesTo "other" when a room with that id is deleted', () => {
+  const actions = [buildAction('destroyInstance', {}, { appliesTo: 'other' })];
+  const objects = [buildObject({ events: [{ kind: 'step', actions }] })];
+  const rooms = [buildRoom(), buildRoom({ id: 'other' })];
+
+  expect(deleteResource(buildProject({ objects, rooms }), 'other').objects).toBe(objects);
+});
+
 it('keeps typed text that happens to equal the id', () => {
   expect(deleteCoinUsedBy(buildAction('runCode', { code: 'coin' })).params.code).toBe('coin');
 });

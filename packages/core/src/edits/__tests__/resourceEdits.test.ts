@@ -54,10 +54,13 @@ describe('addResource', () => {
 });
 
 describe('updateResource', () => {
+  it('changes a field', () => {
+    expect(updateResource(project, 'objects', 'player', { depth: 5 }).objects[0].depth).toBe(5);
+  });
+
   it('keeps the references of everything that it does not change', () => {
     const result = updateResource(project, 'objects', 'player', { depth: 5 });
 
-    expect(result.objects[0].depth).toBe(5);
     expect(result.objects[0].events).toBe(project.objects[0].events);
     expect(result.objects[1]).toBe(project.objects[1]);
     expect(result.rooms).toBe(project.rooms);

@@ -16,3 +16,9 @@ it.each([
 ])('for a name in %s (%s, isGlobal %s) returns %s', (_site, name, isGlobal, expected) => {
   expect(isVariableUsed(project, name, isGlobal)).toBe(expected);
 });
+
+it.each([true, false])('counts a globalvar name as a use only if isGlobal, here %s', (isGlobal) => {
+  const scripts = [buildScript({ code: 'globalvar gems; gems += 1;' })];
+
+  expect(isVariableUsed(buildProject({ scripts }), 'gems', isGlobal)).toBe(isGlobal);
+});

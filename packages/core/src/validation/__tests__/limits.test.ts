@@ -44,12 +44,12 @@ function nestActions(depth) {
     : [buildAction('testExpression', {}, { children: nestActions(depth - 1) })];
 }
 
-function growScriptTo(sizeBytes) {
+function addScriptOfSize(sizeBytes) {
   const code = 'x'.repeat(sizeBytes - JSON.stringify(buildScript()).length);
   addResource(project, 'scripts', buildScript({ code }));
 }
 
-function growProjectTo(sizeBytes) {
+function editProjectToSize(sizeBytes) {
   const scripts = [...buildScripts(64, 'x'.repeat(MEGABYTE - 1000)), buildScript()];
   const largeProject = buildProject({ scripts });
   const code = 'x'.repeat(sizeBytes - JSON.stringify(largeProject).length);
@@ -64,32 +64,32 @@ describe.each([
   {
     name: 'resources per type',
     limit: 500,
-    apply: (count) =>
+    applyValue: (count) =>
       addResource(buildProject({ scripts: buildScripts(count - 1) }), 'scripts', buildScript()),
     message: 'A project can have up to 500 each of',
   },
   {
     name: 'frame width',
     limit: 4096,
-    apply: (width) => addFrames(project, 'sprite1', [buildFrame({ width })]),
+    applyValue: (width) => addFrames(project, 'sprite1', [buildFrame({ width })]),
     message: 'A picture can be up to 4096 × 4096 pixels.',
   },
   {
     name: 'frame height',
     limit: 4096,
-    apply: (height) => addFrames(project, 'sprite1', [buildFrame({ height })]),
+    applyValue: (height) => addFrames(project, 'sprite1', [buildFrame({ height })]),
     message: 'A picture can be up to 4096 × 4096 pixels.',
   },
   {
     name: 'frames per sprite',
     limit: 256,
-    apply: (count) => addFrames(project, 'sprite1', Array(count).fill(buildFrame())),
+    applyValue: (count) => addFrames(project, 'sprite1', Array(count).fill(buildFrame())),
     message: 'A sprite can have up to 256 frames.',
   },
   {
     name: 'instances per room',
     limit: 10_000,
-    apply: (count) =>
+    applyValue: (count) =>
       addInstances(
         addInstances(
           project,
@@ -104,111 +104,111 @@ describe.each([
   {
     name: 'largest room width',
     limit: 8192,
-    apply: (width) => updateRoom({ width }),
+    applyValue: (width) => updateRoom({ width }),
     message: ROOM_SIZE_MESSAGE,
   },
   {
     name: 'smallest room height',
     limit: 32,
     step: -1,
-    apply: (height) => updateRoom({ height }),
+    applyValue: (height) => updateRoom({ height }),
     message: ROOM_SIZE_MESSAGE,
   },
   {
     name: 'smallest view',
     limit: 32,
     step: -1,
-    apply: (width) => updateRoom({ viewSize: { width, height: 100 } }),
+    applyValue: (width) => updateRoom({ viewSize: { width, height: 100 } }),
     message: 'The view’s width and height must be whole numbers from 32 to 8192.',
   },
   {
     name: 'smallest grid',
     limit: 1,
     step: -1,
-    apply: (gridSize) => updateRoom({ gridSize }),
+    applyValue: (gridSize) => updateRoom({ gridSize }),
     message: 'The grid size must be a whole number from 1 to 8192.',
   },
   {
     name: 'highest game fps',
     limit: 60,
-    apply: (fps) => updateSettings(project, { fps }),
+    applyValue: (fps) => updateSettings(project, { fps }),
     message: GAME_FPS_MESSAGE,
   },
   {
     name: 'lowest game fps',
     limit: 15,
     step: -1,
-    apply: (fps) => updateSettings(project, { fps }),
+    applyValue: (fps) => updateSettings(project, { fps }),
     message: GAME_FPS_MESSAGE,
   },
   {
     name: 'title length',
     limit: 60,
-    apply: (length) => updateSettings(project, { title: 'a'.repeat(length) }),
+    applyValue: (length) => updateSettings(project, { title: 'a'.repeat(length) }),
     message: 'Enter a title of up to 60 characters.',
   },
   {
     name: 'animation fps',
     limit: 60,
-    apply: (animFps) => updateResource(project, 'sprites', 'sprite1', { animFps }),
+    applyValue: (animFps) => updateResource(project, 'sprites', 'sprite1', { animFps }),
     message: 'Animation speed must be from 0 to 60 fps.',
   },
   {
     name: 'volume',
     limit: 1,
     step: 0.01,
-    apply: (volume) => updateResource(project, 'sounds', 'sound1', { volume }),
+    applyValue: (volume) => updateResource(project, 'sounds', 'sound1', { volume }),
     message: 'Volume must be from 0% to 100%.',
   },
   {
     name: 'coordinates',
     limit: 1e9,
-    apply: (x) => addInstances(project, 'room1', [buildInstance({ x })]),
+    applyValue: (x) => addInstances(project, 'room1', [buildInstance({ x })]),
     message: 'Enter a number from -1,000,000,000 to 1,000,000,000.',
   },
   {
     name: 'action nesting',
     limit: 16,
-    apply: (depth) => addEvent(project, 'object1', { kind: 'step' }, nestActions(depth)),
+    applyValue: (depth) => addEvent(project, 'object1', { kind: 'step' }, nestActions(depth)),
     message: 'Actions can go up to 16 levels inside each other.',
   },
   {
     name: 'sound file size',
     limit: 20 * MEGABYTE,
-    apply: assertSoundFileSize,
+    applyValue: assertSoundFileSize,
     message: 'A sound file can be up to 20 MB.',
   },
   {
     name: 'image file size',
     limit: 80 * MEGABYTE,
-    apply: assertImageFileSize,
+    applyValue: assertImageFileSize,
     message: 'A picture file can be up to 80 MB.',
   },
   {
     name: 'media per project',
     limit: 512 * MEGABYTE,
-    apply: assertProjectMediaSize,
+    applyValue: assertProjectMediaSize,
     message: 'A project can hold up to 512 MB of pictures and sounds.',
   },
   {
     name: 'JSON per resource',
     limit: MEGABYTE,
-    apply: growScriptTo,
+    applyValue: addScriptOfSize,
     message: 'One object, room or script can hold up to 1 MB of actions and code.',
   },
   {
     name: 'JSON per project',
     limit: 64 * MEGABYTE,
-    apply: growProjectTo,
+    applyValue: editProjectToSize,
     message: 'A project can hold up to 64 MB of rooms, actions and code.',
   },
-])('the limit on $name', ({ limit, step = 1, apply, message }) => {
+])('the limit on $name', ({ limit, step = 1, applyValue, message }) => {
   it('accepts the limit itself', () => {
-    expect(getErrorCode(() => apply(limit))).toBeUndefined();
+    expect(getErrorCode(() => applyValue(limit))).toBeUndefined();
   });
 
   it('refuses one step past it with its message', () => {
-    const error = catchValidationError(() => apply(limit + step));
+    const error = catchValidationError(() => applyValue(limit + step));
 
     expect(describeValidationError(error)).toContain(message);
   });
