@@ -42,12 +42,8 @@ export class MissingMediaError extends Error {
 
 /** Keeps the letters and digits of any language, and nothing that a path or URL gives a meaning. */
 function getFileStem(projectName: string): string {
-  return (
-    projectName
-      .replace(/['’]/g, '')
-      .replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ')
-      .trim() || 'Game'
-  );
+  const words = projectName.replace(/['’]/g, '').match(/(\p{L}\p{M}*|[\p{N}_-])+/gu);
+  return words?.join(' ') ?? 'Game';
 }
 
 /** Builds exports in the cache, where the share sheet can reach them. */

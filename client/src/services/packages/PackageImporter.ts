@@ -15,6 +15,7 @@ import {
 import type { PlatformServices } from '../../platform';
 import type { ImageInspector } from '../images/ImageInspector';
 import type { StorageServices } from '../openStorage';
+import { detectSoundFormat, EXPORTABLE_FORMATS, PORTABLE_FORMATS } from '../sounds/soundFormats';
 import { createDeviceFile } from './deviceFiles';
 
 /** Divides an import's progress among its stages, roughly by their duration. */
@@ -84,8 +85,18 @@ export class PackageImporter {
   }
 
   private async isSoundPlayable(path: string): Promise<boolean> {
+    // The exporting phone played it. If this one cannot, the game runs without that sound.
+    if (await this.needsOptionalDecoder(path)) return true;
     const player = await this.platform.audioDevice.loadPlayer(path).catch(() => undefined);
     player?.release();
     return player !== undefined;
+  }
+
+  private async needsOptionalDecoder(path: string): Promise<boolean> {
+    const { fileSystem } = this.platform;
+    const sizeBytes = await fileSystem.getFileSize(path);
+    if (sizeBytes === 0) return false;
+    const format = await detectSoundFormat(fileSystem, path, sizeBytes);
+    return EXPORTABLE_FORMATS.includes(format) && !PORTABLE_FORMATS.includes(format);
   }
 }

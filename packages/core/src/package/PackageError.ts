@@ -10,6 +10,7 @@ const PACKAGE_MESSAGES = {
   tooManyEntries: `${INVALID_PACKAGE} It has more files inside than any game can.`,
   unsafePath: `${INVALID_PACKAGE} It names files outside the package.`,
   missingProject: `${INVALID_PACKAGE} It has no project.json inside.`,
+  nestedArchive: `${INVALID_PACKAGE} It has another zip file inside. Unzip it, and import that one.`,
   multipleProjects: `${INVALID_PACKAGE} It has more than one game inside.`,
   invalidEncoding: `${INVALID_PACKAGE} Its project.json must be saved as UTF-8 text.`,
   invalidJson: `${INVALID_PACKAGE} Its project.json is incomplete or is not JSON.`,

@@ -25,7 +25,7 @@ import { ValidationError } from '../validation';
 import { assertActionDepth } from '../validation/actions';
 import { assertBoundedNumber } from '../validation/values';
 
-// The arguments here are parsed JSON that only claims to have its type. These functions check its
+// The arguments here are parsed JSON that has not been checked against its type. These functions check its
 // nesting of objects and lists, drop unknown fields and fill in defaults. `assertValidProject`
 // then checks the values.
 
@@ -60,8 +60,8 @@ function mapList<Item>(
 }
 
 /** Nothing refers to an action or instance, so a missing or repeated id is safely replaced. */
-function claimId(id: string | undefined, usedIds: Set<string>): string {
-  const uniqueId = id === undefined || usedIds.has(id) ? generateId() : id;
+function reserveId(id: string | undefined, usedIds: Set<string>): string {
+  const uniqueId = id && !usedIds.has(id) ? id : generateId();
   usedIds.add(uniqueId);
   return uniqueId;
 }
@@ -73,14 +73,15 @@ function normalizeVariables(variables: VariableDeclaration[] | undefined): Varia
 function normalizeActions(actions: Action[], usedIds: Set<string>, depth: number): Action[] {
   return mapList('actions', actions, (source) => {
     assertActionDepth(depth);
+    const params = source.params ?? {};
+    assertObject(params, 'params');
     const action: Action = {
-      id: claimId(source.id, usedIds),
+      id: reserveId(source.id, usedIds),
       type: source.type,
-      params: source.params ?? {},
+      params: Object.fromEntries(Object.entries(params).filter(([, value]) => value !== null)),
       relative: source.relative ?? false,
       appliesTo: source.appliesTo ?? 'self',
     };
-    assertObject(action.params, 'params');
     for (const branch of ['children', 'elseChildren'] as const) {
       if (source[branch]) action[branch] = normalizeActions(source[branch], usedIds, depth + 1);
     }
@@ -106,7 +107,7 @@ function normalizeObject(source: GameObject, usedIds: Set<string>): GameObject {
 
 function normalizeInstance(source: RoomInstance, usedIds: Set<string>): RoomInstance {
   const { objectId, x, y, variables } = source;
-  const instance: RoomInstance = { id: claimId(source.id, usedIds), objectId, x, y };
+  const instance: RoomInstance = { id: reserveId(source.id, usedIds), objectId, x, y };
   if (variables) instance.variables = normalizeVariables(variables);
   return instance;
 }
@@ -122,9 +123,10 @@ function normalizeRoom(source: Room, usedIds: Set<string>): Room {
 }
 
 function normalizeSprite(source: Sprite): Sprite {
-  const frames = mapList('frames', source.frames, ({ fileUri, width, height, order = 0 }) => {
+  const frames = mapList('frames', source.frames, (frame) => {
+    const order = frame.order ?? 0;
     assertBoundedNumber('order', order);
-    return { fileUri, width, height, order };
+    return { ...pickFields(frame, ['fileUri', 'width', 'height']), order };
   });
   frames.sort((first, second) => first.order - second.order);
   const sprite = createSprite({

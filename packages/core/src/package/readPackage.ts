@@ -28,6 +28,12 @@ function findRootDirectory(files: FilesByPath): string {
   return outermost?.path.slice(0, -PROJECT_FILE_NAME.length) ?? '';
 }
 
+function createMissingProjectError(files: FilesByPath): PackageError {
+  const hasArchive = [...files.keys()].some((path) => /\.zip$/i.test(path));
+  const code = hasArchive ? 'nestedArchive' : 'missingProject';
+  return new PackageError(code, `${PROJECT_FILE_NAME} does not exist`);
+}
+
 function findMediaFiles(project: Project, files: FilesByPath, rootDirectory: string): FilesByPath {
   function requireFile(fileUri: string): SequentialFile {
     const file = files.get(rootDirectory + fileUri);
@@ -51,7 +57,7 @@ export async function openPackageFiles(
 ): Promise<GamePackage> {
   const rootDirectory = findRootDirectory(files);
   const projectFile = files.get(rootDirectory + PROJECT_FILE_NAME);
-  if (!projectFile) throw new PackageError('missingProject', `${PROJECT_FILE_NAME} does not exist`);
+  if (!projectFile) throw createMissingProjectError(files);
   checkPackageContent(() => assertProjectJsonSize(projectFile.sizeBytes));
   const project = readProjectJson(await readAllBytes(projectFile, options));
   return { project, mediaFiles: findMediaFiles(project, files, rootDirectory) };

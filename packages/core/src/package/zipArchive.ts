@@ -89,6 +89,11 @@ function throwPackageError(error: Error): never {
   throw new PackageError(code, `zip archive: ${error.message}`, { cause: error });
 }
 
+/** Windows tools write backslashes. Dropbox adds the entry `/`, which counts as an absolute path. */
+function normalizePath(path: string): string {
+  return path === '/' ? './' : path.replaceAll('\\', '/');
+}
+
 function assertReadLength(length: number): void {
   if (length > MAX_ENTRY_LIST_BYTES) {
     throw new PackageError(
@@ -119,7 +124,7 @@ export async function listZipFiles(
   const zipReader = new ZipReader(new RangeReader(archive, assertReadLength), {
     ...CODEC_OPTIONS,
     checkCrc32: true,
-    normalizeFilename: (path) => path.replaceAll('\\', '/'),
+    normalizeFilename: normalizePath,
   });
   const files = new Map<string, SequentialFile>();
   for (const entry of await zipReader.getEntries().catch(throwPackageError)) {

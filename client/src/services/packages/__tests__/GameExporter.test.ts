@@ -17,6 +17,8 @@ it.each([
   ['キツネ', 'singlePage', 'キツネ.html'],
   ['../Zoë’s 100% game #2?', 'package', 'Zoës 100 game 2.zip'],
   ['🦊', 'package', 'Game.zip'],
+  ['I ❤️ foxes', 'package', 'I foxes.zip'],
+  ['लोमड़ी', 'package', 'लोमड़ी.zip'],
 ])('names the export of %j as a %s %j', async (name, format, expectedName) => {
   const { buildFile } = await openExporter(name);
 

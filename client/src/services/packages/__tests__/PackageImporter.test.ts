@@ -56,6 +56,18 @@ it('stores a second import as another project', async () => {
   expect(await countStoredItems()).toEqual({ projectCount: 2, fileCount: 4 });
 });
 
+it.each([
+  ['Ogg', 'OggS'],
+  ['FLAC', 'fLaC'],
+])('keeps a sound in %s, which only other phones decode', async (_, signature) => {
+  const bytes = Buffer.from(signature.padEnd(100, '\0'));
+  const { services, importPackage } = await startApp({ 'media/sound1.wav': bytes });
+
+  const { files } = await services.projectLibrary.loadProject(await importPackage());
+
+  expect(Buffer.from(await files.readBytes('media/sound1.wav'))).toEqual(bytes);
+});
+
 it('releases the players that checked the sounds', async () => {
   const { platform, importPackage } = await startApp();
 
@@ -76,6 +88,7 @@ it.each([
   ['a truncated image', 'invalidMedia', { 'media/sprite1.png': encodeSolidPng().subarray(0, 50) }],
   ['an empty image', 'invalidMedia', { 'media/sprite1.png': Buffer.alloc(0) }],
   ['a damaged sound', 'invalidMedia', { 'media/sound1.wav': Buffer.from('not a sound') }],
+  ['an empty sound', 'invalidMedia', { 'media/sound1.wav': Buffer.alloc(0) }],
   ['a resized frame', 'mismatchedImageSize', { 'media/sprite1.png': encodeSolidPng({ width: 8 }) }],
 ])('refuses %s, and stores nothing', async (_, code, mediaChanges) => {
   const { importPackage, countStoredItems } = await startApp(mediaChanges);

@@ -44,6 +44,14 @@ describe('readProjectJson', () => {
     expect(project).toStrictEqual(buildProject({ objects: [buildObject()] }));
   });
 
+  it.each([
+    ['the order of a frame', { sprites: [buildSprite({ frames: [buildFrame({ order: null })] })] }],
+    ['the id of an action', buildProjectWithActions([buildAction('setMotion', {}, { id: null })])],
+    ['a parameter', buildProjectWithActions([buildAction('setMotion', { speed: null })])],
+  ])('treats null as absent in %s', (_, fields) => {
+    expect(JSON.stringify(readValue(buildProject(fields)))).not.toContain(':null');
+  });
+
   it('drops fields that it does not know', () => {
     const rooms = [{ ...buildRoom(), projectId: 'p', constructor: 1 }];
 

@@ -43,6 +43,7 @@ describe('a package that was zipped again', () => {
         '__MACOSX/Game/media/._sprite1.png': 'metadata',
       },
     ],
+    ['with an entry for its root, as Dropbox writes', { '/': '', ...files }],
     ['with backslashes', mapPaths((path) => `Game/${path}`.replaceAll('/', '\\'))],
     ['with paths that start with ./', mapPaths((path) => `./${path}`)],
     ['with a byte order mark', { ...files, 'project.json': `\uFEFF${files['project.json']}` }],
@@ -61,6 +62,7 @@ describe('a package that was zipped again', () => {
 describe('openPackage', () => {
   it.each([
     ['missingProject', { 'readme.txt': 'hello' }],
+    ['nestedArchive', { 'Games/Fox Run.ZIP': 'PK' }],
     ['missingMedia', { 'project.json': files['project.json'] }],
     ['multipleProjects', { 'a/project.json': '{}', 'b/project.json': '{}' }],
     ['unsafePath', { ...files, '../outside.txt': '' }],
@@ -105,26 +107,37 @@ describe('openPackage', () => {
     await expect(readPackageBytes(bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
   });
 
-  it('reads a large media file in chunks, and only on demand', async () => {
-    const largeMedia = { ...media, 'media/sound1.wav': Buffer.alloc(4 * MEGABYTE) };
-    const archive = createMemoryFile(await writePackageBytes(project, largeMedia));
-    const readRange = jest.spyOn(archive, 'readRange');
-    const listReadLengths = () => readRange.mock.calls.map(([, length]) => length);
-
-    const { mediaFiles } = await openPackage(archive);
-    expect(listReadLengths().reduce((sum, length) => sum + length)).toBeLessThan(MEGABYTE / 4);
-
-    await mediaFiles.get('media/sound1.wav').copyTo(jest.fn());
-    expect(Math.max(...listReadLengths())).toBe(MEGABYTE / 4);
-  });
-
-  it('passes on an error of the destination instead of blaming the package', async () => {
+  it('rejects with the error of a failed write, and not with a PackageError', async () => {
     const { mediaFiles } = await openPackage(createMemoryFile(await writePackageBytes(project)));
     const error = new Error('ENOSPC');
 
     const copy = mediaFiles.get('media/sound1.wav').copyTo(() => Promise.reject(error));
 
     await expect(copy).rejects.toBe(error);
+  });
+});
+
+describe('a large media file', () => {
+  async function openLargePackage() {
+    const largeMedia = { ...media, 'media/sound1.wav': Buffer.alloc(4 * MEGABYTE) };
+    const archive = createMemoryFile(await writePackageBytes(project, largeMedia));
+    const readRange = jest.spyOn(archive, 'readRange');
+    const { mediaFiles } = await openPackage(archive);
+    return { mediaFiles, listReadLengths: () => readRange.mock.calls.map(([, length]) => length) };
+  }
+
+  it('is not read when its package is opened', async () => {
+    const { listReadLengths } = await openLargePackage();
+
+    expect(listReadLengths().reduce((sum, length) => sum + length)).toBeLessThan(MEGABYTE / 4);
+  });
+
+  it('is read in chunks', async () => {
+    const { mediaFiles, listReadLengths } = await openLargePackage();
+
+    await mediaFiles.get('media/sound1.wav').copyTo(jest.fn());
+
+    expect(Math.max(...listReadLengths())).toBe(MEGABYTE / 4);
   });
 });
 
