@@ -13,6 +13,7 @@ import {
   CORNER_RADIUS,
   createThemedStyles,
   FONT_FAMILIES,
+  getTint,
   MAX_FONT_SCALE,
   MIN_TARGET_SIZE,
   SPACING,
@@ -148,7 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.accent },
-  invalidBox: { borderColor: colors.error },
+  invalidBox: { borderColor: colors.error, backgroundColor: getTint(colors.error) },
   input: {
     flex: 1,
     minWidth: MIN_TARGET_SIZE,
