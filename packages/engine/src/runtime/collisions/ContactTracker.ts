@@ -1,4 +1,5 @@
 import { sortNearlySorted } from '../collections/sortNearlySorted';
+import { NO_RESOURCE } from '../handles';
 import type { Instance } from '../instances/Instance';
 import type { InstanceGroup } from '../instances/InstanceGroup';
 import { createLimitError, MAX_CONTACT_COUNT } from '../limits';
@@ -9,8 +10,11 @@ export interface Contact {
   readonly first: Instance;
   readonly second: Instance;
   readonly key: number;
-  /** Whether the `enter` events have run. */
+  /** Whether the two have collided, and not only their bounds. */
   hasEntered: boolean;
+  /** For each side, the object that its latest `enter` event named. */
+  firstEnteredObjectIndex: number;
+  secondEnteredObjectIndex: number;
   /** Set during a tick in which one of the two stopped or pushed the other. */
   solidHits: SolidHit[] | undefined;
 }
@@ -90,7 +94,15 @@ export class ContactTracker {
     if (contacts.length >= MAX_CONTACT_COUNT) {
       throw createLimitError('tooManyCollisions', MAX_CONTACT_COUNT);
     }
-    const contact = { first, second, key, hasEntered: false, solidHits: undefined };
+    const contact = {
+      first,
+      second,
+      key,
+      hasEntered: false,
+      firstEnteredObjectIndex: NO_RESOURCE,
+      secondEnteredObjectIndex: NO_RESOURCE,
+      solidHits: undefined,
+    };
     contacts[contacts.length] = contact;
     this.contactsByKey.set(key, contact);
     return contact;

@@ -6,18 +6,27 @@ import type { SolidHit } from '../motion/SolidMotion';
 import { removeInwardSpeed } from '../motion/velocity';
 import type { EventRunner } from './EventRunner';
 
-/** Both sides get their events, even if the first side's event removes one of them. */
+/**
+ * Both sides get their events, even if the first side's event removes one of them. An `enter` event
+ * runs once for the object that it names, which can differ after the other side has changed object.
+ */
 function runTouchingEvents(events: EventRunner, contact: Contact): void {
   if (events.pendingTransition !== undefined) return;
-  const { first, second, hasEntered } = contact;
-  const firstEvents = first.type.getCollisionEvents(second.type);
-  const secondEvents = second.type.getCollisionEvents(first.type);
+  const { first, second } = contact;
+  const { enter: firstEnter, stay: firstStay } = first.type.getCollisionEvents(second.type);
+  const { enter: secondEnter, stay: secondStay } = second.type.getCollisionEvents(first.type);
   contact.hasEntered = true;
   events.runningContact = contact;
-  if (!hasEntered && firstEvents.enter) events.run(firstEvents.enter, first, second);
-  if (firstEvents.stay) events.run(firstEvents.stay, first, second);
-  if (!hasEntered && secondEvents.enter) events.run(secondEvents.enter, second, first);
-  if (secondEvents.stay) events.run(secondEvents.stay, second, first);
+  if (firstEnter && firstEnter.objectIndex !== contact.firstEnteredObjectIndex) {
+    contact.firstEnteredObjectIndex = firstEnter.objectIndex;
+    events.run(firstEnter, first, second);
+  }
+  if (firstStay) events.run(firstStay, first, second);
+  if (secondEnter && secondEnter.objectIndex !== contact.secondEnteredObjectIndex) {
+    contact.secondEnteredObjectIndex = secondEnter.objectIndex;
+    events.run(secondEnter, second, first);
+  }
+  if (secondStay) events.run(secondStay, second, first);
 }
 
 /** An instance also stops touching one that has been removed. */

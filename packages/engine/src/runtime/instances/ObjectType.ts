@@ -12,7 +12,7 @@ export type ObjectEvent<Kind extends EventKind = EventKind> = EventDefinition & 
   readonly inherited: ObjectEvent | undefined;
 };
 
-export type CollisionEvents = Record<CollisionPhase, ObjectEvent | undefined>;
+export type CollisionEvents = Record<CollisionPhase, ObjectEvent<'collision'> | undefined>;
 
 export function assignVariables(
   table: VariableTable,
@@ -101,7 +101,10 @@ export class ObjectType {
     return variables;
   }
 
-  private findCollisionEvent(other: ObjectType, phase: CollisionPhase): ObjectEvent | undefined {
+  private findCollisionEvent(
+    other: ObjectType,
+    phase: CollisionPhase,
+  ): ObjectEvent<'collision'> | undefined {
     const events = this.listEvents('collision').filter((event) => event.phase === phase);
     return other.lineage.flatMap((objectIndex) =>
       events.filter((event) => event.objectIndex === objectIndex),

@@ -80,6 +80,27 @@ describe('phases', () => {
     expect(driver.runTicks(10).game.scoreboard.score).toBe(10);
   });
 
+  it('runs enter when the other instance changes into an object that another event names', () => {
+    const events = {
+      'collision:mine': 'with (other) instance_change(blast, false);',
+      'collision:blast': 'score += 1;',
+    };
+
+    const driver = startScene({ player: { events }, mine: {}, blast: { positions: [] } });
+
+    expect(driver.runTicks(5).game.scoreboard.score).toBe(1);
+  });
+
+  it('does not run enter again for the same object after the instance has changed', () => {
+    const driver = startScene({
+      giant: { events: { 'collision:enemy': 'instance_change(dwarf, false);' } },
+      dwarf: { positions: [], events: { 'collision:enemy': 'lives -= 1;' } },
+      enemy: {},
+    });
+
+    expect(driver.runTicks(5).game.scoreboard.lives).toBe(3);
+  });
+
   it('runs exit when the other instance is destroyed', () => {
     const driver = startScene({
       player: { events: { 'collision:coin:exit': 'score += 1;' } },
