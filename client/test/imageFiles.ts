@@ -1,3 +1,5 @@
+import { crc32, deflateSync } from 'node:zlib';
+
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 function encodeLittleEndian(value, byteCount) {
@@ -66,5 +68,44 @@ export function convertToAnimatedWebp(pngFrames, length, frameDurationMs) {
     encodeRiffChunk('VP8X', animationFlags, size),
     encodeRiffChunk('ANIM', Buffer.alloc(6)),
     ...frames,
+  );
+}
+
+function encodeBigEndian(...values) {
+  return values.flatMap((value) => encodeLittleEndian(value, 4).reverse());
+}
+
+function encodePngChunk(type, ...parts) {
+  const content = joinBytes(type, ...parts);
+  return joinBytes(encodeBigEndian(content.length - 4), content, encodeBigEndian(crc32(content)));
+}
+
+/**
+ * Returns an animated PNG of one row, as wide as the first frame. A frame is `{ colors, x?,
+ * disposeOp?, blendOp? }`. `fallbackColors` is the image for viewers that do not animate.
+ */
+export function encodeAnimatedPng(frames, { frameDurationMs = 100, fallbackColors } = {}) {
+  const compressRow = (colors) => deflateSync(Buffer.from([0, ...colors.flat()]));
+  let sequenceNumber = 0;
+  const frameChunks = frames.flatMap(({ colors, x = 0, disposeOp = 0, blendOp = 0 }, index) => [
+    encodePngChunk(
+      'fcTL',
+      encodeBigEndian(sequenceNumber++, colors.length, 1, x, 0),
+      [0, frameDurationMs / 10, 0, 100],
+      [disposeOp, blendOp],
+    ),
+    index === 0 && !fallbackColors
+      ? encodePngChunk('IDAT', compressRow(colors))
+      : encodePngChunk('fdAT', encodeBigEndian(sequenceNumber++), compressRow(colors)),
+  ]);
+  return joinBytes(
+    [0x89],
+    'PNG\r\n\x1a\n',
+    encodePngChunk('IHDR', encodeBigEndian(frames[0].colors.length, 1), [8, 6, 0, 0, 0]),
+    encodePngChunk('tEXt', 'Title\0Walk'),
+    encodePngChunk('acTL', encodeBigEndian(frames.length, 0)),
+    fallbackColors ? encodePngChunk('IDAT', compressRow(fallbackColors)) : [],
+    ...frameChunks,
+    encodePngChunk('IEND'),
   );
 }

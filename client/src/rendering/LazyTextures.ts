@@ -4,13 +4,12 @@ import type { Size } from '@spritefold/core';
 import type { SkiaModule } from './SkiaModule';
 import {
   disposeTextures,
+  getTextureByteCount,
   getTextureSize,
   loadTextures,
   MAX_TEXTURE_BYTES,
   type MediaDataLoader,
 } from './textures';
-
-const BYTES_PER_PIXEL = 4;
 
 interface LoadedTexture extends Size {
   textureIndex: number;
@@ -59,7 +58,7 @@ export class LazyTextures {
       return;
     }
     const { width, height } = getTextureSize(image);
-    this.byteCount += width * height * BYTES_PER_PIXEL;
+    this.byteCount += getTextureByteCount(image);
     this.texturesByUri.set(fileUri, { textureIndex: this.images.length, width, height });
     this.images.push(image);
     this.onLoad();

@@ -8,7 +8,7 @@ export interface TextureProblem {
   location?: ProjectLocation;
 }
 
-/** Words `error` for the creator of `project`. */
+/** Returns the user's message for `error`, and the location of its resource in `project`. */
 export function describeTextureError(error: TextureError, project: Project): TextureProblem {
   if (error.code === 'textureMemoryExceeded') {
     const limit = MAX_TEXTURE_BYTES / BYTES_PER_MEGABYTE;

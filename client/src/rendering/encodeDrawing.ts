@@ -1,7 +1,14 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 import type { Size } from '@spritefold/core';
 
 import type { SkiaModule } from './SkiaModule';
+
+/** Returns a transparent CPU surface. The caller disposes of it. */
+export function createSurface(Skia: SkiaModule['Skia'], { width, height }: Size): SkSurface {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Creating a ${width} × ${height} surface failed`);
+  return surface;
+}
 
 /** Runs `drawContent` on a CPU surface of `size`, and returns the image file: by default a PNG. */
 export function encodeDrawing(
@@ -10,8 +17,7 @@ export function encodeDrawing(
   drawContent: (canvas: SkCanvas) => void,
   encodeImage = (image: SkImage) => image.encodeToBytes(),
 ): Uint8Array {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Creating a ${size.width} × ${size.height} surface failed`);
+  const surface = createSurface(Skia, size);
   let snapshot: SkImage | undefined;
   try {
     drawContent(surface.getCanvas());

@@ -2,6 +2,7 @@ import type { SkData, SkImage } from '@shopify/react-native-skia';
 import { BYTES_PER_MEGABYTE, type Size } from '@spritefold/core';
 
 import type { FileSystem } from '../platform/fileSystem';
+import { decodeImage, loadFileData } from './imageDecoding';
 import type { SkiaModule } from './SkiaModule';
 
 const BYTES_PER_PIXEL = 4;
@@ -24,29 +25,23 @@ export class TextureError extends Error {
   }
 }
 
-/** Returns a loader whose bytes go from the file to Skia without passing through JavaScript. */
 export function createMediaDataLoader(
-  { Skia }: SkiaModule,
+  skia: SkiaModule,
   fileSystem: FileSystem,
   projectDirectory: string,
 ): MediaDataLoader {
-  return async (fileUri) => {
-    const path = `${projectDirectory}/${fileUri}`;
-    // On a phone, `fromURI` has no failure path.
-    if (!(await fileSystem.hasEntry(path))) throw new Error(`${path} does not exist`);
-    return Skia.Data.fromURI(await fileSystem.getFileUrl(path));
-  };
+  return (fileUri) => loadFileData(skia, fileSystem, `${projectDirectory}/${fileUri}`);
 }
 
 async function loadTexture(
-  { Skia }: SkiaModule,
+  skia: SkiaModule,
   fileUri: string,
   loadData: MediaDataLoader,
 ): Promise<SkImage> {
   const data = await loadData(fileUri).catch((cause: unknown) => {
     throw new TextureError('unreadableImage', fileUri, `Reading ${fileUri} failed`, { cause });
   });
-  const image = Skia.Image.MakeImageFromEncoded(data);
+  const image = decodeImage(skia, data);
   data.dispose();
   if (!image) throw new TextureError('unreadableImage', fileUri, `Decoding ${fileUri} failed`);
   return image;
@@ -54,6 +49,10 @@ async function loadTexture(
 
 export function getTextureSize(texture: SkImage): Size {
   return { width: texture.width(), height: texture.height() };
+}
+
+export function getTextureByteCount(texture: SkImage): number {
+  return texture.width() * texture.height() * BYTES_PER_PIXEL;
 }
 
 export function disposeTextures(textures: readonly SkImage[]): void {
@@ -76,7 +75,7 @@ export async function loadTextures(
     for (const fileUri of fileUris) {
       const texture = await loadTexture(skia, fileUri, loadData);
       textures.push(texture);
-      byteCount += texture.width() * texture.height() * BYTES_PER_PIXEL;
+      byteCount += getTextureByteCount(texture);
       if (byteCount > MAX_TEXTURE_BYTES) {
         const message = `byteCount ${byteCount} exceeds MAX_TEXTURE_BYTES ${MAX_TEXTURE_BYTES}`;
         throw new TextureError('textureMemoryExceeded', fileUri, message);

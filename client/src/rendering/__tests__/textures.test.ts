@@ -1,9 +1,10 @@
 import * as skia from '@shopify/react-native-skia';
 import { buildProject, buildSprite } from '@spritefold/core/test';
+import { DrawList, WHITE } from '@spritefold/engine';
 
-import { encodeSolidPng } from '../../../test/mediaFiles';
+import { decodePng, encodePng, encodeSolidPng } from '../../../test/mediaFiles';
 import { trackSkiaObjects } from '../../../test/trackSkiaObjects';
-import { describeTextureError, getTextureSize, loadTextures } from '..';
+import { describeTextureError, getTextureSize, loadTextures, renderPng } from '..';
 
 function loadFiles(files) {
   return loadTextures(skia, Object.keys(files), async (fileUri) =>
@@ -21,6 +22,17 @@ describe('loadTextures', () => {
     });
 
     expect(textures.map((texture) => getTextureSize(texture).width)).toEqual([3, 5]);
+  });
+
+  it('returns images whose transparent edges do not darken under smooth scaling', async () => {
+    const bytes = encodePng(2, 1, (x) => (x === 0 ? [255, 255, 255, 255] : [0, 0, 0, 0]));
+    const textures = await loadFiles({ a: bytes });
+    const list = new DrawList();
+    list.drawTransformedImage(0, 8, 0, 0, 1, 0, 0, WHITE, 1);
+
+    const png = renderPng(list, { width: 16, height: 1 }, { skia, textures, scaling: 'smooth' });
+
+    expect(decodePng(png).getPixel(8, 0).slice(0, 3)).toEqual([255, 255, 255]);
   });
 
   it('names the sprite of a damaged image', async () => {
@@ -45,7 +57,12 @@ describe('loadTextures', () => {
   });
 
   it('refuses the image that exceeds MAX_TEXTURE_BYTES', async () => {
-    const largestImage = { width: () => 4096, height: () => 4096, dispose() {} };
+    const largestImage = {
+      width: () => 4096,
+      height: () => 4096,
+      getImageInfo: () => ({}),
+      dispose() {},
+    };
     jest.spyOn(skia.Skia.Image, 'MakeImageFromEncoded').mockReturnValue(largestImage);
     const files = Object.fromEntries([...'abcdefgh'].map((name) => [name, Buffer.alloc(0)]));
 

@@ -8,7 +8,7 @@ import type { ImportedImages } from './imageTarget';
 import type { MediaBatch } from './MediaBatch';
 
 /**
- * Stores the frames of one import. It encodes every image anew, as an upright 8-bit PNG or JPEG:
+ * Stores the frames of one import. It re-encodes every image as an upright 8-bit PNG or JPEG:
  * Skia and browsers differ in how they apply gamma, colour profiles and EXIF rotation, and a
  * photo's metadata would give its location to everyone who gets the game.
  */
@@ -25,7 +25,7 @@ export class FrameWriter {
   /** Stores the first `frameCount` frames of `source` at `size`. */
   async writeFrames({ path, format }: ImageSource, size: Size, frameCount: number): Promise<void> {
     const extension = format === 'jpeg' ? 'jpg' : 'png';
-    const animation = await this.imageCodec.loadAnimation(path);
+    const animation = await this.imageCodec.loadAnimation(path, format);
     if (!animation) throw new Error(`cannot decode animation ${path}`);
     try {
       for (let index = 0; index < frameCount; index++) {

@@ -1,4 +1,3 @@
-import type { SkAnimatedImage } from '@shopify/react-native-skia';
 import {
   MAX_FRAME_COUNT,
   MAX_IMAGE_BYTES,
@@ -7,12 +6,14 @@ import {
   type TransferOptions,
 } from '@spritefold/core';
 
-import type { FileSystem, PickedFile } from '../../platform';
+import type { PickedFile } from '../../platform/pickers';
 import { sortByFileName } from './fileNames';
 import type { ImageCodec } from './ImageCodec';
-import { type ImageFileFormat, readImageContainer } from './imageContainer';
+import { type ImageFileFormat, type ImageFileSystem, readImageContainer } from './imageContainer';
+import type { AnimationDecoder } from './PngAnimationDecoder';
+import { removeJpegEndMarker } from './removeJpegEndMarker';
 
-/** Admits a 50-megapixel photo. Decoding more, even to reduce it, can exhaust a phone's memory. */
+/** Allows a 50-megapixel photo. Decoding more, even to reduce it, can exhaust a phone's memory. */
 const MAX_DECODED_PIXEL_COUNT = 8192 * 6144;
 
 export type ImageFault = 'unsupportedFormat' | 'damaged' | 'fileTooLarge' | 'tooManyPixels';
@@ -36,13 +37,13 @@ export interface Inspection {
   rejectedFiles: RejectedFile[];
 }
 
-/** Decoding blocks the JavaScript thread, so touches and renders get a turn between frames. */
+/** Decoding blocks the JavaScript thread, so pending events must run between frames. */
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Leaves out the last frame, for which -1 also means that an animation does not repeat. */
-async function canDecodeLaterFrames(animation: SkAnimatedImage): Promise<boolean> {
+async function canDecodeLaterFrames(animation: AnimationDecoder): Promise<boolean> {
   for (let index = 1; index < animation.getFrameCount() - 1; index++) {
     if (animation.decodeNextFrame() < 0) return false;
     await yieldToEventLoop();
@@ -50,10 +51,10 @@ async function canDecodeLaterFrames(animation: SkAnimatedImage): Promise<boolean
   return true;
 }
 
-/** Finds out whether files are whole images that the app can use. */
+/** Checks that files are intact images, in a supported format and within the limits. */
 export class ImageInspector {
   constructor(
-    private readonly fileSystem: FileSystem,
+    private readonly fileSystem: ImageFileSystem,
     private readonly imageCodec: ImageCodec,
   ) {}
 
@@ -85,18 +86,29 @@ export class ImageInspector {
     if (!size) return { fault: 'damaged' };
     if (size.width * size.height > MAX_DECODED_PIXEL_COUNT) return { fault: 'tooManyPixels' };
 
-    const frameCount = await this.countIntactFrames(path);
+    if (container.format === 'jpeg' && (await this.hasIncompleteScan(path))) {
+      return { fault: 'damaged' };
+    }
+    const frameCount = await this.countIntactFrames(path, container.format);
     if (frameCount === undefined) return { fault: 'damaged' };
     return { ...size, format: container.format, frameCount };
   }
 
+  private async hasIncompleteScan(jpegPath: string): Promise<boolean> {
+    const bytes = removeJpegEndMarker(await this.fileSystem.readFile(jpegPath));
+    return bytes !== undefined && !this.imageCodec.canDecodeBytes(bytes);
+  }
+
   /** Resolves to undefined if a frame is damaged. */
-  private async countIntactFrames(path: string): Promise<number | undefined> {
-    const animation = await this.imageCodec.loadAnimation(path);
+  private async countIntactFrames(
+    path: string,
+    format: ImageFileFormat,
+  ): Promise<number | undefined> {
+    const animation = await this.imageCodec.loadAnimation(path, format);
     if (!animation) return undefined;
     try {
       const frameCount = animation.getFrameCount();
-      // No sprite can take these frames, so the refusal need not wait for them to decode.
+      // The import rejects this `frameCount`, so the frames need not be decoded.
       if (frameCount > MAX_FRAME_COUNT) return frameCount;
       return (await canDecodeLaterFrames(animation)) ? frameCount : undefined;
     } finally {

@@ -1,11 +1,14 @@
-import type { FileSystem } from '../../platform';
+import type { FileSystem } from '../../platform/fileSystem';
+import { CHUNK_HEADER_LENGTH, parseChunkHeader, PNG_SIGNATURE } from './pngChunks';
 
 const HEADER_LENGTH = 12;
-/** Leaves room for the padding that some encoders put after a GIF's trailer. */
+/** Allows for the padding that some encoders put after a GIF's trailer. */
 const TAIL_LENGTH = 64;
 const GIF_TRAILER = '\0;';
 const RIFF_SIZE_OFFSET = 4;
 const RIFF_CONTENT_OFFSET = 8;
+/** Bounds the reads for the metadata that precedes a PNG's pixels. */
+const MAX_METADATA_CHUNK_COUNT = 256;
 
 const SIGNATURES = [
   { format: 'png', pattern: /^\x89PNG/ },
@@ -15,17 +18,40 @@ const SIGNATURES = [
   { format: 'bmp', pattern: /^BM/ },
 ] as const;
 
-export type ImageFileFormat = (typeof SIGNATURES)[number]['format'];
+export type ImageFileFormat = (typeof SIGNATURES)[number]['format'] | 'apng';
+
+export type ImageFileSystem = Pick<
+  FileSystem,
+  'hasEntry' | 'getFileSize' | 'getFileUrl' | 'readFile' | 'readFileRange'
+>;
 
 interface ImageContainer {
   format: ImageFileFormat;
-  /** Detected only for GIF and WebP, which a decoder takes for shorter animations when cut. */
+  /** Detected only for GIF and WebP, which a decoder takes for shorter animations when truncated. */
   isTruncated: boolean;
 }
 
-/** Reads the two ends of a file. Resolves to undefined if its format is not supported. */
+/** Looks for the animation control chunk, which precedes the pixels. */
+async function isAnimatedPng(
+  fileSystem: ImageFileSystem,
+  path: string,
+  sizeBytes: number,
+): Promise<boolean> {
+  let offset = PNG_SIGNATURE.length;
+  for (let chunkIndex = 0; chunkIndex < MAX_METADATA_CHUNK_COUNT; chunkIndex++) {
+    if (offset + CHUNK_HEADER_LENGTH > sizeBytes) return false;
+    const header = await fileSystem.readFileRange(path, offset, CHUNK_HEADER_LENGTH);
+    const { type, chunkLength } = parseChunkHeader(header);
+    if (type === 'acTL') return true;
+    if (type === 'IDAT') return false;
+    offset += chunkLength;
+  }
+  return false;
+}
+
+/** Reads no pixel data. Resolves to undefined if the file's format is not supported. */
 export async function readImageContainer(
-  fileSystem: FileSystem,
+  fileSystem: ImageFileSystem,
   path: string,
 ): Promise<ImageContainer | undefined> {
   const sizeBytes = await fileSystem.getFileSize(path);
@@ -35,6 +61,9 @@ export async function readImageContainer(
     pattern.test(String.fromCharCode(...header)),
   )?.format;
 
+  if (format === 'png' && (await isAnimatedPng(fileSystem, path, sizeBytes))) {
+    return { format: 'apng', isTruncated: false };
+  }
   if (format === 'gif') {
     const tailLength = Math.min(TAIL_LENGTH, sizeBytes);
     const tail = await fileSystem.readFileRange(path, sizeBytes - tailLength, tailLength);

@@ -2,6 +2,7 @@ import type { Size } from '@spritefold/core';
 import createLimiter from 'p-limit';
 
 import type { FileSystem } from '../../platform';
+import { getTextureSize } from '../../rendering';
 import type { ImageCodec } from '../images/ImageCodec';
 import type { ThumbnailFiles } from './ThumbnailFiles';
 
@@ -38,7 +39,7 @@ export class ImageThumbnails {
 
   private createThumbnail(imagePath: string): Promise<string> {
     return this.imageCodec.runWithImage(imagePath, (image) => {
-      const size = getEnlargedSize({ width: image.width(), height: image.height() });
+      const size = getEnlargedSize(getTextureSize(image));
       if (!size) return this.fileSystem.getFileUrl(imagePath);
       return this.thumbnailFiles.storePng(this.imageCodec.encodeResized(image, size));
     });

@@ -1,4 +1,5 @@
 import { generateId } from '@spritefold/core';
+import { fromByteArray } from 'base64-js';
 
 import type { FileSystem } from '../../platform';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
@@ -12,8 +13,12 @@ export class ThumbnailFiles {
     private readonly temporaryFiles: TemporaryFiles,
   ) {}
 
-  /** Returns the URL of a new file that holds `bytes`. */
-  async storePng(bytes: Uint8Array): Promise<string> {
+  /** Resolves to the URL of a new file that holds `bytes`, or to a data URL if storage is full. */
+  storePng(bytes: Uint8Array): Promise<string> {
+    return this.writePng(bytes).catch(() => `data:image/png;base64,${fromByteArray(bytes)}`);
+  }
+
+  private async writePng(bytes: Uint8Array): Promise<string> {
     this.directory ??= await this.temporaryFiles.createDirectory();
     // The system may have cleared the cache while the app was in the background.
     await this.fileSystem.createDirectory(this.directory);

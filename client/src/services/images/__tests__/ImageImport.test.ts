@@ -1,12 +1,18 @@
 import { STARTER_BACKGROUNDS, STARTER_SPRITES } from '@spritefold/content/starter';
 
-import { convertToAnimatedWebp, convertToJpeg, encodeGif } from '../../../../test/imageFiles';
+import {
+  convertToAnimatedWebp,
+  convertToJpeg,
+  encodeAnimatedPng,
+  encodeGif,
+} from '../../../../test/imageFiles';
 import { encodePng, encodeSolidPng } from '../../../../test/mediaFiles';
 import { prepareImageImport } from '../../../../test/prepareImageImport';
 
 const RED = [255, 0, 0, 255];
 const GREEN = [0, 255, 0, 255];
 const BLUE = [0, 0, 255, 255];
+const TRANSPARENT = [0, 0, 0, 0];
 const COLORS = [RED, GREEN, BLUE];
 const [RED_PNG, GREEN_PNG, BLUE_PNG] = COLORS.map((color) => encodeSolidPng({ color }));
 const BACKGROUND_TARGET = { type: 'backgrounds', id: 'background1' };
@@ -42,7 +48,7 @@ describe('importing files', () => {
     expect(getTarget().name).toBe(expectedName);
   });
 
-  it('imports the good files and names the damaged one', async () => {
+  it('imports the intact files and reports the damaged one', async () => {
     const context = await prepareImageImport();
 
     const { rejectedFiles } = await context.importFiles({
@@ -110,6 +116,14 @@ describe('importing an animation', () => {
     ['a GIF', encodeGif(COLORS, { frameDurationMs: 80 }), 12.5],
     ['a GIF that plays once', encodeGif(COLORS, { frameDurationMs: 500, isLooping: false }), 2],
     ['a GIF without durations', encodeGif(COLORS, { frameDurationMs: 0 }), 10],
+    [
+      'a PNG',
+      encodeAnimatedPng(
+        COLORS.map((color) => ({ colors: [color] })),
+        { frameDurationMs: 200 },
+      ),
+      5,
+    ],
     ['a WebP', convertToAnimatedWebp([RED_PNG, GREEN_PNG, BLUE_PNG], 32, 250), 4],
     [
       'a WebP above the fps limit',
@@ -134,6 +148,49 @@ describe('importing an animation', () => {
 
     expect((await readPng(getTarget())).getPixel(0, 0)).toEqual(RED);
     expect(listMediaPaths()).toHaveLength(1);
+  });
+});
+
+describe('importing an animated PNG', () => {
+  it.each([
+    ['keeps', 0, GREEN],
+    ['clears', 1, TRANSPARENT],
+    ['restores', 2, RED],
+  ])('%s the region of a frame whose disposeOp is %i', async (_verb, disposeOp, expectedColor) => {
+    const context = await prepareImageImport();
+    const frames = [
+      { colors: [RED, RED] },
+      { colors: [GREEN], disposeOp },
+      { colors: [BLUE], x: 1 },
+    ];
+
+    await context.importFiles({ 'a.png': encodeAnimatedPng(frames) });
+
+    expect(await readFrameColors(context)).toEqual([RED, GREEN, expectedColor]);
+  });
+
+  it.each([
+    ['replaces', 0, TRANSPARENT],
+    ['keeps', 1, RED],
+  ])(
+    '%s what is under a transparent pixel whose blendOp is %i',
+    async (_verb, blendOp, expectedColor) => {
+      const context = await prepareImageImport();
+      const frames = [{ colors: [RED] }, { colors: [TRANSPARENT], blendOp }];
+
+      await context.importFiles({ 'a.png': encodeAnimatedPng(frames) });
+
+      expect(await readFrameColors(context)).toEqual([RED, expectedColor]);
+    },
+  );
+
+  it('leaves out a fallback image that is not part of the animation', async () => {
+    const context = await prepareImageImport();
+    const frames = [{ colors: [GREEN] }, { colors: [BLUE] }];
+
+    await context.importFiles({ 'a.png': encodeAnimatedPng(frames, { fallbackColors: [RED] }) });
+
+    expect(await readFrameColors(context)).toEqual([GREEN, BLUE]);
   });
 });
 

@@ -1,20 +1,28 @@
 import { MAX_IMAGE_BYTES } from '@spritefold/core';
 
-import { convertToAnimatedWebp, convertToJpeg, encodeGif } from '../../../../test/imageFiles';
+import {
+  convertToAnimatedWebp,
+  convertToJpeg,
+  encodeAnimatedPng,
+  encodeGif,
+} from '../../../../test/imageFiles';
 import { encodePng } from '../../../../test/mediaFiles';
 import { prepareImageImport } from '../../../../test/prepareImageImport';
 
 const PNG = encodePng(64, 64, (x, y) => [(x * y * 7) % 256, (x * 31) % 256, (y * 17) % 256, 255]);
-const GIF_COLORS = [
-  [255, 0, 0],
-  [0, 255, 0],
-  [0, 0, 255],
-  [0, 0, 0],
+const JPEG = convertToJpeg(PNG);
+const FRAME_COLORS = [
+  [255, 0, 0, 255],
+  [0, 255, 0, 255],
+  [0, 0, 255, 255],
+  [0, 0, 0, 255],
 ];
+const ANIMATED_PNG = encodeAnimatedPng(FRAME_COLORS.map((color) => ({ colors: [color] })));
 const FILES = [
   { format: 'png', frameCount: 1, bytes: PNG },
-  { format: 'jpeg', frameCount: 1, bytes: convertToJpeg(PNG) },
-  { format: 'gif', frameCount: 4, bytes: encodeGif(GIF_COLORS) },
+  { format: 'jpeg', frameCount: 1, bytes: JPEG },
+  { format: 'apng', frameCount: 4, bytes: ANIMATED_PNG },
+  { format: 'gif', frameCount: 4, bytes: encodeGif(FRAME_COLORS) },
   { format: 'webp', frameCount: 3, bytes: convertToAnimatedWebp([PNG, PNG, PNG], 64, 100) },
 ];
 
@@ -49,6 +57,33 @@ describe('ImageInspector', () => {
     const bytes = Buffer.from(PNG).fill(0xff, 100, PNG.length - 100);
 
     expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
+  });
+
+  it('reports an animated PNG whose last frame is overwritten as damaged', async () => {
+    const offset = ANIMATED_PNG.lastIndexOf('fdAT') + 10;
+    const bytes = Buffer.from(ANIMATED_PNG).fill(0xff, offset, offset + 2);
+
+    expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
+  });
+
+  it.each([
+    ['missing', Buffer.alloc(0)],
+    ['overwritten with other data', Buffer.alloc(512, 'data\xff', 'latin1')],
+  ])('reports a JPEG whose middle is %s as damaged', async (_description, replacement) => {
+    const offset = JPEG.length / 2;
+    const bytes = Buffer.concat([
+      JPEG.subarray(0, offset),
+      replacement,
+      JPEG.subarray(offset + 512),
+    ]);
+
+    expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
+  });
+
+  it('accepts a JPEG that has padding before its end marker', async () => {
+    const bytes = Buffer.concat([JPEG.subarray(0, -2), Buffer.alloc(500), JPEG.subarray(-2)]);
+
+    expect(await inspectBytes(bytes)).toMatchObject({ format: 'jpeg' });
   });
 
   it('reports an empty file as damaged', async () => {

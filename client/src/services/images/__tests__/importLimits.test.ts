@@ -23,7 +23,7 @@ describe('a large image', () => {
   it.each([
     [100, [100, 50]],
     [101, [96, 48]],
-  ])('%i wide, in a room 100 wide, arrives as %j', async (width, expectedSize) => {
+  ])('%i wide, in a room 100 wide, is stored at %j', async (width, expectedSize) => {
     const project = buildProject({ rooms: [buildRoom({ width: 100 })] });
     const { importFiles, getTarget } = await prepareImageImport({ project });
 
@@ -41,7 +41,7 @@ describe('a large image', () => {
     expect(listFrameSizes(getTarget())).toEqual([[800, 400]]);
   });
 
-  it('shrinks to the size of the sprite that it joins', async () => {
+  it('shrinks to the size of the sprite that it is added to', async () => {
     const { importFiles, getTarget } = await prepareImageImport({
       project: buildProjectWithFrames(1),
     });
@@ -51,7 +51,7 @@ describe('a large image', () => {
     expect(listFrameSizes(getTarget())[1]).toEqual([32, 16]);
   });
 
-  it('shares its scale with the other large images, and leaves small ones alone', async () => {
+  it('shares its scale with the other large images, but not with small ones', async () => {
     const { importFiles, getTarget } = await prepareImageImport();
 
     await importFiles({
@@ -72,6 +72,16 @@ describe('a large image', () => {
     const [edgeRed, , , edgeAlpha] = getPixel(48, 2);
     expect([getPixel(0, 2), getPixel(95, 2)[3], edgeRed]).toEqual([RED, 0, 255]);
     expect(edgeAlpha).toBeLessThan(255);
+  });
+
+  it('averages fine detail when it shrinks', async () => {
+    const { importFiles, getTarget, readPng } = await prepareImageImport();
+    const stripes = encodePng(1536, 64, (x) => [x % 4 === 0 ? 255 : 0, 0, 0, 255]);
+
+    await importFiles({ 'a.png': stripes });
+
+    const [red] = (await readPng(getTarget().frames[0])).getPixel(48, 2);
+    expect(red).toBeCloseTo(255 / 4, -1);
   });
 
   it('shrinks to the size of a screen as a background', async () => {
@@ -98,7 +108,7 @@ describe('a large image', () => {
 });
 
 describe('the frame limit', () => {
-  it('admits an animation that has MAX_FRAME_COUNT frames', async () => {
+  it('accepts an animation that has MAX_FRAME_COUNT frames', async () => {
     const { importFiles, getTarget } = await prepareImageImport();
 
     await importFiles({ 'a.gif': encodeGif(Array(MAX_FRAME_COUNT).fill(RED)) });
