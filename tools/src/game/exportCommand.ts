@@ -13,37 +13,24 @@ import {
   type GamePackage,
   type RandomAccessFile,
   readAllBytes,
-  type Size,
-  verifyPackageMedia,
 } from '@spritefold/core';
 import type { CompileProblem } from '@spritefold/engine';
 import type { Command } from 'commander';
 
 import { EXIT_STATUS_CODE_ERROR } from './exitStatus';
-import { loadHeadlessSkia } from './headlessSkia';
 import { loadProject } from './loadProject';
+import { verifyMedia } from './verifyMedia';
 
 const FORMATS_BY_EXTENSION = new Map<string, ExportFormat>([
   ['.zip', 'package'],
   ['.html', 'singlePage'],
 ]);
 
-/** Reads the media into memory, and checks it as the app's import does. Node cannot decode sound. */
-async function readMedia({ project, mediaFiles }: GamePackage): Promise<ExportPlan['mediaFiles']> {
-  const { Skia } = await loadHeadlessSkia();
+async function readMedia({ mediaFiles }: GamePackage): Promise<ExportPlan['mediaFiles']> {
   const files = new Map<string, RandomAccessFile>();
-  const imageSizes = new Map<string, Size>();
   for (const [fileUri, file] of mediaFiles) {
-    const bytes = await readAllBytes(file);
-    files.set(fileUri, createMemoryFile(bytes));
-    const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
-    if (image) imageSizes.set(fileUri, { width: image.width(), height: image.height() });
-    image?.dispose();
+    files.set(fileUri, createMemoryFile(await readAllBytes(file)));
   }
-  await verifyPackageMedia(project, {
-    measureImage: async (fileUri) => imageSizes.get(fileUri),
-    isSoundPlayable: async () => true,
-  });
   return files;
 }
 
@@ -63,6 +50,7 @@ async function exportProject(
   if (!format) command.error(`error: output '${outputPath}' must end in .zip or .html`);
 
   const gamePackage = await loadProject(path);
+  await verifyMedia(gamePackage);
   const plan = planExport(gamePackage.project, await readMedia(gamePackage));
   for (const problem of plan.problems) console.error(formatProblem(problem));
   if (format === 'singlePage' && !plan.singlePage) {

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
 import { describeTextureError, TextureError } from '@spritefold/client/src/rendering';
-import { PackageError } from '@spritefold/core';
 import { type Command, InvalidArgumentError } from 'commander';
 
 import { EXIT_STATUS_CODE_ERROR } from './exitStatus';
@@ -35,8 +34,6 @@ async function runProject(
     if (report.error) process.exitCode = EXIT_STATUS_CODE_ERROR;
   } catch (error) {
     if (!(error instanceof TextureError)) throw error;
-    if (error.code === 'unreadableImage')
-      throw new PackageError('invalidMedia', error.message, error);
     command.error(describeTextureError(error, gamePackage.project).message);
   }
 }

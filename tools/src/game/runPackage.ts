@@ -2,15 +2,14 @@ import {
   disposeTextures,
   getTextureSize,
   loadTextures,
-  type MediaDataLoader,
   renderPng,
-  type SkiaModule,
 } from '@spritefold/client/src/rendering';
-import { type GamePackage, readAllBytes, verifyPackageMedia } from '@spritefold/core';
+import type { GamePackage } from '@spritefold/core';
 import { compileProject, Game, type GameHost, linkProgram } from '@spritefold/engine';
 
 import { createHeadlessTextPainter, loadHeadlessSkia } from './headlessSkia';
 import { createCompileFailureReport, createRunReport, type RunReport } from './runReport';
+import { readMediaFile, verifyMedia } from './verifyMedia';
 
 /** Fixed, so that every run of a project gives the same result. */
 const RANDOM_SEED = 1;
@@ -29,17 +28,6 @@ export interface RunResult {
   report: RunReport;
   /** A PNG file of the last frame, at the view's size. A project that does not compile has none. */
   screenshot?: Uint8Array;
-}
-
-function createPackageDataLoader(
-  { Skia }: SkiaModule,
-  { mediaFiles }: GamePackage,
-): MediaDataLoader {
-  return async (fileUri) => {
-    const file = mediaFiles.get(fileUri);
-    if (!file) throw new Error(`fileUri ${fileUri} is not in the package`);
-    return Skia.Data.fromBytes(await readAllBytes(file));
-  };
 }
 
 function createDebugLogger(debugMessages: string[]): GameHost['logDebugMessage'] {
@@ -63,12 +51,13 @@ function runTicks(game: Game, tickCount: number): void {
 
 /**
  * Plays a game with no input or sound, and dismisses its messages at once. Rejects with a
- * `TextureError` or `PackageError` if the app would refuse its images.
+ * `TextureError` or `PackageError` if the app would refuse its media.
  */
 export async function runPackage(
   gamePackage: GamePackage,
   options: RunOptions,
 ): Promise<RunResult> {
+  await verifyMedia(gamePackage);
   const { project } = gamePackage;
   const { problems, definition, source } = compileProject(project);
   if (problems) return { report: createCompileFailureReport(project, problems[0]) };
@@ -76,17 +65,10 @@ export async function runPackage(
   const { textureUris, settings } = definition;
   const skia = await loadHeadlessSkia();
   const textPainter = createHeadlessTextPainter(skia);
-  const textures = await loadTextures(
-    skia,
-    textureUris,
-    createPackageDataLoader(skia, gamePackage),
+  const textures = await loadTextures(skia, textureUris, async (fileUri) =>
+    skia.Skia.Data.fromBytes(await readMediaFile(gamePackage, fileUri)),
   );
   try {
-    await verifyPackageMedia(project, {
-      measureImage: async (fileUri) => getTextureSize(textures[textureUris.indexOf(fileUri)]),
-      isSoundPlayable: async () => true,
-    });
-
     const debugMessages: string[] = [];
     const host: GameHost = {
       seed: RANDOM_SEED,
