@@ -83,7 +83,7 @@ test('the function list', async ({ app, page }) => {
   await app.captureScreen('code-functions');
   await app.getField('Search functions').fill('distance');
   await app.tapButton('Hide keyboard');
-  await page.getByRole('button', { name: /^distance_to_object/ }).tap();
+  await page.getByRole('button', { name: /^distance_to_point/ }).tap();
   await app.captureScreen('code-functions-example');
   await app.getField('Search functions').fill('teleport');
   await app.captureScreen('code-functions-no-matches');

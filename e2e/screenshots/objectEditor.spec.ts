@@ -1,4 +1,4 @@
-import { buildAction, buildObject } from '@spritefold/core/test';
+import { buildAction, buildObject, buildProject } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
 import { readContentProject } from '../support/seeds';
@@ -40,12 +40,20 @@ test('an event with nested actions', async ({ app, objectEditor, touch }) => {
   await app.tapButton('Event options');
   await app.captureScreen('object-event-menu');
   await objectEditor.closeSheet('Close');
-  await objectEditor.list
-    .getByRole('button', { name: /^Options for/ })
-    .first()
-    .tap();
+  await objectEditor.runActionCommand('If vspeed is above 0', 'Copy');
+  await app.captureScreen('object-copied');
+  await app.getText('Copied').waitFor({ state: 'hidden' });
+  await objectEditor.getHandle('If vspeed is above 0').tap();
   await app.captureScreen('object-action-menu');
+  await app.tapButton('Move to another event');
+  await app.captureScreen('object-move-to-event');
   await objectEditor.closeSheet('Close');
+  await objectEditor.getAction('If vspeed is above 0').tap();
+  await app.toggleSwitch('Otherwise');
+  await app.captureScreen('action-form-remove-otherwise');
+  await app.tapButton('Cancel');
+  await objectEditor.closeSheet();
+
   await app.tapButton('Object settings');
   await app.captureScreen('object-settings');
   await app.tapButton('Sprite: fox_idle');
@@ -53,8 +61,10 @@ test('an event with nested actions', async ({ app, objectEditor, touch }) => {
   await app.tapButton('fox_idle');
   await objectEditor.closeSheet();
   await app.tapButton('Search actions');
-  await app.getField('Search actions').fill('sound');
+  await app.getField('Search actions').fill('camera');
   await app.captureScreen('object-palette-search');
+  await app.getField('Search actions').fill('xylophone');
+  await app.captureScreen('object-palette-no-matches');
 });
 
 test('a new object and the event picker', async ({ app, objectEditor }) => {
@@ -70,6 +80,21 @@ test('a new object and the event picker', async ({ app, objectEditor }) => {
   await app.tapButton('Key/Button');
   await app.captureScreen('object-event-key');
   await objectEditor.closeSheet('Add event');
+  await app.tapButton('New event');
+  await app.tapButton('Tap');
+  await app.captureScreen('object-event-tap');
+  await objectEditor.closeSheet('Add event');
+  await app.tapButton('New event');
+  await app.tapButton('Alarm');
+  await app.captureScreen('object-event-alarm');
+  await objectEditor.closeSheet('Add event');
+
+  await app.tapButton('Event options');
+  await app.tapButton('Change event');
+  await app.tapButton('Collision');
+  await app.tapButton('slime');
+  await app.captureScreen('object-event-duplicate');
+  await objectEditor.closeSheet('OK');
   await app.tapButton('Event options');
   await objectEditor.closeSheet('Delete event');
   await app.captureScreen('object-undo-toast');
@@ -91,6 +116,9 @@ test('action forms', async ({ app, objectEditor }) => {
 
   await app.tapButton('Add Platformer');
   await app.captureScreen('action-form-behaviour');
+  await app.tapButton('Jump key: Space');
+  await app.captureScreen('action-form-key-picker');
+  await app.chooseOption('Up');
   await objectEditor.closeSheet();
   await objectEditor.getTab('Main actions').tap();
   await app.tapButton('Add Particles');
@@ -106,6 +134,31 @@ test('action forms', async ({ app, objectEditor }) => {
   await app.captureScreen('object-insertion-point');
 });
 
+test('hints in action forms', async ({ app, objectEditor }) => {
+  const actions = [
+    buildAction('setScore', {}, { relative: true }),
+    buildAction('setElevation', {}, { appliesTo: 'other' }),
+    buildAction('setVariable', { variable: 'coins' }),
+    buildAction('showMessage', { text: 'Find the key.\nThen open the door!' }),
+    buildAction('destroyInstance'),
+  ];
+  await objectEditor.launchObject([{ kind: 'create', actions }]);
+
+  for (const [summary, screenName] of [
+    [/^Add 10/, 'action-form-hidden-score'],
+    [/^Set the height/, 'action-form-needs-3d'],
+    [/^Set coins/, 'action-form-undeclared-variable'],
+    [/^Show the message/, 'action-form-text'],
+  ]) {
+    await objectEditor.getAction(summary).tap();
+    await app.captureScreen(screenName);
+    await objectEditor.closeSheet();
+  }
+  await objectEditor.getAction('Destroy self').tap();
+  await app.chooseOption('An object');
+  await app.captureScreen('action-form-missing-object');
+});
+
 test('marked actions', async ({ app }) => {
   const actions = [
     buildAction('addComment', { text: 'Get ready before the first tick.' }),
@@ -119,6 +172,12 @@ test('marked actions', async ({ app }) => {
   await openSampleObject(app, 'fox', buildFox([{ kind: 'create', actions }]));
   await app.tapButton('Hide the palette');
   await app.captureScreen('object-marked-actions');
+  await app.getButton('Add actions here').scrollIntoViewIfNeeded();
+  await app.captureScreen('object-code-action');
+  await app.tapButton('View as code');
+  await app.tapButton('Convert to a Code action');
+  await app.getField('Direction').waitFor();
+  await app.captureScreen('object-conversion-refused');
 });
 
 test('long names and deep nesting', async ({ app }) => {
@@ -130,6 +189,30 @@ test('long names and deep nesting', async ({ app }) => {
   await openSampleObject(app, name, buildObject({ id: name, events }));
   await app.tapButton('Hide the palette');
   await app.captureScreen('object-long-names');
+});
+
+test('variables', async ({ app }) => {
+  const variables = [
+    { name: 'coins', initialValue: 0 },
+    { name: 'greeting', initialValue: 'Hello!' },
+    { name: 'seconds_until_the_shield_runs_out', initialValue: 2.5 },
+  ];
+  const events = [{ kind: 'create', actions: [buildAction('setVariable', { variable: 'coins' })] }];
+  const objects = [
+    buildObject({ id: 'hero', parentId: 'actor', variables, events }),
+    buildObject({ id: 'actor', variables: [{ name: 'energy', initialValue: 100 }] }),
+  ];
+  await app.launchProject(buildProject({ objects }));
+  await app.openResource('object', 'hero');
+  await app.tapButton('Object settings');
+  await app.getText('Tap one to').scrollIntoViewIfNeeded();
+  await app.captureScreen('object-variables');
+  await app.tapButton('Delete variable coins');
+  await app.captureScreen('object-delete-variable');
+  await app.tapButton('Cancel');
+  await app.tapButton('Rename variable greeting');
+  await app.getField('Name').fill('speed');
+  await app.captureScreen('object-rename-variable');
 });
 
 test('an inherited event', async ({ app, objectEditor }) => {

@@ -66,7 +66,7 @@ test('a cancelled drag moves nothing, and the next drag works', async ({ objectE
   await expect.poll(() => readComments(objectEditor)).toEqual(['Note 0', 'Note 2', 'Note 1']);
 });
 
-test('a long press anywhere on an action lifts it', async ({ objectEditor, touch }) => {
+test('a long press anywhere on an action starts a drag', async ({ objectEditor, touch }) => {
   await launchActions(objectEditor, buildComments(40));
 
   await touch.dragFinger(objectEditor.getAction('Note 2'), objectEditor.getAction('Note 1'), {

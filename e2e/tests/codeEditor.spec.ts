@@ -117,7 +117,7 @@ test('the function list inserts a search result at the caret', async ({ app, pag
   await expect(input).toHaveValue('a = sqrt(9)');
 });
 
-test('Undo takes back the last line that was typed', async ({ app }) => {
+test('Undo reverts the last line that was typed', async ({ app }) => {
   const input = await startTyping(app, 'x = 1;\ny = 2;');
 
   await app.tapButton('Undo');

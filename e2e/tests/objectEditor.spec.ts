@@ -2,7 +2,7 @@ import { buildAction, buildObject } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
 
-test('an action dropped on an object without events brings the event that suits it', async ({
+test('an action dropped on an object without events adds its default event', async ({
   app,
   objectEditor,
   touch,
@@ -66,7 +66,7 @@ test('an inherited event is read-only until it is overridden', async ({ app, obj
   await app.tapButton('Parent: No parent');
   await app.tapButton('actor');
   await objectEditor.closeSheet();
-  await expect(objectEditor.list).toContainText('at speed');
+  await expect(objectEditor.list.getByLabel('Move right at speed 4')).toBeVisible();
   await expect(objectEditor.list.getByRole('button')).toHaveCount(0);
 
   await app.tapButton('Override');

@@ -3,7 +3,7 @@ import type { ActionPosition } from '@spritefold/core';
 /** A gap in the displayed event. */
 export type ListPosition = Omit<ActionPosition, 'eventKey'>;
 
-/** Where a dragged action can land. Coordinates are relative to the list's content. */
+/** A position at which an action can be dropped. Coordinates are relative to the list's content. */
 export interface DropSlot {
   position: ListPosition;
   /** The number of blocks around `position`. */

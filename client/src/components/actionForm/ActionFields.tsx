@@ -18,6 +18,7 @@ import { ParameterGroup } from './ParameterGroup';
 import { groupParameters } from './parameterGroups';
 import { Room3dHint } from './Room3dHint';
 import { ScoreboardHint } from './ScoreboardHint';
+import { UndeclaredVariableHint } from './UndeclaredVariableHint';
 
 export interface ActionFieldsProps {
   objectId: string;
@@ -39,6 +40,8 @@ export function ActionFields({
   const missingPrompt = useProject((project) => findMissingValue(project, action)?.prompt);
   const definition = getActionDefinition(action.type);
   const scope = getActionScope(objectId, event, action.id);
+  const subjectObjectId = getSubjectObjectId(action, scope);
+  const isCondition = definition.structure === 'condition';
 
   function changeAction(changes: ActionChanges, mergeKey?: string): void {
     applyEdit((project) => updateAction(project, objectId, action.id, changes), mergeKey);
@@ -47,7 +50,9 @@ export function ActionFields({
   const form: FormState = {
     action,
     problem,
-    subjectObjectId: getSubjectObjectId(action, scope),
+    subjectObjectId,
+    // A condition takes only its variable from the instance that it applies to.
+    expressionObjectId: isCondition ? scope.selfObjectId : subjectObjectId,
     setValue: (name, value, mergeKey) => changeAction({ params: { [name]: value } }, mergeKey),
   };
 
@@ -55,13 +60,14 @@ export function ActionFields({
     <>
       {definition.requires3d && <Room3dHint />}
       <ScoreboardHint actionType={action.type} />
+      <UndeclaredVariableHint action={action} objectId={subjectObjectId} />
       {groupParameters(definition.parameters).map((parameters) => (
         <ParameterGroup key={parameters[0].name} parameters={parameters} form={form} />
       ))}
       {problem && problem.paramName === undefined && (
         <Banner tone="error" message={problem.message} />
       )}
-      {definition.structure === 'condition' && (
+      {isCondition && (
         <SwitchRow
           isFlush
           label="Otherwise"

@@ -65,7 +65,6 @@ export function DirectionDial({
         )}
         aria-label={label}
         aria-valuetext={angle === undefined ? 'Calculated' : `${angle} degrees`}
-
         style={[styles.face, { width: size, height: size, borderRadius: radius }]}
       >
         {TICK_ANGLES.map((tickAngle) => (

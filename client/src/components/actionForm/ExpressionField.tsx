@@ -74,7 +74,7 @@ export function ExpressionField({ parameter, form, previewValue, isNarrow }: Exp
       <ExpressionPickerSheet
         isOpen={isPickerOpen}
         title={label}
-        objectId={form.subjectObjectId}
+        objectId={form.expressionObjectId}
         onSelect={(term) => setText(insertTerm(text, term))}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -1,9 +1,9 @@
 import type { Action, ActionParameter, ActionParamValue } from '@spritefold/core';
 
-/** A fault in the code or expressions of one action, in the user's words. */
+/** An error in the code or expressions of one action, in the user's words. */
 export interface ActionProblem {
   message: string;
-  /** Absent when the fault cannot be traced to one parameter. */
+  /** Absent when the error cannot be traced to one parameter. */
   paramName?: string;
 }
 
@@ -11,8 +11,10 @@ export interface ActionProblem {
 export interface FormState {
   action: Action;
   problem?: ActionProblem;
-  /** The object whose variables the action sees; undefined when it is not known. */
+  /** The object that the action applies to; undefined when it is not known. */
   subjectObjectId?: string;
+  /** The object whose variables the action's expressions read; undefined when it is not known. */
+  expressionObjectId?: string;
   setValue: (paramName: string, value: ActionParamValue, mergeKey?: string) => void;
 }
 

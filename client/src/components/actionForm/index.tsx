@@ -1,4 +1,9 @@
-import { type Action, type EventTrigger, getActionDefinition } from '@spritefold/core';
+import {
+  type Action,
+  type EventTrigger,
+  getActionDefinition,
+  getActionLabel,
+} from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADIUS, MIN_TARGET_SIZE, useColors } from '../../theme';
@@ -31,7 +36,7 @@ export function ActionForm({
   return (
     <Sheet
       isOpen={isOpen}
-      title={definition.label}
+      title={getActionLabel(action)}
       subtitle={definition.description}
       leading={
         <View style={[styles.icon, { backgroundColor }]}>

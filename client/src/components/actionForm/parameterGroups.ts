@@ -7,7 +7,7 @@ export function isPickerParameter(parameter: ActionParameter): boolean {
   return PICKER_KINDS.includes(parameter.kind);
 }
 
-function joinsGroup(group: readonly ActionParameter[], parameter: ActionParameter): boolean {
+function belongsToGroup(group: readonly ActionParameter[], parameter: ActionParameter): boolean {
   const [first] = group;
   if (isPickerParameter(first)) return isPickerParameter(parameter);
   if (group.length > 1 || parameter.kind !== 'number' || parameter.range) return false;
@@ -23,7 +23,7 @@ export function groupParameters(parameters: readonly ActionParameter[]): ActionP
   const groups: ActionParameter[][] = [];
   for (const parameter of parameters) {
     const lastGroup = groups.at(-1);
-    if (lastGroup && joinsGroup(lastGroup, parameter)) lastGroup.push(parameter);
+    if (lastGroup && belongsToGroup(lastGroup, parameter)) lastGroup.push(parameter);
     else groups.push([parameter]);
   }
   return groups;

@@ -1,6 +1,6 @@
 import { type Action, flattenActions, type Project } from '@spritefold/core';
 
-export interface ScoreboardValue {
+interface ScoreboardValue {
   variableName: string;
   /** The game setting that shows it. */
   settingName: 'showScore' | 'showLives';
@@ -23,9 +23,12 @@ export function findHiddenValue(project: Project, actionType: string): Scoreboar
   const value = VALUES_BY_ACTION_TYPE[actionType];
   if (!value || project.settings[value.settingName]) return undefined;
   const namePattern = new RegExp(`\\b${value.variableName}\\b`);
-  const isDrawn = listDrawEventActions(project).some(
+  const isDrawnByAction = listDrawEventActions(project).some(
     ({ type, params }) =>
       type === value.drawActionType || namePattern.test(Object.values(params).join()),
   );
-  return isDrawn ? undefined : value;
+  const isDrawnByScript = project.scripts.some(
+    ({ code }) => code.includes('draw_') && namePattern.test(code),
+  );
+  return isDrawnByAction || isDrawnByScript ? undefined : value;
 }

@@ -48,7 +48,12 @@ function Segment({ segment, color, textColor }: SegmentProps) {
   const { text } = segment;
   switch (segment.kind) {
     case 'text':
-      return <AppText color={textColor}>{text}</AppText>;
+      // Each word is a flex item, so that a line can break inside the segment.
+      return text.split(' ').map((word, index) => (
+        <AppText key={index} color={textColor}>
+          {word}
+        </AppText>
+      ));
     case 'value':
       return <ValueChip text={text} color={color} />;
     case 'code':
@@ -57,10 +62,8 @@ function Segment({ segment, color, textColor }: SegmentProps) {
       const icon = <Icon name="alert-circle-outline" size={14} color="error" />;
       return <ValueChip text={text} color="error" leading={icon} isDashed />;
     }
-    case 'color': {
-      const swatch = <View style={[styles.swatch, { backgroundColor: segment.color }]} />;
-      return <ValueChip text={text} color={color} leading={swatch} />;
-    }
+    case 'color':
+      return <View style={[styles.swatch, { backgroundColor: text }]} />;
     case 'resource': {
       const { resourceType, resourceId } = segment;
       const picture = <ResourcePicture type={resourceType} id={resourceId} height={18} />;
@@ -74,14 +77,14 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 5,
+    columnGap: 4,
     rowGap: 3,
   },
   swatch: {
-    width: 14,
-    height: 14,
+    width: 32,
+    height: 22,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.inputBorder,
-    borderRadius: 3,
+    borderRadius: 4,
   },
 }));

@@ -12,7 +12,7 @@ interface DropGapProps {
   action: Action;
 }
 
-/** Outlines where the dragged `action` will land. */
+/** Outlines the slot at which the dragged `action` would be dropped. */
 export function DropGap({ action }: DropGapProps) {
   const color = useColors()[getGroupColor(getActionDefinition(action.type).group)];
   const { slot } = useDragController();

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp } from 'react-native-reanimated';
 
 import { useActiveDrag, useDragController } from '../actionDrag';
+import { DraggedCard } from './DraggedCard';
 import { DropGap } from './DropGap';
-import { LiftedCard } from './LiftedCard';
 import { ROW_HEIGHT } from './listMetrics';
 import type { BranchReference, OutlineRow } from './outline';
 import { PositionedRow } from './PositionedRow';
@@ -103,13 +103,13 @@ export function ActionList({
         {drag && <DropGap action={drag.action} />}
         {rows.map(renderMountedRow)}
       </Animated.ScrollView>
-      {drag && <LiftedCard drag={drag} depth={draggedRow?.ancestors.length ?? 0} />}
+      {drag && <DraggedCard drag={drag} depth={draggedRow?.ancestors.length ?? 0} />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  // zIndex keeps the lifted card above the palette.
+  // zIndex keeps the dragged card above the palette.
   viewport: { flex: 1, zIndex: 1 },
   content: { flexGrow: 1 },
   hidden: { opacity: 0 },

@@ -17,7 +17,7 @@ export function getCardLeft(depth: number): number {
   return SCREEN_PADDING + wideCount * WIDE_INDENT + (depth - wideCount) * NARROW_INDENT;
 }
 
-/** Returns the finger's distance from the top of the lifted card. */
+/** Returns the finger's distance from the top of the dragged card. */
 export function getGrabOffset(drag: ActiveDrag): number {
   return drag.isNew ? CARD_HEIGHT * 0.75 : drag.grabOffsetY;
 }

@@ -37,7 +37,7 @@ export function useDropTracking({
   // Releasing a new action over the palette cancels it.
   const maxPointerY = drag?.isNew ? viewportHeight : Infinity;
   const maxScrollOffset = Math.max(0, contentHeight - viewportHeight);
-  // An action that has been lifted but not moved selects the slot that it came from.
+  // Until the pointer moves, the nearest slot must be `origin`.
   const origin = slots.find(({ isOrigin }) => isOrigin);
   const anchorOffset =
     (origin ? origin.anchorY - origin.top : 0) - (drag ? getGrabOffset(drag) : 0);

@@ -12,7 +12,7 @@ interface ListLayout {
   rowOffsets: number[];
   /** Empty unless a drag is active. */
   slots: DropSlot[];
-  /** Has room for the gap and is constant during a drag, so that lifting a block scrolls nothing. */
+  /** Has room for the gap and is constant during a drag, so that collapsing a block does not scroll. */
   contentHeight: number;
   setRowHeight: (key: string, height: number) => void;
 }
@@ -33,7 +33,7 @@ export function useListLayout(
     );
   }, []);
 
-  const restingLayout = useMemo(() => {
+  const idleLayout = useMemo(() => {
     const { rows } = buildOutline(actions, { insertionBranch });
     const rowOffsets = getRowOffsets(rows, rowHeights);
     return { rows, rowOffsets, slots: [], contentHeight: rowOffsets[rows.length] + ROW_HEIGHT };
@@ -47,5 +47,5 @@ export function useListLayout(
     return { rows, rowOffsets, slots: createDropSlots(gaps, rowOffsets) };
   }, [actions, insertionBranch, rowHeights, drag]);
 
-  return { ...restingLayout, ...dragLayout, setRowHeight };
+  return { ...idleLayout, ...dragLayout, setRowHeight };
 }

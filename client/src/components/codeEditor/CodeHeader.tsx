@@ -10,11 +10,11 @@ import { describeLocation } from './codeLocations';
 
 interface CodeHeaderProps {
   location: CodeLocation;
-  onOpenList: () => void;
+  onOpenFunctions: () => void;
   onCheck: () => void;
 }
 
-export function CodeHeader({ location, onOpenList, onCheck }: CodeHeaderProps) {
+export function CodeHeader({ location, onOpenFunctions, onCheck }: CodeHeaderProps) {
   const script = useResource('scripts', location.kind === 'script' ? location.scriptId : undefined);
   const texts = useProject(
     useShallow((project) =>
@@ -26,7 +26,7 @@ export function CodeHeader({ location, onOpenList, onCheck }: CodeHeaderProps) {
   const buttons = (
     <>
       <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />
-      <IconButton icon="book-open-variant-outline" label="Functions" onPress={onOpenList} />
+      <IconButton icon="book-open-variant-outline" label="Functions" onPress={onOpenFunctions} />
       <HeaderButton icon="check" label="Check" onPress={onCheck} />
     </>
   );

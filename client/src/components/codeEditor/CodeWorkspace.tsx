@@ -26,7 +26,7 @@ export function CodeWorkspace({ location, code, initialLine }: CodeWorkspaceProp
   const [tokenCache] = useState(() => new TokenCache());
   const [initialCode] = useState(code);
   const [isFocused, setIsFocused] = useState(false);
-  const [isListOpen, setIsListOpen] = useState(false);
+  const [isFunctionSheetOpen, setIsFunctionSheetOpen] = useState(false);
   const [focusRequestCount, setFocusRequestCount] = useState(0);
   const editing = useCodeEditing(location, code);
   const { result, runCheck } = useCodeCheck(location, code);
@@ -52,7 +52,7 @@ export function CodeWorkspace({ location, code, initialLine }: CodeWorkspaceProp
   }
 
   function handleInsert(snippet: Snippet): void {
-    setIsListOpen(false);
+    setIsFunctionSheetOpen(false);
     if (!editing.hasSelection) moveCaret(code.length);
     editing.insertText(snippet);
     setFocusRequestCount(focusRequestCount + 1);
@@ -63,7 +63,7 @@ export function CodeWorkspace({ location, code, initialLine }: CodeWorkspaceProp
     <>
       <CodeHeader
         location={location}
-        onOpenList={() => setIsListOpen(true)}
+        onOpenFunctions={() => setIsFunctionSheetOpen(true)}
         onCheck={handleCheck}
       />
       <CodeArea
@@ -84,9 +84,9 @@ export function CodeWorkspace({ location, code, initialLine }: CodeWorkspaceProp
         <IdleBar />
       )}
       <FunctionSheet
-        isOpen={isListOpen}
+        isOpen={isFunctionSheetOpen}
         onInsert={handleInsert}
-        onClose={() => setIsListOpen(false)}
+        onClose={() => setIsFunctionSheetOpen(false)}
       />
     </>
   );

@@ -44,7 +44,7 @@ export function UnusedScriptBanner({ scriptId }: UnusedScriptBannerProps) {
       {isUnused && (
         <Banner
           tone="info"
-          message="Nothing runs this script yet."
+          message="Nothing runs it yet."
           action={{ label: 'Run at room start', onPress: chooseRoom }}
           style={styles.banner}
         />

@@ -24,7 +24,7 @@ export function findActionAt(project: Project, location: ActionLocation): Action
   return findAction(findEventAt(project, location)?.actions ?? [], location.actionId);
 }
 
-/** Returns the text at `location`; undefined if what held it no longer exists. */
+/** Returns the text at `location`; undefined if its script, room or action no longer exists. */
 export function readCode(project: Project, location: CodeLocation): string | undefined {
   switch (location.kind) {
     case 'script':

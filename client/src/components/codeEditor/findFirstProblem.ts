@@ -3,8 +3,8 @@ import { checkProject, type CompileProblem } from '@spritefold/engine';
 
 import { type ActionLocation, findActionAt } from './codeLocations';
 
-function getHolderId(location: CodeLocation): string {
-  if (location.kind === 'action') return location.actionId;
+function getLocationKey(location: CodeLocation): string {
+  if (location.kind === 'action') return `${location.objectId}/${location.actionId}`;
   return location.kind === 'script' ? location.scriptId : location.roomId;
 }
 
@@ -21,13 +21,13 @@ function enableAction(project: Project, location: ActionLocation): Project {
   );
 }
 
-/** Returns the first problem of the code at `location`, whatever is wrong elsewhere. */
+/** Returns the first problem of the code at `location`. Problems of other code are ignored. */
 export function findFirstProblem(
   project: Project,
   location: CodeLocation,
 ): CompileProblem | undefined {
   const checkedProject = location.kind === 'action' ? enableAction(project, location) : project;
   const isSelected = (other: CodeLocation) =>
-    other.kind === location.kind && getHolderId(other) === getHolderId(location);
+    other.kind === location.kind && getLocationKey(other) === getLocationKey(location);
   return checkProject(checkedProject, isSelected).problems[0];
 }

@@ -8,8 +8,8 @@ const MAX_EDGE_SCROLL_SPEED = 900;
 export function getEdgeScrollSpeed(pointerOffset: number, viewportLength: number): number {
   'worklet';
   const zoneLength = Math.min(EDGE_ZONE_LENGTH, viewportLength / 4);
-  const startDepth = Math.max(0, zoneLength - pointerOffset);
-  const endDepth = Math.max(0, pointerOffset - (viewportLength - zoneLength));
-  const fraction = clamp((endDepth - startDepth) / zoneLength, -1, 1);
+  const startOverlap = Math.max(0, zoneLength - pointerOffset);
+  const endOverlap = Math.max(0, pointerOffset - (viewportLength - zoneLength));
+  const fraction = clamp((endOverlap - startOverlap) / zoneLength, -1, 1);
   return fraction * Math.abs(fraction) * MAX_EDGE_SCROLL_SPEED;
 }

@@ -5,16 +5,17 @@ import {
   type GameEvent,
   type GameObject,
   getActionDefinition,
+  getActionLabel,
   removeAction,
   updateAction,
 } from '@spritefold/core';
 
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { useApplyEdit } from '../../stores/useProject';
 import { findAdjacentPosition } from '../actionList';
 import { type MenuItem, MenuSheet } from '../shared';
 import { useActionClipboard } from './useActionClipboard';
 import type { ActionCommands } from './useActionCommands';
-import { useUndoableEdit } from './useUndoableEdit';
 
 interface ActionMenuProps {
   isOpen: boolean;
@@ -29,7 +30,7 @@ export function ActionMenu({ object, event, action, commands, ...sheetProps }: A
   const applyEdit = useApplyEdit();
   const applyUndoableEdit = useUndoableEdit();
   const { copiedActions, copyActions } = useActionClipboard();
-  const { label, structure } = getActionDefinition(action.type);
+  const { structure } = getActionDefinition(action.type);
   const actionId = action.id;
 
   function createMoveItem(step: -1 | 1): MenuItem {
@@ -103,5 +104,11 @@ export function ActionMenu({ object, event, action, commands, ...sheetProps }: A
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: deleteAction },
   ];
 
-  return <MenuSheet {...sheetProps} title={label} items={items.filter((item) => item !== false)} />;
+  return (
+    <MenuSheet
+      {...sheetProps}
+      title={getActionLabel(action)}
+      items={items.filter((item) => item !== false)}
+    />
+  );
 }

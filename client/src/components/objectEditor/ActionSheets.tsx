@@ -13,9 +13,8 @@ import type { ActionCommands, ActionSelection } from './useActionCommands';
 function confirmOtherwiseRemoval(actionCount: number): Promise<boolean> {
   return showDialog({
     title: 'Remove Otherwise?',
-    message: `This also deletes the ${formatCount(actionCount, 'action')} inside it.`,
+    message: `This also deletes ${formatCount(actionCount, 'action')} inside it.`,
     icon: 'call-split',
-    iconColor: 'error',
     confirmLabel: 'Remove',
     cancelLabel: 'Cancel',
     isDestructive: true,

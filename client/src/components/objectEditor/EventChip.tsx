@@ -24,13 +24,13 @@ export function EventChip({
   const description = useProject(useShallow((project) => describeEvent(project, event)));
   const { label, objectId } = description;
   const other = useResource('objects', objectId);
-  const needsAttention = useProject((project) =>
+  const hasProblem = useProject((project) =>
     flattenActions(event.actions).some(
       (action) =>
         problems.has(action.id) || (!action.disabled && findMissingValue(project, action)),
     ),
   );
-  const notes = [owner && 'inherited', needsAttention && 'needs attention'].filter(Boolean);
+  const notes = [owner && 'inherited', hasProblem && 'needs attention'].filter(Boolean);
 
   return (
     <Chip
@@ -42,7 +42,7 @@ export function EventChip({
       trailing={
         <>
           {other?.spriteId && <ResourcePicture type="objects" id={other.id} height={20} />}
-          {needsAttention && (
+          {hasProblem && (
             <Icon name="alert-circle" size={16} color={isSelected ? 'background' : 'error'} />
           )}
         </>

@@ -6,6 +6,7 @@ import {
   generateActionsText,
 } from '@spritefold/core';
 
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { showToast } from '../../stores/feedbackStore';
 import { useProject, useProjectGetter } from '../../stores/useProject';
 import { CodePanel } from '../actionForm';
@@ -13,7 +14,6 @@ import { Button, Sheet } from '../shared';
 import type { EventEntry } from './eventEntries';
 import { replaceEventActions } from './objectEdits';
 import type { ActionCommands } from './useActionCommands';
-import { useUndoableEdit } from './useUndoableEdit';
 
 interface EventCodeSheetProps {
   isOpen: boolean;

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSingleTap } from '../../hooks/useSingleTap';
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { useApplyEdit, useProject } from '../../stores/useProject';
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { EventPicker } from '../eventPicker';
@@ -19,7 +20,6 @@ import type { EventEntry } from './eventEntries';
 import { explainEvent } from './explainEvent';
 import { useActionClipboard } from './useActionClipboard';
 import type { ActionCommands } from './useActionCommands';
-import { useUndoableEdit } from './useUndoableEdit';
 
 interface EventToolbarProps {
   object: GameObject;

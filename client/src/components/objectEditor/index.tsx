@@ -17,7 +17,7 @@ import { ListEmptyState } from './ListEmptyState';
 import { ensureEvent } from './objectEdits';
 import { ObjectSettings } from './ObjectSettings';
 import { useActionCommands } from './useActionCommands';
-import { useObjectReport } from './useObjectReport';
+import { useObjectDiagnostics } from './useObjectDiagnostics';
 
 /** Below this height, as above the keyboard, the settings card shrinks to a button. */
 const MIN_HEIGHT_FOR_CARD = 480;
@@ -33,7 +33,7 @@ interface ObjectEditorProps {
 export function ObjectEditor({ object, initialEventKey, initialActionId }: ObjectEditorProps) {
   const project = useProject((currentProject) => currentProject);
   const applyEdit = useApplyEdit();
-  const { problems, isInGame } = useObjectReport(object);
+  const { problems, isInGame } = useObjectDiagnostics(object);
   const [selectedKey, setSelectedKey] = useState(initialEventKey);
   const [isAddingEvent, setIsAddingEvent] = useState(false);
   const windowHeight = useWindowDimensions().height;
@@ -103,7 +103,6 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
         ) : (
           <ActionPalette
             maxGridHeight={height * PALETTE_HEIGHT_FRACTION}
-
             onAdd={commands.addAction}
           />
         )}

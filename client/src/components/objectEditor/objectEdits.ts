@@ -62,17 +62,26 @@ export function getDefaultTrigger(type: string): EventTrigger {
   };
 }
 
-/** Adds the event unless the object has it. One that it inherits keeps the parent's behaviour. */
-export function ensureEvent(project: Project, objectId: string, trigger: EventTrigger): Project {
+/**
+ * Adds the event unless the object has it. One that it inherits keeps the parent's behaviour.
+ * `incomingAction` is about to be added to the event, and replaces an initial action of its type.
+ */
+export function ensureEvent(
+  project: Project,
+  objectId: string,
+  trigger: EventTrigger,
+  incomingAction?: Action,
+): Project {
   if (findObjectEvent(project, objectId, trigger)) return project;
-  const actions = inheritsEvent(project, objectId, trigger)
+  const initialActions = inheritsEvent(project, objectId, trigger)
     ? [createAction('callParentEvent')]
     : createInitialActions(trigger.kind);
+  const actions = initialActions.filter(({ type }) => type !== incomingAction?.type);
   return addEvent(project, objectId, trigger, actions);
 }
 
 /** Without `index`, it stands for the end of `parent`, or of the event. */
-export interface ActionDestination extends Partial<ListPosition> {
+interface ActionDestination extends Partial<ListPosition> {
   trigger: EventTrigger;
 }
 
@@ -94,12 +103,7 @@ export function insertActions(
   destination: ActionDestination,
   actions: readonly Action[],
 ): Project {
-  const { trigger } = destination;
-  // A new Draw event would otherwise start with a second Draw self.
-  if (actions[0].type === 'drawSelf' && !findObjectEvent(project, objectId, trigger))
-    return addEvent(project, objectId, trigger, [...actions]);
-
-  let result = ensureEvent(project, objectId, trigger);
+  let result = ensureEvent(project, objectId, destination.trigger, actions[0]);
   const position = resolvePosition(result, objectId, destination);
   actions.forEach((action, offset) => {
     result = insertAction(
@@ -116,11 +120,11 @@ export function insertActions(
 export function relocateAction(
   project: Project,
   objectId: string,
-  actionId: string,
+  action: Action,
   destination: ActionDestination,
 ): Project {
-  const result = ensureEvent(project, objectId, destination.trigger);
-  return moveAction(result, objectId, actionId, resolvePosition(result, objectId, destination));
+  const result = ensureEvent(project, objectId, destination.trigger, action);
+  return moveAction(result, objectId, action.id, resolvePosition(result, objectId, destination));
 }
 
 /** Gives `condition` an empty Otherwise branch, or removes its branch with the actions in it. */

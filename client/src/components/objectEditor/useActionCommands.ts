@@ -17,7 +17,7 @@ import type { ListPosition } from '../actionDrag';
 import type { BranchReference, ListCommands } from '../actionList';
 import { cloneForPasting, getDefaultTrigger, insertActions, relocateAction } from './objectEdits';
 
-export type ActionSheetKind = 'form' | 'menu' | 'eventPicker';
+type ActionSheetKind = 'form' | 'menu' | 'eventPicker';
 
 export interface ActionSelection {
   /** As it was when selected, so that its sheet can close after it has been deleted. */
@@ -45,7 +45,7 @@ function hasValuesToEnter(action: Action): boolean {
   return getActionDefinition(action.type).parameters.some(({ kind }) => kind !== 'toggle');
 }
 
-/** `event` is the one shown. Without one, a new action brings its own. */
+/** `event` is the one shown. Without one, adding an action also adds its default event. */
 export function useActionCommands(
   objectId: string,
   event: GameEvent | undefined,
@@ -79,7 +79,7 @@ export function useActionCommands(
       openLocation({ kind: 'action', objectId, eventKey, actionId: action.id, paramName: 'code' });
     }
 
-    function insertAndReveal(actions: readonly Action[], position?: ListPosition): boolean {
+    function insertIntoEvent(actions: readonly Action[], position?: ListPosition): boolean {
       const trigger = getTrigger(actions[0]);
       // A new event may start with actions of its own, which a dropped action must follow.
       const isNewEvent = kind === undefined;
@@ -91,7 +91,7 @@ export function useActionCommands(
 
     function addAction(type: string, position?: ListPosition): void {
       const action = createAction(type);
-      if (!insertAndReveal([action], position)) return;
+      if (!insertIntoEvent([action], position)) return;
       if (!position && action.children)
         setInsertionBranch({ actionId: action.id, branch: 'children' });
       if (hasValuesToEnter(action)) openAction(action);
@@ -99,12 +99,11 @@ export function useActionCommands(
 
     function moveToPosition(action: Action, position: ListPosition): void {
       const destination = { trigger: getTrigger(action), ...position };
-      applyEdit((project) => relocateAction(project, objectId, action.id, destination));
+      applyEdit((project) => relocateAction(project, objectId, action, destination));
     }
 
     function moveToEvent(action: Action, trigger: EventTrigger): void {
-      if (!applyEdit((project) => relocateAction(project, objectId, action.id, { trigger })))
-        return;
+      if (!applyEdit((project) => relocateAction(project, objectId, action, { trigger }))) return;
       selectEvent(getEventKey(trigger));
       scrollToAction(action);
       showToast(`Moved to ${describeEvent(getProject(), trigger).label}.`);
@@ -115,7 +114,7 @@ export function useActionCommands(
       openMenu: (action) => setSelection({ action, openSheet: 'menu' }),
       addAction,
       pasteActions: (actions, position) =>
-        insertAndReveal(cloneForPasting(getProject(), actions), position),
+        insertIntoEvent(cloneForPasting(getProject(), actions), position),
       moveToPosition,
       moveToEvent,
       scrollToAction,

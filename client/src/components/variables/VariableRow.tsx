@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
-import { AppText, rowStyles } from '../shared';
+import { AppText, Icon, rowStyles, Touchable } from '../shared';
 import { VariableValueField } from './VariableValueField';
 
 interface VariableRowProps {
   variable: VariableDeclaration;
   onChange: (value: VariableValue, mergeKey: string) => void;
+  /** Makes the name a button. */
+  onRename?: () => void;
   /** The button at the trailing edge. */
   children: ReactNode;
 }
@@ -16,19 +18,30 @@ interface VariableRowProps {
 export function VariableRow({
   variable: { name, initialValue },
   onChange,
+  onRename,
   children,
 }: VariableRowProps) {
+  const nameText = (
+    <AppText variant="codeSmall" numberOfLines={2} style={styles.nameText}>
+      {name}
+    </AppText>
+  );
   return (
     <View style={[rowStyles.row, styles.row]}>
-      <AppText variant="code" numberOfLines={1} style={styles.column}>
-        {name}
-      </AppText>
+      {onRename ? (
+        <Touchable label={`Rename variable ${name}`} onPress={onRename} style={styles.name}>
+          {nameText}
+          <Icon name="pencil-outline" size={16} color="textSecondary" />
+        </Touchable>
+      ) : (
+        <View style={styles.name}>{nameText}</View>
+      )}
       <VariableValueField
         label={`Starting value of ${name}`}
         isLabelHidden
         value={initialValue}
         onChange={onChange}
-        style={styles.column}
+        style={styles.value}
       />
       {children}
     </View>
@@ -36,6 +49,8 @@ export function VariableRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingRight: SPACING.xs },
-  column: { flex: 1 },
+  row: { gap: 0, paddingRight: 0 },
+  name: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  nameText: { flexShrink: 1 },
+  value: { flex: 3, marginLeft: SPACING.sm },
 });

@@ -1,5 +1,8 @@
 import {
+  findResource,
   isVariableUsed,
+  listAncestors,
+  type Project,
   removeVariable,
   setVariableValue,
   type VariableDeclaration,
@@ -7,6 +10,8 @@ import {
 } from '@spritefold/core';
 import { useState } from 'react';
 
+import { useSingleTap } from '../../hooks/useSingleTap';
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { showDialog } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import { FormField, IconButton, ListRow, RowGroup } from '../shared';
@@ -21,6 +26,12 @@ const SCOPE_TEXTS: Record<VariableScope['kind'], { label: string; hint: string }
   },
   object: { label: 'Variables', hint: 'Each copy of this object in a room has its own.' },
 };
+
+function isDeclaredByAncestor(project: Project, scope: VariableScope, name: string): boolean {
+  const object = scope.kind === 'object' && findResource(project, 'objects', scope.objectId);
+  const ancestors = object ? listAncestors(project, object) : [];
+  return ancestors.some(({ variables }) => variables.some((variable) => variable.name === name));
+}
 
 function confirmDeletion(name: string): Promise<boolean> {
   return showDialog({
@@ -41,15 +52,21 @@ interface VariableListProps {
 /** Edits the variables that the game or an object declares, and their starting values. */
 export function VariableList({ scope, variables }: VariableListProps) {
   const applyEdit = useApplyEdit();
+  const applyUndoableEdit = useUndoableEdit();
   const getProject = useProjectGetter();
   const [isAdding, setIsAdding] = useState(false);
   const [nameToRename, setNameToRename] = useState<string>();
 
   async function deleteVariable(name: string): Promise<void> {
-    const isUsed = isVariableUsed(getProject(), name, scope.kind === 'global');
-    if (isUsed && !(await confirmDeletion(name))) return;
-    applyEdit((project) => removeVariable(project, scope, name));
+    const isRequired =
+      !isDeclaredByAncestor(getProject(), scope, name) &&
+      isVariableUsed(getProject(), name, scope.kind === 'global');
+    if (isRequired && !(await confirmDeletion(name))) return;
+    applyUndoableEdit((project) => removeVariable(project, scope, name), 'Variable deleted.');
   }
+
+  // The second tap of a double tap would hit the row that replaces the deleted one.
+  const handleDeletePress = useSingleTap((name: string) => void deleteVariable(name));
 
   return (
     <FormField {...SCOPE_TEXTS[scope.kind]}>
@@ -64,18 +81,13 @@ export function VariableList({ scope, variables }: VariableListProps) {
                 mergeKey,
               )
             }
+            onRename={() => setNameToRename(variable.name)}
           >
-            <IconButton
-              icon="pencil-outline"
-              label={`Rename variable ${variable.name}`}
-              color="textSecondary"
-              onPress={() => setNameToRename(variable.name)}
-            />
             <IconButton
               icon="trash-can-outline"
               label={`Delete variable ${variable.name}`}
               color="textSecondary"
-              onPress={() => deleteVariable(variable.name)}
+              onPress={() => handleDeletePress(variable.name)}
             />
           </VariableRow>
         ))}

@@ -13,11 +13,7 @@ import { createSummaryContext, getAppliesTo, getParameterValue, getTargetObjectI
 
 /** A part of an action's sentence. `text` has no space at either end. */
 export type SummarySegment =
-  | { kind: 'text'; text: string }
-  | { kind: 'value'; text: string }
-  | { kind: 'code'; text: string }
-  | { kind: 'missing'; text: string }
-  | { kind: 'color'; text: string; color: string }
+  | { kind: 'text' | 'value' | 'code' | 'color' | 'missing'; text: string }
   | { kind: 'resource'; text: string; resourceType: ResourceType; resourceId: string };
 
 const DIRECTION_LABELS = new Map<ActionParamValue, string>([
@@ -66,7 +62,7 @@ function summarizeParameter(
     case 'key':
       return { kind: 'value', text: getKeyLabel(text) };
     case 'color':
-      return { kind: 'color', text, color: text };
+      return { kind: 'color', text };
     case 'code':
       return { kind: 'code', text };
     case 'number':

@@ -7,12 +7,12 @@ function groupLabels(type) {
   return groups.map((group) => group.map(({ label }) => label));
 }
 
-it('puts a speed beside its direction, and y beside x', () => {
-  expect(groupLabels('createMovingInstance')).toEqual([
-    ['Object'],
-    ['Direction', 'Speed'],
-    ['X', 'Y'],
-  ]);
+it('puts a speed beside its direction', () => {
+  expect(groupLabels('setMotion')).toEqual([['Direction', 'Speed']]);
+});
+
+it('puts y beside x', () => {
+  expect(groupLabels('moveTowardPoint')).toEqual([['X', 'Y'], ['Speed']]);
 });
 
 it('puts consecutive pickers in one group', () => {

@@ -1,5 +1,5 @@
 import { updateSettings } from '@spritefold/core';
-import { buildAction, buildObject, buildProject } from '@spritefold/core/test';
+import { buildAction, buildObject, buildProject, buildScript } from '@spritefold/core/test';
 
 import { findHiddenValue } from '../scoreboardVisibility';
 
@@ -23,6 +23,12 @@ it.each([
 ])('finds nothing when %s draws the score', (type, params) => {
   const events = [{ kind: 'draw', actions: [buildAction(type, params)] }];
   const project = buildProject({ objects: [buildObject({ events })] });
+
+  expect(findHiddenValue(project, 'setScore')).toBeUndefined();
+});
+
+it('finds nothing when a script draws the score', () => {
+  const project = buildProject({ scripts: [buildScript({ code: 'draw_text(8, 8, score);' })] });
 
   expect(findHiddenValue(project, 'setScore')).toBeUndefined();
 });

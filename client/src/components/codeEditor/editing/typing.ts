@@ -1,9 +1,11 @@
-import type { SourceRange } from '@spritefold/script';
+import { type SourceRange, tokenize } from '@spritefold/script';
 
 import { getIndentation, getLinePrefix, getLineSuffix } from './lines';
 import type { TextChange } from './textChange';
 
 export const INDENTATION = '  ';
+
+const BLOCK_OPENERS = ['{', 'begin', ':'];
 
 /** Text to insert, split where the caret goes. */
 export interface Snippet {
@@ -41,7 +43,9 @@ export function insertSnippet(
 }
 
 function insertLineBreak(code: string, range: SourceRange): EditedCode {
-  const opensBlock = /(\{|\bbegin|:)\s*(\/\/.*)?$/.test(getLinePrefix(code, range.start));
+  const lineTokens = tokenize(getLinePrefix(code, range.start));
+  const lastToken = lineTokens.findLast(({ kind }) => kind !== 'comment');
+  const opensBlock = lastToken !== undefined && BLOCK_OPENERS.includes(lastToken.text);
   if (!opensBlock) return insertSnippet(code, range, { before: '\n' });
   const after = code[range.end] === '}' ? '\n' : '';
   return insertSnippet(code, range, { before: `\n${INDENTATION}`, after });
@@ -50,10 +54,10 @@ function insertLineBreak(code: string, range: SourceRange): EditedCode {
 /** Returns the indentation of the line with the last unclosed brace before `offset`, if any. */
 function findBlockIndentation(code: string, offset: number): string | undefined {
   let depth = 1;
-  for (let index = offset - 1; index >= 0; index--) {
-    if (code[index] === '}') depth++;
-    if (code[index] === '{') depth--;
-    if (depth === 0) return getIndentation(getLinePrefix(code, index));
+  for (const { text, start } of tokenize(code.slice(0, offset)).reverse()) {
+    if (text === '}') depth++;
+    if (text === '{') depth--;
+    if (depth === 0) return getIndentation(getLinePrefix(code, start));
   }
   return undefined;
 }

@@ -82,7 +82,7 @@ export function CodeArea({
   const { revealRange: revealRow } = vertical;
   const { revealRange: revealColumn } = horizontal;
   useEffect(() => {
-    // Scrolling while a range is selected would fight the finger that drags its handle.
+    // Scrolling while a range is selected would conflict with a drag of its selection handle.
     if (!hasSelection || selection.start !== selection.end) return;
     revealRow(caretTop, caretTop + lineHeight, lineHeight);
     revealColumn(Math.max(0, caretLeft - PRECEDING_TEXT_WIDTH), caretLeft, SPACING.xxl);

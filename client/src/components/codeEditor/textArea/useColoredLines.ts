@@ -8,11 +8,11 @@ import type { LineRange } from './styledLines';
  * the selection of an input whose colours change.
  */
 export function useColoredLines(lines: LineRange, selection: SourceRange): LineRange {
-  const [heldLines, setHeldLines] = useState(lines);
-  if (selection.start !== selection.end) return heldLines;
+  const [previousLines, setPreviousLines] = useState(lines);
+  if (selection.start !== selection.end) return previousLines;
 
-  if (lines.firstIndex !== heldLines.firstIndex || lines.endIndex !== heldLines.endIndex) {
-    setHeldLines(lines);
+  if (lines.firstIndex !== previousLines.firstIndex || lines.endIndex !== previousLines.endIndex) {
+    setPreviousLines(lines);
   }
   return lines;
 }

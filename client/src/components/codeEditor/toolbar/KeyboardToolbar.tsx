@@ -10,6 +10,7 @@ import { IconButton } from '../../shared';
 import { suggestArguments } from '../editing/argumentSuggestions';
 import { findCompletions, listVariableNames } from '../editing/completions';
 import { findEnclosingCall } from '../editing/enclosingCall';
+import { getAdjacentOffset } from '../editing/getAdjacentOffset';
 import { getLineSuffix } from '../editing/lines';
 import type { TokenCache } from '../editing/TokenCache';
 import { STATEMENT_ENTRIES } from '../reference/statementEntries';
@@ -37,14 +38,14 @@ export function KeyboardToolbar({ code, editing, tokenCache }: KeyboardToolbarPr
   const [variableNames] = useState(() => listVariableNames(getProject()));
 
   const caretOffset = editing.selection.end;
-  const { call, list } = useMemo(() => {
+  const { call, completionList } = useMemo(() => {
     const lineEnd = caretOffset + getLineSuffix(code, caretOffset).length;
     const tokens = tokenCache
       .getTokens(code, { start: caretOffset - CONTEXT_LENGTH, end: lineEnd })
       .filter((token) => token.start < caretOffset);
     return {
       call: findEnclosingCall(tokens),
-      list: findCompletions(getProject(), variableNames, tokens, caretOffset),
+      completionList: findCompletions(getProject(), variableNames, tokens, caretOffset),
     };
   }, [code, caretOffset, tokenCache, variableNames, getProject]);
 
@@ -52,12 +53,15 @@ export function KeyboardToolbar({ code, editing, tokenCache }: KeyboardToolbarPr
     <View role="toolbar" aria-label="Code keys" style={[styles.toolbar, { paddingBottom }]}>
       {call && <CallHint {...call} />}
       <View style={styles.row}>
-        {list?.completions.length ? (
+        {completionList?.completions.length ? (
           <CompletionKeys
-            key={list.completions[0].name}
-            completions={list.completions}
+            key={completionList.completions[0].name}
+            completions={completionList.completions}
             onSelect={({ name, snippet }) =>
-              editing.insertText(code[caretOffset] === '(' ? { before: name } : snippet, list.range)
+              editing.insertText(
+                code[caretOffset] === '(' ? { before: name } : snippet,
+                completionList.range,
+              )
             }
           />
         ) : (
@@ -79,7 +83,9 @@ export function KeyboardToolbar({ code, editing, tokenCache }: KeyboardToolbarPr
       <View style={styles.row}>
         <SymbolKeys
           onType={editing.typeText}
-          onMoveCaret={(distance) => editing.moveCaret(caretOffset + distance)}
+          onMoveCaret={(step) =>
+            editing.moveCaret(getAdjacentOffset(code, editing.selection, step))
+          }
         />
       </View>
     </View>

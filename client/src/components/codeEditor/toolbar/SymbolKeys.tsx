@@ -7,7 +7,7 @@ const SYMBOLS = [...'(){}=;,"._+-*/<>![]&|:'];
 
 interface SymbolKeysProps {
   onType: (text: string) => void;
-  onMoveCaret: (distance: number) => void;
+  onMoveCaret: (step: -1 | 1) => void;
 }
 
 export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {

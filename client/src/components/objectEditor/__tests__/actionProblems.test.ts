@@ -18,7 +18,7 @@ it.each([
   expect(problem.paramName).toBe('speed');
 });
 
-it('blames no parameter when several contain the faulty text', () => {
+it('names no parameter when several contain the invalid text', () => {
   const problem = findProblem(
     buildAction('setMotion', { direction: 'random(360)', speed: 'rando(4)' }),
   );

@@ -97,7 +97,7 @@ describe('relocateAction', () => {
   it('puts an action after Draw self in a Draw event that it adds', () => {
     const action = buildAction('drawCircle');
 
-    const result = relocateAction(buildStepProject([action]), 'hero', action.id, {
+    const result = relocateAction(buildStepProject([action]), 'hero', action, {
       trigger: { kind: 'draw' },
     });
 
@@ -105,6 +105,16 @@ describe('relocateAction', () => {
       { kind: 'step', actions: [] },
       { kind: 'draw', actions: [{ type: 'drawSelf' }, action] },
     ]);
+  });
+
+  it('does not repeat Draw self in a Draw event that it adds', () => {
+    const action = buildAction('drawSelf');
+
+    const result = relocateAction(buildStepProject([action]), 'hero', action, {
+      trigger: { kind: 'draw' },
+    });
+
+    expect(result.objects[0].events[1].actions).toEqual([action]);
   });
 });
 

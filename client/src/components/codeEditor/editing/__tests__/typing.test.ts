@@ -3,14 +3,14 @@ import { applyTyping, insertSnippet } from '../typing';
 
 // In these tests, | marks the caret.
 
-function showCaret({ code, caretOffset }) {
+function formatWithCaret({ code, caretOffset }) {
   return `${code.slice(0, caretOffset)}|${code.slice(caretOffset)}`;
 }
 
 function typeText(markedCode, text) {
   const code = markedCode.replace('|', '');
   const change = findTextChange(code, markedCode.replace('|', text), markedCode.indexOf('|'));
-  return showCaret(applyTyping(code, change));
+  return formatWithCaret(applyTyping(code, change));
 }
 
 describe('applyTyping', () => {
@@ -19,6 +19,10 @@ describe('applyTyping', () => {
     ['keeps the indentation on a new line', '  a;|\n\n', '\n', '  a;\n  |\n\n'],
     ['indents after an opening brace', 'if (a) {|', '\n', 'if (a) {\n  |'],
     ['indents after a case label', 'case 1:|', '\n', 'case 1:\n  |'],
+    ['indents after a brace and a comment', '{ // a|', '\n', '{ // a\n  |'],
+    ['does not indent after a colon in a comment', '// Steps:|', '\n', '// Steps:\n|'],
+    ['does not indent after a URL', 'a = "https://b";|', '\n', 'a = "https://b";\n|'],
+    ['ignores a brace in a string', '{\n  a = "{";\n  |', '}', '{\n  a = "{";\n}|'],
     ['opens an empty block', '{|}', '\n', '{\n  |\n}'],
     ['aligns a closing brace with its block', '\t{\n\t  {}\n\t  |', '}', '\t{\n\t  {}\n\t}|'],
     ['leaves a closing brace after code', '{\n  a; |', '}', '{\n  a; }|'],
@@ -30,7 +34,7 @@ describe('applyTyping', () => {
   });
 
   it('moves the caret back after a deletion', () => {
-    expect(showCaret(applyTyping('abc', findTextChange('abc', 'ac', 2)))).toBe('a|c');
+    expect(formatWithCaret(applyTyping('abc', findTextChange('abc', 'ac', 2)))).toBe('a|c');
   });
 });
 
@@ -38,6 +42,6 @@ describe('insertSnippet', () => {
   it('indents the lines of a snippet like the current line', () => {
     const edited = insertSnippet('  ', { start: 2, end: 2 }, { before: 'if (', after: ') {\n}' });
 
-    expect(showCaret(edited)).toBe('  if (|) {\n  }');
+    expect(formatWithCaret(edited)).toBe('  if (|) {\n  }');
   });
 });

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { showToast } from '../../stores/feedbackStore';
-import type { ProjectEdit } from '../../stores/projectStore';
-import { useApplyEdit, useProjectGetter, useProjectStore } from '../../stores/useProject';
+import { showToast } from '../stores/feedbackStore';
+import type { ProjectEdit } from '../stores/projectStore';
+import { useApplyEdit, useProjectGetter, useProjectStore } from '../stores/useProject';
 
 /** Returns a function that applies a destructive edit, then shows `message` with an Undo button. */
 export function useUndoableEdit(): (edit: ProjectEdit, message: string) => void {

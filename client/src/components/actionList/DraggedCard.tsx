@@ -20,14 +20,14 @@ import { getCardLeft, getGrabOffset } from './listMetrics';
 const NEW_CARD_WIDTH = 200;
 const TILT_DEGREES = -1.5;
 
-interface LiftedCardProps {
+interface DraggedCardProps {
   drag: ActiveDrag;
-  /** The number of blocks around the row that was lifted. */
+  /** The number of blocks around the dragged row. */
   depth: number;
 }
 
 /** The card that follows the finger. */
-export function LiftedCard({ drag, depth }: LiftedCardProps) {
+export function DraggedCard({ drag, depth }: DraggedCardProps) {
   const styles = useStyles();
   const { action, isNew, startX } = drag;
   const definition = getActionDefinition(action.type);

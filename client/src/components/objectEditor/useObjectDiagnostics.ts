@@ -9,12 +9,12 @@ import { isObjectInGame } from './objectUsage';
 /** A check waits for a pause in typing, so that it neither slows nor flags unfinished text. */
 const CHECK_DELAY_MS = 400;
 
-interface ObjectReport {
+interface ObjectDiagnostics {
   problems: ActionProblems;
   isInGame: boolean;
 }
 
-function checkObject(project: Project, object: GameObject): ObjectReport {
+function checkObject(project: Project, object: GameObject): ObjectDiagnostics {
   return {
     problems: findActionProblems(project, object),
     isInGame: isObjectInGame(project, object.id),
@@ -22,17 +22,17 @@ function checkObject(project: Project, object: GameObject): ObjectReport {
 }
 
 /** Runs the checks that read the whole project. They pause while another screen covers this one. */
-export function useObjectReport(object: GameObject): ObjectReport {
+export function useObjectDiagnostics(object: GameObject): ObjectDiagnostics {
   const isFocused = useIsFocused();
   const getProject = useProjectGetter();
   const project = useProject((currentProject) => (isFocused ? currentProject : undefined));
-  const [report, setReport] = useState(() => checkObject(getProject(), object));
+  const [diagnostics, setDiagnostics] = useState(() => checkObject(getProject(), object));
 
   useEffect(() => {
     if (!project) return undefined;
-    const timer = setTimeout(() => setReport(checkObject(project, object)), CHECK_DELAY_MS);
+    const timer = setTimeout(() => setDiagnostics(checkObject(project, object)), CHECK_DELAY_MS);
     return () => clearTimeout(timer);
   }, [project, object]);
 
-  return report;
+  return diagnostics;
 }
