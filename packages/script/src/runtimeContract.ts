@@ -24,7 +24,7 @@ export type SupportFunctionName =
   | 'rejectOverflow'
   | 'locateError'
   | 'checkLimits'
-  | 'addValues'
+  | 'joinStrings'
   | 'compareStrings'
   | 'formatValue'
   | 'truncate'

@@ -1,6 +1,6 @@
-import type { CheckedExpression, Owner } from '../checker/checkedTree';
+import type { CheckedExpression, CheckedExpressionOf, Owner } from '../checker/checkedTree';
 import { getDeclaredType } from '../checker/treeQueries';
-import { convertToStaticType } from '../checker/types';
+import { convertToStaticType, getStaticType } from '../checker/types';
 import type { FunctionSignature } from '../signatures';
 
 /** Adding less than this to a finite number cannot overflow, because the sum is rounded. */
@@ -27,21 +27,44 @@ export function mayBeUnset(expression: CheckedExpression): boolean {
   return expression.kind === 'globalVariable' || expression.kind === 'instanceVariable';
 }
 
-/** True if `expression`, given that it is a number, cannot be infinite or NaN. */
-export function isAlwaysFinite(expression: CheckedExpression): boolean {
-  switch (expression.kind) {
-    case 'constant':
-    case 'instanceId':
-    case 'builtinVariable':
+/** Returns the magnitude of a constant, and NaN, which fails every comparison, for anything else. */
+function getConstantMagnitude(expression: CheckedExpression): number {
+  return expression.kind === 'constant' ? Math.abs(Number(expression.value)) : NaN;
+}
+
+function mayOperationOverflow(expression: CheckedExpressionOf<'binary'>): boolean {
+  const { operator, left, right } = expression;
+  const rightMagnitude = getConstantMagnitude(right);
+  switch (operator) {
+    case '+':
+    case '-':
+      // A sum of operands of unknown type checks its own result.
+      if (getStaticType(expression) !== 'number') return false;
+      return rightMagnitude < MAX_SAFE_ADDEND ? mayOverflow(left) : true;
+    case '*':
+      return rightMagnitude <= 1 ? mayOverflow(left) : true;
+    case '/':
+    case 'div':
+      return rightMagnitude >= 1 ? mayOverflow(left) : true;
+    case '%':
+      return mayOverflow(left);
+    case '<<':
+    case '>>':
       return true;
+    default:
+      return false;
+  }
+}
+
+/** True if `expression` can give an infinity or NaN, although every stored number is finite. */
+export function mayOverflow(expression: CheckedExpression): boolean {
+  switch (expression.kind) {
     case 'unary':
-      return isAlwaysFinite(expression.operand);
-    case 'binary': {
-      const { operator, left, right } = expression;
-      const hasSafeAddend =
-        right.kind === 'constant' && Math.abs(Number(right.value)) < MAX_SAFE_ADDEND;
-      return (operator === '+' || operator === '-') && hasSafeAddend && isAlwaysFinite(left);
-    }
+      return expression.operator !== '!' && mayOverflow(expression.operand);
+    case 'binary':
+      return mayOperationOverflow(expression);
+    case 'builtinCall':
+      return expression.signature.returns === 'number';
     default:
       return false;
   }

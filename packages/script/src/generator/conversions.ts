@@ -2,10 +2,10 @@
 // makes a call, because the optimizer of Hermes does not run on generated code.
 
 import type { CheckedExpression, Site, StaticType } from '../checker/checkedTree';
-import { getStaticType, convertToStaticType } from '../checker/types';
+import { convertToStaticType, getStaticType } from '../checker/types';
 import { LONG_STRING_LENGTH } from '../runtimeContract';
 import type { ValueType } from '../signatures';
-import { isAlwaysFinite, isBoolean, mayBeUnset } from './analysis';
+import { isBoolean, mayBeUnset, mayOverflow } from './analysis';
 import type { FunctionContext } from './FunctionContext';
 
 /** Returns the name that an error about `expression` mentions, as zero or one argument. */
@@ -42,13 +42,29 @@ export function generateUnchecked(context: FunctionContext, expression: CheckedE
   return isBoolean(expression) ? `(${code} ? 1 : 0)` : code;
 }
 
-/** Generates any script value. */
-export function generateValue(context: FunctionContext, expression: CheckedExpression): string {
+/** Generates a script value, or a number that has overflowed. It must not be stored. */
+function generateOperand(context: FunctionContext, expression: CheckedExpression): string {
   const code = generateUnchecked(context, expression);
   if (!mayBeUnset(expression)) return code;
   const checkedCode = `(${code} ?? ${generateRejection(context, expression, 'void 0', 'unknown')})`;
   // On Hermes `||` is faster than `??`, so it goes first where evaluating twice is harmless.
   return /^[\w.]+$/.test(code) ? `(${code} || ${checkedCode})` : checkedCode;
+}
+
+/** Gives the number that `code` computes, unless it has overflowed. */
+export function generateOverflowCheck(context: FunctionContext, code: string, site: Site): string {
+  return generateGuard(
+    context,
+    code,
+    (evaluation) => `${evaluation} * 0 === 0`,
+    () => context.callSupportAt(site, 'rejectOverflow'),
+  );
+}
+
+/** Generates any script value. Checking here, and not at each operator, keeps variables finite. */
+export function generateValue(context: FunctionContext, expression: CheckedExpression): string {
+  const code = generateOperand(context, expression);
+  return mayOverflow(expression) ? generateOverflowCheck(context, code, expression.site) : code;
 }
 
 /** `generateFailure` replaces the usual "wrong type" error. */
@@ -58,9 +74,8 @@ export function generateTyped(
   type: StaticType,
   generateFailure = (value: string) => generateRejection(context, expression, value, type),
 ): string {
-  if (type === 'unknown' || getStaticType(expression) === type) {
-    return generateValue(context, expression);
-  }
+  if (type === 'unknown') return generateValue(context, expression);
+  if (getStaticType(expression) === type) return generateOperand(context, expression);
   const typeName = type === 'array' ? 'object' : type;
   return generateGuard(
     context,
@@ -70,20 +85,14 @@ export function generateTyped(
   );
 }
 
+/** Generates an operand of arithmetic, which may have overflowed. */
 export function generateNumber(context: FunctionContext, expression: CheckedExpression): string {
   return generateTyped(context, expression, 'number');
 }
 
-/** Arithmetic may overflow unnoticed, but its result is refused where it would enter the game. */
 export function generateFinite(context: FunctionContext, expression: CheckedExpression): string {
   const code = generateNumber(context, expression);
-  if (isAlwaysFinite(expression)) return code;
-  return generateGuard(
-    context,
-    code,
-    (evaluation) => `${evaluation} * 0 === 0`,
-    () => context.callSupportAt(expression.site, 'rejectOverflow'),
-  );
+  return mayOverflow(expression) ? generateOverflowCheck(context, code, expression.site) : code;
 }
 
 /** Gives the string that `code` computes. A long one counts toward the time and memory limits. */

@@ -4,6 +4,7 @@ import {
   generateCondition,
   generateNameArgument,
   generateNumber,
+  generateOverflowCheck,
   generateTyped,
   generateValue,
 } from './conversions';
@@ -48,8 +49,11 @@ function generateOverloaded(
 function generateSum(context: FunctionContext, expression: Binary): string {
   const { left, right, site } = expression;
   if (!hasOperandOfType(expression, 'number')) {
-    return generateOverloaded(context, expression, (...operands) =>
-      context.callSupportAt(site, 'addValues', ...operands),
+    return generateOverloaded(
+      context,
+      expression,
+      (...operands) => context.callSupportAt(site, 'joinStrings', ...operands),
+      (...operands) => generateOverflowCheck(context, operands.join(' + '), site),
     );
   }
   const generateAddend = (addend: CheckedExpression) =>
@@ -68,18 +72,22 @@ function generateEquality(context: FunctionContext, expression: Binary): string 
 
   const { left, right } = expression;
   if (getStaticType(left) === 'number' && getStaticType(right) === 'number') {
-    return compareNumbers(generateValue(context, left), generateValue(context, right));
+    return compareNumbers(generateNumber(context, left), generateNumber(context, right));
   }
   const compareValues = (leftCode: string, rightCode: string) => `(${leftCode} === ${rightCode})`;
   return generateOverloaded(context, expression, compareValues, compareNumbers);
 }
 
-function generateDivision(context: FunctionContext, expression: Binary, operator: '/' | '%') {
-  const { left, right, site } = expression;
+function generateDivision(
+  context: FunctionContext,
+  { left, right }: Binary,
+  operator: '/' | '%',
+): string {
   const dividend = generateNumber(context, left);
   const divisor = generateNumber(context, right);
   if (right.kind === 'constant' && right.value) return `(${dividend} ${operator} ${divisor})`;
-  return `(${dividend} ${operator} (${divisor} || ${context.callSupportAt(site, 'rejectDivisor')}))`;
+  const rejection = context.callSupportAt(right.site, 'rejectDivisor');
+  return `(${dividend} ${operator} (${divisor} || ${rejection}))`;
 }
 
 export function generateBinary(context: FunctionContext, expression: Binary): string {

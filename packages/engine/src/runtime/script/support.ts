@@ -125,7 +125,7 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     collectArguments,
 
     /** Generated code adds two numbers itself. */
-    addValues(siteId: number, left: ScriptValue, right: ScriptValue): string {
+    joinStrings(siteId: number, left: ScriptValue, right: ScriptValue): string {
       if (typeof left !== 'string' || typeof right !== 'string') {
         rejectAddend(siteId, [left, right].find(Array.isArray) ?? '');
       }

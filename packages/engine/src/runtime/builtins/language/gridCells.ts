@@ -1,5 +1,6 @@
 import type { Game } from '../../Game';
 import type { Grid } from '../../script/DataStructures';
+import { requireFinite } from '../../script/numbers';
 import { requireNumber, type ScriptValue } from '../../script/values';
 
 export const GRID = { name: 'grid', type: 'number' } as const;
@@ -25,13 +26,15 @@ export const CELL_OPERATIONS = [
     name: 'add',
     summary: 'Adds a number to',
     exampleResult: 7,
-    combine: (cell: ScriptValue, value: ScriptValue) => requireNumber(cell) + requireNumber(value),
+    combine: (cell: ScriptValue, value: ScriptValue) =>
+      requireFinite(requireNumber(cell) + requireNumber(value)),
   },
   {
     name: 'multiply',
     summary: 'Multiplies the contents of',
     exampleResult: 10,
-    combine: (cell: ScriptValue, value: ScriptValue) => requireNumber(cell) * requireNumber(value),
+    combine: (cell: ScriptValue, value: ScriptValue) =>
+      requireFinite(requireNumber(cell) * requireNumber(value)),
   },
 ];
 
