@@ -22,6 +22,7 @@ export type SupportFunctionName =
   | 'rejectAddend'
   | 'rejectDivisor'
   | 'rejectOverflow'
+  | 'rejectScript'
   | 'locateError'
   | 'checkLimits'
   | 'joinStrings'

@@ -59,7 +59,7 @@ function generateSource(project: Project, checked: CheckedProject): string {
     sites: generator.sites,
     knownNames: listKnownNames(project, checked.scope),
   };
-  const properties: Record<Exclude<keyof GeneratedProgram, 'scripts'>, string> = {
+  const properties: Record<Exclude<keyof GeneratedProgram, 'scriptCount'>, string> = {
     objectEvents,
     roomStartCodes,
     sourceMapJson: JSON.stringify(JSON.stringify(sourceMap)),

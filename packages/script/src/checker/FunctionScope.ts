@@ -15,7 +15,7 @@ export interface FunctionOptions {
 
 /** The checker's state within one script or event handler. */
 export class FunctionScope {
-  argumentCount = 0;
+  parameterCount = 0;
   isVariadic = false;
 
   private sourceId: number;

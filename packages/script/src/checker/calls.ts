@@ -77,6 +77,11 @@ export function resolveBuiltinCall(
     return scope.reject('wrongArgumentCount', call, { name: signature.name, expected, actual });
   }
   const site = scope.getSite(call);
+  if (signature.name === 'script_execute') {
+    const [script, ...scriptArguments] = checkedArguments;
+    scope.project.types.hasIndirectCalls = true;
+    return { kind: 'indirectCall', script, arguments: scriptArguments, site };
+  }
   const checkedCall = {
     kind: 'builtinCall',
     signature,
@@ -84,8 +89,5 @@ export function resolveBuiltinCall(
     site,
   } as const;
   scope.project.keyUsage.addCall(checkedCall);
-  scope.project.types.hasIndirectCalls ||= signature.parameters.some(
-    ({ type }) => type === 'script',
-  );
   return checkedCall;
 }

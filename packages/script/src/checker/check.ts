@@ -13,7 +13,7 @@ export function checkFunction(
 ): CheckedFunction {
   const scope = new FunctionScope(project, options);
   const checkedBody = checkStatements(scope, body);
-  return { body: checkedBody, argumentCount: scope.argumentCount, isVariadic: scope.isVariadic };
+  return { body: checkedBody, parameterCount: scope.parameterCount, isVariadic: scope.isVariadic };
 }
 
 /**

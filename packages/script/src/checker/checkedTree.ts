@@ -53,6 +53,8 @@ export type CheckedExpression = { site: Site } &
         setter?: FunctionSignature;
       }
     | { kind: 'scriptCall'; handle: number; arguments: CheckedExpression[]; result: TypeVariable }
+    // `script_execute`, whose `script` gives the handle.
+    | { kind: 'indirectCall'; script: CheckedExpression; arguments: CheckedExpression[] }
     | { kind: 'unary'; operator: UnaryOperator; operand: CheckedExpression }
     | {
         kind: 'binary';
@@ -120,7 +122,7 @@ export type CheckedStatementOf<Kind extends CheckedStatement['kind']> = Extract<
 export interface CheckedFunction {
   body: CheckedStatement[];
   /** One more than the highest N of the `argumentN` that it uses. */
-  argumentCount: number;
-  /** True if it uses `argument[i]` or `argument_count`. */
+  parameterCount: number;
+  /** True if it uses `argument[i]` with a computed index. */
   isVariadic: boolean;
 }

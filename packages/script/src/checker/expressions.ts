@@ -1,9 +1,10 @@
 import type { Expression, ExpressionOf } from '../parser/syntaxTree';
 import { getParameter, type ValueType } from '../signatures';
 import { findBuiltinFunction, resolveBuiltinCall, resolveScriptCall } from './calls';
-import type { CheckedExpression } from './checkedTree';
+import type { CheckedExpression, Site } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
 import { resolveInstanceVariable, resolveName, resolveQualifiedName } from './names';
+import { resolveIndexedArgument } from './scriptArguments';
 import { getDeclaredType, getRootVariable, isAssignable } from './treeQueries';
 
 /** The built-ins for which an accessor is short. */
@@ -12,6 +13,12 @@ const ACCESSOR_FUNCTIONS = {
   map: { getterName: 'ds_map_find_value', setterName: 'ds_map_set' },
   grid: { getterName: 'ds_grid_get', setterName: 'ds_grid_set' },
 };
+
+/** Returns the last name of `name` or `owner.name`; undefined for any other expression. */
+function getVariableName(expression: Expression): string | undefined {
+  if (expression.kind === 'member') return expression.member.name;
+  return expression.kind === 'name' ? expression.name : undefined;
+}
 
 function checkMember(
   scope: FunctionScope,
@@ -27,19 +34,32 @@ function checkMember(
   );
 }
 
+function resolveElement(
+  array: CheckedExpression,
+  indices: CheckedExpression[],
+  site: Site,
+): CheckedExpression {
+  return indices.reduce((owner, index): CheckedExpression => {
+    const isIndexedVariable =
+      owner.kind === 'builtinVariable' && owner.signature.length && !owner.index;
+    return isIndexedVariable
+      ? { ...owner, index, site }
+      : { kind: 'element', array: owner, index, site };
+  }, array);
+}
+
 function checkIndex(scope: FunctionScope, expression: ExpressionOf<'index'>): CheckedExpression {
   const site = scope.getSite(expression);
   const owner = checkExpression(scope, expression.owner);
   const indices = expression.indices.map((index) => checkExpression(scope, index));
 
   if (expression.collection === 'array') {
-    return indices.reduce((array, index): CheckedExpression => {
-      const isIndexedVariable =
-        array.kind === 'builtinVariable' && array.signature.length && !array.index;
-      return isIndexedVariable
-        ? { ...array, index, site }
-        : { kind: 'element', array, index, site };
-    }, owner);
+    const { scriptType } = scope.options;
+    const isArgument =
+      owner.kind === 'argument' && getVariableName(expression.owner) === 'argument';
+    if (!scriptType || !isArgument) return resolveElement(owner, indices, site);
+    const argument = resolveIndexedArgument(scope, scriptType, indices[0], site);
+    return resolveElement(argument, indices.slice(1), site);
   }
 
   const { getterName, setterName } = ACCESSOR_FUNCTIONS[expression.collection];
@@ -75,7 +95,7 @@ function checkCall(
 function checkBinary(scope: FunctionScope, expression: ExpressionOf<'binary'>): CheckedExpression {
   const { operator } = expression;
   const isEquality = operator === '==' || operator === '!=';
-  const rightName = expression.right.kind === 'name' ? expression.right.name : '';
+  const rightName = getVariableName(expression.right) ?? '';
   const rightSignature = isEquality ? scope.project.builtins.get(rightName) : undefined;
   const rightType = rightSignature?.kind === 'variable' ? rightSignature.type : undefined;
 
@@ -145,7 +165,5 @@ export function checkTarget(scope: FunctionScope, expression: Expression): Check
     const [{ name, qualifier }] = scope.project.findResources(root.name);
     return scope.reject('notAssignable', expression, { name, actual: qualifier });
   }
-  const identifier = expression.kind === 'member' ? expression.member : expression;
-  const name = 'name' in identifier ? identifier.name : undefined;
-  return scope.reject('notAssignable', expression, { name });
+  return scope.reject('notAssignable', expression, { name: getVariableName(expression) });
 }

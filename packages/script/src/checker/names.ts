@@ -8,27 +8,7 @@ import {
 import { findSuggestion } from '../suggestion';
 import type { CheckedExpression, Owner } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
-
-const ARGUMENT_NAME_PATTERN = /^argument(\d|1[0-5])$/;
-
-function resolveArgument(
-  scope: FunctionScope,
-  identifier: Identifier,
-): CheckedExpression | undefined {
-  const { scriptType } = scope.options;
-  if (!scriptType) return undefined;
-  const site = scope.getSite(identifier);
-  if (identifier.name === 'argument' || identifier.name === 'argument_count') {
-    scope.isVariadic = true;
-    scope.project.types.widenArguments(scriptType);
-    return { kind: identifier.name === 'argument' ? 'argumentArray' : 'argumentCount', site };
-  }
-  const match = ARGUMENT_NAME_PATTERN.exec(identifier.name);
-  if (!match) return undefined;
-  const index = Number(match[1]);
-  scope.argumentCount = Math.max(scope.argumentCount, index + 1);
-  return { kind: 'argument', index, variable: scriptType.arguments[index], site };
-}
+import { resolveArgumentName } from './scriptArguments';
 
 function resolveGlobalVariable(scope: FunctionScope, identifier: Identifier): CheckedExpression {
   const { name } = identifier;
@@ -89,7 +69,7 @@ export function resolveName(
   if (name === 'self' || name === 'other') return { kind: 'instanceId', owner: name, site };
   if (name === 'global') return scope.reject('missingMember', identifier, { name });
 
-  const local = scope.findLocal(name, identifier) ?? resolveArgument(scope, identifier);
+  const local = scope.findLocal(name, identifier) ?? resolveArgumentName(scope, identifier);
   if (local) return local;
   if (project.globalNames.has(name)) return resolveGlobalVariable(scope, identifier);
 

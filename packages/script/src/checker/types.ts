@@ -37,6 +37,8 @@ export function inferType(expression: CheckedExpression): InferredType {
       return 'number';
     case 'local':
     case 'argument':
+    case 'globalVariable':
+    case 'instanceVariable':
       return expression.variable.type;
     case 'scriptCall':
       return expression.result.type;

@@ -1,6 +1,6 @@
 import type { CheckedExpression, CheckedStatement, Site } from '../checker/checkedTree';
-import type { ProgramContext } from './ProgramContext';
 import type { SupportFunctionName } from '../runtimeContract';
+import type { ProgramContext } from './ProgramContext';
 
 /** What enclosing statements determine about the code being generated. */
 interface BlockState {
@@ -10,6 +10,12 @@ interface BlockState {
   /** The JavaScript for `break` and `continue`. */
   break: string;
   continue: string;
+}
+
+/** A value that generated code computes once, in `evaluation`, and then reads as `value`. */
+interface ReusedValue {
+  evaluation: string;
+  value: string;
 }
 
 /** As in classic GML, `break` and `continue` outside a loop end the script or event. */
@@ -27,6 +33,8 @@ export class FunctionContext {
   timedCalls: { site: Site; cost: number }[] = [];
   /** Set if the function calls a script. */
   scriptCallSite?: Site;
+  /** True if the function needs `selfVariables`, which saves a property lookup in each access. */
+  usesSelfVariables = false;
 
   private temporaryCount = 0;
   private labelCount = 0;
@@ -60,6 +68,12 @@ export class FunctionContext {
     const name = `t${this.temporaryCount++}`;
     this.temporaryNames.add(name);
     return name;
+  }
+
+  reuseValue(code: string): ReusedValue {
+    if (/^\d+$/.test(code)) return { evaluation: code, value: code };
+    const value = this.allocateTemporary();
+    return { evaluation: `(${value} = ${code})`, value };
   }
 
   allocateLabel(): string {

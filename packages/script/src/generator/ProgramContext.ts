@@ -4,8 +4,8 @@ import type {
   CheckedStatement,
   Site,
 } from '../checker/checkedTree';
-import type { FunctionContext } from './FunctionContext';
 import type { SupportFunctionName } from '../runtimeContract';
+import type { FunctionContext } from './FunctionContext';
 
 /** The functions that select a generator by a node's kind. Importing them would be circular. */
 interface Dispatchers {
@@ -18,11 +18,18 @@ export class ProgramContext {
   readonly sites: Site[] = [];
   /** Maps each program-level variable to its initializer. */
   readonly bindings = new Map<string, string>();
+  /** The highest `parameterCount` of `scripts`. */
+  readonly maxParameterCount: number;
 
   constructor(
     readonly scripts: readonly CheckedFunction[],
     readonly dispatchers: Dispatchers,
-  ) {}
+  ) {
+    this.maxParameterCount = scripts.reduce(
+      (max, script) => Math.max(max, script.parameterCount),
+      0,
+    );
+  }
 
   /** Returns the id by which generated code reports an error at `site`. */
   addSite(site: Site): number {

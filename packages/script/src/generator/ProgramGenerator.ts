@@ -1,16 +1,16 @@
 import type { CheckedFunction, Site } from '../checker/checkedTree';
 import type { ProjectScope } from '../checker/ProjectScope';
+import { LIMIT_CHECK_INTERVAL } from '../runtimeContract';
 import { getScriptFunctionName } from './calls';
 import { generateExpression } from './expressions';
 import { generateHandler, generateScript } from './functions';
 import { ProgramContext } from './ProgramContext';
-import { LIMIT_CHECK_INTERVAL } from '../runtimeContract';
 import { generateStatements } from './statements';
 
 /**
  * Generates one JavaScript source for checked scripts and event handlers. The source reaches only
  * `PROGRAM_PARAMETERS`: identifiers are prefixed, strings go through `JSON.stringify`, and no
- * script value becomes a property name.
+ * script value but a number becomes a property key.
  */
 export class ProgramGenerator {
   private readonly context: ProgramContext;
@@ -35,7 +35,7 @@ export class ProgramGenerator {
 
   /**
    * Returns the body of a function of `PROGRAM_PARAMETERS`. That function returns an object with
-   * `scripts`, by handle, and with the value of each JavaScript expression in `properties`.
+   * `scriptCount`, and with the value of each JavaScript expression in `properties`.
    */
   generateSource(properties: Record<string, string>): string {
     const { bindings, scripts } = this.context;
@@ -45,7 +45,8 @@ export class ProgramGenerator {
       `var globals = game.script.globals, countdown = ${LIMIT_CHECK_INTERVAL};`,
       ...[...bindings].map(([name, initializer]) => `var ${name} = ${initializer};`),
       ...this.scriptCodes,
-      `return {\nscripts: [${scriptNames.join(', ')}],`,
+      `var scripts = [${scriptNames.join(', ')}];`,
+      'return {\nscriptCount: scripts.length,',
       ...Object.entries(properties).map(([name, code]) => `${name}: ${code},`),
       '};',
     ].join('\n');

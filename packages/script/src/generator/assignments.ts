@@ -128,8 +128,9 @@ export function generateAssignment(
       context.callSupportAt(handle.site, 'listOwners', handleCode, ...name),
     );
     const index = context.allocateTemporary();
-    loopHeader = `for (${index} = 0; ${index} < ${owners}.length; ${index}++) `;
-    return `${owners}[${index}]`;
+    const instance = context.allocateTemporary();
+    loopHeader = `for (${index} = 0; ${index} < ${owners}.length; ${index} += 1) ${instance} = ${owners}[${index}], `;
+    return instance;
   });
 
   const result = operator ? ({ kind: 'binary', operator, left, right, site } as const) : right;

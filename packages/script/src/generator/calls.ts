@@ -3,6 +3,7 @@ import { getParameter } from '../signatures';
 import { isArithmetic } from './analysis';
 import {
   generateArgument,
+  generateFinite,
   generateNumber,
   generateRecordedString,
   generateValue,
@@ -42,22 +43,41 @@ export function generateBuiltinCall(
   return signature.returns === 'string' ? generateRecordedString(context, code, site) : code;
 }
 
-/** As in classic GML, an argument that the script uses and the call omits is 0. */
-export function generateScriptCall(
+/** As in classic GML, each of the `parameterCount` arguments that the call omits is 0. */
+function generateInvocation(
   context: FunctionContext,
-  call: CheckedExpressionOf<'scriptCall'>,
+  call: CheckedExpressionOf<'scriptCall' | 'indirectCall'>,
+  calleeCode: string,
+  parameterCount: number,
 ): string {
   // An error names its own site and the action that led to it, but not the scripts in between.
   if (!context.options.isScript) context.failureSites.push(call.site);
   context.timedCalls.push({ site: call.site, cost: 1 });
   context.scriptCallSite = call.site;
 
-  const { isVariadic, argumentCount } = context.program.scripts[call.handle];
   const argumentCodes = call.arguments.map((argument) => generateValue(context, argument));
-  while (!isVariadic && argumentCodes.length < argumentCount) argumentCodes.push('0');
+  while (argumentCodes.length < parameterCount) argumentCodes.push('0');
 
   const { self, other } = context.block;
   const callDepth = context.options.isScript ? 'callDepth + 1' : '1';
-  const codes = [self, other, callDepth, ...argumentCodes];
-  return `${getScriptFunctionName(call.handle)}(${codes.join(', ')})`;
+  const codes = [self, other, callDepth, call.arguments.length, ...argumentCodes];
+  return `${calleeCode}(${codes.join(', ')})`;
+}
+
+export function generateScriptCall(
+  context: FunctionContext,
+  call: CheckedExpressionOf<'scriptCall'>,
+): string {
+  const { parameterCount } = context.program.scripts[call.handle];
+  return generateInvocation(context, call, getScriptFunctionName(call.handle), parameterCount);
+}
+
+export function generateIndirectCall(
+  context: FunctionContext,
+  call: CheckedExpressionOf<'indirectCall'>,
+): string {
+  const handle = context.reuseValue(generateFinite(context, call.script));
+  const rejection = context.callSupportAt(call.script.site, 'rejectScript', handle.value);
+  const calleeCode = `(scripts[${handle.evaluation}] || ${rejection})`;
+  return generateInvocation(context, call, calleeCode, context.program.maxParameterCount);
 }

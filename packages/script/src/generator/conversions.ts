@@ -14,7 +14,7 @@ export function generateNameArgument(expression: CheckedExpression): string[] {
 }
 
 /** Returns `(test ? value : failure)`, where `code` is evaluated once. */
-function generateGuard(
+export function generateGuard(
   context: FunctionContext,
   code: string,
   generateTest: (evaluation: string) => string,

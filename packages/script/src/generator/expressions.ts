@@ -1,10 +1,10 @@
 import type { CheckedExpression } from '../checker/checkedTree';
 import { generateUpdate } from './assignments';
-import { generateBuiltinCall, generateScriptCall } from './calls';
-import { generateCondition, generateNumber, generateValue } from './conversions';
+import { generateBuiltinCall, generateIndirectCall, generateScriptCall } from './calls';
+import { generateCondition, generateValue } from './conversions';
 import type { FunctionContext } from './FunctionContext';
 import { generateBinary, generateUnary } from './operators';
-import { generateBuiltinRead, generateReference } from './variables';
+import { generateBuiltinRead, generateElementRead, generateReference } from './variables';
 
 /**
  * Returns JavaScript that is valid as an operand. It gives a boolean if `isBoolean(expression)`,
@@ -38,17 +38,16 @@ export function generateExpression(
       return generateReference(context, expression);
     case 'builtinVariable':
       return generateBuiltinRead(context, expression);
-    case 'element': {
-      const array = generateValue(context, expression.array);
-      const index = generateNumber(context, expression.index);
-      return context.callSupportAt(expression.site, 'getElement', array, index);
-    }
+    case 'element':
+      return generateElementRead(context, expression);
     case 'builtinCall': {
       const code = generateBuiltinCall(context, expression);
       return expression.signature.returns === 'void' ? `(${code}, 0)` : code;
     }
     case 'scriptCall':
       return generateScriptCall(context, expression);
+    case 'indirectCall':
+      return generateIndirectCall(context, expression);
     case 'unary':
       return generateUnary(context, expression);
     case 'binary':

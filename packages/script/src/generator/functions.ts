@@ -5,17 +5,22 @@ import { generateEntryCheck } from './limitChecks';
 import type { ProgramContext } from './ProgramContext';
 
 const HANDLER_PARAMETERS = ['self', 'other'];
-const SCRIPT_PARAMETERS = [...HANDLER_PARAMETERS, 'callDepth'];
+const SCRIPT_PARAMETERS = [...HANDLER_PARAMETERS, 'callDepth', 'argumentCount'];
 
-/** Uses `var`, because Hermes gives evaluated code no block scoping. */
-function generateVar(names: string[]): string {
-  return names.length > 0 ? `var ${names.join(', ')};\n` : '';
+/**
+ * Returns the start of a function, once its statements are generated. It uses `var`, because Hermes
+ * gives evaluated code no block scoping.
+ */
+function generatePrologue(context: FunctionContext, localNames: Iterable<string>): string {
+  const declarators = [...localNames, ...context.temporaryNames];
+  if (context.usesSelfVariables) declarators.push('selfVariables = self.variables');
+  const declaration = declarators.length > 0 ? `var ${declarators.join(', ')};\n` : '';
+  return declaration + generateEntryCheck(context);
 }
 
 function generateBody(context: FunctionContext, body: CheckedStatement[]): string {
   const statements = context.generateStatements(body);
-  const names = [...context.localNames, ...context.temporaryNames];
-  return generateVar(names) + generateEntryCheck(context) + statements;
+  return generatePrologue(context, context.localNames) + statements;
 }
 
 export function generateHandler(program: ProgramContext, { body }: CheckedFunction): string {
@@ -24,19 +29,18 @@ export function generateHandler(program: ProgramContext, { body }: CheckedFuncti
 }
 
 export function generateScript(program: ProgramContext, handle: number): string {
-  const { body, argumentCount, isVariadic } = program.scripts[handle];
+  const { body, parameterCount, isVariadic } = program.scripts[handle];
   const context = new FunctionContext(program, { isScript: true, isVariadic });
   const parameters = [...SCRIPT_PARAMETERS];
-  let prologue = '';
+  let arrayDeclaration = '';
   if (isVariadic) {
-    const firstIndex = SCRIPT_PARAMETERS.length;
-    prologue = `var argumentCount = arguments.length - ${firstIndex};
-var argumentArray = ${context.callSupport('collectArguments', 'arguments', firstIndex)};\n`;
+    const array = context.callSupport('collectArguments', 'arguments', SCRIPT_PARAMETERS.length);
+    arrayDeclaration = `var argumentArray = ${array};\n`;
   } else {
-    for (let index = 0; index < argumentCount; index++) parameters.push(`argument${index}`);
+    for (let index = 0; index < parameterCount; index++) parameters.push(`argument${index}`);
   }
   return `function ${getScriptFunctionName(handle)}(${parameters.join(', ')}) {
-${prologue}${generateBody(context, body)}return 0;
+${arrayDeclaration}${generateBody(context, body)}return 0;
 }`;
 }
 
@@ -49,6 +53,6 @@ export function generateScheduledCall(outer: FunctionContext, body: CheckedState
   const values = [outer.block.self, outer.block.other, ...localNames];
   return `(function (${parameters.join(', ')}) {
 return { capturedValues: [${localNames.join(', ')}], run: function () {
-${generateVar([...context.temporaryNames])}${generateEntryCheck(context)}${statements}} };
+${generatePrologue(context, [])}${statements}} };
 })(${values.join(', ')})`;
 }

@@ -1,6 +1,6 @@
 import type { Site } from '../checker/checkedTree';
-import type { FunctionContext } from './FunctionContext';
 import { MAX_CALL_DEPTH } from '../runtimeContract';
+import type { FunctionContext } from './FunctionContext';
 
 function generateCountdown(context: FunctionContext): string {
   const cost = context.timedCalls.reduce((sum, call) => sum + call.cost, 1);

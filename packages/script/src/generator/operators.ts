@@ -1,5 +1,6 @@
 import type { CheckedExpression, CheckedExpressionOf, StaticType } from '../checker/checkedTree';
 import { getStaticType } from '../checker/types';
+import { generateBitwise } from './bitwise';
 import {
   generateCondition,
   generateNameArgument,
@@ -11,14 +12,6 @@ import {
 import type { FunctionContext } from './FunctionContext';
 
 type Binary = CheckedExpressionOf<'binary'>;
-
-const BITWISE_FUNCTIONS = {
-  '&': 'applyAnd',
-  '|': 'applyOr',
-  '^': 'applyXor',
-  '<<': 'shiftLeft',
-  '>>': 'shiftRight',
-} as const;
 
 /** Numbers this close are equal, so that adding 0.1 ten times gives 1, as in classic GML. */
 const EQUALITY_TOLERANCE = 1e-10;
@@ -126,10 +119,8 @@ export function generateBinary(context: FunctionContext, expression: Binary): st
       return joinOperands(generateCondition, operator);
     case '^^':
       return joinOperands(generateCondition, '!==');
-    default: {
-      const operands = [generateNumber(context, left), generateNumber(context, right)];
-      return context.callSupport(BITWISE_FUNCTIONS[operator], ...operands);
-    }
+    default:
+      return generateBitwise(context, operator, left, right);
   }
 }
 

@@ -1,7 +1,6 @@
 import type { CheckedStatement, CheckedStatementOf } from '../checker/checkedTree';
 import { generateAssignment } from './assignments';
 import { generateCondition, generateFinite, generateValue } from './conversions';
-import { generateExpression } from './expressions';
 import type { FunctionContext } from './FunctionContext';
 import { generateScheduledCall } from './functions';
 import { generateDoUntil, generateRepeat, generateWhile, generateWith } from './loops';
@@ -34,7 +33,7 @@ function generateStatement(context: FunctionContext, statement: CheckedStatement
     case 'assignment':
       return generateAssignment(context, statement);
     case 'call':
-      return `${generateExpression(context, statement.call)};`;
+      return `${context.generateExpression(statement.call)};`;
     case 'if':
       return generateIf(context, statement);
     case 'while':

@@ -1,7 +1,7 @@
 import type { CheckedExpression, CheckedExpressionOf, Owner } from '../checker/checkedTree';
-import { generateNameArgument, generateNumber } from './conversions';
-import type { FunctionContext } from './FunctionContext';
 import { getVariableKey } from '../runtimeContract';
+import { generateGuard, generateNameArgument, generateNumber, generateTyped } from './conversions';
+import type { FunctionContext } from './FunctionContext';
 
 type PlainVariable = CheckedExpressionOf<
   'local' | 'argument' | 'globalVariable' | 'instanceVariable'
@@ -18,6 +18,13 @@ export function generateInstance(context: FunctionContext, owner: Owner): string
   return context.callSupportAt(owner.site, 'getInstance', handle, ...generateNameArgument(owner));
 }
 
+function generateVariableTable(context: FunctionContext, owner: Owner): string {
+  const instance = generateInstance(context, owner);
+  if (instance !== 'self') return `${instance}.variables`;
+  context.usesSelfVariables = true;
+  return 'selfVariables';
+}
+
 /** Returns an assignable JavaScript expression, which is undefined while `variable` is unset. */
 export function generateReference(context: FunctionContext, variable: PlainVariable): string {
   switch (variable.kind) {
@@ -30,8 +37,24 @@ export function generateReference(context: FunctionContext, variable: PlainVaria
     case 'globalVariable':
       return `globals.${getVariableKey(variable.name)}`;
     case 'instanceVariable':
-      return `${generateInstance(context, variable.owner)}.variables.${getVariableKey(variable.name)}`;
+      return `${generateVariableTable(context, variable.owner)}.${getVariableKey(variable.name)}`;
   }
+}
+
+/** Only an index that has a fraction or is out of range makes a call. */
+export function generateElementRead(
+  context: FunctionContext,
+  element: CheckedExpressionOf<'element'>,
+): string {
+  const array = context.reuseValue(generateTyped(context, element.array, 'array'));
+  const index = context.reuseValue(generateNumber(context, element.index));
+  const slowPath = context.callSupportAt(element.site, 'getElement', array.value, index.value);
+  return generateGuard(
+    context,
+    `${array.evaluation}[${index.evaluation}]`,
+    (evaluation) => `${evaluation} !== void 0`,
+    () => slowPath,
+  );
 }
 
 type BuiltinVariable = CheckedExpressionOf<'builtinVariable'>;

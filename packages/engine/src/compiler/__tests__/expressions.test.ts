@@ -40,6 +40,8 @@ describe('operators', () => {
 
   it.each([
     ['1 << 40', 2 ** 40],
+    ['$10000 << 15', 2 ** 31],
+    ['8 >> 33', 0],
     ['(1 << 52) >> 50', 4],
     ['$FFFFFFFF & $F0000000', 0xf0000000],
     ['(1 << 45) | 1', 2 ** 45 + 1],
@@ -71,6 +73,10 @@ describe('operators', () => {
 
   it('adds or joins variables according to what they hold', () => {
     expect(runCode('a = 1; sum = a + a; a = "x"; return [sum, a + a];')).toEqual([2, 'xx']);
+  });
+
+  it('reads the left operand before the right one changes it', () => {
+    expect(runCode('var n = 1; return n | ++n;')).toBe(3);
   });
 
   it('gives the old value of a postfix update and the new value of a prefix update', () => {

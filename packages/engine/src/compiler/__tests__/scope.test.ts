@@ -109,6 +109,14 @@ describe('after', () => {
     expect(driver.runTicks(2).debugMessages).toEqual(['1', '2']);
   });
 
+  it('runs its body on the instance of the with around it', () => {
+    const code = 'with (enemy) { home = x; after (1 / 60) { show_debug_message(home); } }';
+
+    const driver = startGame(buildCodeProject(code, THREE_ENEMIES));
+
+    expect(driver.runTicks(1).debugMessages).toEqual(['10', '20', '30']);
+  });
+
   it('remains usable as the name of a variable', () => {
     expect(runCode('after = 2; after += 1; return after;')).toBe(3);
   });
@@ -124,6 +132,7 @@ describe('resource names', () => {
     ['a parameter', 'return instance_create(0, 0, player).object_index;', 0],
     ['an assignment', 'sprite_index = player; return sprite_index;', 1],
     ['a comparison', 'sprite_index = 1; return player == sprite_index;', 1],
+    ['a comparison with a member', 'sprite_index = 1; return player == self.sprite_index;', 1],
     ['choose', 'sprite_index = choose(player); return sprite_index;', 1],
     ['a qualifier', 'return sprites.player;', 1],
   ])('resolves a shared name through %s', (_name, code, expected) => {

@@ -8,6 +8,10 @@ describe('scripts', () => {
     ['0 for an omitted argument', 'return argument15;', 0],
     ['0 for an omitted indexed argument', 'return argument[5];', 0],
     ['an argument that it assigned', 'argument0 = 1; return argument[0];', 1],
+    ['an argument at a computed index', 'return argument[argument_count - 1];', 3],
+    ['an argument that it assigned by index', 'argument[1 - 1] = "a"; return argument0;', 'a'],
+    ['an element of an indexed argument', 'argument1 = [5, 6]; return argument[1, 1];', 6],
+    ['the first argument for a bare argument', 'return argument;', 7],
     ['0 without a return', 'n = 1;', 0],
   ])('gives %s', (_name, code, expected) => {
     expect(evaluateExpression('f(7, 3)', { scripts: { f: code } })).toBe(expected);
@@ -47,6 +51,12 @@ describe('scripts', () => {
     const scripts = { pair: 'return [argument0, argument1];' };
 
     expect(evaluateExpression('script_execute(pair, 4)', { scripts })).toEqual([4, 0]);
+  });
+
+  it('counts only the arguments that script_execute passes', () => {
+    const scripts = { count: 'return argument_count + argument3;' };
+
+    expect(evaluateExpression('script_execute(count, 4)', { scripts })).toBe(1);
   });
 
   it('takes its first #define section as its body', () => {

@@ -28,8 +28,11 @@ interface Documentation {
 }
 
 export interface BuiltinFunction extends FunctionSignature, Documentation {
-  /** Generated code checks the count and types of the arguments before it calls this. */
-  readonly call: (...values: never[]) => unknown;
+  /**
+   * Generated code checks the count and types of the arguments before it calls this. Only
+   * `script_execute` has none, because it compiles to a call of the script itself.
+   */
+  readonly call?: (...values: never[]) => unknown;
 }
 
 export interface BuiltinVariable extends VariableSignature, Documentation {

@@ -1,6 +1,11 @@
 import { createLimitError, MAX_STRUCTURE_COUNT } from '../limits';
 import { GameError } from './GameError';
 
+export function createHandleError(typeName: string, handle: number): GameError {
+  const message = `handle ${handle} refers to no ${typeName}`;
+  return new GameError('noSuchResource', message, { expected: typeName, actual: handle });
+}
+
 /** The live data structures of one type. A destroyed structure's handle is reused. */
 export class HandleTable<Structure> {
   private readonly structures: (Structure | undefined)[] = [];
@@ -25,10 +30,7 @@ export class HandleTable<Structure> {
   get(handle: number): Structure {
     const structure = this.structures[handle];
     if (structure !== undefined) return structure;
-    throw new GameError('noSuchResource', `handle ${handle} is not a live ${this.typeName}`, {
-      expected: this.typeName,
-      actual: handle,
-    });
+    throw createHandleError(this.typeName, handle);
   }
 
   replace(handle: number, structure: Structure): void {

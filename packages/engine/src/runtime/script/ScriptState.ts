@@ -8,14 +8,6 @@ import { resolveErrorSites, type SourceMap } from './sourceMap';
 import type { ScriptValue, VariableTable } from './values';
 import { createCallDepthError, Watchdog } from './Watchdog';
 
-/** A compiled script. `callDepth` counts the scripts that are running, this one included. */
-export type ScriptFunction = (
-  self: Instance,
-  other: Instance,
-  callDepth: number,
-  ...values: ScriptValue[]
-) => ScriptValue;
-
 /** Returns `error` as a `GameError`. Engines report a stack overflow as a `RangeError`. */
 export function wrapError(error: unknown): GameError {
   if (error instanceof GameError) return error;
@@ -35,8 +27,8 @@ export class ScriptState {
   readonly watchdog: Watchdog;
   /** The argument of `ini_open`, until `ini_close`. */
   iniFileName = '';
-  /** By handle. Set by `linkProgram`, as is `getSourceMap`. */
-  scripts: readonly ScriptFunction[] = [];
+  /** Includes the functions that code declares. Set by `linkProgram`, as is `getSourceMap`. */
+  scriptCount = 0;
   getSourceMap?: () => SourceMap;
 
   /** `listInstances` gives every instance that holds values, including deactivated ones. */

@@ -3,13 +3,12 @@ import { PROGRAM_PARAMETERS } from '@spritefold/script';
 import { BUILTINS } from '../builtins/registry';
 import type { Game } from '../Game';
 import type { GameProgram } from '../GameProgram';
-import type { ScriptFunction } from './ScriptState';
 import type { SourceMap } from './sourceMap';
 import { createSupport } from './support';
 
 /** What the source from `compileProject` returns. */
 export interface GeneratedProgram extends GameProgram {
-  scripts: ScriptFunction[];
+  scriptCount: number;
   /** A `SourceMap`. It stays text until an error needs it. */
   sourceMapJson: string;
 }
@@ -18,7 +17,7 @@ export interface GeneratedProgram extends GameProgram {
 export function linkProgram(source: string, game: Game): GameProgram {
   const createProgram = new Function(...PROGRAM_PARAMETERS, source);
   const program: GeneratedProgram = createProgram(game, BUILTINS, createSupport(game));
-  game.script.scripts = program.scripts;
+  game.script.scriptCount = program.scriptCount;
   game.script.getSourceMap = (): SourceMap => JSON.parse(program.sourceMapJson);
   return program;
 }

@@ -22,7 +22,6 @@ type Operation = (left: number, right: number) => number;
 /** Extends a 32-bit operation to 53 bits by applying it to the high and low words. */
 function widenOperation(operation: Operation): Operation {
   return (left, right) => {
-    if ((left | 0) === left && (right | 0) === right) return operation(left, right);
     const leftInteger = roundToEven(left);
     const rightInteger = roundToEven(right);
     const highWord = operation(

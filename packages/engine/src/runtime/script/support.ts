@@ -13,6 +13,7 @@ import { FIRST_INSTANCE_ID, NO_INSTANCE } from '../handles';
 import type { Instance } from '../instances/Instance';
 import { createArray, createIndexError, storeElement } from './arrays';
 import { GameError } from './GameError';
+import { createHandleError } from './HandleTable';
 import * as numbers from './numbers';
 import { wrapError } from './ScriptState';
 import { checkStringLength, formatValue } from './strings';
@@ -59,7 +60,11 @@ function rejectOverflow(siteId: number): never {
   throw locateError(siteId, numbers.createOverflowError());
 }
 
-function rejectHandle(siteId: number, handle: number, name?: string): never {
+function rejectScript(siteId: number, handle: number): never {
+  throw locateError(siteId, createHandleError('script', handle));
+}
+
+function rejectInstance(siteId: number, handle: number, name?: string): never {
   const message = `handle ${handle} selects no instance`;
   throw locateError(siteId, new GameError('noSuchInstance', message, { name }));
 }
@@ -71,12 +76,11 @@ function compareStrings(siteId: number, left: ScriptValue, right: ScriptValue): 
 }
 
 function findElement(array: VariableContent, index: number): VariableContent {
-  return typeof array === 'object' ? array[index - (index % 1)] : undefined;
+  return typeof array === 'object' ? (array[index] ?? array[Math.trunc(index)]) : undefined;
 }
 
-function getElement(siteId: number, array: ScriptValue, index: number): ScriptValue {
-  if (typeof array !== 'object') rejectValue(siteId, array, 'array');
-  const element = array[index] ?? findElement(array, index);
+function getElement(siteId: number, array: ScriptValue[], index: number): ScriptValue {
+  const element = findElement(array, index);
   if (element === undefined) throw locateError(siteId, createIndexError(index, array.length));
   return element;
 }
@@ -115,6 +119,7 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     rejectAddend,
     rejectDivisor,
     rejectOverflow,
+    rejectScript,
     locateError,
     recordString,
     compareStrings,
@@ -149,18 +154,20 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     /** Returns the array, which is new if `content` is not one. */
     setElement(content: VariableContent, index: number, value: ScriptValue): ScriptValue[] {
       const array = typeof content === 'object' ? content : createArray(memory, 0);
-      storeElement(memory, array, index, value);
+      // Only growth and strings count toward the memory limit, so the usual case saves a call.
+      if (typeof value !== 'string' && array[index] !== undefined) array[index] = value;
+      else storeElement(memory, array, index, value);
       return array;
     },
 
     getInstance(siteId: number, handle: number, name?: string): Instance {
-      return game.findInstance(handle) ?? rejectHandle(siteId, handle, name);
+      return game.findInstance(handle) ?? rejectInstance(siteId, handle, name);
     },
 
     /** Returns the instances that an assignment sets. An object may have none, but an id may not. */
     listOwners(siteId: number, handle: number, name?: string): Instance[] {
       if (handle >= FIRST_INSTANCE_ID || handle === NO_INSTANCE) {
-        return [game.findInstance(handle) ?? rejectHandle(siteId, handle, name)];
+        return [game.findInstance(handle) ?? rejectInstance(siteId, handle, name)];
       }
       const instances = game.listInstances(handle);
       if (instances.length > 1) runAtSite(siteId, () => watchdog.recordWork(instances.length));

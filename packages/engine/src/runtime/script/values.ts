@@ -5,7 +5,10 @@ export { getVariableKey } from '@spritefold/script';
 /** Instances, resources and data structures are numeric handles; `true` is 1. */
 export type ScriptValue = number | string | ScriptValue[];
 
-/** A creator's variables, keyed by `getVariableKey`. Create one with `{}`. */
+/**
+ * A creator's variables, keyed by `getVariableKey`. Generated code trusts their inferred types, so
+ * a value may come only from code or from a declaration of that name.
+ */
 export type VariableTable = Record<string, ScriptValue | undefined>;
 
 export type ScriptType = 'number' | 'string' | 'array';

@@ -1,15 +1,6 @@
-import type { Game } from '../../Game';
 import { ALL_INSTANCES, NO_INSTANCE } from '../../handles';
-import type { Instance } from '../../instances/Instance';
-import { GameError } from '../../script/GameError';
-import { getVariableKey, type ScriptValue, type VariableTable } from '../../script/values';
-import {
-  type BuiltinFamily,
-  declareNumbers,
-  defineConstant,
-  defineEventFunction,
-  defineFunction,
-} from '../definition';
+import { getVariableKey, type VariableTable } from '../../script/values';
+import { type BuiltinFamily, declareNumbers, defineConstant, defineFunction } from '../definition';
 
 const NAME = { name: 'name', type: 'string' } as const;
 const SCRIPT = { name: 'script', type: 'script' } as const;
@@ -24,56 +15,31 @@ const STRUCTURE_TYPES = [
   { name: 'priority', table: 'priorityQueues' },
 ] as const;
 
-/** `self`, `other` and `callDepth` precede the arguments of a `ScriptFunction`. */
-const CONTEXT_PARAMETER_COUNT = 3;
-
-function executeScript(
-  game: Game,
-  self: Instance,
-  other: Instance,
-  handle: number,
-  ...values: ScriptValue[]
-): ScriptValue {
-  const { scripts, watchdog } = game.script;
-  const script = scripts[handle];
-  if (!script) {
-    throw new GameError('noSuchResource', `handle ${handle} is not a script`, {
-      expected: 'script',
-      actual: handle,
-    });
-  }
-  while (values.length < script.length - CONTEXT_PARAMETER_COUNT) values.push(0);
-  watchdog.enterCall();
-  const result = script(self, other, 1, ...values);
-  watchdog.exitCall();
-  return result;
-}
-
-/** Searches the keys, because no script value may be used as a property name. */
+/** Searches the keys, because no string of a script may be used as a property key. */
 function hasVariable(table: VariableTable, name: string): boolean {
-  return Object.entries(table).some(
-    ([key, value]) => key === getVariableKey(name) && value !== undefined,
-  );
+  return Object.keys(table).includes(getVariableKey(name));
 }
 
 export const SCRIPTS_FAMILY: BuiltinFamily = {
   title: 'Scripts and handles',
   builtins: [
-    defineEventFunction({
+    {
+      kind: 'function',
+      context: 'event',
       name: 'script_execute',
       parameters: [SCRIPT, { name: 'arguments', type: 'any', isRest: true }],
       returns: 'any',
       description: 'Runs a script that a variable holds, and gives what it returns.',
       example: 'state = add_points;\nscript_execute(state, 10);',
-      call: executeScript,
-    }),
+    },
     defineFunction({
       name: 'script_exists',
       parameters: [SCRIPT],
       returns: 'boolean',
       description: 'Whether a number stands for a script.',
       example: 'found = script_exists(add_points); // 1',
-      call: (game, _self, handle) => handle in game.script.scripts,
+      call: (game, _self, handle) =>
+        Number.isInteger(handle) && handle >= 0 && handle < game.script.scriptCount,
     }),
     defineFunction({
       name: 'variable_global_exists',
