@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const getTransformOptions = require('./getTransformOptions');
+
 const contentUrl = process.env.EXPO_PUBLIC_CONTENT_URL;
 
 // A release build blocks clear text and has no development server to fall back on.
@@ -10,6 +12,7 @@ if (process.env.NODE_ENV === 'production' && !contentUrl?.startsWith('https://')
 }
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = getTransformOptions;
 
 // Babel inlines the URL, so a cached transform is valid for one URL only.
 config.cacheVersion = `${config.cacheVersion}:${contentUrl}`;
