@@ -108,13 +108,29 @@ test('the Tutorials filter hides the samples', async ({ app }) => {
   await expect(app.getButton('Download Your first platformer')).toBeVisible();
 });
 
-test('a bug report is sent with the app version filled in', async ({ app, page }) => {
+test('a bug report is sent with the app version and device filled in', async ({ app, page }) => {
   await openCatalog(app);
   await app.tapButton('Report a bug');
   const form = page.getByTitle('Web page').contentFrame();
   await expect(form.getByLabel('App version')).toHaveValue(/^\d+\.\d+\.\d+ \(\d+\)$/);
+  await expect(form.getByLabel('Device')).toHaveValue(/Browser preview/);
 
   await form.getByLabel('What went wrong?').fill('The fox falls through the floor.');
+  await form.getByRole('button', { name: 'Send report' }).tap();
+
+  await expect(form.getByRole('heading', { name: 'Thank you' })).toBeVisible();
+});
+
+test('a bug report that is sent offline can be sent again', async ({ app, page, context }) => {
+  await openCatalog(app);
+  await app.tapButton('Report a bug');
+  const form = page.getByTitle('Web page').contentFrame();
+  await form.getByLabel('What went wrong?').fill('The fox falls through the floor.');
+  await context.setOffline(true);
+  await form.getByRole('button', { name: 'Send report' }).tap();
+  await expect(form.getByRole('alert')).toContainText('Not sent.');
+  await context.setOffline(false);
+
   await form.getByRole('button', { name: 'Send report' }).tap();
 
   await expect(form.getByRole('heading', { name: 'Thank you' })).toBeVisible();

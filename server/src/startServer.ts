@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import helmet from 'helmet';
 
 import { AppModule } from './app.module';
+import { SUBMISSION_SCRIPT_SOURCE } from './bugReports/pages/submissionScript';
 import type { Environment } from './config/environment';
 
 /** Fits the longest valid bug report, in which a percent-encoded character takes up to 12 bytes. */
@@ -17,7 +18,9 @@ const securityHeaders = helmet({
     directives: {
       defaultSrc: "'none'",
       baseUri: "'none'",
+      connectSrc: "'self'",
       formAction: "'self'",
+      scriptSrc: SUBMISSION_SCRIPT_SOURCE,
       styleSrc: "'unsafe-inline'",
     },
   },

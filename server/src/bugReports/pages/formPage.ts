@@ -7,6 +7,7 @@ import {
   MAX_DETAIL_LENGTH,
 } from '../bugReportForm';
 import { renderLayout } from './layout';
+import { SUBMISSION_SCRIPT } from './submissionScript';
 
 interface FormPageState {
   form: BugReportForm;
@@ -31,8 +32,7 @@ const renderForm = Handlebars.compile<FormPageState>(`
 
 <h1>Something not working?</h1>
 <p>Tell us about it, and help make Spritefold better.</p>
-{{#if formError}}<p class="form-error" role="alert">{{formError}}</p>{{/if}}
-<form method="post" action="/bug-reports">
+<form id="report" method="post" action="/bug-reports">
   <label for="description">What went wrong?</label>
   <textarea id="description" name="description" rows="5" required
     placeholder="What you did, what you expected and what happened instead"
@@ -45,10 +45,15 @@ const renderForm = Handlebars.compile<FormPageState>(`
   {{> field name="appVersion" type="text" label="App version"
     value=form.appVersion error=fieldErrors.appVersion}}
   {{> field name="device" type="text" label="Device" value=form.device error=fieldErrors.device}}
+  {{#if formError}}<p class="form-error" role="alert">{{formError}}</p>{{/if}}
+  <p class="form-error" id="network-error" role="alert" hidden>
+    Not sent. Check your internet connection and try again.
+  </p>
   <button>Send report</button>
   <p class="note">Your report holds only what you see here. Your games stay on your phone.</p>
 </form>`);
 
 export function renderFormPage(state: FormPageState): string {
-  return renderLayout({ title: 'Report a bug', contentHtml: renderForm(state) });
+  const contentHtml = `${renderForm(state)}<script>${SUBMISSION_SCRIPT}</script>`;
+  return renderLayout({ title: 'Report a bug', contentHtml });
 }

@@ -50,7 +50,7 @@ textarea { resize: vertical; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: -1px; }
 [aria-invalid] { border: 2px solid var(--error); }
 button { margin-top: 24px; border: 0; background: var(--accent); color: var(--on-accent); font-weight: 600; }
-button:active { opacity: 0.8; }
+button:active, button:disabled { opacity: 0.6; }
 button:focus-visible { outline-offset: 2px; }
 .note, .field-error { margin-top: 8px; font-size: 13px; }
 .field-error { color: var(--error); }
