@@ -8,6 +8,19 @@ test('a finished game', async ({ app, touch }) => {
   const { project, media } = readContentProject('samples/platformer');
   await app.launchProject(project, media);
   await app.captureScreen('hub');
+  await app.getButton('Add script').scrollIntoViewIfNeeded();
+  await app.captureScreen('hub-end');
+
+  await app.tapButton('See all rooms');
+  await app.captureScreen('resource-list-rooms');
+  await app.tapButton('Options for title');
+  await app.captureScreen('resource-menu-room');
+  await app.tapButton('Close');
+  await app.tapButton('Back');
+
+  await app.tapButton('Add object');
+  await app.captureScreen('resource-picker-search');
+  await app.tapButton('Close');
 
   await touch.performLongPress(app.getButton('Open object player'));
   await app.captureScreen('resource-menu');
@@ -32,6 +45,9 @@ test('an empty project and its settings', async ({ app }) => {
   await app.captureScreen('hub-empty');
   await app.tapButton('Game settings');
   await app.captureScreen('settings');
+  await app.tapButton('First room: room1');
+  await app.captureScreen('resource-picker');
+  await app.tapButton('Close');
 
   await app.tapButton('Add variable');
   await app.getField('Name').fill('coins');
@@ -75,12 +91,21 @@ test('renaming and deleting an object that code names', async ({ app }) => {
   await app.captureScreen('resource-list-empty-toast');
 });
 
-test('a project at the object limit', async ({ app }) => {
+test('a project with long names, at the object limit', async ({ app }) => {
   const objects = Array.from({ length: MAX_RESOURCE_COUNT }, (_, index) =>
-    buildObject({ id: `enemy_with_a_rather_long_name_number_${index}` }),
+    buildObject({ id: `flying_cave_enemy_level_${index}` }),
   );
-  await app.launchProject(buildProject({ objects }));
+  await app.launchProject(buildProject({ name: 'The Great Meadow Escape', objects }));
+  await app.captureScreen('hub-long-names');
   await app.tapButton('See all objects');
+  await app.captureScreen('resource-list-long-names');
   await app.tapButton('Add object');
   await app.captureScreen('resource-limit');
+  await app.tapButton('OK');
+
+  await app.tapButton(objects[0].name);
+  await app.getButton('Object settings').waitFor();
+  await app.captureScreen('resource-editor-long-name');
+  await app.tapButton(`Options for ${objects[0].name}`);
+  await app.captureScreen('resource-menu-long-name');
 });

@@ -48,10 +48,23 @@ test('downloads', async ({ app, network }) => {
   await app.captureScreen('learn-downloads');
 });
 
-test('a news article', async ({ app }) => {
+test('a news article', async ({ app, page }) => {
   await app.selectTab('News');
   await app.tapButton('Welcome to Spritefold, new');
   await app.captureScreen('news-article');
+  await app.tapButton('Back');
+
+  const item = {
+    id: 'jam',
+    date: '2025-03-02',
+    title: 'Make a game in a weekend: the spring game jam starts on Friday',
+    body: 'The theme is announced on Friday evening. Everyone may enter.',
+    link: 'https://example.com/jam',
+  };
+  await page.route('**/news', (route) => route.fulfill({ json: [item] }));
+  await app.tapButton('Refresh');
+  await app.tapButton(`${item.title}, new`);
+  await app.captureScreen('news-article-link');
 });
 
 test('help', async ({ app, page, context }) => {
@@ -72,6 +85,14 @@ test('help', async ({ app, page, context }) => {
   await form.getByRole('alert').waitFor();
   await app.captureScreen('bug-form-invalid');
   await form.getByLabel('Your email').clear();
+  await context.setOffline(true);
+  await form.getByRole('button').tap();
+  await form.getByText('Not sent.').waitFor();
+  await app.captureScreen('bug-form-offline');
+  await app.tapButton('Back');
+  await app.captureScreen('bug-form-leave');
+  await app.tapButton('Stay');
+  await context.setOffline(false);
   await form.getByRole('button').tap();
   await form.getByText('Thank you').waitFor();
   await app.captureScreen('bug-form-sent');
@@ -80,4 +101,8 @@ test('help', async ({ app, page, context }) => {
   await context.setOffline(true);
   await app.tapButton('Report a bug');
   await app.captureScreen('browser-offline');
+  await page.route('**/bug-reports/new*', () => undefined);
+  await context.setOffline(false);
+  await app.tapButton('Retry');
+  await app.captureScreen('browser-loading', { isLoadingState: true });
 });

@@ -1,5 +1,11 @@
 import { addResource, BYTES_PER_MEGABYTE, renameProject, updateResource } from '@spritefold/core';
-import { buildCodeEvent, buildObject, buildScript, buildSound } from '@spritefold/core/test';
+import {
+  buildCodeEvent,
+  buildObject,
+  buildScript,
+  buildSound,
+  buildZip,
+} from '@spritefold/core/test';
 
 import { test } from '../support/fixtures';
 import { pickPackage, suspendFileWrites, VERSION_1_PACKAGE } from '../support/packages';
@@ -74,9 +80,12 @@ test('importing', async ({ app, page }) => {
 
   await resumeWrites();
   await app.getButton('Open Fox Run').waitFor();
+  await pickPackage(app, VERSION_1_PACKAGE);
+  await app.getButton('Open Fox Run (2)').locator('img').waitFor();
   await app.captureScreen('import-finished');
 
-  await pickPackage(app, VERSION_1_PACKAGE.subarray(0, 10_000));
+  const editedJson = JSON.stringify({ ...project, sprites: [] });
+  await pickPackage(app, await buildZip({ 'project.json': editedJson }));
   await app.getButton('OK').waitFor();
   await app.captureScreen('import-refused');
 });

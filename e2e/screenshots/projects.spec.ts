@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from '@spritefold/core';
 import { buildProject } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
+import { suspendFileWrites } from '../support/packages';
 import { readContentProject } from '../support/seeds';
 
 const LONG_NAME = 'The very long adventure of a small fox in a very large forest'.slice(
@@ -15,6 +16,7 @@ test('first start and a new project', async ({ app }) => {
   await app.tapButton('New');
   await app.captureScreen('projects-new');
   await app.chooseOption('Platformer');
+  await app.captureScreen('projects-new-template');
   await app.getField('Name').fill('');
   await app.captureScreen('projects-new-invalid-name');
 });
@@ -42,4 +44,11 @@ test('several projects', async ({ app, page }) => {
   await app.captureScreen('projects-search');
   await app.getField('Search projects').fill('dragon');
   await app.captureScreen('projects-search-empty');
+  await app.tapButton('Cancel');
+
+  await suspendFileWrites(page, '.wav');
+  await app.tapButton('Options for Brick Break');
+  await app.tapButton('Duplicate');
+  await page.getByRole('progressbar').waitFor();
+  await app.captureScreen('projects-duplicating');
 });

@@ -17,6 +17,11 @@ export function Browser({ url, onDraftChange }: BrowserProps) {
   const marginBottom = useBottomInset();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
+  function handleLoadError(): void {
+    setStatus('failed');
+    onDraftChange?.(false);
+  }
+
   if (!isWebUrl(url)) {
     return (
       <EmptyState
@@ -45,7 +50,7 @@ export function Browser({ url, onDraftChange }: BrowserProps) {
         url={url}
         isUrlAllowed={isWebUrl}
         onLoadEnd={() => setStatus('loaded')}
-        onLoadError={() => setStatus('failed')}
+        onLoadError={handleLoadError}
         onDraftChange={onDraftChange}
       />
       {status === 'loading' && (

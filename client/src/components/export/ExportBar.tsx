@@ -5,7 +5,7 @@ import { MissingMediaError } from '../../services/packages/GameExporter';
 import { describeError } from '../../stores/feedbackStore';
 import { formatFileSize, formatPercentage } from '../../text/formatting';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, Banner, BottomBar, Button, ProgressBar } from '../shared';
+import { AppText, Banner, BottomBar, Button, DoubleTapGuard, ProgressBar } from '../shared';
 import type { ExportControls } from './useExportJob';
 
 function describeExportError(error: unknown): string {
@@ -64,10 +64,10 @@ function JobControls({ job, fraction, startJob, cancelJob, shareFile }: ExportCo
 export function ExportBar(controls: ExportControls) {
   return (
     <BottomBar>
-      <View style={styles.column}>
+      <DoubleTapGuard contentKey={controls.job.state} style={styles.column}>
         {/* A press that began on Cancel must not end on Share. */}
         <JobControls key={controls.job.state} {...controls} />
-      </View>
+      </DoubleTapGuard>
     </BottomBar>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ExportFormat } from '../../services/packages/exportPlan';
+import { type ExportFormat, MAX_INLINE_MEDIA_BYTES } from '../../services/packages/exportPlan';
+import { formatFileSize } from '../../text/formatting';
 import { SPACING } from '../../theme';
-import { AppText, FormScrollView, Icon } from '../shared';
+import { AppText, Banner, FormScrollView, Icon } from '../shared';
 import { ExportBar } from './ExportBar';
 import { FormatChoice } from './FormatChoice';
 import { GameCover } from './GameCover';
@@ -17,6 +18,13 @@ export function GameExport() {
   return (
     <>
       <FormScrollView>
+        {plan?.needsWebHost && (
+          <Banner
+            tone="warning"
+            title="Upload this game to a website to play it."
+            message={`With over ${formatFileSize(MAX_INLINE_MEDIA_BYTES)} of pictures and sound effects, it won’t start from a double-click.`}
+          />
+        )}
         {plan?.problems.length ? <ProblemList problems={plan.problems} /> : <GameCover />}
         <FormatChoice plan={plan} format={format} onChange={setPreferredFormat} />
         <View style={styles.note}>

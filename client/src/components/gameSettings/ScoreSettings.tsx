@@ -1,4 +1,4 @@
-import type { GameSettings } from '@spritefold/core';
+import { type GameSettings, MAX_NUMBER_MAGNITUDE } from '@spritefold/core';
 
 import { FieldRow, NumberField, RowGroup, SwitchRow } from '../shared';
 
@@ -14,6 +14,8 @@ export function ScoreSettings({ settings, onChange }: ScoreSettingsProps) {
         <NumberField
           label="Start score"
           isInteger
+          minimum={-MAX_NUMBER_MAGNITUDE}
+          maximum={MAX_NUMBER_MAGNITUDE}
           value={settings.startScore}
           onChange={(startScore, mergeKey) => onChange({ startScore }, mergeKey)}
         />
@@ -21,6 +23,7 @@ export function ScoreSettings({ settings, onChange }: ScoreSettingsProps) {
           label="Start lives"
           isInteger
           minimum={0}
+          maximum={MAX_NUMBER_MAGNITUDE}
           value={settings.startLives}
           onChange={(startLives, mergeKey) => onChange({ startLives }, mergeKey)}
         />

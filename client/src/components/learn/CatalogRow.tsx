@@ -2,18 +2,17 @@ import type { CatalogItem } from '@spritefold/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppServices } from '../../services/AppServicesContext';
 import { showToast } from '../../stores/feedbackStore';
 import { SPACING } from '../../theme';
 import { useOpenProject } from '../projects/useOpenProject';
-import { AppText } from '../shared';
+import { AppText, DoubleTapGuard } from '../shared';
 import { Cover } from './Cover';
 import { DownloadButton } from './DownloadButton';
 import { ItemStatus } from './ItemStatus';
 
-/** In a narrower window the thumbnail shrinks, to leave room for the title. */
-const MIN_WIDE_WINDOW_WIDTH = 360;
-/** Fits a long word. With less room, the button moves to a line of its own. */
+/** Fits a long word. Below this width, the button wraps to a line of its own. */
 const MIN_TITLE_WIDTH = 100;
 
 interface CatalogRowProps {
@@ -27,8 +26,8 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
   const projectId = useStore(catalogStore, (state) => state.projectIdsByItemId.get(item.id));
   const download = useStore(downloadStore, (state) => state.downloadsByItemId.get(item.id));
   const { editProject } = useOpenProject();
-  const { width, fontScale } = useWindowDimensions();
-  const thumbnailStyle = width < MIN_WIDE_WINDOW_WIDTH ? styles.smallThumbnail : styles.thumbnail;
+  const { fontScale } = useWindowDimensions();
+  const thumbnailStyle = useIsNarrowWindow() ? styles.smallThumbnail : styles.thumbnail;
 
   async function downloadItem(): Promise<void> {
     const isImported = await downloadStore.getState().downloadItem(item);
@@ -36,7 +35,7 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <DoubleTapGuard contentKey={download?.status ?? projectId ?? 'available'} style={styles.row}>
       {!isFeatured && <Cover item={item} style={thumbnailStyle} />}
       <View style={[styles.labels, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText variant="heading" numberOfLines={3}>
@@ -52,7 +51,7 @@ export function CatalogRow({ item, isFeatured = false }: CatalogRowProps) {
         onCancel={() => downloadStore.getState().cancelDownload(item.id)}
         onOpen={projectId === undefined ? undefined : () => editProject(projectId)}
       />
-    </View>
+    </DoubleTapGuard>
   );
 }
 

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppServices } from '../../services/AppServicesContext';
-import { ListErrorState, RefreshableTab } from '../remoteList';
+import { RefreshableTab } from '../remoteList/RefreshableTab';
 import { EmptyState } from '../shared';
 import { Catalog } from './Catalog';
 import { CatalogSkeleton } from './CatalogSkeleton';
@@ -18,14 +18,12 @@ export function Learn() {
 
   const isEmpty = items.length === 0;
   return (
-    <RefreshableTab title="Learn" isLoading={status === 'loading'} onRefresh={refreshCatalog}>
-      {status !== 'loading' && status !== 'loaded' && (
-        <ListErrorState
-          errorCode={status}
-          cacheDescription={isEmpty ? undefined : 'What you’ve downloaded still works.'}
-          onRetry={refreshCatalog}
-        />
-      )}
+    <RefreshableTab
+      title="Learn"
+      status={status}
+      cacheDescription={isEmpty ? undefined : 'What you’ve downloaded still works.'}
+      onRefresh={refreshCatalog}
+    >
       {isEmpty && status === 'loading' && <CatalogSkeleton />}
       {isEmpty && status === 'loaded' && (
         <EmptyState

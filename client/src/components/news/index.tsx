@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppServices } from '../../services/AppServicesContext';
 import { formatPastDate } from '../../text/formatting';
-import { ListErrorState, RefreshableTab } from '../remoteList';
+import { RefreshableTab } from '../remoteList/RefreshableTab';
 import { EmptyState, Skeleton } from '../shared';
 import { NewsCard } from './NewsCard';
 
@@ -25,14 +25,12 @@ export function News() {
   const cacheDescription = `Showing news from ${fetchedAt ? formatPastDate(fetchedAt) : 'earlier'}.`;
 
   return (
-    <RefreshableTab title="News" isLoading={status === 'loading'} onRefresh={refreshNews}>
-      {status !== 'loading' && status !== 'loaded' && (
-        <ListErrorState
-          errorCode={status}
-          cacheDescription={isEmpty ? undefined : cacheDescription}
-          onRetry={refreshNews}
-        />
-      )}
+    <RefreshableTab
+      title="News"
+      status={status}
+      cacheDescription={isEmpty ? undefined : cacheDescription}
+      onRefresh={refreshNews}
+    >
       {isEmpty &&
         status === 'loading' &&
         SKELETON_KEYS.map((key) => <Skeleton key={key} style={styles.skeleton} />)}

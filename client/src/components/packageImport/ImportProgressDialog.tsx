@@ -1,4 +1,4 @@
-import { Dialog, ProgressBar } from '../shared';
+import { ProgressDialog } from '../shared';
 
 export interface ImportProgressDialogProps {
   isOpen: boolean;
@@ -8,25 +8,8 @@ export interface ImportProgressDialogProps {
   onCancel: () => void;
 }
 
-/** A stray tap outside the dialog must not throw away a long import. */
-function keepOpen(): void {}
-
-export function ImportProgressDialog({
-  isOpen,
-  fileName,
-  fraction,
-  onCancel,
-}: ImportProgressDialogProps) {
+export function ImportProgressDialog({ fileName, ...dialogProps }: ImportProgressDialogProps) {
   return (
-    <Dialog
-      isOpen={isOpen}
-      icon="tray-arrow-down"
-      title="Importing…"
-      message={fileName}
-      buttons={[{ label: 'Cancel', variant: 'secondary', onPress: onCancel }]}
-      onClose={keepOpen}
-    >
-      <ProgressBar label={`Importing ${fileName}`} fraction={fraction} />
-    </Dialog>
+    <ProgressDialog icon="tray-arrow-down" verb="Importing" subject={fileName} {...dialogProps} />
   );
 }

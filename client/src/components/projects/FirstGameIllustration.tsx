@@ -6,11 +6,11 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, getFloatingShadow, getTint, SPACING } from '../../theme';
 import { AppText, Card, Icon } from '../shared';
 
-/** A game scene with an action card lying on it. */
+/** A game scene that an action card overlaps. */
 export function FirstGameIllustration() {
   const styles = useStyles();
   // A cropped scene keeps the buttons below it in view.
-  const aspectRatio = useIsShortWindow() ? 2.4 : 1.5;
+  const aspectRatio = useIsShortWindow() ? 2.15 : 1.5;
   return (
     <View aria-hidden style={styles.illustration}>
       <Card style={styles.photo}>

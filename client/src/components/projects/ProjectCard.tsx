@@ -1,16 +1,16 @@
-import type { ProjectSummary } from '@spritefold/core';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { capitalizeText, formatFileSize, formatPastDate } from '../../text/formatting';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
-import { AppText, Card, IconButton, Touchable } from '../shared';
+import { AppText, type AppTextProps, Card, IconButton, Touchable } from '../shared';
+import type { ListedProject } from './listedProjects';
 import { ProjectThumbnail } from './ProjectThumbnail';
 
 const NO_BREAK_SPACE = '\u00A0';
 
 interface ProjectCardProps {
-  summary: ProjectSummary;
+  summary: ListedProject;
   width: number;
   isFeatured: boolean;
   isUnreadable: boolean;
@@ -19,9 +19,13 @@ interface ProjectCardProps {
   onOpenMenu: () => void;
 }
 
-function listDetails({ modifiedAt, sizeBytes }: ProjectSummary, isFeatured: boolean): string[] {
+function listDetails(
+  { createdAt, modifiedAt, sizeBytes }: ListedProject,
+  isFeatured: boolean,
+): string[] {
   const date = formatPastDate(modifiedAt);
-  const dateText = isFeatured ? `Edited ${date}` : capitalizeText(date);
+  const verb = modifiedAt === createdAt ? 'Added' : 'Edited';
+  const dateText = isFeatured ? `${verb} ${date}` : capitalizeText(date);
   // The size is 0 until it has been measured.
   if (sizeBytes === 0) return [dateText];
   return [dateText, formatFileSize(sizeBytes).replace(' ', NO_BREAK_SPACE)];
@@ -36,15 +40,19 @@ export function ProjectCard({
   onPlay,
   onOpenMenu,
 }: ProjectCardProps) {
-  const { name } = summary;
-  const separator = useIsNarrowWindow() && !isFeatured ? '\n' : ' · ';
+  const { name, nameSuffix, displayName } = summary;
+  const isNarrowCard = useIsNarrowWindow() && !isFeatured;
+  const separator = isNarrowCard ? '\n' : ' · ';
+  const nameProps: AppTextProps = isFeatured
+    ? { variant: 'title' }
+    : { variant: 'heading', style: styles.name };
   const details = isUnreadable
     ? 'Can’t be opened'
     : listDetails(summary, isFeatured).join(separator);
   return (
     <Card style={{ width }}>
       <Touchable
-        label={`Open ${name}`}
+        label={`Open ${displayName}`}
         accessibilityHint={details}
         onPress={onOpen}
         onLongPress={onOpenMenu}
@@ -55,13 +63,18 @@ export function ProjectCard({
           aspectRatio={isFeatured ? 1.86 : 1.44}
         />
         <View style={isFeatured ? styles.featuredLabels : styles.labels}>
-          <AppText
-            variant={isFeatured ? 'title' : 'heading'}
-            numberOfLines={1}
-            style={!isFeatured && styles.name}
-          >
-            {name}
-          </AppText>
+          <View style={[styles.nameRow, isNarrowCard && styles.narrowNameRow]}>
+            <View style={styles.nameText}>
+              <AppText {...nameProps} numberOfLines={2}>
+                {name}
+              </AppText>
+            </View>
+            {nameSuffix !== '' && (
+              <AppText {...nameProps} color="textSecondary">
+                {nameSuffix}
+              </AppText>
+            )}
+          </View>
           <AppText variant="caption" color={isUnreadable ? 'error' : 'textSecondary'}>
             {details}
           </AppText>
@@ -69,11 +82,16 @@ export function ProjectCard({
       </Touchable>
       <View style={isFeatured ? styles.featuredButtons : styles.buttons}>
         {isFeatured && !isUnreadable && (
-          <IconButton icon="play" label={`Play ${name}`} variant="primary" onPress={onPlay} />
+          <IconButton
+            icon="play"
+            label={`Play ${displayName}`}
+            variant="primary"
+            onPress={onPlay}
+          />
         )}
         <IconButton
           icon="dots-vertical"
-          label={`Options for ${name}`}
+          label={`Options for ${displayName}`}
           color="textSecondary"
           onPress={onOpenMenu}
         />
@@ -89,7 +107,11 @@ const styles = StyleSheet.create({
     paddingRight: 2 * MIN_TARGET_SIZE + SPACING.md,
     paddingVertical: 11,
   },
-  name: { fontSize: 15 },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
+  // The details take two lines there, so the name is above the menu button.
+  narrowNameRow: { marginRight: -SPACING.xl },
+  nameText: { flexShrink: 1 },
+  name: { fontSize: 15, lineHeight: 21 },
   buttons: { position: 'absolute', right: -SPACING.xs, bottom: 7 },
   featuredButtons: {
     position: 'absolute',

@@ -1,21 +1,22 @@
-import type { ProjectSummary } from '@spritefold/core';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { NoMatches } from '../shared';
+import type { ListedProject } from './listedProjects';
 import { ProjectCard } from './ProjectCard';
 
 const CARD_GAP = SPACING.md;
 const MIN_TABLET_CARD_WIDTH = 220;
 
 interface ProjectGridProps {
-  summaries: readonly ProjectSummary[];
+  summaries: readonly ListedProject[];
   /** Undefined unless the user is searching. */
   query: string | undefined;
   unreadableIds: ReadonlySet<string>;
   onOpen: (projectId: string) => void;
   onPlay: (projectId: string) => void;
-  onOpenMenu: (summary: ProjectSummary) => void;
+  onOpenMenu: (summary: ListedProject) => void;
 }
 
 /** The most recent project on a large card, and the others in columns below it. */
@@ -32,7 +33,13 @@ export function ProjectGrid({
   const columnWidth = (contentWidth - (columnCount - 1) * CARD_GAP) / columnCount;
   const featuredSummary = query === undefined ? summaries.at(0) : undefined;
 
-  function renderCard(summary: ProjectSummary) {
+  // Reveals a project that was just imported, duplicated or edited.
+  const listRef = useRef<FlatList>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [featuredSummary?.id]);
+
+  function renderCard(summary: ListedProject) {
     const isFeatured = summary === featuredSummary;
     return (
       <ProjectCard
@@ -50,6 +57,7 @@ export function ProjectGrid({
 
   return (
     <FlatList
+      ref={listRef}
       key={columnCount}
       numColumns={columnCount}
       data={featuredSummary ? summaries.slice(1) : summaries}

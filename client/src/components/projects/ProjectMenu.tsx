@@ -1,24 +1,27 @@
-import { type ProjectSummary, renameProject } from '@spritefold/core';
+import { renameProject } from '@spritefold/core';
 import { useState } from 'react';
 
 import { useAppServices } from '../../services/AppServicesContext';
-import { showDialog, showError, showToast } from '../../stores/feedbackStore';
+import { showDialog, showError } from '../../stores/feedbackStore';
 import { useProjectList } from '../../stores/useProjectList';
 import { MenuSheet, NameDialog } from '../shared';
-import { getCopyName, getProjectNameError } from './projectNames';
+import type { ListedProject } from './listedProjects';
+import { getProjectNameError } from './projectNames';
 import { useOpenProject } from './useOpenProject';
+import { useProjectDuplication } from './useProjectDuplication';
 
 interface ProjectMenuProps {
-  summary: ProjectSummary;
+  summary: ListedProject;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function ProjectMenu({ summary: { id, name }, isOpen, onClose }: ProjectMenuProps) {
+export function ProjectMenu({ summary, isOpen, onClose }: ProjectMenuProps) {
+  const { id, name, displayName } = summary;
   const { projectLibrary, projectStore } = useAppServices();
-  const summaries = useProjectList((state) => state.summaries);
   const refreshList = useProjectList((state) => state.refreshList);
   const { runWithProject, playProject } = useOpenProject();
+  const { duplicateProject, progressElement } = useProjectDuplication();
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function applyRename(newName: string): Promise<void> {
@@ -29,21 +32,9 @@ export function ProjectMenu({ summary: { id, name }, isOpen, onClose }: ProjectM
     await refreshList();
   }
 
-  async function duplicateProject(): Promise<void> {
-    await runWithProject(id, async (project) => {
-      const copyName = getCopyName(name, summaries);
-      await projectLibrary.duplicateProject(
-        { id, project, files: projectLibrary.getFiles(id) },
-        copyName,
-      );
-      showToast(`Made “${copyName}”.`);
-    }).catch((error) => showError('The project wasn’t duplicated', error));
-    await refreshList();
-  }
-
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await showDialog({
-      title: `Delete ${name}?`,
+      title: `Delete ${displayName}?`,
       message: 'Its rooms, objects, pictures and sounds will be deleted too. This can’t be undone.',
       icon: 'trash-can-outline',
       cancelLabel: 'Cancel',
@@ -64,12 +55,16 @@ export function ProjectMenu({ summary: { id, name }, isOpen, onClose }: ProjectM
     <>
       <MenuSheet
         isOpen={isOpen}
-        title={name}
+        title={displayName}
         onClose={onClose}
         items={[
           { label: 'Play', icon: 'play-outline', onPress: () => playProject(id) },
           { label: 'Rename', icon: 'pencil-outline', onPress: () => setIsRenaming(true) },
-          { label: 'Duplicate', icon: 'content-copy', onPress: duplicateProject },
+          {
+            label: 'Duplicate',
+            icon: 'content-copy',
+            onPress: () => runWithProject(id, (project) => duplicateProject(id, project)),
+          },
           {
             label: 'Delete',
             icon: 'trash-can-outline',
@@ -87,6 +82,7 @@ export function ProjectMenu({ summary: { id, name }, isOpen, onClose }: ProjectM
         onConfirm={applyRename}
         onClose={() => setIsRenaming(false)}
       />
+      {progressElement}
     </>
   );
 }

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../theme';
-import { HeaderButton, IconButton, SearchField, TabHeader, TextButton } from '../shared';
+import {
+  DoubleTapGuard,
+  HeaderButton,
+  IconButton,
+  SearchField,
+  TabHeader,
+  TextButton,
+} from '../shared';
 
 interface ProjectsHeaderProps {
   /** Undefined while the search field is closed. */
@@ -12,27 +19,28 @@ interface ProjectsHeaderProps {
 }
 
 export function ProjectsHeader({ query, onQueryChange, onNew, onImport }: ProjectsHeaderProps) {
-  if (query !== undefined) {
-    return (
-      <View style={styles.searchRow}>
-        <SearchField
-          label="Search projects"
-          autoFocus
-          query={query}
-          onChange={onQueryChange}
-          style={styles.searchField}
-        />
-        <TextButton text="Cancel" onPress={() => onQueryChange(undefined)} />
-      </View>
-    );
-  }
-
+  const isSearching = query !== undefined;
   return (
-    <TabHeader title="Projects">
-      <IconButton icon="magnify" label="Search projects" onPress={() => onQueryChange('')} />
-      <IconButton icon="tray-arrow-down" label="Import package" onPress={onImport} />
-      <HeaderButton icon="plus" label="New" onPress={onNew} />
-    </TabHeader>
+    <DoubleTapGuard contentKey={isSearching ? 'search' : 'title'}>
+      {isSearching ? (
+        <View style={styles.searchRow}>
+          <SearchField
+            label="Search projects"
+            autoFocus
+            query={query}
+            onChange={onQueryChange}
+            style={styles.searchField}
+          />
+          <TextButton text="Cancel" onPress={() => onQueryChange(undefined)} />
+        </View>
+      ) : (
+        <TabHeader title="Projects">
+          <IconButton icon="magnify" label="Search projects" onPress={() => onQueryChange('')} />
+          <IconButton icon="tray-arrow-down" label="Import package" onPress={onImport} />
+          <HeaderButton icon="plus" label="New" onPress={onNew} />
+        </TabHeader>
+      )}
+    </DoubleTapGuard>
   );
 }
 

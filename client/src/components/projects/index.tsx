@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { ProjectSummary } from '@spritefold/core';
 import { useCallback, useState } from 'react';
 
+import { showToast } from '../../stores/feedbackStore';
 import { useProjectList } from '../../stores/useProjectList';
 import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
 import { usePackageImport } from '../packageImport/usePackageImport';
 import { Button, EmptyState, filterByName, TabHeader } from '../shared';
 import { FirstGameState } from './FirstGameState';
+import { type ListedProject, listProjects } from './listedProjects';
 import { NewProjectDialog } from './NewProjectDialog';
 import { ProjectGrid } from './ProjectGrid';
 import { ProjectMenu } from './ProjectMenu';
@@ -24,8 +25,18 @@ export function Projects() {
   const { editProject, playProject } = useOpenProject();
   const [query, setQuery] = useState<string>();
   const [isCreating, setIsCreating] = useState(false);
-  const [menu, setMenu] = useState<{ summary: ProjectSummary; isOpen: boolean }>();
-  const { importPackage, dialogProps: importDialogProps } = usePackageImport(editProject);
+  const [menu, setMenu] = useState<{ summary: ListedProject; isOpen: boolean }>();
+  const { importPackage, dialogProps: importDialogProps } = usePackageImport(handleImport);
+
+  function handleImport(projectId: string): void {
+    void refreshList();
+    showToast('Game imported.', { label: 'Open', onPress: () => editProject(projectId) });
+  }
+
+  function handleCreation(projectId: string): void {
+    void refreshList();
+    void editProject(projectId);
+  }
 
   if (status === 'loading') return <ProjectsSkeleton />;
   if (status === 'failed') {
@@ -57,7 +68,7 @@ export function Projects() {
             onImport={importPackage}
           />
           <ProjectGrid
-            summaries={filterByName(summaries, query ?? '')}
+            summaries={filterByName(listProjects(summaries), query ?? '')}
             query={query}
             unreadableIds={unreadableIds}
             onOpen={editProject}
@@ -68,7 +79,7 @@ export function Projects() {
       )}
       <NewProjectDialog
         isOpen={isCreating}
-        onCreated={editProject}
+        onCreated={handleCreation}
         onClose={() => setIsCreating(false)}
       />
       <ImportProgressDialog {...importDialogProps} />

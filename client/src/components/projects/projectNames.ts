@@ -11,8 +11,9 @@ export function getProjectNameError(name: string): string | undefined {
 function getUnusedName(stem: string, suffix: string, projects: NamedProjects): string {
   const usedNames = new Set(projects.map((project) => project.name));
   for (let number = 1; ; number++) {
-    const ending = number === 1 ? suffix : `${suffix} ${number}`;
-    const name = [...stem].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
+    const numberedSuffix = number === 1 ? suffix : `${suffix} ${number}`;
+    const name =
+      [...stem].slice(0, MAX_NAME_LENGTH - numberedSuffix.length).join('') + numberedSuffix;
     if (!usedNames.has(name)) return name;
   }
 }

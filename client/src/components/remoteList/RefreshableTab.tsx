@@ -1,20 +1,31 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
+import type { ListStatus } from '../../services/content/ContentApi';
 import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING, useColors } from '../../theme';
-import { IconButton, TabHeader } from '../shared';
+import { DoubleTapGuard, IconButton, TabHeader } from '../shared';
+import { ListErrorState } from './ListErrorState';
 
 interface RefreshableTabProps {
   title: string;
-  isLoading: boolean;
+  status: ListStatus;
+  /** Says what is shown instead of the server's list. Undefined if nothing is cached. */
+  cacheDescription: string | undefined;
   onRefresh: () => Promise<void>;
   children: ReactNode;
 }
 
 /** A tab whose content comes from the server. Pulling it down, or its button, refreshes it. */
-export function RefreshableTab({ title, isLoading, onRefresh, children }: RefreshableTabProps) {
+export function RefreshableTab({
+  title,
+  status,
+  cacheDescription,
+  onRefresh,
+  children,
+}: RefreshableTabProps) {
   const { accent, surface, textSecondary } = useColors();
   const [isPulled, setIsPulled] = useState(false);
+  const hasFailed = status !== 'loading' && status !== 'loaded';
 
   async function handlePull(): Promise<void> {
     setIsPulled(true);
@@ -25,7 +36,7 @@ export function RefreshableTab({ title, isLoading, onRefresh, children }: Refres
   return (
     <>
       <TabHeader title={title}>
-        {isLoading && !isPulled ? (
+        {status === 'loading' && !isPulled ? (
           <ActivityIndicator
             aria-busy
             aria-label="Loading"
@@ -37,7 +48,7 @@ export function RefreshableTab({ title, isLoading, onRefresh, children }: Refres
         )}
       </TabHeader>
       <ScrollView
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.scrollContent}
         refreshControl={
           <RefreshControl
             refreshing={isPulled}
@@ -48,7 +59,17 @@ export function RefreshableTab({ title, isLoading, onRefresh, children }: Refres
           />
         }
       >
-        {children}
+        {/* Retry disappears when it is pressed, and an item moves to its position. */}
+        <DoubleTapGuard contentKey={hasFailed ? 'error' : 'list'} style={styles.content}>
+          {hasFailed && (
+            <ListErrorState
+              errorCode={status}
+              cacheDescription={cacheDescription}
+              onRetry={onRefresh}
+            />
+          )}
+          {children}
+        </DoubleTapGuard>
       </ScrollView>
     </>
   );
@@ -56,6 +77,7 @@ export function RefreshableTab({ title, isLoading, onRefresh, children }: Refres
 
 const styles = StyleSheet.create({
   spinner: { width: MIN_TARGET_SIZE },
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: SPACING.md,

@@ -1,7 +1,6 @@
 import { deleteResource, type Resource } from '@spritefold/core';
 
-import { showToast } from '../../stores/feedbackStore';
-import { useApplyEdit } from '../../stores/useProject';
+import { useUndoableEdit } from '../objectEditor/useUndoableEdit';
 import { Dialog } from '../shared';
 import { describeDeletion } from './describeDeletion';
 import { ReferenceList } from './ReferenceList';
@@ -20,13 +19,15 @@ export function DeleteResourceDialog({
   onDeleted,
   onClose,
 }: DeleteResourceDialogProps) {
-  const applyEdit = useApplyEdit();
+  const applyUndoableEdit = useUndoableEdit();
   const references = useReferences(resource.id, isOpen);
 
   function confirmDeletion(): void {
     onClose();
-    if (!applyEdit((project) => deleteResource(project, resource.id))) return;
-    showToast(`Deleted ${resource.name}. Undo brings it back.`);
+    applyUndoableEdit(
+      (project) => deleteResource(project, resource.id),
+      `Deleted ${resource.name}.`,
+    );
     onDeleted?.();
   }
 

@@ -12,7 +12,7 @@ interface ReferenceListProps {
   onLeave: () => void;
 }
 
-/** The places that use a resource, each a link to its editor. */
+/** The references to a resource, each a link to its editor. */
 export function ReferenceList({ references, onLeave }: ReferenceListProps) {
   const { openLocation } = useEditorNavigation();
 

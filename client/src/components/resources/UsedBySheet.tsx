@@ -13,7 +13,7 @@ interface UsedBySheetProps {
 export function UsedBySheet({ isOpen, resource, onClose }: UsedBySheetProps) {
   const references = useReferences(resource.id, isOpen);
   return (
-    <Sheet isOpen={isOpen} title="Used by" subtitle={resource.name} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={`Where ${resource.name} is used`} onClose={onClose}>
       {references.length > 0 ? (
         <ReferenceList references={references} onLeave={onClose} />
       ) : (

@@ -10,9 +10,16 @@ const CONSEQUENCES: Record<ResourceReference['kind'], string> = {
   code: 'Code that names it will need changing.',
 };
 
+function describeConsequence(references: readonly ResourceReference[]): string {
+  const kinds = new Set(references.map(({ kind }) => kind));
+  if (kinds.size === 1) return CONSEQUENCES[references[0].kind];
+  return kinds.has('code')
+    ? 'It will be removed from all but the code, which will need changing.'
+    : 'It will be removed from all of them.';
+}
+
 /** Tells the user what deleting a resource with these `references` does. */
 export function describeDeletion(references: readonly ResourceReference[]): string {
   if (references.length === 0) return 'Nothing uses it. Undo can bring it back.';
-  const consequences = new Set(references.map(({ kind }) => CONSEQUENCES[kind]));
-  return [`It is used in ${formatCount(references.length, 'place')}.`, ...consequences].join(' ');
+  return `It is used in ${formatCount(references.length, 'place')}. ${describeConsequence(references)}`;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -22,17 +22,7 @@ export function Header({ title, subtitle, onTitlePress, children }: HeaderProps)
   const navigation = useNavigation();
   const titleContent = (
     <>
-      <View style={styles.titleLine}>
-        <AppText
-          variant="heading"
-          role="heading"
-          numberOfLines={subtitle === undefined ? 2 : 1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {onTitlePress && <Icon name="menu-down" size={18} color="textSecondary" />}
-      </View>
+      <HeaderTitle title={title} hasMenuIcon={onTitlePress !== undefined} />
       {subtitle !== undefined && (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {subtitle}
@@ -66,6 +56,4 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_PADDING,
   },
   titleArea: { flex: 1, justifyContent: 'center', paddingRight: SPACING.xs },
-  titleLine: { flexDirection: 'row', alignItems: 'center' },
-  title: { flexShrink: 1 },
 });

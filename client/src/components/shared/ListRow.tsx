@@ -45,7 +45,7 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} color={color} />}
       <View style={rowStyles.labels}>
-        <AppText variant={titleVariant} color={color} numberOfLines={1}>
+        <AppText variant={titleVariant} color={color} numberOfLines={2}>
           {title}
         </AppText>
         {description !== undefined && (

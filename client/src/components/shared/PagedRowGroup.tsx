@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode, useState } from 'react';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 
@@ -20,18 +21,20 @@ export function PagedRowGroup<Item>({
 }: PagedRowGroupProps<Item>) {
   const [visibleCount, setVisibleCount] = useState(initialCount);
   return (
-    <RowGroup>
-      {items.slice(0, visibleCount).map((item, index) => (
-        <Fragment key={index}>{renderRow(item)}</Fragment>
-      ))}
-      {items.length > visibleCount && (
-        <ListRow
-          title="Show more"
-          color="accent"
-          trailing={null}
-          onPress={() => setVisibleCount(visibleCount + pageSize)}
-        />
-      )}
-    </RowGroup>
+    <DoubleTapGuard contentKey={visibleCount}>
+      <RowGroup>
+        {items.slice(0, visibleCount).map((item, index) => (
+          <Fragment key={index}>{renderRow(item)}</Fragment>
+        ))}
+        {items.length > visibleCount && (
+          <ListRow
+            title="Show more"
+            color="accent"
+            trailing={null}
+            onPress={() => setVisibleCount(visibleCount + pageSize)}
+          />
+        )}
+      </RowGroup>
+    </DoubleTapGuard>
   );
 }

@@ -26,7 +26,7 @@ export function SheetHeader({ title, subtitle, leading, trailing, onClose }: She
       <View style={styles.header}>
         {leading}
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={1}>
+          <AppText variant="title" role="heading" numberOfLines={2}>
             {title}
           </AppText>
           {subtitle !== undefined && !isKeyboardOpen && (

@@ -1,4 +1,11 @@
-import { generateId, listMediaUris, type Project, renameProject } from '@spritefold/core';
+import {
+  generateId,
+  listMediaUris,
+  type Project,
+  renameProject,
+  trackProgress,
+  type TransferOptions,
+} from '@spritefold/core';
 
 import type { AssetModule, BundledAssets, FileSystem } from '../../platform';
 import { discardEntry, listIfExists } from '../files/directories';
@@ -69,10 +76,16 @@ export class ProjectLibrary {
   }
 
   /** Returns the id of the copy, which has its own media files. */
-  duplicateProject({ project, files }: LoadedProject, copyName: string): Promise<string> {
-    return this.addProject(renameProject(project, copyName), (fileUri, destinationPath) =>
-      this.fileSystem.copyFile(files.getPath(fileUri), destinationPath),
-    );
+  duplicateProject(
+    { project, files }: LoadedProject,
+    copyName: string,
+    options: TransferOptions = {},
+  ): Promise<string> {
+    const countFiles = trackProgress(listMediaUris(project).length, options);
+    return this.addProject(renameProject(project, copyName), async (fileUri, destinationPath) => {
+      await this.fileSystem.copyFile(files.getPath(fileUri), destinationPath);
+      countFiles(1);
+    });
   }
 
   async deleteProject(projectId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { describeEvent, getActionDefinition } from '../actions';
+import { describeEvent, getActionLabel } from '../actions';
 import {
   type Action,
   type CodeLocation,
@@ -37,7 +37,7 @@ export function locateActionReference(
     actionId: action.id,
     paramName,
   };
-  const labels = [describeEvent(project, event).label, getActionDefinition(action.type).label];
+  const labels = [describeEvent(project, event).label, getActionLabel(action)];
   return {
     location,
     holder: { type: 'objects', resource: object },

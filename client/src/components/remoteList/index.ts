@@ -1,2 +1,0 @@
-export * from './ListErrorState';
-export * from './RefreshableTab';
