@@ -1,5 +1,5 @@
-import { addFrames, addResource, updateResource } from '@spritefold/core';
-import { buildSprite } from '@spritefold/core/test';
+import { addFrames, updateResource } from '@spritefold/core';
+import { buildBackground, buildSprite } from '@spritefold/core/test';
 
 import { decodePng, encodePng, encodeSolidPng } from '../../client/test/mediaFiles';
 import { test } from '../support/fixtures';
@@ -50,7 +50,10 @@ test('adding a sprite', async ({ app }) => {
   await pickPictures(app, { 'fox.png': sheet }, 'Sprite sheet');
   await app.getField('Columns').waitFor();
   await app.captureScreen('sprite-sheet');
-  await app.getField('Columns').fill('200');
+  await app.chooseOption('Cell size');
+  await app.chooseOption('Row 2');
+  await app.captureScreen('sprite-sheet-one-row');
+  await app.getField('Width').fill('200');
   await app.captureScreen('sprite-sheet-problem');
 });
 
@@ -77,6 +80,17 @@ test('import messages', async ({ app, page }) => {
   await app.getButton('OK').waitFor();
   await app.captureScreen('picture-damaged');
   await app.tapButton('OK');
+  await app.captureScreen('sprite-unused');
+
+  await app.tapButton('Add frames');
+  const emptyFiles = Array.from({ length: 12 }, (_, index) => [
+    `the_fox_that_runs_through_the_meadow_at_dawn_${index + 1}.png`,
+    '',
+  ]);
+  await pickPictures(app, Object.fromEntries(emptyFiles));
+  await app.getButton('OK').waitFor();
+  await app.captureScreen('picture-all-damaged');
+  await app.tapButton('OK');
 
   await app.setDeviceState({ isPhotoAccessDenied: true });
   await app.tapButton('Add frames');
@@ -100,6 +114,8 @@ test('sprite editor', async ({ app, page, touch }) => {
   await app.tapButton('More frame options');
   await app.captureScreen('sprite-frame-menu');
   await app.tapButton('Close');
+  await page.getByRole('button', { name: 'Used by' }).scrollIntoViewIfNeeded();
+  await app.captureScreen('sprite-settings');
   await page.getByRole('button', { name: 'Origin preset' }).tap();
   await app.captureScreen('sprite-origin');
   await app.tapButton('Close');
@@ -109,7 +125,7 @@ test('sprite editor', async ({ app, page, touch }) => {
   await app.captureScreen('sprite-collision-box-invalid');
 });
 
-test('sprites at the extremes', async ({ app }) => {
+test('sprites that are empty, damaged or full', async ({ app }) => {
   const { id, frames } = findSprite('fox_run');
   const name = 'the_fox_that_runs_through_the_meadow_at_dawn';
   const allFrames = project.sprites.flatMap((sprite) => sprite.frames).reverse();
@@ -120,22 +136,31 @@ test('sprites at the extremes', async ({ app }) => {
   const fullProject = updateResource(addFrames(project, id, addedFrames, 1), 'sprites', id, {
     name,
   });
+  const addedSprites = [buildSprite({ id: 'empty', frames: [] }), buildSprite({ id: 'damaged' })];
   await app.launchProject(
-    addResource(fullProject, 'sprites', buildSprite({ id: 'empty', frames: [] }), 0),
-    media,
+    { ...fullProject, sprites: [...addedSprites, ...fullProject.sprites] },
+    { ...media, 'media/damaged.png': Buffer.from('damaged') },
   );
 
   await app.openResource('sprite', 'empty');
   await app.captureScreen('sprite-empty');
   await app.tapButton('Back');
+  await app.openResource('sprite', 'damaged');
+  await app.captureScreen('sprite-damaged');
+  await app.tapButton('Back');
   await app.openResource('sprite', name);
   await app.captureScreen('sprite-full');
+  await app.tapButton('Add frames');
+  await app.captureScreen('sprite-frame-limit');
 });
 
 test('background editor', async ({ app }) => {
+  const backgrounds = [...project.backgrounds, buildBackground({ id: 'damaged' })];
   await app.launchProject(
-    updateResource(project, 'rooms', project.rooms[0].id, { backgroundId: undefined }),
-    media,
+    updateResource({ ...project, backgrounds }, 'rooms', project.rooms[0].id, {
+      backgroundId: undefined,
+    }),
+    { ...media, 'media/damaged.png': Buffer.from('damaged') },
   );
   await app.tapButton('Add background');
   await app.captureScreen('background-sources');
@@ -149,4 +174,7 @@ test('background editor', async ({ app }) => {
   await app.getField('Horizontal speed').fill('-1.5');
   await app.tapButton('Hide keyboard');
   await app.captureScreen('background-editor');
+  await app.tapButton('Back');
+  await app.openResource('background', 'damaged');
+  await app.captureScreen('background-damaged');
 });

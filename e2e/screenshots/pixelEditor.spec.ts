@@ -16,6 +16,8 @@ test('an animated sprite', async ({ app, page, touch }) => {
   await touch.pressFinger(await editor.getPixelPoint(18, 8));
   await app.captureScreen('pixel-picker');
   await touch.releaseFinger();
+  await app.tapButton('Look up');
+  await app.captureScreen('pixel-zoomed');
   await app.tapButton('Show the whole frame');
 
   await app.tapButton('More colours');
@@ -41,7 +43,9 @@ test('a new sprite', async ({ app, page, touch }) => {
   await app.captureScreen('pixel-blank');
 
   await app.chooseOption('Oval');
-  await touch.dragFinger(await editor.getPixelPoint(1, 1), await editor.getPixelPoint(14, 14));
+  await editor.tapPixel(1, 1);
+  await app.captureScreen('pixel-shape-start');
+  await editor.tapPixel(14, 14);
   await app.toggleSwitch('Mirror left and right');
   await app.chooseOption('Line');
   await touch.dragFinger(await editor.getPixelPoint(5, 5), await editor.getPixelPoint(5, 7));

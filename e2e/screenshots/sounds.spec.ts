@@ -1,9 +1,11 @@
 import { buildProject } from '@spritefold/core/test';
 
+import { encodeToneWav } from '../../client/test/mediaFiles';
 import { test } from '../support/fixtures';
+import { suspendFileWrites } from '../support/packages';
 import { readContentProject } from '../support/seeds';
 
-test('adding a sound', async ({ app }) => {
+test('adding a sound', async ({ app, page }) => {
   await app.launchProject(buildProject());
   await app.tapButton('Add sound');
   await app.captureScreen('sound-sources');
@@ -28,6 +30,14 @@ test('adding a sound', async ({ app }) => {
   await app.tapButton('Use this sound');
   await app.getButton('Play sound').waitFor();
   await app.captureScreen('sound-editor');
+
+  await app.tapButton('Replace');
+  const resumeWrites = await suspendFileWrites(page, '.wav');
+  await app.chooseFiles('Choose a file', { 'boom.wav': encodeToneWav() });
+  await app.captureScreen('sound-importing', { isLoadingState: true });
+  await resumeWrites();
+  await app.getText('Replaced.').waitFor();
+  await app.captureScreen('sound-replaced');
 });
 
 test('playing music', async ({ app }) => {

@@ -4,12 +4,12 @@ import { Camera } from '../../client/src/editing/Camera';
 import { getCenter } from '../../client/src/editing/geometry';
 import { readScreenPixel } from './screenPixels';
 
-/** The pixel editor. A position is a pixel of a square frame of `side` that is shown whole. */
+/** The pixel editor. A position is a pixel of a square frame of `sideLength` that is shown whole. */
 export class PixelEditorScreen {
   constructor(
     private readonly page,
     private readonly app,
-    private readonly side,
+    private readonly sideLength,
   ) {}
 
   /** Opens the first frame of a sprite, from the hub. */
@@ -39,7 +39,7 @@ export class PixelEditorScreen {
     const box = await this.getCanvas().boundingBox();
     const camera = new Camera(Infinity);
     camera.viewport = box;
-    camera.fitArea({ x: 0, y: 0, width: this.side, height: this.side });
+    camera.fitArea({ x: 0, y: 0, width: this.sideLength, height: this.sideLength });
     const center = getCenter(camera.convertToViewport({ x, y, width: 1, height: 1 }));
     return { x: box.x + center.x, y: box.y + center.y };
   }

@@ -56,7 +56,7 @@ test('acceptance 2: three images make an animated sprite that survives a restart
   }
 });
 
-test('a damaged picture is named, and the good ones arrive', async ({ app, page }) => {
+test('a damaged picture is named, and the intact ones are added', async ({ app, page }) => {
   const damagedPng = GREEN_PNG.subarray(0, GREEN_PNG.length / 2);
   await pickPictures(app, { 'a1.png': RED_PNG, 'a2.png': damagedPng, 'a3.png': BLUE_PNG });
 
@@ -93,7 +93,7 @@ test('refused photo access offers the system settings', async ({ app, page }) =>
   await expect(app.getButton('Open settings')).toBeVisible();
 });
 
-test('a full phone is explained, and no sprite is added', async ({ app }) => {
+test('full storage is explained, and no sprite is added', async ({ app }) => {
   await app.tapButton('Starter library');
   await app.setDeviceState({ isStorageFull: true });
   await app.tapButton('Add Fox');

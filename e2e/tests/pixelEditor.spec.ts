@@ -4,12 +4,12 @@ import { buildDrawingSeed } from '../../client/test/buildDrawingSeed';
 import { expect, test as baseTest } from '../support/fixtures';
 import { PixelEditorScreen } from '../support/PixelEditorScreen';
 
-const SIDE = 16;
+const SIDE_LENGTH = 16;
 const BLACK = [0, 0, 0];
 const RED = [255, 0, 0];
 
 const test = baseTest.extend<{ editor: PixelEditorScreen }>({
-  editor: ({ page, app }, use) => use(new PixelEditorScreen(page, app, SIDE)),
+  editor: ({ page, app }, use) => use(new PixelEditorScreen(page, app, SIDE_LENGTH)),
 });
 
 test('a new drawing survives a restart', async ({ app, editor, touch }) => {
@@ -29,7 +29,7 @@ test('a new drawing survives a restart', async ({ app, editor, touch }) => {
 
 test.describe('on a red frame', () => {
   test.beforeEach(async ({ app, editor }) => {
-    const { project, media } = buildDrawingSeed(Array(SIDE).fill('r'.repeat(SIDE)));
+    const { project, media } = buildDrawingSeed(Array(SIDE_LENGTH).fill('r'.repeat(SIDE_LENGTH)));
     await app.launchProject(project, media);
     await editor.openSprite('hero');
   });
@@ -104,7 +104,7 @@ test.describe('on a red frame', () => {
     await expect.poll(() => editor.readPixelColor(3, 3)).toEqual(BLACK);
   });
 
-  test('a stroke that could not be saved can be left behind', async ({ app, editor }) => {
+  test('a stroke that could not be saved can be discarded', async ({ app, editor }) => {
     await app.setDeviceState({ isStorageFull: true });
     await editor.tapPixel(3, 3);
 

@@ -83,8 +83,8 @@ test.describe('the preview of a looping sound', () => {
     'in the background': (app) => app.setBackgrounded(true),
     'before Play': (app) => app.tapButton('Play'),
   };
-  for (const [occasion, interruptPreview] of Object.entries(interruptions)) {
-    test(`stops ${occasion}`, async ({ app, page }) => {
+  for (const [description, interruptPreview] of Object.entries(interruptions)) {
+    test(`stops ${description}`, async ({ app, page }) => {
       await interruptPreview(app);
 
       await expect(page.locator('audio')).toHaveCount(0);

@@ -45,6 +45,13 @@ export class LazyTextures {
     return this.lastLoad;
   }
 
+  /** Resolves to whether every image of `fileUris` has loaded. */
+  async loadAll(fileUris: readonly string[]): Promise<boolean> {
+    fileUris.forEach((fileUri) => this.findTexture(fileUri));
+    await this.lastLoad;
+    return fileUris.every((fileUri) => this.findTexture(fileUri));
+  }
+
   dispose(): void {
     this.isDisposed = true;
     disposeTextures(this.images);

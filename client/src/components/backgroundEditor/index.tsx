@@ -32,6 +32,7 @@ export function BackgroundEditor({ background }: BackgroundEditorProps) {
 
   return (
     <FormScrollView>
+      <UnusedBackgroundHint backgroundId={id} />
       <BackgroundPreview background={draftBackground} />
       <FormField hint={FILL_MODE_INFO[fillMode].explanation}>
         <SegmentedControl
@@ -61,7 +62,6 @@ export function BackgroundEditor({ background }: BackgroundEditorProps) {
         variant="secondary"
         onPress={() => chooseSource('Replace picture', { type: 'backgrounds', id })}
       />
-      <UnusedBackgroundHint backgroundId={id} />
       {importerElement}
     </FormScrollView>
   );

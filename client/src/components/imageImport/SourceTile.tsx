@@ -15,7 +15,7 @@ export interface SourceTileProps {
   onPress: () => void;
 }
 
-/** One place that media can come from. In a row that wraps, two tiles share a line. */
+/** One source of images. In a row that wraps, two tiles share a line. */
 export function SourceTile({ label, description, icon, color, onPress }: SourceTileProps) {
   const styles = useStyles();
   return (

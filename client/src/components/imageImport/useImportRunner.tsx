@@ -12,7 +12,7 @@ import { ImageImport, type SizeChoice, type SpriteSheet } from '../../services/i
 import type { ImageTarget } from '../../services/images/imageTarget';
 import type { ResizeOffer } from '../../services/images/resizeOffer';
 import type { StarterImage } from '../../services/images/starterImages';
-import { showDialog, showError } from '../../stores/feedbackStore';
+import { showDialog, showError, showToast } from '../../stores/feedbackStore';
 import { formatCount } from '../../text/formatting';
 import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
 import { SheetSlicer } from '../sheetSlicer';
@@ -41,10 +41,10 @@ export function useImportRunner(): ImportRunner {
   const sizePrompt = usePrompt<ResizeOffer, SizeChoice>();
   const cellsPrompt = usePrompt<SpriteSheet, Rectangle[]>();
   const [pendingFiles, setPendingFiles] = useState<readonly PickedFile[]>([]);
-  const isWorking = pendingFiles.length > 0 && !sizePrompt.question && !cellsPrompt.question;
-  const isProgressShown = useDelayedFlag(isWorking, PROGRESS_DELAY_MS);
+  const isImporting = pendingFiles.length > 0 && !sizePrompt.question && !cellsPrompt.question;
+  const isProgressShown = useDelayedFlag(isImporting, PROGRESS_DELAY_MS);
 
-  // Once the screen is gone, the open project may be another one.
+  // After an unmount, the open project may be another one.
   useEffect(() => cancelTransfer, [cancelTransfer]);
 
   async function pickFiles(allowsMultiple: boolean, directory: string): Promise<PickedFile[]> {
@@ -62,16 +62,18 @@ export function useImportRunner(): ImportRunner {
     const imageImport = new ImageImport(services, target, prompts, startTransfer());
     if (input.kind === 'starter') return imageImport.importStarter(input.starter);
 
-    const allowsMultiple = input.kind === 'photos' && target.type === 'sprites';
+    const acceptsFrames = input.kind === 'photos' && target.type === 'sprites';
     const inspection = await services.temporaryFiles.runWithDirectory(async (directory) => {
       const files =
-        input.kind === 'storedSheet' ? [input.file] : await pickFiles(allowsMultiple, directory);
+        input.kind === 'storedSheet' ? [input.file] : await pickFiles(acceptsFrames, directory);
       setPendingFiles(files);
       return input.kind === 'photos'
         ? imageImport.importFiles(files)
         : imageImport.importSheet(files[0]);
     });
     if (inspection.rejectedFiles.length > 0) void showDialog(describeRejectedFiles(inspection));
+    const hasAnimation = inspection.sources.some(({ frameCount }) => frameCount > 1);
+    if (hasAnimation && !acceptsFrames) showToast('Only the animation’s first frame was used.');
   }
 
   const { runTask: runImport } = useExclusiveTask(

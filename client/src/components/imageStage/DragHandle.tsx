@@ -11,7 +11,7 @@ import {
 import { createThemedStyles, MIN_TARGET_SIZE } from '../../theme';
 import type { StageLayout } from './stageLayout';
 
-const KNOB_SIZE = 22;
+const HANDLE_SIZE = 22;
 
 interface DragHandleProps {
   label: string;
@@ -25,22 +25,22 @@ interface DragHandleProps {
   onChange: (point: Point) => void;
 }
 
-/** A knob on a stage. Its owner offers fields that do the same without dragging. */
+/** Sets a point of an image. The parent must render fields as its tap alternative. */
 export function DragHandle({ label, shape, layout, point, onPreview, onChange }: DragHandleProps) {
   const styles = useStyles();
   const { scale, stageSize } = layout;
-  // A point that was typed far outside the image stays within reach.
+  // The handle stays inside the stage, even if `point` is outside it.
   const left = clampNumber(
     layout.x + point.x * scale,
-    KNOB_SIZE / 2,
-    stageSize.width - KNOB_SIZE / 2,
+    HANDLE_SIZE / 2,
+    stageSize.width - HANDLE_SIZE / 2,
   );
   const top = clampNumber(
     layout.y + point.y * scale,
-    KNOB_SIZE / 2,
-    stageSize.height - KNOB_SIZE / 2,
+    HANDLE_SIZE / 2,
+    stageSize.height - HANDLE_SIZE / 2,
   );
-  // From the finger's window position to the knob's stage position. A pan's translation would
+  // From the finger's window position to the handle's stage position. A pan's translation would
   // leave out the movement before the pan activates.
   const offsetRef = useRef({ x: 0, y: 0 });
 
@@ -51,7 +51,7 @@ export function DragHandle({ label, shape, layout, point, onPreview, onChange }:
     };
   }
 
-  // On the JavaScript thread, since the knob snaps to pixels and the fields follow it.
+  // On the JavaScript thread, since the handle snaps to pixels and the fields follow it.
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -67,7 +67,7 @@ export function DragHandle({ label, shape, layout, point, onPreview, onChange }:
   return (
     <GestureDetector gesture={pan}>
       <View accessible role="img" aria-label={label} style={[styles.target, { left, top }]}>
-        <View style={[styles.knob, styles[shape]]} />
+        <View style={[styles.handle, styles[shape]]} />
       </View>
     </GestureDetector>
   );
@@ -82,11 +82,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: { backgroundColor: colors.surface },
+  handle: { backgroundColor: colors.surface },
   round: {
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
-    borderRadius: KNOB_SIZE / 2,
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    borderRadius: HANDLE_SIZE / 2,
     borderWidth: 3,
     borderColor: colors.accent,
   },

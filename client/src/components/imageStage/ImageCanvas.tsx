@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import * as skia from '@shopify/react-native-skia';
 import type { ScalingMode } from '@spritefold/core';
 import { DrawList } from '@spritefold/engine';
@@ -7,7 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createMediaDataLoader, FramePictures } from '../../rendering';
 import { LazyTextures } from '../../rendering/LazyTextures';
+import { SPACING } from '../../theme';
 import { usePictureView } from '../canvas';
+import { Banner, Card } from '../shared';
 import { useAnimationFrames } from './useAnimationFrames';
 
 interface ImageCanvasProps {
@@ -23,20 +26,25 @@ interface ImageCanvasProps {
   onAdvance?: (deltaSeconds: number) => void;
 }
 
-/** Fills its parent with a scene, drawn by the renderer that Play uses. */
+/** Fills its parent with a scene. While its screen is covered, it releases its textures. */
 export function ImageCanvas(props: ImageCanvasProps) {
+  return useIsFocused() ? <FocusedImageCanvas {...props} /> : null;
+}
+
+function FocusedImageCanvas(props: ImageCanvasProps) {
   const { label, directory, fileUris, scaling, drawScene, onAdvance } = props;
   const { fileSystem } = usePlatform();
   const { nativeID, presentPicture } = usePictureView();
   const [list] = useState(() => new DrawList());
-  const [isLoading, setIsLoading] = useState(true);
-  const resourcesRef = useRef<{ textures: LazyTextures; pictures: FramePictures }>(undefined);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const texturesRef = useRef<LazyTextures>(undefined);
+  const picturesRef = useRef<FramePictures>(undefined);
 
   function presentScene(): void {
-    if (!resourcesRef.current) return;
+    if (!texturesRef.current || !picturesRef.current) return;
     list.clear();
-    drawScene(list, resourcesRef.current.textures);
-    presentPicture(resourcesRef.current.pictures.recordPicture(list));
+    drawScene(list, texturesRef.current);
+    presentPicture(picturesRef.current.recordPicture(list));
   }
 
   const handleTextureLoad = useEffectEvent(presentScene);
@@ -44,21 +52,26 @@ export function ImageCanvas(props: ImageCanvasProps) {
   useEffect(() => {
     const loadData = createMediaDataLoader(skia, fileSystem, directory);
     const textures = new LazyTextures(skia, loadData, () => handleTextureLoad());
-    const pictures = new FramePictures({ skia, textures: textures.images, scaling });
-    resourcesRef.current = { textures, pictures };
-    return () => {
-      resourcesRef.current = undefined;
-      pictures.dispose();
-      textures.dispose();
-    };
+    texturesRef.current = textures;
+    return () => textures.dispose();
+  }, [fileSystem, directory]);
+
+  useEffect(() => {
+    const pictures = new FramePictures({
+      skia,
+      textures: texturesRef.current?.images ?? [],
+      scaling,
+    });
+    picturesRef.current = pictures;
+    return () => pictures.dispose();
+    // A change of `fileSystem` or `directory` replaces the textures.
   }, [fileSystem, directory, scaling]);
 
   useEffect(() => {
-    const textures = resourcesRef.current?.textures;
-    fileUris.forEach((fileUri) => textures?.findTexture(fileUri));
-    void textures?.waitForLoads().then(() => setIsLoading(false));
-    // A change of `directory` or `scaling` replaces the textures.
-  }, [fileUris, directory, scaling]);
+    void texturesRef.current
+      ?.loadAll(fileUris)
+      .then((isComplete) => setStatus(isComplete ? 'loaded' : 'failed'));
+  }, [fileSystem, directory, fileUris]);
 
   useEffect(presentScene);
 
@@ -68,12 +81,36 @@ export function ImageCanvas(props: ImageCanvasProps) {
   });
 
   return (
-    <View accessible role="img" aria-label={label} aria-busy={isLoading} style={styles.canvas}>
-      <skia.SkiaPictureView nativeID={nativeID} style={styles.canvas} />
-    </View>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        aria-busy={status === 'loading'}
+        style={styles.canvas}
+      >
+        <skia.SkiaPictureView nativeID={nativeID} style={styles.canvas} />
+      </View>
+      {status === 'failed' && (
+        <Card style={styles.error}>
+          <Banner
+            tone="error"
+            message="A picture is missing, damaged or too large to show. Replace it."
+          />
+        </Card>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  error: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    left: SPACING.sm,
+    zIndex: 1,
+    pointerEvents: 'none',
+  },
 });

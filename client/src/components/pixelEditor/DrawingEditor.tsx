@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { Workspace } from '../canvas';
+import { CameraControls } from './CameraControls';
 import { DrawingHeader } from './DrawingHeader';
 import { FrameBar } from './FrameBar';
 import { PixelCanvas } from './PixelCanvas';
@@ -11,7 +12,7 @@ import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
 
 export function DrawingEditor(options: PixelSessionOptions) {
   const session = usePixelSession(options);
-  const { frameIndex, frameStatus } = useStore(session.store);
+  const { frameIndex, frameStatus, isFitted } = useStore(session.store);
   useSaveBeforeLeaving(session.spriteDocument);
 
   return (
@@ -28,7 +29,9 @@ export function DrawingEditor(options: PixelSessionOptions) {
           <Workspace
             canvas={<PixelCanvas session={session} />}
             onResize={(size) => session.setViewport(size)}
-          />
+          >
+            {!isFitted && <CameraControls session={session} />}
+          </Workspace>
           <ToolPanel toolStore={session.toolStore} />
         </>
       )}

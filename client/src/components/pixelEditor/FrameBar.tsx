@@ -21,7 +21,7 @@ export function FrameBar({ session }: FrameBarProps) {
   const styles = useStyles();
   const applyEdit = useApplyEdit();
   const frames = useResource('sprites', spriteDocument.spriteId)?.frames ?? NO_FRAMES;
-  const { frameIndex, frameStatus, isFitted } = useStore(session.store);
+  const { frameIndex, frameStatus } = useStore(session.store);
   const handleDuplicatePress = useSingleTap(() => spriteDocument.saveStrokes(duplicateFrame));
   const isBlankFrame = frameIndex >= frames.length;
 
@@ -61,10 +61,10 @@ export function FrameBar({ session }: FrameBarProps) {
         onPress={handleDuplicatePress}
       />
       <IconButton
-        icon={isFitted ? 'magnify-plus-outline' : 'fit-to-screen-outline'}
-        label={isFitted ? 'Zoom in' : 'Show the whole frame'}
+        icon="magnify-plus-outline"
+        label="Zoom in"
         isDisabled={frameStatus === 'tooLarge' || frameStatus === 'unreadable'}
-        onPress={() => (isFitted ? session.zoomIn() : session.fitFrame())}
+        onPress={() => session.zoomIn()}
       />
     </View>
   );

@@ -5,10 +5,10 @@ import { BORDER_WIDTH, createThemedStyles, MIN_TARGET_SIZE, SPACING } from '../.
 import { ToolButton } from './ToolButton';
 
 const BRUSHES = [
-  { brushSize: 1, tipPoints: 4 },
-  { brushSize: 2, tipPoints: 7 },
-  { brushSize: 4, tipPoints: 11 },
-  { brushSize: 8, tipPoints: 16 },
+  { brushSize: 1, iconSize: 4 },
+  { brushSize: 2, iconSize: 7 },
+  { brushSize: 4, iconSize: 11 },
+  { brushSize: 8, iconSize: 16 },
 ];
 
 const SWITCHES = [
@@ -20,8 +20,8 @@ const SWITCHES = [
   },
   {
     option: 'isMirroredY',
-    caption: 'Mirror',
-    label: 'Mirror top and bottom',
+    caption: 'Reflect',
+    label: 'Reflect top and bottom',
     icon: 'flip-vertical',
   },
   { option: 'hasOnionSkin', caption: 'Onion', label: 'Onion skin', icon: 'layers-outline' },
@@ -37,7 +37,7 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
   return (
     <View style={styles.row}>
       <View role="radiogroup" aria-label="Brush size" style={[styles.row, styles.brushes]}>
-        {BRUSHES.map(({ brushSize, tipPoints }) => {
+        {BRUSHES.map(({ brushSize, iconSize }) => {
           const isChecked = brushSize === options.brushSize;
           return (
             <ToolButton
@@ -53,7 +53,7 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
                   style={[
                     styles.tip,
                     isChecked && styles.checkedTip,
-                    { width: tipPoints, height: tipPoints },
+                    { width: iconSize, height: iconSize },
                   ]}
                 />
               </View>
@@ -77,7 +77,7 @@ export function OptionRow({ options, onChange }: OptionRowProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  // Yoga shares out only the width beyond each item's minimum, so the group needs one too.
+  // Yoga distributes only the width beyond each item's minimum, so the group needs one too.
   brushes: { flex: BRUSHES.length, minWidth: BRUSHES.length * MIN_TARGET_SIZE },
   separator: {
     width: BORDER_WIDTH,

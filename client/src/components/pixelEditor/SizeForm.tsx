@@ -17,10 +17,10 @@ import {
 import { SizeTile } from './SizeTile';
 
 const PRESETS = [
-  { side: 16, description: 'Bullets and coins' },
-  { side: 32, description: 'Heroes and blocks' },
-  { side: 48, description: 'More detail' },
-  { side: 64, description: 'Bosses and trees' },
+  { sideLength: 16, description: 'Bullets and coins' },
+  { sideLength: 32, description: 'Heroes and blocks' },
+  { sideLength: 48, description: 'More detail' },
+  { sideLength: 64, description: 'Bosses and trees' },
 ];
 const DIMENSIONS = [
   { dimension: 'width', label: 'Width' },
@@ -49,13 +49,13 @@ export function SizeForm({ title, onConfirm }: SizeFormProps) {
       <Header title={title} subtitle="How big is your drawing?" />
       <FormScrollView>
         <View role="radiogroup" aria-label="Size" style={styles.tiles}>
-          {PRESETS.map(({ side, description }) => (
+          {PRESETS.map(({ sideLength, description }) => (
             <SizeTile
-              key={side}
-              side={side}
+              key={sideLength}
+              sideLength={sideLength}
               description={description}
-              isSelected={size.width === side && size.height === side}
-              onPress={() => setTexts({ width: String(side), height: String(side) })}
+              isSelected={size.width === sideLength && size.height === sideLength}
+              onPress={() => setTexts({ width: String(sideLength), height: String(sideLength) })}
             />
           ))}
         </View>

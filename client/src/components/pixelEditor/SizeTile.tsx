@@ -5,15 +5,15 @@ import { AppText, Checkerboard, Touchable } from '../shared';
 
 interface SizeTileProps {
   /** In pixels. The sample shows a point for each. */
-  side: number;
+  sideLength: number;
   description: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function SizeTile({ side, description, isSelected, onPress }: SizeTileProps) {
+export function SizeTile({ sideLength, description, isSelected, onPress }: SizeTileProps) {
   const styles = useStyles();
-  const label = `${side} × ${side}`;
+  const label = `${sideLength} × ${sideLength}`;
   return (
     <Touchable
       role="radio"
@@ -24,13 +24,11 @@ export function SizeTile({ side, description, isSelected, onPress }: SizeTilePro
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <View style={styles.sampleArea}>
-        <View style={[styles.sample, { width: side, height: side }]}>
+        <View style={[styles.sample, { width: sideLength, height: sideLength }]}>
           <Checkerboard />
         </View>
       </View>
-      <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'textPrimary'}>
-        {label}
-      </AppText>
+      <AppText variant="bodyStrong">{label}</AppText>
       <AppText variant="caption" color="textSecondary" style={styles.description}>
         {description}
       </AppText>

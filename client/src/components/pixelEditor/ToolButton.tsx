@@ -14,7 +14,7 @@ interface ToolButtonProps {
   icon?: IconName;
   isChecked: boolean;
   onPress: () => void;
-  /** Takes the place of `icon`. */
+  /** Rendered instead of `icon`. */
   children?: ReactNode;
 }
 

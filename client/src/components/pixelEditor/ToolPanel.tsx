@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { ToolStore } from '../../editing/pixels/toolStore';
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
 import { BORDER_WIDTH, createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from '../../theme';
-import { Divider } from '../shared';
+import { Banner, Divider } from '../shared';
 import { OptionRow } from './OptionRow';
 import { PaletteRow } from './PaletteRow';
 import { ToolRow } from './ToolRow';
@@ -20,8 +20,17 @@ export function ToolPanel({ toolStore }: ToolPanelProps) {
 
   return (
     <View style={[styles.panel, { paddingBottom }]}>
-      <View style={styles.section}>
-        <OptionRow options={tools} onChange={tools.setOptions} />
+      <View style={[styles.section, styles.optionSection]}>
+        {tools.shapeStart ? (
+          <Banner
+            tone="info"
+            icon="gesture-tap"
+            message="Now tap where it ends."
+            action={{ label: 'Cancel', onPress: () => tools.setShapeStart(undefined) }}
+          />
+        ) : (
+          <OptionRow options={tools} onChange={tools.setOptions} />
+        )}
       </View>
       <Divider />
       <View style={styles.section}>
@@ -47,4 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
   },
+  // Taller than either content, so that the canvas does not move between two taps.
+  optionSection: { minHeight: 56, justifyContent: 'center' },
 }));

@@ -3,8 +3,8 @@ import type { GridSettings } from './sheetGrid';
 
 const MIN_CELL_LENGTH = 8;
 const MAX_CELL_COUNT = 64;
-/** Figures in a tightly packed sheet touch, so a cut may cross a few pixels. */
-const MAX_CUT_RATIO = 0.25;
+/** Frames in a tightly packed sheet touch, so a cell boundary may cross opaque pixels. */
+const MAX_BOUNDARY_PAIR_RATIO = 0.25;
 
 function getGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
@@ -13,48 +13,51 @@ function getGreatestCommonDivisor(first: number, second: number): number {
 /** One direction of a sheet: `position` runs along `length`, and `offset` across it. */
 interface SheetAxis {
   length: number;
-  breadth: number;
+  crossLength: number;
   isOpaque: (position: number, offset: number) => boolean;
 }
 
-/** Counts the pairs of opaque pixels that a cut just before `position` would separate. */
-function countSeparatedPairs({ breadth, isOpaque }: SheetAxis, position: number): number {
+/** Counts the pairs of opaque pixels that a boundary just before `position` would separate. */
+function countSeparatedPairs({ crossLength, isOpaque }: SheetAxis, position: number): number {
   let pairCount = 0;
-  for (let offset = 0; offset < breadth; offset++) {
+  for (let offset = 0; offset < crossLength; offset++) {
     if (isOpaque(position - 1, offset) && isOpaque(position, offset)) pairCount++;
   }
   return pairCount;
 }
 
-/** Returns the most equal cells in which every figure is far thinner at the cut than in the middle. */
+/** Returns the highest count of equal cells whose boundaries are far less opaque than their centres. */
 function guessCellCount(axis: SheetAxis): number {
   for (let cellCount = MAX_CELL_COUNT; cellCount > 1; cellCount--) {
     const cellLength = axis.length / cellCount;
     if (!Number.isInteger(cellLength) || cellLength < MIN_CELL_LENGTH) continue;
 
-    const cuts = Array.from({ length: cellCount - 1 }, (_, index) => (index + 1) * cellLength);
-    const separatesFigures = cuts.every((cut) => {
-      const middlePairCount = countSeparatedPairs(axis, cut - Math.floor(cellLength / 2));
-      return countSeparatedPairs(axis, cut) < middlePairCount * MAX_CUT_RATIO;
+    const boundaries = Array.from(
+      { length: cellCount - 1 },
+      (_, index) => (index + 1) * cellLength,
+    );
+    const separatesFrames = boundaries.every((boundary) => {
+      const middlePairCount = countSeparatedPairs(axis, boundary - Math.floor(cellLength / 2));
+      return countSeparatedPairs(axis, boundary) < middlePairCount * MAX_BOUNDARY_PAIR_RATIO;
     });
-    if (separatesFigures) return cellCount;
+    if (separatesFrames) return cellCount;
   }
   return 1;
 }
 
-/** Guesses from the transparent gaps between figures, or else assumes the largest square cells. */
+/** Guesses from the transparent gaps between frames, or else assumes the largest square cells. */
 export function guessGridSettings(pixels: PixelBuffer): GridSettings {
   const { width, height } = pixels;
   const settings: GridSettings = {
     unit: 'count',
     horizontal: guessCellCount({
       length: width,
-      breadth: height,
+      crossLength: height,
       isOpaque: (x, y) => isPixelOpaque(pixels, x, y),
     }),
     vertical: guessCellCount({
       length: height,
-      breadth: width,
+      crossLength: width,
       isOpaque: (y, x) => isPixelOpaque(pixels, x, y),
     }),
     margin: 0,

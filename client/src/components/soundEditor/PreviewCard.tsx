@@ -10,9 +10,9 @@ import { PlaybackProgress } from './PlaybackProgress';
 
 const BUTTON_SIZE = 84;
 const RING_WIDTH = 10;
-const HALO_SIZE = BUTTON_SIZE + 4 * RING_WIDTH;
-/** Small enough to hide the halo behind the button. */
-const HIDDEN_HALO_SCALE = 0.6;
+const OUTER_RING_SIZE = BUTTON_SIZE + 4 * RING_WIDTH;
+/** Small enough to hide the ring behind the button. */
+const HIDDEN_RING_SCALE = 0.6;
 
 interface PreviewCardProps {
   preview: SoundPreview;
@@ -25,9 +25,9 @@ export function PreviewCard({ preview, path, durationMs, isLooping }: PreviewCar
   const styles = useStyles();
   const isPlaying = useStore(preview.store, (state) => state.activeKey !== undefined);
   const startTimeMs = useStore(preview.store, (state) => state.startTimeMs);
-  const haloScale = isPlaying ? 1 : HIDDEN_HALO_SCALE;
-  const haloStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(haloScale, { duration: TRANSITION_DURATION_MS }) }],
+  const ringScale = isPlaying ? 1 : HIDDEN_RING_SCALE;
+  const ringStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(ringScale, { duration: TRANSITION_DURATION_MS }) }],
   }));
 
   function startPreview(): void {
@@ -44,7 +44,7 @@ export function PreviewCard({ preview, path, durationMs, isLooping }: PreviewCar
   return (
     <Card style={styles.card}>
       <View style={styles.buttonArea}>
-        <Animated.View style={[styles.ring, styles.outerRing, haloStyle]}>
+        <Animated.View style={[styles.ring, styles.outerRing, ringStyle]}>
           <View style={[styles.ring, styles.innerRing]} />
         </Animated.View>
         <Touchable
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
   buttonArea: { alignSelf: 'center', padding: 2 * RING_WIDTH },
   ring: {
     position: 'absolute',
-    borderRadius: HALO_SIZE / 2,
+    borderRadius: OUTER_RING_SIZE / 2,
     backgroundColor: getTint(colors.accent),
   },
   outerRing: { inset: 0 },

@@ -43,9 +43,10 @@ function ExistingSoundEditor({ sound }: { sound: Sound }) {
   const { openSheet, sheetsElement } = useSoundImport(
     'Replace sound',
     ({ fileUri, durationMs }) => {
-      if (updateSound({ fileUri, durationMs }))
-        showToast('Replaced. Undo brings the old sound back.');
+      const isReplaced = updateSound({ fileUri, durationMs });
+      if (isReplaced) showToast('Replaced. Undo brings the old sound back.');
     },
+    sound.kind,
   );
 
   function startReplacing(sheetName: SoundSheetName): void {

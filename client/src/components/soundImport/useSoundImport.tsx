@@ -70,6 +70,7 @@ export function useSoundImport(
         onClose={closeSheet}
       />
       <StarterSoundSheet
+        key={starterKind}
         isOpen={sheetName === 'starter'}
         initialKind={starterKind}
         onSelect={(sound) => runImport(() => importer.importStarterSound(sound))}

@@ -20,7 +20,7 @@ const FIELDS = [
 
 interface CollisionBoxFormProps {
   sprite: Sprite;
-  /** Undefined is the whole picture. */
+  /** An undefined `box` covers the whole sprite. */
   onChange: (box: Rectangle | undefined, mergeKey?: string) => void;
 }
 
@@ -47,14 +47,12 @@ export function CollisionBoxForm({ sprite, onChange }: CollisionBoxFormProps) {
       <View style={styles.controls}>
         <Button
           label="Whole picture"
-          icon="arrow-expand-all"
           variant="secondary"
           onPress={() => onChange(undefined)}
           style={[styles.control, styles.button]}
         />
         <Button
           label="Fit to shape"
-          icon="arrow-collapse-all"
           variant="secondary"
           isBusy={isFitting}
           onPress={fitBox}

@@ -5,7 +5,7 @@ import {
   Skia,
   type SkPicture,
 } from '@shopify/react-native-skia';
-import type { Rectangle } from '@spritefold/core';
+import type { Point, Rectangle } from '@spritefold/core';
 
 import { LIGHT_COLORS, type ThemeColors } from '../../theme/colors';
 import { getCenter } from '../geometry';
@@ -13,8 +13,8 @@ import type { Bitmap } from './bitmap';
 import { createBitmapImage } from './bitmapImages';
 import type { PixelSession } from './PixelSession';
 
-/** The frame lies on light paper in both themes, so that dark outlines stay visible. */
-const PAPER_COLORS = LIGHT_COLORS;
+/** The frame has a light background in both themes, so that dark outlines stay visible. */
+const FRAME_COLORS = LIGHT_COLORS;
 const MAX_CHECKER_COUNT = 16;
 const CHECKER_OPACITY = 0.55;
 const ONION_SKIN_OPACITY = 0.3;
@@ -23,9 +23,10 @@ const GRID_OPACITY = 0.18;
 // In points.
 const MIN_GRID_SPACING = 6;
 const LINE_WIDTH = 1;
-const LOUPE_RADIUS = 22;
-const LOUPE_RIM_WIDTH = 3;
-const LOUPE_OFFSET = 64;
+const TARGET_RADIUS = 22;
+const CIRCLE_BORDER_WIDTH = 3;
+const SHAPE_START_RADIUS = 4;
+const TARGET_OFFSET = 64;
 
 /** Records pictures of a session's canvas, and keeps only the latest. */
 export class PixelPainter {
@@ -47,6 +48,7 @@ export class PixelPainter {
     this.drawFrames(canvas);
     this.drawGrid(canvas, area);
     this.drawMirrorAxes(canvas, area);
+    this.drawShapeStart(canvas);
     this.drawTarget(canvas);
     this.picture?.dispose();
     this.picture = this.recorder.finishRecordingAsPicture();
@@ -68,12 +70,12 @@ export class PixelPainter {
   private drawCheckerboard(canvas: SkCanvas, area: Rectangle): void {
     this.setColor(this.colors.inputBorder);
     canvas.drawRect(expandRectangle(area, LINE_WIDTH), this.paint);
-    this.setColor(PAPER_COLORS.background);
+    this.setColor(FRAME_COLORS.background);
     canvas.drawRect(area, this.paint);
 
     const { width, height } = this.session.getFrameArea();
     const side = 2 ** Math.ceil(Math.log2(Math.ceil(Math.max(width, height) / MAX_CHECKER_COUNT)));
-    this.setColor(PAPER_COLORS.border, CHECKER_OPACITY);
+    this.setColor(FRAME_COLORS.border, CHECKER_OPACITY);
     for (let y = 0; y < height; y += side) {
       for (let x = y % (2 * side); x < width; x += 2 * side) {
         const square = {
@@ -120,7 +122,7 @@ export class PixelPainter {
     const { zoom } = this.session.camera;
     if (zoom < MIN_GRID_SPACING) return;
     const { width, height } = this.session.getFrameArea();
-    this.setColor(PAPER_COLORS.inputBorder, GRID_OPACITY);
+    this.setColor(FRAME_COLORS.inputBorder, GRID_OPACITY);
     for (let column = 1; column < width; column++) {
       canvas.drawRect(getVerticalLine(area, column * zoom), this.paint);
     }
@@ -131,7 +133,7 @@ export class PixelPainter {
 
   private drawMirrorAxes(canvas: SkCanvas, area: Rectangle): void {
     const { isMirroredX, isMirroredY } = this.session.toolStore.getState();
-    this.setColor(PAPER_COLORS.accent);
+    this.setColor(FRAME_COLORS.accent);
     if (isMirroredX) canvas.drawRect(getVerticalLine(area, area.width / 2), this.paint);
     if (isMirroredY) canvas.drawRect(getHorizontalLine(area, area.height / 2), this.paint);
   }
@@ -140,21 +142,29 @@ export class PixelPainter {
   private drawTarget(canvas: SkCanvas): void {
     const { target } = this.session.preview;
     if (target?.color === undefined) return;
-    const pixelArea = this.session.camera.convertToViewport({
-      ...target.point,
-      width: 1,
-      height: 1,
-    });
-    const { x, y } = getCenter(pixelArea);
-    const circles = [
-      { color: PAPER_COLORS.textPrimary, radius: LOUPE_RADIUS + LOUPE_RIM_WIDTH + LINE_WIDTH },
-      { color: PAPER_COLORS.surface, radius: LOUPE_RADIUS + LOUPE_RIM_WIDTH },
-      { color: target.color, radius: LOUPE_RADIUS },
-    ];
-    for (const { color, radius } of circles) {
-      this.setColor(color);
-      canvas.drawCircle(x, Math.max(y - LOUPE_OFFSET, LOUPE_RADIUS), radius, this.paint);
-    }
+    const { x, y } = this.getPixelCenter(target.point);
+    const center = { x, y: Math.max(y - TARGET_OFFSET, TARGET_RADIUS) };
+    this.drawColorCircle(canvas, center, TARGET_RADIUS, target.color);
+  }
+
+  private drawShapeStart(canvas: SkCanvas): void {
+    const { shapeStart, color } = this.session.toolStore.getState();
+    if (!shapeStart) return;
+    this.drawColorCircle(canvas, this.getPixelCenter(shapeStart), SHAPE_START_RADIUS, color);
+  }
+
+  /** A light and a dark border keep the circle visible on any pixels. */
+  private drawColorCircle(canvas: SkCanvas, { x, y }: Point, radius: number, color: string): void {
+    this.setColor(FRAME_COLORS.textPrimary);
+    canvas.drawCircle(x, y, radius + CIRCLE_BORDER_WIDTH + LINE_WIDTH, this.paint);
+    this.setColor(FRAME_COLORS.surface);
+    canvas.drawCircle(x, y, radius + CIRCLE_BORDER_WIDTH, this.paint);
+    this.setColor(color);
+    canvas.drawCircle(x, y, radius, this.paint);
+  }
+
+  private getPixelCenter(point: Point): Point {
+    return getCenter(this.session.camera.convertToViewport({ ...point, width: 1, height: 1 }));
   }
 }
 

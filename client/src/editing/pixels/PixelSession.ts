@@ -12,6 +12,8 @@ import { createToolStore, type ToolStore } from './toolStore';
 
 const MAX_ZOOM = 96;
 const ZOOM_STEP_FACTOR = 2;
+/** A fraction of the viewport. */
+const PAN_STEP_FRACTION = 1 / 3;
 
 type FrameStatus = 'loading' | 'ready' | 'tooLarge' | 'unreadable';
 
@@ -31,7 +33,7 @@ export interface TouchPreview {
   target?: { point: Point; color: string | undefined };
 }
 
-/** One visit to the pixel editor: the camera, the tools and the frame being drawn. */
+/** The state of an open pixel editor: the camera, the tools and the frame being drawn. */
 export class PixelSession {
   readonly camera = new Camera(MAX_ZOOM);
   readonly store: StoreApi<PixelSessionState>;
@@ -112,12 +114,23 @@ export class PixelSession {
     this.moveCamera(center, center, ZOOM_STEP_FACTOR);
   }
 
+  /** `direction` is a unit vector. */
+  panCamera(direction: Point): void {
+    const { width, height } = this.camera.viewport;
+    const offset = {
+      x: direction.x * width * PAN_STEP_FRACTION,
+      y: direction.y * height * PAN_STEP_FRACTION,
+    };
+    this.moveCamera(offset, { x: 0, y: 0 }, 1);
+  }
+
   fitFrame(): void {
     this.camera.fitArea(this.getFrameArea());
     this.store.setState({ isFitted: true });
   }
 
   private async showFrame(frameIndex: number): Promise<void> {
+    this.toolStore.getState().setShapeStart(undefined);
     const isDrawable = isDrawableSize(this.spriteDocument.getFrameSize(frameIndex));
     this.store.setState({ frameIndex, frameStatus: isDrawable ? 'loading' : 'tooLarge' });
     if (!isDrawable) return;

@@ -13,7 +13,7 @@ interface Rendering {
 
 /**
  * One touch with a drawing tool. It records the path instead of pixels, so it can be applied to
- * whatever its frame holds when its turn to be saved comes.
+ * whatever its frame holds when it is saved.
  */
 export class Stroke {
   private readonly points: Point[];
@@ -25,6 +25,10 @@ export class Stroke {
     start: Point,
   ) {
     this.points = [start];
+  }
+
+  get pointCount(): number {
+    return this.points.length;
   }
 
   addPoint(point: Point): void {
@@ -44,7 +48,7 @@ export class Stroke {
     const { result, pointCount } = this.rendering;
     if (pointCount === points.length) return result;
 
-    if (tool.isFreehand) {
+    if (tool.kind === 'freehand') {
       for (let index = pointCount; index < points.length; index++) {
         tool.drawSegment(result, brush, points[Math.max(index - 1, 0)], points[index]);
       }

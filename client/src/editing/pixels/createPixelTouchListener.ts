@@ -11,14 +11,14 @@ const DRAG_THRESHOLD = 3;
 
 /** A touch with one tool. It has no effect unless it is committed. Points are frame pixels. */
 interface ToolTouch {
-  moveFinger(point: Point): TouchPreview;
+  movePointer(point: Point): TouchPreview;
   commitTouch(): void;
 }
 
 function startPicking(session: PixelSession): ToolTouch {
   let color: string | undefined;
   return {
-    moveFinger(point) {
+    movePointer(point) {
       const bitmap = session.findCurrentBitmap();
       color = bitmap && findColorAt(bitmap, point);
       return { target: { point, color } };
@@ -31,17 +31,20 @@ function startPicking(session: PixelSession): ToolTouch {
 
 function startDrawing(session: PixelSession, tool: DrawingTool, start: Point): ToolTouch {
   const { frameIndex } = session.store.getState();
-  const { color, brushSize, isMirroredX, isMirroredY, addPaletteColor } =
+  const { color, brushSize, isMirroredX, isMirroredY, shapeStart, setShapeStart, addPaletteColor } =
     session.toolStore.getState();
   const brush = { pixel: convertToPixel(color), size: brushSize, isMirroredX, isMirroredY };
-  const stroke = new Stroke(tool, brush, start);
+  const stroke = new Stroke(tool, brush, shapeStart ?? start);
   return {
-    moveFinger(point) {
+    movePointer(point) {
       stroke.addPoint(point);
       // A previewed fill would flash across the frame at the start of every pinch.
-      return tool === DRAWING_TOOLS.fill ? { target: { point, color } } : { stroke };
+      return tool.kind === 'fill' ? { target: { point, color } } : { stroke };
     },
     commitTouch() {
+      const isFirstTap = tool.kind === 'shape' && !shapeStart && stroke.pointCount === 1;
+      setShapeStart(isFirstTap ? start : undefined);
+      if (isFirstTap) return;
       session.spriteDocument.addStroke(frameIndex, stroke);
       addPaletteColor(color);
     },
@@ -57,8 +60,8 @@ export function createPixelTouchListener(session: PixelSession): TouchListener {
     return { x: Math.floor(x), y: Math.floor(y) };
   }
 
-  function moveFinger(viewportPoint: Point): void {
-    if (touch) session.setPreview(touch.moveFinger(convertToFramePoint(viewportPoint)));
+  function movePointer(viewportPoint: Point): void {
+    if (touch) session.setPreview(touch.movePointer(convertToFramePoint(viewportPoint)));
   }
 
   function commitTouch(): void {
@@ -78,9 +81,9 @@ export function createPixelTouchListener(session: PixelSession): TouchListener {
         toolName === 'picker'
           ? startPicking(session)
           : startDrawing(session, DRAWING_TOOLS[toolName], convertToFramePoint(point));
-      moveFinger(point);
+      movePointer(point);
     },
-    onDragMove: (_from, to) => moveFinger(to),
+    onDragMove: (_from, to) => movePointer(to),
     onTap: commitTouch,
     onLongPress: commitTouch,
     onDragEnd: commitTouch,

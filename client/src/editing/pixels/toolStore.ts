@@ -1,3 +1,4 @@
+import type { Point } from '@spritefold/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SWATCHES } from '../../theme/swatches';
@@ -17,6 +18,9 @@ interface ToolState extends ToolOptions {
   color: string;
   /** The frame's colours, then the standard ones. Drawing does not reorder it. */
   palette: readonly string[];
+  /** The first point of a shape that is drawn with two taps, until the second. */
+  shapeStart?: Point;
+  setShapeStart: (point: Point | undefined) => void;
   setOptions: (options: Partial<ToolOptions>) => void;
   chooseTool: (toolName: PixelToolName) => void;
   /** Also returns from the eraser or the picker to the last tool that uses a colour. */
@@ -38,10 +42,11 @@ export function createToolStore(hasOnionSkin: boolean): ToolStore {
     isMirroredX: false,
     isMirroredY: false,
     hasOnionSkin,
+    setShapeStart: (shapeStart) => set({ shapeStart }),
     setOptions: (options) => set(options),
     chooseTool(toolName) {
       if (toolName !== 'eraser' && toolName !== 'picker') lastColorToolName = toolName;
-      set({ toolName });
+      set({ toolName, shapeStart: undefined });
     },
     chooseColor: (color) => set({ color, toolName: lastColorToolName }),
     setFrameColors: (colors) => set({ palette: [...new Set([...colors, ...STANDARD_COLORS])] }),

@@ -6,27 +6,27 @@ import { floodFill } from './floodFill';
 import { type ShapeTracer, traceEllipse, traceLine, traceRectangle } from './shapes';
 
 export interface DrawingTool {
-  /** True draws every segment of the finger's path; false draws one, from its start to its end. */
-  isFreehand: boolean;
+  /** `freehand` uses every point of a stroke, `shape` the first and last, and `fill` the last. */
+  kind: 'freehand' | 'shape' | 'fill';
   drawSegment(bitmap: Bitmap, brush: Brush, start: Point, end: Point): void;
 }
 
 function createShapeTool(traceShape: ShapeTracer): DrawingTool {
   return {
-    isFreehand: false,
+    kind: 'shape',
     drawSegment: (bitmap, brush, start, end) => paintPoints(bitmap, brush, traceShape(start, end)),
   };
 }
 
 export const DRAWING_TOOLS = {
-  pencil: { ...createShapeTool(traceLine), isFreehand: true },
+  pencil: { ...createShapeTool(traceLine), kind: 'freehand' },
   eraser: {
-    isFreehand: true,
+    kind: 'freehand',
     drawSegment: (bitmap, brush, start, end) =>
       paintPoints(bitmap, { ...brush, pixel: TRANSPARENT_PIXEL }, traceLine(start, end)),
   },
   fill: {
-    isFreehand: false,
+    kind: 'fill',
     drawSegment(bitmap, brush, _start, end) {
       for (const point of listMirroredCorners(bitmap, brush, end, 1)) {
         floodFill(bitmap, point, brush.pixel);

@@ -39,7 +39,7 @@ const fontPath = require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSa
 const fontFile = skia.Skia.Data.fromBytes(readFileSync(fontPath));
 const textPainter = new TextPainter(skia, [fontFile, fontFile, fontFile]);
 
-/** Returns the 32 × 32 image of the commands that `draw` records. */
+/** Returns the 32 × 32 image of the commands that `recordCommands` records. */
 function renderCommands(recordCommands, scaling = 'crisp') {
   const list = new DrawList();
   recordCommands(list);
@@ -198,11 +198,11 @@ describe('text', () => {
       list.drawText('H', 16, 0, 1, 16, Font.Regular, BLACK, 1),
     );
 
-    const inkColumns = [...data.filter((_, index) => index % 4 === 3)].flatMap((alpha, index) =>
-      alpha > 0 ? index % 32 : [],
+    const paintedColumns = [...data.filter((_, index) => index % 4 === 3)].flatMap(
+      (alpha, index) => (alpha > 0 ? index % 32 : []),
     );
-    expect(Math.max(...inkColumns)).toBeGreaterThanOrEqual(13);
-    expect(Math.max(...inkColumns)).toBeLessThan(16);
+    expect(Math.max(...paintedColumns)).toBeGreaterThanOrEqual(13);
+    expect(Math.max(...paintedColumns)).toBeLessThan(16);
   });
 
   it('counts a trailing space in the measured width', () => {
@@ -227,8 +227,8 @@ describe('caches', () => {
     return list;
   }
 
-  /** Records a frame for each of `frameContents`, which `draw` adds to a list. */
-  function recordFrames(frameContents, draw) {
+  /** Records a frame for each of `frameContents`, which `drawContent` adds to a list. */
+  function recordFrames(frameContents, drawContent) {
     const framePainter = new TextPainter(skia, [fontFile, fontFile, fontFile]);
     const pictures = new FramePictures({
       skia,
@@ -238,7 +238,7 @@ describe('caches', () => {
     });
     for (const content of frameContents) {
       const list = new DrawList();
-      draw(list, content);
+      drawContent(list, content);
       pictures.recordPicture(list);
     }
     return pictures;

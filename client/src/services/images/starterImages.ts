@@ -8,7 +8,7 @@ export type StarterImage = StarterSprite | StarterBackground;
 
 async function storeSprite(sprite: StarterSprite, batch: MediaBatch): Promise<ImportedImages> {
   const { name, width, height, originX, originY, collisionBox, animFps } = sprite;
-  // An animation holds a pose by listing its file several times.
+  // Several frames may share an asset.
   const urisByAsset = new Map<AssetModule, string>();
   const images: FrameImage[] = [];
   for (const asset of sprite.frames) {
@@ -18,7 +18,7 @@ async function storeSprite(sprite: StarterSprite, batch: MediaBatch): Promise<Im
   }
 
   const spriteFields: ImportedImages['spriteFields'] = { originX, originY };
-  // A still keeps the default rate, so that it plays once the creator adds frames.
+  // A single frame keeps the default rate, so that it plays once the creator adds frames.
   if (images.length > 1) spriteFields.animFps = animFps;
   if (collisionBox.width < width || collisionBox.height < height) {
     spriteFields.collisionBox = collisionBox;

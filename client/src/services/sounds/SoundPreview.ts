@@ -7,7 +7,7 @@ import type { TemporaryFiles } from '../files/TemporaryFiles';
 type PlaybackSettings = Pick<Sound, 'volume' | 'loop'>;
 
 interface PreviewState {
-  /** Identifies what is loading or playing; undefined in silence. */
+  /** Identifies what is loading or playing; undefined while idle. */
   activeKey: string | undefined;
   /** Undefined until the sound is audible. */
   startTimeMs: number | undefined;
@@ -57,7 +57,7 @@ export class SoundPreview {
     this.playback?.player?.setLooping(settings.loop);
   }
 
-  /** Also silences a sound that is still loading. */
+  /** Also cancels a sound that is still loading. */
   stop(): void {
     this.playback?.player?.release();
     this.playback?.onStop?.();

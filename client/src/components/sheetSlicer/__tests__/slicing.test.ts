@@ -39,7 +39,7 @@ describe('planSlices', () => {
     ]);
   });
 
-  it('leaves out a cell that the edge of the sheet cuts', () => {
+  it('leaves out a cell that extends past the sheet', () => {
     const settings = { unit: 'pixels', horizontal: 8, vertical: 8 };
 
     expect(describeUsedCells(buildPixels(15, 8), settings)).toEqual(['8×8 at 0,0']);
@@ -98,18 +98,14 @@ describe('convertUnit', () => {
 describe('guessGridSettings', () => {
   it.each([
     [
-      'figures with gaps between them',
+      'frames with gaps between them',
       buildPixels(48, 48, (x, y) => x % 16 > 2 && y % 24 > 2),
       [3, 2],
     ],
+    ['frames that have two parts', buildPixels(48, 10, (x) => x % 16 > 0 && x % 16 !== 13), [3, 1]],
+    ['frames that touch', buildPixels(48, 10, (x, y) => y === 0 || x % 16 > 2), [3, 1]],
     [
-      'figures that have two parts',
-      buildPixels(48, 10, (x) => x % 16 > 0 && x % 16 !== 13),
-      [3, 1],
-    ],
-    ['figures that touch', buildPixels(48, 10, (x, y) => y === 0 || x % 16 > 2), [3, 1]],
-    [
-      'small figures in large cells',
+      'small frames in large cells',
       buildPixels(96, 10, (x) => Math.abs((x % 48) - 24) < 5),
       [2, 1],
     ],

@@ -11,7 +11,7 @@ import { type FrameMove, listFrameKeys } from './stripLayout';
 import { useFrameDrag } from './useFrameDrag';
 import { useStripScroll } from './useStripScroll';
 
-const LIFTED_SCALE = 1.1;
+const DRAGGED_SCALE = 1.1;
 
 interface FrameStripProps {
   sprite: Sprite;
@@ -28,10 +28,10 @@ export function FrameStrip({ sprite, selectedIndex, onSelect, onMove }: FrameStr
   const frameKeys = useMemo(() => listFrameKeys(frames), [frames]);
   const [viewportWidth, setViewportWidth] = useState(0);
   const scroll = useStripScroll(frames.length, selectedIndex, viewportWidth);
-  const { gesture, move, liftedIndex, liftedLeft } = useFrameDrag(frames.length, scroll, onMove);
-  const liftedFrame = liftedIndex === undefined ? undefined : frames.at(liftedIndex);
-  const liftedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: liftedLeft.get() }, { scale: LIFTED_SCALE }],
+  const { gesture, move, draggedIndex, draggedLeft } = useFrameDrag(frames.length, scroll, onMove);
+  const draggedFrame = draggedIndex === undefined ? undefined : frames.at(draggedIndex);
+  const draggedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: draggedLeft.get() }, { scale: DRAGGED_SCALE }],
   }));
 
   return (
@@ -52,24 +52,24 @@ export function FrameStrip({ sprite, selectedIndex, onSelect, onMove }: FrameStr
         >
           {frames.map(
             (frame, index) =>
-              (scroll.isTileMounted(index) || index === liftedIndex) && (
+              (scroll.isTileMounted(index) || index === draggedIndex) && (
                 <FrameTile
                   key={frameKeys[index]}
                   index={index}
                   frame={frame}
                   spriteSize={spriteSize}
-                  isSelected={index === (liftedIndex ?? selectedIndex)}
-                  isLifted={index === liftedIndex}
+                  isSelected={index === (draggedIndex ?? selectedIndex)}
+                  isDragged={index === draggedIndex}
                   move={move}
                   onPress={() => onSelect(index)}
                 />
               ),
           )}
         </Animated.ScrollView>
-        <Animated.View style={[styles.liftedTile, liftedStyle]}>
-          {liftedFrame && (
+        <Animated.View style={[styles.draggedTile, draggedStyle]}>
+          {draggedFrame && (
             <View style={styles.shadow}>
-              <FramePicture frame={liftedFrame} spriteSize={spriteSize} isSelected />
+              <FramePicture frame={draggedFrame} spriteSize={spriteSize} isSelected />
             </View>
           )}
         </Animated.View>
@@ -80,6 +80,6 @@ export function FrameStrip({ sprite, selectedIndex, onSelect, onMove }: FrameStr
 
 const useStyles = createThemedStyles((colors) => ({
   viewport: { flexShrink: 1, zIndex: 1 },
-  liftedTile: { position: 'absolute', top: -SPACING.sm, left: 0, pointerEvents: 'none' },
+  draggedTile: { position: 'absolute', top: -SPACING.sm, left: 0, pointerEvents: 'none' },
   shadow: { borderRadius: CORNER_RADIUS, boxShadow: getFloatingShadow(colors.shadow) },
 }));

@@ -13,13 +13,13 @@ import { type FrameMove, getMovedIndex, TILE_SIZE, TILE_STRIDE } from './stripLa
 
 interface FrameTileProps extends FramePictureProps {
   index: number;
-  /** The tile then marks where the lifted frame would land. */
-  isLifted: boolean;
+  /** The tile then marks the drop position. */
+  isDragged: boolean;
   move: DerivedValue<FrameMove | undefined>;
   onPress: () => void;
 }
 
-export function FrameTile({ index, isLifted, move, onPress, ...pictureProps }: FrameTileProps) {
+export function FrameTile({ index, isDragged, move, onPress, ...pictureProps }: FrameTileProps) {
   const { isSelected } = pictureProps;
   const left = useDerivedValue(() => getMovedIndex(index, move.get()) * TILE_STRIDE);
   const positionStyle = useAnimatedStyle(() => ({
@@ -27,7 +27,7 @@ export function FrameTile({ index, isLifted, move, onPress, ...pictureProps }: F
   }));
 
   return (
-    <Animated.View style={[styles.slot, isLifted && styles.liftedSlot, positionStyle]}>
+    <Animated.View style={[styles.slot, isDragged && styles.draggedSlot, positionStyle]}>
       <Touchable
         role="radio"
         label={`Frame ${index + 1}`}
@@ -50,6 +50,6 @@ export function FrameTile({ index, isLifted, move, onPress, ...pictureProps }: F
 const styles = StyleSheet.create({
   // Every tile starts at the strip's left edge, and still gives the strip its height.
   slot: { width: TILE_SIZE, marginRight: -TILE_SIZE },
-  liftedSlot: { opacity: 0.3 },
+  draggedSlot: { opacity: 0.3 },
   tile: { alignItems: 'center', gap: SPACING.xs },
 });

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showError } from '../../../stores/feedbackStore';
-import { SPACING } from '../../../theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../../theme';
 import type { ImageImporter } from '../../imageImport';
 import { AddTile, AppText } from '../../shared';
 import { FrameMenu } from './FrameMenu';
 import { FrameStrip } from './FrameStrip';
 import { type FrameCommand, FrameToolbar } from './FrameToolbar';
-import { TILE_GAP, TILE_SIZE } from './stripLayout';
+import { TILE_GAP, TILE_SIZE, TILE_STRIDE } from './stripLayout';
 import { useFrameCommands } from './useFrameCommands';
 
 interface FrameSectionProps {
@@ -28,6 +28,9 @@ export function FrameSection({
   onAdd,
 }: FrameSectionProps) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  // A narrower Add tile reveals part of the next frame, which shows that the strip scrolls.
+  const isOverflowing = sprite.frames.length * TILE_STRIDE + TILE_SIZE > rowWidth;
   const { commands, applyMove } = useFrameCommands(sprite, selectedIndex, onSelect);
   const menuCommand: FrameCommand = {
     text: 'More',
@@ -52,14 +55,22 @@ export function FrameSection({
           {sprite.frames.length > 1 ? 'Hold and drag to reorder' : 'Add more to animate'}
         </AppText>
       </View>
-      <View style={styles.tiles}>
+      <View
+        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+        style={styles.tiles}
+      >
         <FrameStrip
           sprite={sprite}
           selectedIndex={selectedIndex}
           onSelect={onSelect}
           onMove={applyMove}
         />
-        <AddTile label="Add frames" width={TILE_SIZE} height={TILE_SIZE} onPress={handleAddPress} />
+        <AddTile
+          label="Add frames"
+          width={isOverflowing ? MIN_TARGET_SIZE : TILE_SIZE}
+          height={TILE_SIZE}
+          onPress={handleAddPress}
+        />
       </View>
       <FrameToolbar commands={[...commands, menuCommand]} />
       <FrameMenu

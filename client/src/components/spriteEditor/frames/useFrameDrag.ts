@@ -16,8 +16,8 @@ import { type FrameMove, getTileIndexAt, TILE_SIZE, TILE_STRIDE } from './stripL
 import type { StripScroll } from './useStripScroll';
 
 const MILLISECONDS_PER_SECOND = 1000;
-/** A frame that is lifted near an edge scrolls the strip only once it has moved this far. */
-const MIN_SCROLL_TRAVEL = 8;
+/** A drag that starts near an edge scrolls the strip only once it has moved this far. */
+const MIN_SCROLL_DISTANCE = 8;
 
 interface DragState {
   fromIndex: number;
@@ -33,9 +33,9 @@ interface FrameDrag {
   gesture: PanGesture;
   /** What a release would do now. */
   move: DerivedValue<FrameMove | undefined>;
-  liftedIndex: number | undefined;
-  /** The lifted tile's left edge, relative to the viewport. */
-  liftedLeft: DerivedValue<number>;
+  draggedIndex: number | undefined;
+  /** The dragged tile's left edge, relative to the viewport. */
+  draggedLeft: DerivedValue<number>;
 }
 
 export function useFrameDrag(
@@ -43,19 +43,19 @@ export function useFrameDrag(
   { scrollRef, scrollOffset, viewportWidth, maxScrollOffset }: StripScroll,
   onMove: (move: FrameMove) => void,
 ): FrameDrag {
-  const [liftedIndex, setLiftedIndex] = useState<number>();
+  const [draggedIndex, setDraggedIndex] = useState<number>();
   const drag = useSharedValue<DragState | undefined>(undefined);
-  const liftedLeft = useSharedValue(0);
+  const draggedLeft = useSharedValue(0);
 
   const move = useDerivedValue(() => {
-    const centerX = scrollOffset.get() + liftedLeft.get() + TILE_SIZE / 2;
+    const centerX = scrollOffset.get() + draggedLeft.get() + TILE_SIZE / 2;
     const state = drag.get();
     return state && { fromIndex: state.fromIndex, toIndex: getTileIndexAt(centerX, frameCount) };
   });
 
   function finishDrag(completedMove: FrameMove | undefined): void {
     if (completedMove) onMove(completedMove);
-    setLiftedIndex(undefined);
+    setDraggedIndex(undefined);
     drag.set(undefined);
   }
 
@@ -65,15 +65,15 @@ export function useFrameDrag(
       const fromIndex = Math.floor((scrollOffset.get() + x) / TILE_STRIDE);
       if (fromIndex < 0 || fromIndex >= frameCount) return;
       const left = fromIndex * TILE_STRIDE - scrollOffset.get();
-      liftedLeft.set(left);
+      draggedLeft.set(left);
       drag.set({ fromIndex, grabOffset: x - left, pointerX: x, hasMoved: false });
-      scheduleOnRN(setLiftedIndex, fromIndex);
+      scheduleOnRN(setDraggedIndex, fromIndex);
     })
     .onUpdate(({ x, translationX }) => {
       const state = drag.get();
       if (!state) return;
-      const hasMoved = state.hasMoved || Math.abs(translationX) > MIN_SCROLL_TRAVEL;
-      liftedLeft.set(x - state.grabOffset);
+      const hasMoved = state.hasMoved || Math.abs(translationX) > MIN_SCROLL_DISTANCE;
+      draggedLeft.set(x - state.grabOffset);
       drag.set({ ...state, pointerX: x, hasMoved });
     })
     .onEnd((_event, isCompleted) => scheduleOnRN(finishDrag, isCompleted ? move.get() : undefined));
@@ -86,7 +86,7 @@ export function useFrameDrag(
     scrollTo(scrollRef, clamp(scrollOffset.get() + distance, 0, maxScrollOffset), 0, false);
   }, false);
 
-  useEffect(() => edgeScroller.setActive(liftedIndex !== undefined), [edgeScroller, liftedIndex]);
+  useEffect(() => edgeScroller.setActive(draggedIndex !== undefined), [edgeScroller, draggedIndex]);
 
-  return { gesture, move, liftedIndex, liftedLeft };
+  return { gesture, move, draggedIndex, draggedLeft };
 }

@@ -69,6 +69,53 @@ describe('touches', () => {
   });
 });
 
+describe('tap alternatives', () => {
+  async function tapShapeStart() {
+    const editor = await openPixelSession(buildDrawingSeed(['...'], ['...']));
+    editor.tools.chooseTool('line');
+    editor.performTouch([0, 0]);
+    return editor;
+  }
+
+  it('draws a shape between two taps', async () => {
+    const editor = await tapShapeStart();
+
+    editor.performTouch([2, 0]);
+
+    expect(editor.getVisibleRows()).toEqual(['###']);
+  });
+
+  it('records two taps as one undo step', async () => {
+    const editor = await tapShapeStart();
+
+    editor.performTouch([2, 0]);
+
+    expect(await editor.countUndoSteps()).toBe(1);
+  });
+
+  it.each([
+    ['the second tap', ({ performTouch }) => performTouch([0, 0])],
+    ['a change of tool', ({ tools }) => tools.chooseTool('pencil')],
+    ['a change of frame', ({ session }) => session.selectFrame(1)],
+  ])('clears shapeStart after %s', async (_description, performAction) => {
+    const editor = await tapShapeStart();
+
+    await performAction(editor);
+
+    expect(editor.session.toolStore.getState().shapeStart).toBeUndefined();
+  });
+
+  it('pans the camera by a third of its visible area', async () => {
+    const { session } = await openPixelSession(buildDrawingSeed(['.'.repeat(64)]));
+    session.zoomIn();
+    const { x, width } = session.camera.getVisibleArea();
+
+    session.panCamera({ x: 1, y: 0 });
+
+    expect(session.camera.getVisibleArea().x).toBeCloseTo(x + width / 3);
+  });
+});
+
 describe('colours', () => {
   it('picks the colour where the finger lifts, and returns to the previous tool', async () => {
     const { session, tools, performTouch } = await openPixelSession(buildDrawingSeed(['#.r']));
@@ -135,7 +182,7 @@ describe('frames', () => {
     expect(editor.getVisibleRows()).toEqual(['r..']);
   });
 
-  it('brings a stroke back with Redo', async () => {
+  it('restores a stroke on Redo', async () => {
     const editor = await openPixelSession(buildDrawingSeed(['r..']));
     editor.performTouch([1, 0]);
     await editor.undoEdit();

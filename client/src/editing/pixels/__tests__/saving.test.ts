@@ -6,7 +6,7 @@ import { decodePng, encodePng } from '../../../../test/mediaFiles';
 import { openPixelSession } from '../../../../test/openPixelSession';
 import { decodePngAsRows } from '../../../../test/pixelRows';
 
-it('saves a stroke without being asked', async () => {
+it('saves a stroke without a call to saveStrokes', async () => {
   const { performTouch, loadStoredProject, files } = await openPixelSession(
     buildDrawingSeed(['r..']),
   );

@@ -108,7 +108,7 @@ it('copies a starter sound with its settings', async () => {
   expect(platform.fileSystem.listFilePaths()).toEqual([files.getPath(sound.fileUri)]);
 });
 
-it('stores the very bytes of the effect that was heard', async () => {
+it('stores the bytes of a synthesized effect unchanged', async () => {
   const effect = synthesizeEffect('explosion');
 
   const { fileUri } = await importer.importEffect(effect);

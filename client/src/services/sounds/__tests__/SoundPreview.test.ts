@@ -78,7 +78,7 @@ it('removes a temporary file after its playback', async () => {
   expect(fileSystem.listFilePaths()).toEqual([PATH]);
 });
 
-it('rejects and returns to silence when the file cannot be loaded', async () => {
+it('rejects and clears activeKey when the file cannot be loaded', async () => {
   await expect(preview.playFile('/documents/missing.wav')).rejects.toThrow();
 
   expect(preview.store.getState().activeKey).toBeUndefined();
