@@ -19,6 +19,7 @@ async function createProjectWith(optionLabel) {
   await fireEventAsync.press(screen.getByLabelText(optionLabel));
   await fireEventAsync.press(screen.getByLabelText('Create'));
   await waitFor(() => expect(onCreated).toHaveBeenCalled());
+  await screen.unmountAsync();
   return {
     ...context,
     ...(await context.services.projectLibrary.loadProject(...onCreated.mock.lastCall)),

@@ -17,13 +17,13 @@ async function renderCard(summaryFields = {}) {
     <ProjectCard isFeatured summary={{ ...summary, ...summaryFields }} />,
     context,
   );
-  return summary;
+  return { thumbnailUrl: await context.files.getUrl(summary.thumbnailUri) };
 }
 
 it('shows the thumbnail', async () => {
-  const { thumbnailUri } = await renderCard();
+  const { thumbnailUrl } = await renderCard();
 
-  expect(screen.UNSAFE_getByType(Image).props.source).toContain(thumbnailUri);
+  expect(screen.UNSAFE_getByType(Image).props.source).toBe(thumbnailUrl);
 });
 
 it.each([

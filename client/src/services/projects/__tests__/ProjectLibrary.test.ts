@@ -60,3 +60,18 @@ describe('ProjectLibrary', () => {
     expect(platform.fileSystem.listFilePaths()).toHaveLength(2);
   });
 });
+
+it('leaves no file after a cancelled duplication', async () => {
+  const { platform, services, projectId } = await openTestProject(
+    buildProject({ sprites: [buildSprite()] }),
+  );
+  const source = await services.projectLibrary.loadProject(projectId);
+  const filePaths = platform.fileSystem.listFilePaths();
+
+  const result = services.projectLibrary.duplicateProject(source, 'Copy', {
+    signal: { aborted: true },
+  });
+
+  await expect(result).rejects.toThrow('aborted');
+  expect(platform.fileSystem.listFilePaths()).toEqual(filePaths);
+});
