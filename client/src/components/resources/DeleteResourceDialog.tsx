@@ -1,6 +1,6 @@
 import { deleteResource, type Resource } from '@spritefold/core';
 
-import { useUndoableEdit } from '../objectEditor/useUndoableEdit';
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { Dialog } from '../shared';
 import { describeDeletion } from './describeDeletion';
 import { ReferenceList } from './ReferenceList';
