@@ -120,7 +120,9 @@ export function generateArgument(
   if (type === 'boolean') return generateCondition(context, expression);
   if (type === 'text' && getStaticType(expression) !== 'string') {
     context.failureSites.push(expression.site);
-    return context.callSupport('formatValue', generateValue(context, expression));
+    const code = context.callSupport('formatValue', generateValue(context, expression));
+    const isShort = getStaticType(expression) === 'number';
+    return isShort ? code : generateRecordedString(context, code, expression.site);
   }
   const staticType = convertToStaticType(type);
   if (staticType === 'number') return generateFinite(context, expression);

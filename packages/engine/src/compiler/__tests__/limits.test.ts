@@ -57,8 +57,10 @@ describe('watchdog', () => {
     'array_sort(values, true);',
     'array_shuffle(values);',
     'ds_grid_add_disk(grid, 50, 50, 100, 1);',
+    'ds_grid_set_grid_region(grid, grid, 0, 0, 99, 99, 0, 0);',
+    'length = string_length(values);',
     'object1.x += 1;',
-  ])('reads the clock in each turn of a loop around %s', (statement) => {
+  ])('reads the clock in each iteration of a loop around %s', (statement) => {
     const code = `values = array_create(5000); grid = ds_grid_create(100, 100);
       repeat (10) ${statement}`;
     const instances = Array.from({ length: 5000 }, () => buildInstance());
@@ -67,7 +69,13 @@ describe('watchdog', () => {
     expect(findRuntimeError(project, { host: createFastClockHost() }).code).toBe('infiniteLoop');
   });
 
-  it('stops the motion of a large pile of solids that block each other', () => {
+  it('stops in the middle of a long sort', () => {
+    const project = buildCodeProject('array_sort(array_create(100000), true);');
+
+    expect(findRuntimeError(project, { host: createFastClockHost() }).code).toBe('infiniteLoop');
+  });
+
+  it('stops the motion of many overlapping solids that block each other', () => {
     const positions = Array.from({ length: 2000 }, () => [0, 0]);
     const project = buildScene({
       crate: { solid: true, positions, events: { 'collision:crate': '' } },

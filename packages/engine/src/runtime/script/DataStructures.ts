@@ -16,7 +16,7 @@ export interface Queue {
 
 export interface ValueMap {
   entries: Map<ScriptValue, ScriptValue>;
-  /** The keys in ascending order; cleared when a key is added or deleted. */
+  /** The keys in ascending order; cleared when a key is added. */
   sortedKeys?: ScriptValue[];
 }
 

@@ -58,8 +58,10 @@ export function sortElements(
   array: ScriptValue[],
   isAscending: boolean,
 ): void {
-  script.watchdog.recordWork(array.length);
-  array.sort(compareValues);
+  array.sort((left, right) => {
+    script.watchdog.recordWork(1);
+    return compareValues(left, right);
+  });
   if (!isAscending) array.reverse();
 }
 

@@ -48,31 +48,31 @@ function createHsvColor(hue: number, saturation: number, value: number): number 
   const sector = (turns - Math.floor(turns)) * 6;
   const getChannel = (sectorOffset: number) => {
     const position = (sector + sectorOffset) % 6;
-    const absence = Math.max(0, Math.min(position, 4 - position, 1));
-    return value * (1 - (saturation / MAX_CHANNEL) * absence);
+    const attenuation = Math.max(0, Math.min(position, 4 - position, 1));
+    return value * (1 - (saturation / MAX_CHANNEL) * attenuation);
   };
   return createRgbColor(getChannel(5), getChannel(3), getChannel(1));
 }
 
-function getValue(color: number): number {
+function getBrightness(color: number): number {
   return Math.max(getRed(color), getGreen(color), getBlue(color));
 }
 
 function getChroma(color: number): number {
-  return getValue(color) - Math.min(getRed(color), getGreen(color), getBlue(color));
+  return getBrightness(color) - Math.min(getRed(color), getGreen(color), getBlue(color));
 }
 
 function getSaturation(color: number): number {
-  return getValue(color) === 0 ? 0 : (getChroma(color) / getValue(color)) * MAX_CHANNEL;
+  return getBrightness(color) === 0 ? 0 : (getChroma(color) / getBrightness(color)) * MAX_CHANNEL;
 }
 
 function getHue(color: number): number {
   const chroma = getChroma(color);
   if (chroma === 0) return 0;
   const channels = [getRed(color), getGreen(color), getBlue(color)];
-  const strongest = channels.indexOf(getValue(color));
-  const offset = (channels[(strongest + 1) % 3] - channels[(strongest + 2) % 3]) / chroma;
-  return (((strongest * 2 + offset + 6) % 6) / 6) * MAX_CHANNEL;
+  const maxIndex = channels.indexOf(getBrightness(color));
+  const offset = (channels[(maxIndex + 1) % 3] - channels[(maxIndex + 2) % 3]) / chroma;
+  return (((maxIndex * 2 + offset + 6) % 6) / 6) * MAX_CHANNEL;
 }
 
 function mergeColors(first: number, second: number, amount: number): number {
@@ -85,7 +85,7 @@ const COMPONENTS = [
   { name: 'blue', label: 'amount of blue in', exampleResult: 128, call: getBlue },
   { name: 'hue', label: 'hue of', exampleResult: 170, call: getHue },
   { name: 'saturation', label: 'saturation of', exampleResult: 255, call: getSaturation },
-  { name: 'value', label: 'brightness of', exampleResult: 128, call: getValue },
+  { name: 'value', label: 'brightness of', exampleResult: 128, call: getBrightness },
 ];
 
 const makeColorRgb = definePureFunction({

@@ -49,24 +49,24 @@ function getSum(values: number[]): number {
 }
 
 const STATISTICS = [
-  { name: 'sum', label: 'The sum of', exampleResult: 8, compute: getSum },
+  { name: 'sum', label: 'The sum of', exampleResult: 8, computeResult: getSum },
   {
     name: 'mean',
     label: 'The average of',
     exampleResult: 2,
-    compute: (values: number[]) => getSum(values) / values.length,
+    computeResult: (values: number[]) => getSum(values) / values.length,
   },
   {
     name: 'min',
     label: 'The smallest of',
     exampleResult: 1,
-    compute: (values: number[]) => values.reduce((min, value) => Math.min(min, value)),
+    computeResult: (values: number[]) => values.reduce((min, value) => Math.min(min, value)),
   },
   {
     name: 'max',
     label: 'The largest of',
     exampleResult: 5,
-    compute: (values: number[]) => values.reduce((max, value) => Math.max(max, value)),
+    computeResult: (values: number[]) => values.reduce((max, value) => Math.max(max, value)),
   },
 ];
 
@@ -127,7 +127,7 @@ function defineAreaFunction(
 }
 
 function defineOperations(area: Area): BuiltinFunction[] {
-  return CELL_OPERATIONS.map(({ name: operationName, summary, exampleResult, combine }) => {
+  return CELL_OPERATIONS.map(({ name: operationName, summary, exampleResult, combineValues }) => {
     const name = `ds_grid_${operationName}_${area.name}`;
     return defineAreaFunction(area, {
       name,
@@ -137,14 +137,14 @@ function defineOperations(area: Area): BuiltinFunction[] {
       example: `${GRID_SETUP}\n${name}(board, ${area.exampleArguments}, 2);\ncell = board[# 2, 1]; // ${exampleResult}`,
       call: ({ game, grid: { cells }, indices, value }) => {
         game.script.memory.reserveValue(value);
-        indices.forEach((index) => (cells[index] = combine(cells[index], value)));
+        indices.forEach((index) => (cells[index] = combineValues(cells[index], value)));
       },
     });
   });
 }
 
 function defineStatistics(area: Area): BuiltinFunction[] {
-  return STATISTICS.map(({ name: statisticName, label, exampleResult, compute }) => {
+  return STATISTICS.map(({ name: statisticName, label, exampleResult, computeResult }) => {
     const name = `ds_grid_get_${area.queryPrefix}${statisticName}`;
     return defineAreaFunction(area, {
       name,
@@ -156,7 +156,7 @@ function defineStatistics(area: Area): BuiltinFunction[] {
         const values = indices
           .map((index) => grid.cells[index])
           .filter((cell) => typeof cell === 'number');
-        return values.length > 0 ? compute(values) : 0;
+        return values.length > 0 ? computeResult(values) : 0;
       },
     });
   });

@@ -20,20 +20,20 @@ export const CELL_OPERATIONS = [
     name: 'set',
     summary: 'Stores a value in',
     exampleResult: 2,
-    combine: replaceCell,
+    combineValues: replaceCell,
   },
   {
     name: 'add',
     summary: 'Adds a number to',
     exampleResult: 7,
-    combine: (cell: ScriptValue, value: ScriptValue) =>
+    combineValues: (cell: ScriptValue, value: ScriptValue) =>
       requireFinite(requireNumber(cell) + requireNumber(value)),
   },
   {
     name: 'multiply',
     summary: 'Multiplies the contents of',
     exampleResult: 10,
-    combine: (cell: ScriptValue, value: ScriptValue) =>
+    combineValues: (cell: ScriptValue, value: ScriptValue) =>
       requireFinite(requireNumber(cell) * requireNumber(value)),
   },
 ];

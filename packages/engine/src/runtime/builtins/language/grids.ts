@@ -33,7 +33,7 @@ function copyCells(
   target: Grid,
   source: Grid,
   sourceIndices: number[],
-  { offsetX = 0, offsetY = 0, combine = replaceCell } = {},
+  { offsetX = 0, offsetY = 0, combineValues = replaceCell } = {},
 ): void {
   // Reading first allows `target` and `source` to be the same grid.
   const values = sourceIndices.map((index) => source.cells[index]);
@@ -44,7 +44,7 @@ function copyCells(
       getRow(source, index) + offsetY,
     );
     if (targetIndex >= 0) {
-      target.cells[targetIndex] = combine(target.cells[targetIndex], values[position]);
+      target.cells[targetIndex] = combineValues(target.cells[targetIndex], values[position]);
     }
   });
 }
@@ -58,6 +58,7 @@ function replaceGrid(
   height: number,
 ): void {
   const grid = createGrid(game, width, height);
+  game.script.watchdog.recordWork(grid.cells.length);
   copyCells(grid, source, listRegionCells(source, 0, 0, width, height));
   game.script.structures.grids.replace(handle, grid);
 }
@@ -140,7 +141,7 @@ export const GRIDS_FAMILY: BuiltinFamily = {
         return index < 0 ? 0 : grid.cells[index];
       },
     }),
-    ...CELL_OPERATIONS.map(({ name, summary, exampleResult, combine }) =>
+    ...CELL_OPERATIONS.map(({ name, summary, exampleResult, combineValues }) =>
       defineFunction({
         name: `ds_grid_${name}`,
         parameters: [GRID, ...declareNumbers('x', 'y'), CELL_VALUE],
@@ -151,12 +152,15 @@ export const GRIDS_FAMILY: BuiltinFamily = {
           const grid = getGrid(game, handle);
           const index = getCellIndex(grid, x, y);
           if (index < 0) return;
-          grid.cells[index] = combine(grid.cells[index], game.script.memory.reserveValue(value));
+          grid.cells[index] = combineValues(
+            grid.cells[index],
+            game.script.memory.reserveValue(value),
+          );
         },
       }),
     ),
     ...GRID_AREA_FUNCTIONS,
-    ...CELL_OPERATIONS.map(({ name, summary, exampleResult, combine }) =>
+    ...CELL_OPERATIONS.map(({ name, summary, exampleResult, combineValues }) =>
       defineFunction({
         name: `ds_grid_${name}_grid_region`,
         parameters: [GRID, SOURCE, ...declareNumbers('x1', 'y1', 'x2', 'y2', 'x', 'y')],
@@ -166,8 +170,10 @@ export const GRIDS_FAMILY: BuiltinFamily = {
         call: (game, _self, handle, sourceHandle, x1, y1, x2, y2, x, y) => {
           const source = getGrid(game, sourceHandle);
           const indices = listRegionCells(source, x1, y1, x2, y2);
-          const options = { offsetX: x - Math.min(x1, x2), offsetY: y - Math.min(y1, y2), combine };
-          copyCells(getGrid(game, handle), source, indices, options);
+          game.script.watchdog.recordWork(indices.length);
+          const offsetX = x - Math.trunc(Math.min(x1, x2));
+          const offsetY = y - Math.trunc(Math.min(y1, y2));
+          copyCells(getGrid(game, handle), source, indices, { offsetX, offsetY, combineValues });
         },
       }),
     ),

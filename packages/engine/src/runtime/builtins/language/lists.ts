@@ -29,8 +29,8 @@ export const LISTS_FAMILY: BuiltinFamily = {
       label: 'list',
       addExample: 'ds_list_add(items, "key");',
       getTable: (game) => game.script.structures.lists,
-      create: () => [],
-      copy: (list) => list.slice(),
+      createStructure: () => [],
+      copyStructure: (list) => list.slice(),
       getSize: (list) => list.length,
     }),
     defineFunction({

@@ -1,5 +1,5 @@
 import type { Game } from '../../Game';
-import { getLastElement } from '../../script/arrays';
+import { getLastElement, sortElements } from '../../script/arrays';
 import type { ValueMap } from '../../script/DataStructures';
 import { compareValues, type ScriptValue } from '../../script/values';
 import { type BuiltinFamily, defineAlias, defineFunction } from '../definition';
@@ -21,7 +21,10 @@ function getMap(game: Game, handle: number): ValueMap {
 
 function getSortedKeys(game: Game, handle: number): ScriptValue[] {
   const map = getMap(game, handle);
-  map.sortedKeys ??= [...map.entries.keys()].sort(compareValues);
+  if (!map.sortedKeys) {
+    map.sortedKeys = [...map.entries.keys()];
+    sortElements(game.script, map.sortedKeys, true);
+  }
   return map.sortedKeys;
 }
 
@@ -52,8 +55,8 @@ export const MAPS_FAMILY: BuiltinFamily = {
       label: 'map',
       addExample: 'items[? "gold"] = 10;',
       getTable: (game) => game.script.structures.maps,
-      create: () => ({ entries: new Map() }),
-      copy: (map) => ({ entries: new Map(map.entries) }),
+      createStructure: () => ({ entries: new Map() }),
+      copyStructure: (map) => ({ entries: new Map(map.entries) }),
       getSize: (map) => map.entries.size,
     }),
     setValue,
@@ -96,7 +99,7 @@ export const MAPS_FAMILY: BuiltinFamily = {
       example: `${SETUP}\nds_map_delete(prices, "axe");\ncount = ds_map_size(prices); // 1`,
       call: (game, _self, handle, key) => {
         const map = getMap(game, handle);
-        if (map.entries.delete(key)) map.sortedKeys = undefined;
+        if (map.entries.delete(key)) map.sortedKeys?.splice(map.sortedKeys.indexOf(key), 1);
       },
     }),
     defineFunction({

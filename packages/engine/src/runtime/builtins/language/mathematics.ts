@@ -1,3 +1,4 @@
+import { clampNumber } from '../../geometry/clampNumber';
 import { requireFinite, roundToEven } from '../../script/numbers';
 import {
   type BuiltinFamily,
@@ -173,7 +174,7 @@ export const MATHEMATICS_FAMILY: BuiltinFamily = {
       returns: 'number',
       description: 'The value, kept between min and max.',
       example: 'energy = clamp(120, 0, 100); // 100',
-      call: (value, min, max) => Math.min(Math.max(value, min), max),
+      call: clampNumber,
     }),
     definePureFunction({
       name: 'lerp',

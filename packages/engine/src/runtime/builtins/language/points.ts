@@ -5,12 +5,8 @@ function getAngleDifference(to: number, from: number): number {
   return ((((to - from) % 360) + 540) % 360) - 180;
 }
 
-function isInTriangle(x: number, y: number, ...corners: number[]): boolean {
-  const sides = [0, 2, 4].map((index) => {
-    const [fromX, fromY, toX, toY] = [...corners, ...corners].slice(index);
-    return (toX - fromX) * (y - fromY) - (toY - fromY) * (x - fromX);
-  });
-  return sides.every((side) => side >= 0) || sides.every((side) => side <= 0);
+function isInRange(value: number, first: number, second: number, third: number): boolean {
+  return value >= Math.min(first, second, third) && value <= Math.max(first, second, third);
 }
 
 export const POINTS_FAMILY: BuiltinFamily = {
@@ -102,7 +98,16 @@ export const POINTS_FAMILY: BuiltinFamily = {
       returns: 'boolean',
       description: 'Whether a point is inside a triangle or on its edge.',
       example: 'inside = point_in_triangle(2, 2, 0, 0, 10, 0, 0, 10); // 1',
-      call: isInTriangle,
+      call: (x, y, x1, y1, x2, y2, x3, y3) => {
+        // The cross products alone accept any point in line with a triangle that has no area.
+        if (!isInRange(x, x1, x2, x3) || !isInRange(y, y1, y2, y3)) return false;
+        const crossProducts = [
+          (x2 - x1) * (y - y1) - (y2 - y1) * (x - x1),
+          (x3 - x2) * (y - y2) - (y3 - y2) * (x - x2),
+          (x1 - x3) * (y - y3) - (y1 - y3) * (x - x3),
+        ];
+        return Math.min(...crossProducts) >= 0 || Math.max(...crossProducts) <= 0;
+      },
     }),
   ],
 };

@@ -39,8 +39,8 @@ export const PRIORITY_QUEUES_FAMILY: BuiltinFamily = {
       label: 'priority queue',
       addExample: 'ds_priority_add(items, "key", 1);',
       getTable: (game) => game.script.structures.priorityQueues,
-      create: () => ({ values: [], priorities: [] }),
-      copy: ({ values, priorities }) => ({
+      createStructure: () => ({ values: [], priorities: [] }),
+      copyStructure: ({ values, priorities }) => ({
         values: values.slice(),
         priorities: priorities.slice(),
       }),

@@ -4,7 +4,7 @@ import { type BuiltinFamily, declareNumbers, defineAlias, defineFunction } from 
 const SEED_COUNT = 2 ** 31;
 
 /** Both limits are included, in either order. */
-function pickInteger(random: RandomSource, first: number, second: number): number {
+function getRandomInteger(random: RandomSource, first: number, second: number): number {
   const min = Math.trunc(Math.min(first, second));
   const max = Math.trunc(Math.max(first, second));
   return min + random.nextIndex(max - min + 1);
@@ -44,7 +44,7 @@ export const RANDOM_FAMILY: BuiltinFamily = {
       returns: 'number',
       description: 'A random whole number from 0 to max, both included.',
       example: 'digit = irandom(9);',
-      call: (game, _self, max) => pickInteger(game.script.random, 0, max),
+      call: (game, _self, max) => getRandomInteger(game.script.random, 0, max),
     }),
     defineFunction({
       name: 'irandom_range',
@@ -52,7 +52,7 @@ export const RANDOM_FAMILY: BuiltinFamily = {
       returns: 'number',
       description: 'A random whole number from min to max, both included.',
       example: 'dice = irandom_range(1, 6);',
-      call: (game, _self, min, max) => pickInteger(game.script.random, min, max),
+      call: (game, _self, min, max) => getRandomInteger(game.script.random, min, max),
     }),
     defineFunction({
       name: 'choose',

@@ -29,8 +29,8 @@ export const STACKS_FAMILY: BuiltinFamily = {
       label: 'stack',
       addExample: 'ds_stack_push(items, "key");',
       getTable: (game) => game.script.structures.stacks,
-      create: () => [],
-      copy: (stack) => stack.slice(),
+      createStructure: () => [],
+      copyStructure: (stack) => stack.slice(),
       getSize: (stack) => stack.length,
     }),
     defineFunction({
@@ -69,8 +69,8 @@ export const QUEUES_FAMILY: BuiltinFamily = {
       label: 'queue',
       addExample: 'ds_queue_enqueue(items, "key");',
       getTable: (game) => game.script.structures.queues,
-      create: () => ({ values: [], headIndex: 0 }),
-      copy: (queue) => ({ values: queue.values.slice(queue.headIndex), headIndex: 0 }),
+      createStructure: () => ({ values: [], headIndex: 0 }),
+      copyStructure: (queue) => ({ values: queue.values.slice(queue.headIndex), headIndex: 0 }),
       getSize: (queue) => queue.values.length - queue.headIndex,
     }),
     defineFunction({

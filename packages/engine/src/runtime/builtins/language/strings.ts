@@ -34,9 +34,9 @@ function replaceFirst(text: string, part: string, replacement: string): string {
 }
 
 function replaceAll(text: string, part: string, replacement: string): string {
-  const pieces = splitText(text, part);
-  checkStringLength(text.length + (pieces.length - 1) * (replacement.length - part.length));
-  return pieces.join(replacement);
+  const segments = splitText(text, part);
+  checkStringLength(text.length + (segments.length - 1) * (replacement.length - part.length));
+  return segments.join(replacement);
 }
 
 function repeatText(text: string, count: number): string {

@@ -12,8 +12,8 @@ interface StructureType<Structure> {
   /** A statement that adds one value to the structure in the variable `items`. */
   addExample: string;
   getTable(game: Game): HandleTable<Structure>;
-  create(): Structure;
-  copy(structure: Structure): Structure;
+  createStructure(): Structure;
+  copyStructure(structure: Structure): Structure;
   getSize(structure: Structure): number;
 }
 
@@ -34,7 +34,7 @@ export function defineStructureFunctions<Structure>(
       example: setup,
       call: (game) => {
         game.script.memory.reserveContainer(0);
-        return getTable(game).add(type.create());
+        return getTable(game).add(type.createStructure());
       },
     }),
     defineFunction({
@@ -51,7 +51,7 @@ export function defineStructureFunctions<Structure>(
       returns: 'void',
       description: `Removes everything from a ${label}.`,
       example: `${setup}\n${prefix}_clear(items);\ncount = ${prefix}_size(items); // 0`,
-      call: (game, _self, handle) => getTable(game).replace(handle, type.create()),
+      call: (game, _self, handle) => getTable(game).replace(handle, type.createStructure()),
     }),
     defineFunction({
       name: `${prefix}_copy`,
@@ -62,7 +62,7 @@ export function defineStructureFunctions<Structure>(
       call: (game, _self, handle, sourceHandle) => {
         const source = getTable(game).get(sourceHandle);
         game.script.memory.reserveContainer(getSize(source));
-        getTable(game).replace(handle, type.copy(source));
+        getTable(game).replace(handle, type.copyStructure(source));
       },
     }),
     defineFunction({
