@@ -31,7 +31,11 @@ export function DirectionField({ children, ...fieldProps }: DirectionFieldProps)
         color={getGroupColor(getActionDefinition(form.action.type).group)}
       />
       <View style={styles.fields}>
-        <ExpressionField {...fieldProps} previewValue={previewValue} isNarrow />
+        <ExpressionField
+          {...fieldProps}
+          previewValue={previewValue}
+          unitHint="0 is right, 90 is up."
+        />
         {children}
       </View>
     </View>

@@ -2,7 +2,6 @@ import { type ActionParameter, getParameterValue, parseNumberInput } from '@spri
 import { useState } from 'react';
 import { type KeyboardTypeOptions, Platform, StyleSheet } from 'react-native';
 
-import { capitalizeText } from '../../text/formatting';
 import { SPACING } from '../../theme';
 import { AppText, IconButton, ValidatedTextField } from '../shared';
 import { ExpressionPickerSheet } from './ExpressionPickerSheet';
@@ -21,12 +20,12 @@ function getUnit(parameter: ActionParameter): string | undefined {
 interface ExpressionFieldProps extends ParameterFieldProps {
   /** Shown in place of the stored value while a dial or slider moves. */
   previewValue?: number;
-  /** Moves the unit below the field. */
-  isNarrow?: boolean;
+  /** Replaces the unit in a field that is too narrow for it, and is shown below the field. */
+  unitHint?: string;
 }
 
 /** Takes a number or an expression. An invalid expression is stored too, and shows its problem. */
-export function ExpressionField({ parameter, form, previewValue, isNarrow }: ExpressionFieldProps) {
+export function ExpressionField({ parameter, form, previewValue, unitHint }: ExpressionFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { name, label, help, kind, defaultValue } = parameter;
   const text = String(previewValue ?? getParameterValue(form.action, parameter));
@@ -44,7 +43,7 @@ export function ExpressionField({ parameter, form, previewValue, isNarrow }: Exp
     <>
       <ValidatedTextField
         label={label}
-        hint={help ?? (isNarrow && unit ? `${capitalizeText(unit)}.` : undefined)}
+        hint={help ?? unitHint}
         error={form.problem?.paramName === name ? form.problem.message : undefined}
         isCode
         selectTextOnFocus
@@ -56,7 +55,7 @@ export function ExpressionField({ parameter, form, previewValue, isNarrow }: Exp
         onChange={setText}
         trailing={
           <>
-            {unit && !isNarrow && (
+            {unit && unitHint === undefined && (
               <AppText variant="caption" color="textSecondary">
                 {unit}
               </AppText>

@@ -9,6 +9,8 @@ import type { FormState } from './formState';
 import { ParameterField } from './ParameterField';
 import { isPickerParameter } from './parameterGroups';
 
+const AXIS_HINTS = ['Pixels to the right.', 'Pixels down.'];
+
 interface ParameterGroupProps {
   /** One group from `groupParameters`. */
   parameters: readonly ActionParameter[];
@@ -31,16 +33,16 @@ export function ParameterGroup({ parameters, form }: ParameterGroupProps) {
   if (first.kind === 'direction') {
     return (
       <DirectionField parameter={first} form={form}>
-        {second && <ExpressionField parameter={second} form={form} isNarrow />}
+        {second && <ExpressionField parameter={second} form={form} />}
       </DirectionField>
     );
   }
   if (!second) return <ParameterField parameter={first} form={form} />;
   return (
     <View style={styles.pair}>
-      {parameters.map((parameter) => (
+      {parameters.map((parameter, index) => (
         <View key={parameter.name} style={styles.column}>
-          <ExpressionField parameter={parameter} form={form} isNarrow />
+          <ExpressionField parameter={parameter} form={form} unitHint={AXIS_HINTS[index]} />
         </View>
       ))}
     </View>

@@ -1,9 +1,9 @@
 import { ACTION_GROUP_LABELS, ACTION_GROUPS, type ActionGroup } from '@spritefold/core';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING, useColors } from '../../theme';
 import { getGroupColor } from '../actionAppearance';
-import { AppText, Touchable } from '../shared';
+import { AppText, ScrollFade, Touchable } from '../shared';
 
 interface GroupTabsProps {
   selectedGroup: ActionGroup | undefined;
@@ -12,44 +12,52 @@ interface GroupTabsProps {
 
 export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
   const colors = useColors();
+  // At the normal text size, all tabs fit in 320 points.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      aria-label="Action groups"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}
-    >
-      {ACTION_GROUPS.map((group) => {
-        const isSelected = group === selectedGroup;
-        const color = isSelected ? getGroupColor(group) : 'textSecondary';
-        return (
-          <Touchable
-            key={group}
-            role="tab"
-            label={`${ACTION_GROUP_LABELS[group]} actions`}
-            aria-selected={isSelected}
-            onPress={() => onSelect(group)}
-            style={styles.tab}
-          >
-            <AppText
-              variant={isSelected ? 'bodyStrong' : 'body'}
-              color={color}
-              style={styles.label}
+    <>
+      <ScrollView
+        horizontal
+        role="tablist"
+        aria-label="Action groups"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {ACTION_GROUPS.map((group) => {
+          const isSelected = group === selectedGroup;
+          const color = isSelected ? getGroupColor(group) : 'textSecondary';
+          return (
+            <Touchable
+              key={group}
+              role="tab"
+              label={`${ACTION_GROUP_LABELS[group]} actions`}
+              aria-selected={isSelected}
+              onPress={() => onSelect(group)}
+              style={[styles.tab, isTextEnlarged && styles.paddedTab]}
             >
-              {ACTION_GROUP_LABELS[group]}
-            </AppText>
-            {isSelected && <View style={[styles.indicator, { backgroundColor: colors[color] }]} />}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+              <AppText
+                variant={isSelected ? 'bodyStrong' : 'body'}
+                color={color}
+                style={styles.label}
+              >
+                {ACTION_GROUP_LABELS[group]}
+              </AppText>
+              {isSelected && (
+                <View style={[styles.indicator, { backgroundColor: colors[color] }]} />
+              )}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      {isTextEnlarged && <ScrollFade edge="right" color="surface" />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
+  tabs: { flexGrow: 1, paddingLeft: 2 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  paddedTab: { paddingHorizontal: SPACING.xs },
   label: { fontSize: 14 },
   indicator: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: 2, height: 2 },
 });

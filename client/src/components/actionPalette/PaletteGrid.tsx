@@ -1,8 +1,15 @@
 import type { ActionDefinition } from '@spritefold/core';
 import { clampNumber } from '@spritefold/engine';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING, SPACING } from '../../theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  SCREEN_PADDING,
+  SPACING,
+} from '../../theme';
 import { AppText } from '../shared';
 import { arrangeColumns } from './arrangeColumns';
 import { type AddActionHandler, PaletteTile } from './PaletteTile';
@@ -17,14 +24,17 @@ interface PaletteGridProps {
   definitions: readonly ActionDefinition[];
   /** The grid has as many rows as fit in this height, and at least one. */
   maxHeight: number;
+  /** An icon button before the first column. */
+  leadingButton?: ReactElement;
   onAdd: AddActionHandler;
 }
 
 /** Scrolls sideways, which leaves an upward swipe free to drag a tile. */
-export function PaletteGrid({ definitions, maxHeight, onAdd }: PaletteGridProps) {
+export function PaletteGrid({ definitions, maxHeight, leadingButton, onAdd }: PaletteGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
-  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - SCREEN_PADDING;
+  const leadingWidth = leadingButton ? MIN_TARGET_SIZE : SCREEN_PADDING;
+  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - leadingWidth;
 
   const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);
   const wholeColumnCount = Math.max(1, Math.floor(fittingColumnCount - PARTIAL_COLUMN_FRACTION));
@@ -43,6 +53,9 @@ export function PaletteGrid({ definitions, maxHeight, onAdd }: PaletteGridProps)
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={[styles.leading, { width: leadingWidth }]}>{leadingButton}</View>
+        }
         ListEmptyComponent={
           <AppText color="textSecondary" style={styles.emptyText}>
             No action matches. Try another word.
@@ -69,9 +82,9 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingTop: TILE_GAP,
-    paddingLeft: SCREEN_PADDING,
     paddingRight: SCREEN_PADDING - TILE_GAP,
   },
+  leading: { flex: 1, justifyContent: 'center' },
   column: { gap: TILE_GAP, paddingRight: TILE_GAP },
   emptyText: { flex: 1, alignSelf: 'center', textAlign: 'center' },
 });

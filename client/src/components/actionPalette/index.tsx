@@ -1,6 +1,6 @@
 import { ACTION_DEFINITIONS, type ActionGroup, searchActions } from '@spritefold/core';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
@@ -11,10 +11,13 @@ import {
   SHEET_CORNER_RADIUS,
   SPACING,
 } from '../../theme';
-import { IconButton, ScrollFade, SearchField, TextButton } from '../shared';
+import { IconButton, SearchField, TextButton } from '../shared';
 import { GroupTabs } from './GroupTabs';
 import { PaletteGrid } from './PaletteGrid';
 import type { AddActionHandler } from './PaletteTile';
+
+/** In a narrower window, the search button moves into the grid so that every tab is visible. */
+const MIN_FULL_TAB_BAR_WIDTH = 375;
 
 type PaletteMode = 'collapsed' | 'browsing' | 'searching';
 
@@ -47,6 +50,16 @@ export const ActionPalette = memo(function ActionPalette({
 
   useBackButton(() => showGroup(group), mode === 'searching');
 
+  const isSearchInTabBar = useWindowDimensions().width >= MIN_FULL_TAB_BAR_WIDTH;
+  const searchButton = (
+    <IconButton
+      icon="magnify"
+      label="Search actions"
+      color="textSecondary"
+      onPress={() => setMode('searching')}
+    />
+  );
+
   return (
     <View style={[styles.palette, { paddingBottom }]}>
       {mode === 'searching' ? (
@@ -63,13 +76,7 @@ export const ActionPalette = memo(function ActionPalette({
       ) : (
         <View style={styles.tabBar}>
           <GroupTabs selectedGroup={isCollapsed ? undefined : group} onSelect={showGroup} />
-          <ScrollFade edge="right" color="surface" />
-          <IconButton
-            icon="magnify"
-            label="Search actions"
-            color="textSecondary"
-            onPress={() => setMode('searching')}
-          />
+          {isSearchInTabBar && searchButton}
           <IconButton
             icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
             label={isCollapsed ? 'Show the palette' : 'Hide the palette'}
@@ -83,6 +90,7 @@ export const ActionPalette = memo(function ActionPalette({
           key={`${group}/${query}`}
           definitions={definitions}
           maxHeight={maxGridHeight}
+          leadingButton={mode === 'browsing' && !isSearchInTabBar ? searchButton : undefined}
           onAdd={onAdd}
         />
       )}

@@ -3,7 +3,7 @@ import { getParameter } from '@spritefold/script';
 import { Fragment } from 'react';
 import { Text } from 'react-native';
 
-import { createThemedStyles, getTint, SPACING } from '../../../theme';
+import { createThemedStyles, SPACING } from '../../../theme';
 import { AppText } from '../../shared';
 import type { EnclosingCall } from '../editing/enclosingCall';
 
@@ -39,7 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
   hint: { paddingHorizontal: SPACING.xs, paddingVertical: 2 },
   currentParameter: {
     color: colors.accent,
-    backgroundColor: getTint(colors.accent),
     textDecorationLine: 'underline',
   },
 }));
