@@ -102,6 +102,16 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: ['client/src/**', 'packages/*/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it, although Node and browsers have it.' },
+      ],
+    },
+  },
 
   restrictImports(['packages/script/src/**'], allowWorkspaces(), ...portable),
   restrictImports(['packages/core/src/**'], allowWorkspaces('script'), ...portable),
