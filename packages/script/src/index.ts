@@ -13,4 +13,4 @@ export type * from './parser/syntaxTree';
 export type * from './problem';
 export * from './signatures';
 export * from './sourceLine';
-export * from './suggestion';
+export { findSuggestion } from './suggestion';

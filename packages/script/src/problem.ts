@@ -12,7 +12,9 @@ export type SyntaxProblemCode =
   | 'expectedStatement'
   | 'expectedAssignment'
   | 'expectedName'
+  | 'expectedSeparator'
   | 'expectedSymbol'
+  | 'reservedName'
   | 'unclosedBracket'
   | 'unexpectedToken'
   | 'nestingTooDeep';

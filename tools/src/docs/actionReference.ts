@@ -44,8 +44,7 @@ function getExampleValue(parameter: ActionParameter): ActionParameter['defaultVa
 
 function generateExample({ type, parameters }: ActionDefinition): string {
   const params = parameters.map((parameter) => [parameter.name, getExampleValue(parameter)]);
-  // A cooldown's code contains the action's id, so a random one would change the page on each run.
-  const action = { ...createAction(type, Object.fromEntries(params)), id: 'timer1' };
+  const action = createAction(type, Object.fromEntries(params));
   return generateActionsText(EXAMPLE_PROJECT, [action]);
 }
 

@@ -27,12 +27,19 @@ export type CompileResult =
 /** Returns every name that a misspelled variable may have been meant to be. */
 function listKnownNames(project: Project, scope: ProjectScope): string[] {
   const namedItems = [
-    ...listDeclarations(project),
+    ...project.objects.flatMap((object) => object.variables),
     ...RESOURCE_TYPES.flatMap((type) => getResources(project, type)),
     ...[...scope.builtins.values()].filter((builtin) => builtin.kind !== 'function'),
   ];
-  const names = [...scope.assignedNames, ...scope.macros.keys(), 'true', 'false'];
-  return [...new Set([...names, ...namedItems.map(({ name }) => name)])];
+  const names = new Set([
+    ...scope.assignedNames,
+    ...scope.macros.keys(),
+    ...project.settings.globalVariables.map(({ name }) => `global.${name}`),
+    ...namedItems.map(({ name }) => name),
+    'true',
+    'false',
+  ]);
+  return [...names];
 }
 
 function listDeclarations(project: Project): VariableDeclaration[] {

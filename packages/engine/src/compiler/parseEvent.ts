@@ -7,7 +7,7 @@ import {
   type GameEvent,
   type GameObject,
   generateActionsCode,
-  getActionDefinition,
+  getActionLabel,
   getActionSources,
   getEventKey,
   type Project,
@@ -48,7 +48,7 @@ export function parseEvent(
       objectName: object.name,
       eventLabel,
       actionNumber: actionNumbers.get(action),
-      actionLabel: getActionDefinition(action.type).label,
+      actionLabel: getActionLabel(action),
     };
   }
 

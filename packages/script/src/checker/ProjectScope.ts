@@ -25,7 +25,7 @@ export class ProjectScope {
 
   readonly problems: SourceProblem[] = [];
   readonly mentions: { resource: ResourceSymbol; site: Site; isQualified: boolean }[] = [];
-  /** The instance, global and local variables that some code assigns. */
+  /** The variables that some code assigns. A global is written `global.name`. */
   readonly assignedNames = new Set<string>();
   readonly keyUsage = new KeyUsage();
   readonly types = new TypeInference();

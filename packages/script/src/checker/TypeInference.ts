@@ -2,7 +2,7 @@ import { MAX_ARGUMENT_COUNT } from '../runtimeContract';
 import type { CheckedExpression, StaticType, TypeVariable } from './checkedTree';
 import { inferType, joinTypes } from './types';
 
-/** Real code settles in a few passes. Past this many, every type becomes unknown. */
+/** Real code converges in a few passes. Past this many, every type becomes unknown. */
 const MAX_PASS_COUNT = 50;
 
 export interface ScriptType {
@@ -61,7 +61,7 @@ export class TypeInference {
     if (this.hasIndirectCalls) this.scriptTypes.forEach((script) => this.widenArguments(script));
     for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
       if (!this.applyConstraints()) return;
-      // Alternating the direction lets a long chain settle quickly, whichever way it runs.
+      // Alternating the direction lets a long chain converge quickly, whichever way it runs.
       this.constraints.reverse();
     }
     this.constraints.forEach(({ variable }) => (variable.type = 'unknown'));

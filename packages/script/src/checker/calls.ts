@@ -1,10 +1,10 @@
 import type { ExpressionOf } from '../parser/syntaxTree';
 import type { FunctionSignature } from '../signatures';
-import { findSuggestion } from '../suggestion';
+import { findKeywordSuggestion, findSuggestion } from '../suggestion';
 import type { CheckedExpression } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
 
-/** A suggestion takes a search of all names, and nobody reads this many problems. */
+/** A suggestion takes a search of all names, so problems beyond this count get none. */
 const MAX_SUGGESTION_COUNT = 200;
 
 /** Returns the counts that `signature` accepts if `argumentCount` is not among them. */
@@ -31,7 +31,7 @@ function rejectUnknownFunction(
     .filter((signature) => signature.kind === 'function')
     .map((signature) => signature.name);
   const candidates = [...scope.project.listResourceNames('scripts'), ...builtinNames];
-  const suggestion = findSuggestion(name, candidates);
+  const suggestion = findKeywordSuggestion(name) ?? findSuggestion(name, candidates);
   return scope.reject('unknownFunction', call.callee, { name, suggestion });
 }
 

@@ -83,8 +83,9 @@ function declareScript(
   }
   const handle = replacesOwner ? ownerHandle : scripts.length;
   scripts[handle] = { sourceId, body: getDeclaredBody(declaration) };
-  if (existingHandle === undefined)
+  if (existingHandle === undefined) {
     scope.project.addResource({ qualifier: 'scripts', name, handle });
+  }
 }
 
 /** Adds `declarations` to `project`. Returns every script by handle, the declared ones included. */
@@ -97,10 +98,12 @@ export function declareNames(
   for (const declaration of declarations) {
     const { kind, name, sourceId } = declaration;
     const scope = new FunctionScope(project, { sourceId });
+    // Actions rely on built-in variables, so no declaration may hide one.
+    const isBuiltinVariable = project.builtins.get(name)?.kind === 'variable';
+    const isDeclared = project.enums.has(name) || project.macros.has(name);
     if (kind === 'globalvar') {
-      // Actions rely on built-in variables, so `globalvar score` must not hide that one.
-      if (project.builtins.get(name)?.kind !== 'variable') project.globalNames.add(name);
-    } else if (project.enums.has(name) || project.macros.has(name)) {
+      if (!isBuiltinVariable) project.globalNames.add(name);
+    } else if (isDeclared || (kind === 'macro' && isBuiltinVariable)) {
       scope.reject('duplicateName', declaration, { name });
     } else if (kind === 'enum') {
       declareEnum(scope, name, declaration.members);

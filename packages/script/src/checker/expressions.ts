@@ -5,7 +5,7 @@ import type { CheckedExpression, Site } from './checkedTree';
 import type { FunctionScope } from './FunctionScope';
 import { resolveInstanceVariable, resolveName, resolveQualifiedName } from './names';
 import { resolveIndexedArgument } from './scriptArguments';
-import { getDeclaredType, getRootVariable, isAssignable } from './treeQueries';
+import { getDeclaredType, getDisplayName, getRootVariable, isAssignable } from './treeQueries';
 
 /** The built-ins for which an accessor is short. */
 const ACCESSOR_FUNCTIONS = {
@@ -157,7 +157,8 @@ export function checkTarget(scope: FunctionScope, expression: Expression): Check
   const target = checkExpression(scope, expression);
   const root = getRootVariable(target);
   if (isAssignable(target) && root.kind !== 'constant') {
-    if ('name' in root) scope.project.assignedNames.add(root.name);
+    const displayName = getDisplayName(root);
+    if (displayName) scope.project.assignedNames.add(displayName);
     return target;
   }
 

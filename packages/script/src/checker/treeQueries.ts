@@ -11,6 +11,12 @@ export function getDeclaredType(expression: CheckedExpression): ValueType | unde
   return returns === 'void' ? 'number' : returns;
 }
 
+/** Returns the name by which a message refers to a variable or resource, if `expression` is one. */
+export function getDisplayName(expression: CheckedExpression): string | undefined {
+  if (expression.kind === 'globalVariable') return `global.${expression.name}`;
+  return 'name' in expression ? expression.name : undefined;
+}
+
 export function isAssignable(expression: CheckedExpression): boolean {
   if (expression.kind === 'builtinVariable') return expression.signature.write !== undefined;
   if (expression.kind === 'builtinCall') return expression.setter !== undefined;

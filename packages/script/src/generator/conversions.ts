@@ -2,6 +2,7 @@
 // makes a call, because the optimizer of Hermes does not run on generated code.
 
 import type { CheckedExpression, Site, StaticType } from '../checker/checkedTree';
+import { getDisplayName } from '../checker/treeQueries';
 import { convertToStaticType, getStaticType } from '../checker/types';
 import { LONG_STRING_LENGTH } from '../runtimeContract';
 import type { ValueType } from '../signatures';
@@ -10,7 +11,8 @@ import type { FunctionContext } from './FunctionContext';
 
 /** Returns the name that an error about `expression` mentions, as zero or one argument. */
 export function generateNameArgument(expression: CheckedExpression): string[] {
-  return 'name' in expression && expression.name ? [JSON.stringify(expression.name)] : [];
+  const name = getDisplayName(expression);
+  return name ? [JSON.stringify(name)] : [];
 }
 
 /** Returns `(test ? value : failure)`, where `code` is evaluated once. */

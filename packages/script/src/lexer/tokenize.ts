@@ -1,8 +1,8 @@
 import { findStringEnd, isQuote } from './literals';
 import { KEYWORDS, type Token, type TokenKind } from './token';
 
-// Includes the zero-width space, which text copied from web pages often contains.
-const WHITESPACE_PATTERN = /[\s\u200b]*/y;
+// Includes the zero-width spaces and direction marks that text copied from web pages contains.
+const WHITESPACE_PATTERN = /[\s\u200b-\u200f\u2060]*/y;
 
 /** The most frequent kinds come first, so the symbol pattern must exclude `//` and `.5`. */
 const TOKEN_PATTERNS: readonly { kind: TokenKind; pattern: RegExp }[] = [

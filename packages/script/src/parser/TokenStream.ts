@@ -80,13 +80,16 @@ export class TokenStream {
     return this.next();
   }
 
-  /** Consumes the bracket that closes `opening`, which is reported if the bracket is missing. */
-  expectClosing(symbol: string, opening: Token): void {
+  /**
+   * Consumes the bracket that closes `opening`. If the line ends without it, the problem is at
+   * `opening`; otherwise it is `code`, at the next token.
+   */
+  expectClosing(symbol: string, opening: Token, code: SyntaxProblemCode = 'expectedSymbol'): void {
     if (this.accept(symbol)) return;
     if (this.isAtEnd() || this.isAtLineStart()) {
       this.reject('unclosedBracket', opening, { name: opening.text, expected: symbol });
     }
-    this.rejectToken('expectedSymbol', { expected: symbol });
+    this.rejectToken(code, { expected: symbol });
   }
 
   expectIdentifier(): Identifier {
@@ -98,6 +101,10 @@ export class TokenStream {
   /** Returns the range from the start of `first` to the end of the last consumed token. */
   getRangeFrom(first: SourceRange): SourceRange {
     return { start: first.start, end: this.peek(-1).end };
+  }
+
+  getText({ start, end }: SourceRange): string {
+    return this.source.slice(start, end);
   }
 
   /** Runs `parse` one nesting level deeper. The limit protects the stack of every later stage. */
@@ -113,15 +120,21 @@ export class TokenStream {
   increaseDepth(): void {
     this.depth++;
     if (this.depth > MAX_NESTING_DEPTH) {
-      this.reject('nestingTooDeep', this.peek(), { limit: MAX_NESTING_DEPTH });
+      this.reject('nestingTooDeep', this.peek());
     }
   }
 
-  /** Fails at the next token. A token that the lexer could not read is reported as such. */
+  /** Fails at the next token, with `code` unless a more specific cause is known. */
   rejectToken(code: SyntaxProblemCode, details: ProblemDetails = {}): never {
     const token = this.peek();
     if (token.kind === 'invalid') this.reject('invalidCharacter', token, { name: token.text });
     if (token.kind === 'unterminatedString') this.reject('unterminatedString', token);
+    // `end = 1` closes a block before it fails, so the keyword may be the previous token.
+    const distance = code === 'unexpectedToken' && token.text === '=' ? -1 : 0;
+    const target = this.peek(distance);
+    if (target.kind === 'keyword' && this.peek(distance + 1).text === '=') {
+      this.reject('reservedName', target, { name: target.text });
+    }
     this.reject(code, token, { ...details, name: token.text });
   }
 

@@ -30,6 +30,13 @@ const COLLECTIONS = new Map<string, { collection: Collection; indexCounts: numbe
   ['[#', { collection: 'grid', indexCounts: [2] }],
 ]);
 
+const MISSPELLED_OPERATORS: ReadonlyMap<string, string> = new Map([
+  ['=>', '>='],
+  ['=<', '<='],
+  ['===', '=='],
+  ['!==', '!='],
+]);
+
 const CALL_QUALIFIERS = ['scripts', 'builtins'];
 
 export function readExpression(stream: TokenStream): Expression {
@@ -148,7 +155,12 @@ function readList(stream: TokenStream, closingSymbol: string): Expression[] {
     expressions.push(readListItem(stream));
     if (!stream.accept(',')) break;
   }
-  stream.expectClosing(closingSymbol, opening);
+  const isAtOperand = stream.peekSymbol() === '';
+  stream.expectClosing(
+    closingSymbol,
+    opening,
+    isAtOperand ? 'expectedSeparator' : 'expectedSymbol',
+  );
   return expressions;
 }
 
@@ -195,7 +207,9 @@ function readPrimary(stream: TokenStream): Expression {
 }
 
 function rejectMissingExpression(stream: TokenStream): never {
-  const details = { precedingText: stream.peek(-1).text };
+  const precedingText = stream.peek(-1).text;
+  const suggestion = MISSPELLED_OPERATORS.get(precedingText + stream.peek().text);
+  const details = { precedingText, suggestion };
   // After `x =` and a line break, the fault is on the unfinished line and not on the next one.
   if (stream.peekSymbol() !== '' && stream.isAtLineStart()) {
     stream.reject('expectedExpression', stream.peek(-1), details);

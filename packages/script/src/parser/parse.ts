@@ -9,6 +9,24 @@ import { ParseError, TokenStream } from './TokenStream';
 export type ParseResult<Tree> =
   { tree: Tree; problem?: undefined } | { tree?: undefined; problem: Problem };
 
+/**
+ * A string that lacks its closing quote ends at the opening quote of the next one, and parsing
+ * fails on that later line. Returns the problem at the first string if that is the cause.
+ */
+function relocateQuoteProblem(source: string, problem: Problem): Problem {
+  const tokens = tokenize(source);
+  if (tokens[tokens.length - 1]?.kind !== 'unterminatedString') return problem;
+  const cause = tokens.find(
+    ({ kind, text, end }) =>
+      kind === 'string' &&
+      text.includes('\n') &&
+      end <= problem.start &&
+      !source.slice(end, problem.start).includes('\n'),
+  );
+  if (!cause) return problem;
+  return { code: 'unterminatedString', details: {}, start: cause.start, end: cause.end };
+}
+
 function runParser<Tree>(source: string, read: (stream: TokenStream) => Tree): ParseResult<Tree> {
   const stream = new TokenStream(source);
   try {
@@ -16,7 +34,8 @@ function runParser<Tree>(source: string, read: (stream: TokenStream) => Tree): P
     if (!stream.isAtEnd()) stream.rejectToken('unexpectedToken');
     return { tree };
   } catch (error) {
-    if (error instanceof ParseError) return { problem: error.problem };
+    if (error instanceof ParseError)
+      return { problem: relocateQuoteProblem(source, error.problem) };
     throw error;
   }
 }

@@ -1,3 +1,4 @@
+import { findKeywordSuggestion } from '../suggestion';
 import { readExpression, readUnary } from './expressions';
 import type { BinaryOperator, Statement } from './syntaxTree';
 import type { TokenStream } from './TokenStream';
@@ -43,7 +44,9 @@ export function readAssignmentOrCall(stream: TokenStream): Statement {
   const operator = COMPOUND_OPERATORS.find((candidate) => `${candidate}=` === symbol);
   if (!operator && symbol !== '=') {
     if (stream.peek().kind === 'invalid') stream.rejectToken('invalidCharacter');
-    stream.reject('expectedAssignment', range, { name: first.text, actual: symbol });
+    const name = stream.getText(range);
+    const suggestion = findKeywordSuggestion(name);
+    stream.reject('expectedAssignment', range, { name, actual: symbol, suggestion });
   }
   stream.next();
   const value = readExpression(stream);

@@ -12,8 +12,23 @@ function compileActions(actions) {
 describe('compile problems', () => {
   it.each([
     ['x = ;', 'A value is missing after “=”.'],
+    ['if (x = 1 or = 2) {}', 'A value is missing after “or”.'],
     ['x == 1', 'To set a variable, use a single “=”.'],
     ['if (x > 1 { }', '“)” is missing before “{”.'],
+    ['score + 1;', 'To change “score”, use “+=”.'],
+    ['a = max(1 2);', '“,” or “)” is missing before “2”.'],
+    ['if (x => 1) {}', 'A value is missing after “=”. Did you mean “>=”?'],
+    ['let a = 1;', '“let” is not a word of this language. Did you mean “var”?'],
+    ['If (x) {}', 'There is no function or script named “If”. Did you mean “if”?'],
+    ['var default = 1;', '“default” already has a meaning in code. Use another name here.'],
+    ['{ end = 1; }', '“end” already has a meaning in code. Use another name here.'],
+    [
+      'other.jump();',
+      '“other.jump” cannot be called. To run a function on another instance, use “with”.',
+    ],
+    ['x = 1;\x1A', 'There is an invisible character here. Type this line again.'],
+    ['\uFFFD\uFFFDx', 'A character here is unreadable. Save the text as UTF-8.'],
+    ['#macro gravity 0.5', 'The name “gravity” is already taken.'],
     [
       'instance_destory();',
       'There is no function or script named “instance_destory”. Did you mean “instance_destroy”?',
@@ -26,7 +41,7 @@ describe('compile problems', () => {
     ['enum mode { walk } a = mode.wolk;', '“mode” has nothing named “wolk”. Did you mean “walk”?'],
     ['enum mode { walk = x }', 'This needs a fixed number.'],
     ['function f() {} function f() {}', 'The name “f” is already taken.'],
-  ])('words the problem in %s', (code, message) => {
+  ])('describes the problem in %j', (code, message) => {
     expect(findCodeProblem(code, { sprites: [buildSprite({ id: 'hero' })] }).message).toBe(message);
   });
 

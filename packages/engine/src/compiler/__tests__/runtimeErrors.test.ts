@@ -89,9 +89,14 @@ describe('runtime errors', () => {
     },
   );
 
-  it('suggests a variable that the project assigns', () => {
-    expect(findCodeError('energy = 1; a = enrgy;').message).toBe(
-      'The variable “enrgy” has no value yet. Did you mean “energy”?',
+  it.each([
+    ['energy = 1;', 'enrgy', 'energy'],
+    ['global.coins = 1;', 'coins', 'global.coins'],
+    ['coins = 1;', 'global.coins', 'coins'],
+    ['global.coins = 1;', 'global.coin', 'global.coins'],
+  ])('after %s suggests for %s the variable %s', (assignment, name, expectedName) => {
+    expect(findCodeError(`${assignment} a = ${name};`).message).toBe(
+      `The variable “${name}” has no value yet. Did you mean “${expectedName}”?`,
     );
   });
 

@@ -17,6 +17,7 @@ export type GameErrorCode =
   | 'requiresWorldDrawEvent'
   | 'infiniteLoop'
   | 'callDepthExceeded'
+  | 'nestingTooDeep'
   | 'tooManyInstances' // limit
   | 'tooManyNewInstances' // limit
   | 'tooManyStructures' // limit

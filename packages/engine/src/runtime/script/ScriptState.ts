@@ -1,20 +1,13 @@
 import type { GameHost } from '../GameHost';
 import type { Instance } from '../instances/Instance';
 import { DataStructures } from './DataStructures';
-import { GameError } from './GameError';
+import type { GameError } from './GameError';
 import { MemoryGuard } from './MemoryGuard';
 import { RandomSource } from './RandomSource';
 import { resolveErrorSites, type SourceMap } from './sourceMap';
 import type { ScriptValue, VariableTable } from './values';
-import { createCallDepthError, Watchdog } from './Watchdog';
-
-/** Returns `error` as a `GameError`. Engines report a stack overflow as a `RangeError`. */
-export function wrapError(error: unknown): GameError {
-  if (error instanceof GameError) return error;
-  // Firefox is the exception: it throws its own InternalError.
-  const isStackOverflow = /call stack|too much recursion/.test(String(error));
-  return isStackOverflow ? createCallDepthError() : new GameError('internalError', String(error));
-}
+import { Watchdog } from './Watchdog';
+import { wrapError } from './wrapError';
 
 /** The state of the script language in one run of a game. */
 export class ScriptState {

@@ -18,22 +18,46 @@ function describePosition(token = ''): string {
   return token === '' ? 'at the end' : `before “${token}”`;
 }
 
+function describeInvalidCharacter({ name = '' }: ProblemDetails): string {
+  if (name === '\uFFFD') return 'A character here is unreadable. Save the text as UTF-8.';
+  if (name < ' ') return 'There is an invisible character here. Type this line again.';
+  return `The character “${name}” can only be used inside quotes.`;
+}
+
+/** `actual` is the symbol that follows `name`. */
+function describeIncompleteStatement({ name, actual, suggestion }: ProblemDetails): string {
+  if (suggestion) return `“${name}” is not a word of this language.`;
+  switch (actual) {
+    case '==':
+      return 'To set a variable, use a single “=”.';
+    case '+':
+    case '-':
+    case '*':
+    case '/':
+      return `To change “${name}”, use “${actual}=”.`;
+    case '(':
+      return `“${name}” cannot be called. To run a function on another instance, use “with”.`;
+    default:
+      return `“${name}” does nothing by itself. Give it a value with “=”, or call it with “( )”.`;
+  }
+}
+
 const MESSAGES: Record<ProblemCode | GameErrorCode, (details: ProblemDetails) => string> = {
-  invalidCharacter: ({ name }) => `The character “${name}” can only be used inside quotes.`,
+  invalidCharacter: describeInvalidCharacter,
   unterminatedString: () => 'This text has no closing quote.',
   expectedExpression: ({ precedingText }) =>
     `A value is missing ${precedingText ? `after “${precedingText}”` : 'at the start'}.`,
   expectedStatement: () => 'The code ends before it says what to do.',
-  expectedAssignment: ({ name, actual }) =>
-    actual === '=='
-      ? 'To set a variable, use a single “=”.'
-      : `“${name}” does nothing by itself. Give it a value with “=”, or call it with “( )”.`,
+  expectedAssignment: describeIncompleteStatement,
   expectedName: ({ name }) => `A name is missing ${describePosition(name)}.`,
+  expectedSeparator: ({ name, expected }) =>
+    `“,” or “${expected}” is missing ${describePosition(name)}.`,
   expectedSymbol: ({ name, expected }) => `“${expected}” is missing ${describePosition(name)}.`,
+  reservedName: ({ name }) => `“${name}” already has a meaning in code. Use another name here.`,
   unclosedBracket: ({ name, expected }) => `This “${name}” has no “${expected}” to close it.`,
   unexpectedToken: ({ name }) => `“${name}” does not belong here.`,
-  nestingTooDeep: ({ limit }) =>
-    `This code is nested more than ${limit} levels deep. Split it into smaller parts.`,
+  nestingTooDeep: () =>
+    'This code has too many levels inside one another. Split it into smaller parts.',
 
   unknownFunction: ({ name }) =>
     appendHint(`There is no function or script named “${name}”.`, name),

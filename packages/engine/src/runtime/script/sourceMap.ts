@@ -15,6 +15,21 @@ export interface SourceMap {
   knownNames: string[];
 }
 
+function removeGlobalPrefix(name: string): string {
+  return name.replace('global.', '');
+}
+
+/** Prefers the same name with or without `global.` to a similar name. */
+function findVariableSuggestion(name: string, knownNames: string[]): string | undefined {
+  const candidates = knownNames.filter((candidate) => candidate !== name);
+  const bareCandidates = candidates.map(removeGlobalPrefix);
+  const bareName = removeGlobalPrefix(name);
+  const match = bareCandidates.includes(bareName)
+    ? bareName
+    : findSuggestion(bareName, bareCandidates);
+  return match && candidates[bareCandidates.indexOf(match)];
+}
+
 /** Sets `error.sites`, and the suggestion for an unset variable. */
 export function resolveErrorSites(error: GameError, sourceMap: SourceMap): void {
   error.sites = [...new Set(error.siteIds)].map((siteId) => {
@@ -23,6 +38,6 @@ export function resolveErrorSites(error: GameError, sourceMap: SourceMap): void 
     return { ...origin, ...getSourceLine(text, { start, end }) };
   });
   if (error.code === 'unsetVariable' && error.details.name) {
-    error.details.suggestion = findSuggestion(error.details.name, sourceMap.knownNames);
+    error.details.suggestion = findVariableSuggestion(error.details.name, sourceMap.knownNames);
   }
 }

@@ -15,10 +15,10 @@ import { createArray, createIndexError, storeElement } from './arrays';
 import { GameError } from './GameError';
 import { createHandleError } from './HandleTable';
 import * as numbers from './numbers';
-import { wrapError } from './ScriptState';
 import { checkStringLength, formatValue } from './strings';
 import { compareValues, createTypeError, type ScriptType, type ScriptValue } from './values';
 import { createCallDepthError } from './Watchdog';
+import { wrapError } from './wrapError';
 
 /** A variable's content, which is undefined while it is unset. */
 type VariableContent = ScriptValue | undefined;

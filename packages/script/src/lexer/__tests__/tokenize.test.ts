@@ -27,8 +27,12 @@ describe('tokenize', () => {
     expect(tokenize('100001.x').map((token) => token.text)).toEqual(['100001', '.', 'x']);
   });
 
+  it('skips the invisible characters of copied text', () => {
+    expect(tokenize('\uFEFFa\u00A0\u200B\u200Eb').map((token) => token.text)).toEqual(['a', 'b']);
+  });
+
   it('keeps every character of any text except whitespace', () => {
-    const removeWhitespace = (text) => text.replace(/[\s\u200b]/g, '');
+    const removeWhitespace = (text) => text.replace(/[\s\u200b-\u200f\u2060]/g, '');
 
     fc.assert(
       fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (source) => {

@@ -9,6 +9,8 @@ describe('parseProgram', () => {
     ['x = ;', 'expectedExpression', 1],
     ['x =\nif (y) y = 1;', 'expectedExpression', 1],
     ['x = 1;\ny = "text;\nz = 1;', 'unterminatedString', 2],
+    ['f("one);\nx = 1;\nf("two");', 'unterminatedString', 1],
+    ['a = "two\nlines";\nb = "text;', 'unterminatedString', 3],
     ['x = 1;\r\nif (x) {\r\ny = 1;\r\n', 'unclosedBracket', 2],
     ['f(1, 2\ny = 1;', 'unclosedBracket', 1],
     ['x = 1;\n}', 'unexpectedToken', 2],
@@ -55,10 +57,10 @@ describe('parseProgram', () => {
       '#define',
       '#macro',
     ];
-    const tokenSoup = fc.array(fc.constantFrom(...words)).map((parts) => parts.join(' '));
+    const tokenSequence = fc.array(fc.constantFrom(...words)).map((parts) => parts.join(' '));
 
     fc.assert(
-      fc.property(fc.oneof(tokenSoup, fc.string({ unit: 'binary' })), (source) => {
+      fc.property(fc.oneof(tokenSequence, fc.string({ unit: 'binary' })), (source) => {
         const { tree, problem } = parseProgram(source);
         return tree !== undefined || (problem.start >= 0 && problem.end <= source.length);
       }),
