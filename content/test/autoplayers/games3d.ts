@@ -1,5 +1,5 @@
 const CELL_SIZE = 32;
-const NEIGHBOUR_OFFSETS = [
+const NEIGHBOR_OFFSETS = [
   [CELL_SIZE, 0],
   [-CELL_SIZE, 0],
   [0, CELL_SIZE],
@@ -13,7 +13,7 @@ function findNextCell(start, goal, obstacles) {
   const closedKeys = new Set([goal, ...obstacles].map(getCellKey));
   const queue = [goal];
   for (const cell of queue) {
-    for (const [offsetX, offsetY] of NEIGHBOUR_OFFSETS) {
+    for (const [offsetX, offsetY] of NEIGHBOR_OFFSETS) {
       const neighbor = { x: cell.x + offsetX, y: cell.y + offsetY };
       if (closedKeys.has(getCellKey(neighbor))) continue;
       if (getCellKey(neighbor) === getCellKey(start)) return cell;

@@ -12,8 +12,8 @@ export function playTapGame(driver, previousControls) {
 
 /** Meets the lowest falling ball with the part of the paddle that sends it toward a brick. */
 export function playBreakout(driver, previousControls) {
-  const getUrgency = ({ y, verticalSpeed }) => (verticalSpeed > 0 ? -y : 0);
-  const ball = findMinimum(driver.listInstances('ball'), getUrgency);
+  const getPriority = ({ y, verticalSpeed }) => (verticalSpeed > 0 ? -y : 0);
+  const ball = findMinimum(driver.listInstances('ball'), getPriority);
   const brick = driver.listInstances('brick').at(-1);
   if (!ball || !brick || (ball.speed === 0 && previousControls.touch)) return {};
   const paddle = driver.getInstance('paddle');

@@ -19,7 +19,7 @@ function solveSteps(id, stepCount = undefined) {
 describe.each(Object.keys(TUTORIAL_SOLUTIONS))('%s', (id) => {
   const steps = readTutorialProject(id).tutorial.steps.map((step, index) => ({ ...step, index }));
 
-  it.each(steps)('ticks off "$title" exactly when it is done', ({ check, index }) => {
+  it.each(steps)('meets the check of "$title" only after its edit', ({ check, index }) => {
     const hasPlayed = TUTORIAL_SOLUTIONS[id][index] === playGame;
     const before = { project: solveSteps(id, index), hasPlayed: false };
     const after = { project: solveSteps(id, index + 1), hasPlayed };
@@ -66,11 +66,14 @@ it('the finished platformer is won by jumping over the slimes and walls', () => 
   expect(fox.x).toBeGreaterThan(1190);
 });
 
-it('the finished shooter scores with three lasers per tap', () => {
+it('the finished shooter fires three lasers per tap', () => {
   const driver = startGame(solveSteps('actions-to-code')).tapScreen(176, 600).runTicks();
-  expect(driver.listInstances('laser')).toHaveLength(3);
 
-  driver.runTicks(60);
+  expect(driver.listInstances('laser')).toHaveLength(3);
+});
+
+it('the finished shooter scores when a laser hits an alien', () => {
+  const driver = startGame(solveSteps('actions-to-code')).tapScreen(176, 600).runTicks(60);
 
   expect(driver.game.scoreboard.score).toBeGreaterThan(0);
 });
