@@ -7,12 +7,21 @@ import { AppText, Icon, Touchable } from '../shared';
 interface PanelTitleProps {
   title: string;
   position?: string;
+  /** Otherwise only a screen reader gets `position`. */
+  showsPosition: boolean;
   isDone: boolean;
   isExpanded: boolean;
   onPress: () => void;
 }
 
-export function PanelTitle({ title, position, isDone, isExpanded, onPress }: PanelTitleProps) {
+export function PanelTitle({
+  title,
+  position,
+  showsPosition,
+  isDone,
+  isExpanded,
+  onPress,
+}: PanelTitleProps) {
   const label = [position && `Step ${position}`, title, isDone && 'done']
     .filter(Boolean)
     .join(', ');
@@ -23,7 +32,7 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
       aria-expanded={isExpanded}
       aria-live="polite"
       onPress={() => onPress()}
-      style={styles.line}
+      style={styles.row}
     >
       {hasIcon && (
         <Icon
@@ -34,7 +43,7 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
       <AppText variant="bodyStrong" numberOfLines={isExpanded ? 2 : 1} style={styles.title}>
         {title}
       </AppText>
-      {position !== undefined && (
+      {showsPosition && position !== undefined && (
         <AppText variant="caption" color="textSecondary">
           {position}
         </AppText>
@@ -45,6 +54,6 @@ export function PanelTitle({ title, position, isDone, isExpanded, onPress }: Pan
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -1,17 +1,14 @@
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import {
-  MAX_CONTENT_WIDTH,
-  MIN_TARGET_SIZE,
-  SCREEN_PADDING,
-  SPACING,
-  useColors,
-} from '../../theme';
-import { AppText, Card, TextButton } from '../shared';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING, useColors } from '../../theme';
+import { AppText, Card } from '../shared';
 import { CodeSample } from './CodeSample';
 import { PanelTitle } from './PanelTitle';
 import { StepButton } from './StepButton';
+import { StepFooter } from './StepFooter';
+import { StepMenu } from './StepMenu';
 
 /** Longer text scrolls, so that the editor keeps most of a small screen. */
 const MAX_TEXT_HEIGHT_FRACTION = 0.18;
@@ -42,6 +39,9 @@ export function TutorialPanel(props: TutorialPanelProps) {
   const maxHeight = useWindowDimensions().height * MAX_TEXT_HEIGHT_FRACTION;
   const isTyping = useKeyboardHeight() > 0;
   const isExpanded = !isCollapsed && !isTyping;
+  // A small phone omits the footer, except while its button leads to another screen.
+  const isCompact = useIsShortWindow() && isExpanded && (isDone || !mainAction);
+  const hasFooter = isExpanded && !isCompact;
   const mainButton = mainAction && <StepButton {...mainAction} color={color} />;
 
   if (isTyping && !isCollapsed && code !== undefined) {
@@ -56,37 +56,34 @@ export function TutorialPanel(props: TutorialPanelProps) {
   return (
     <View role="region" aria-label="Tutorial" style={styles.container}>
       <Card style={[styles.card, { borderColor }]}>
-        <View style={styles.line}>
+        <View style={styles.header}>
           <PanelTitle
             title={title}
             position={position}
+            showsPosition={!isCompact}
             isDone={isDone}
             isExpanded={isExpanded}
             onPress={isTyping ? Keyboard.dismiss : onToggle}
           />
-          {!isExpanded && isDone && mainButton}
+          {!hasFooter && isDone && mainButton}
+          {isCompact && !isDone && (
+            <StepMenu title={title} position={position} onPrevious={onPrevious} onSkip={onSkip} />
+          )}
         </View>
         {isExpanded && (
-          <>
-            <ScrollView key={title} style={{ maxHeight }} contentContainerStyle={styles.text}>
-              <AppText variant="caption">{text}</AppText>
-              {code !== undefined && <CodeSample code={code} />}
-            </ScrollView>
-            <View style={styles.line}>
-              {onPrevious && (
-                <TextButton
-                  text="Previous"
-                  label="Previous step"
-                  color="textSecondary"
-                  onPress={onPrevious}
-                />
-              )}
-              {onSkip && (
-                <TextButton text="Skip" label="Skip step" color="textSecondary" onPress={onSkip} />
-              )}
-              {mainButton}
-            </View>
-          </>
+          <ScrollView
+            key={title}
+            style={[{ maxHeight }, isCompact && styles.compactText]}
+            contentContainerStyle={styles.text}
+          >
+            <AppText variant="caption">{text}</AppText>
+            {code !== undefined && <CodeSample code={code} />}
+          </ScrollView>
+        )}
+        {hasFooter && (
+          <StepFooter onPrevious={onPrevious} onSkip={onSkip}>
+            {mainButton}
+          </StepFooter>
         )}
       </Card>
     </View>
@@ -102,6 +99,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   card: { paddingHorizontal: SPACING.md },
-  line: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { gap: SPACING.xs },
+  compactText: { marginBottom: SPACING.sm },
 });

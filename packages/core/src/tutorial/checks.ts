@@ -2,7 +2,6 @@ import { findMissingValue } from '../actions';
 import {
   type Action,
   type EventSelector,
-  flattenActions,
   type GameEvent,
   type ObjectSelector,
   type Project,
@@ -30,11 +29,21 @@ function listEvents(project: Project, selector: EventSelector): GameEvent[] {
   );
 }
 
-/** Leaves out an action that is disabled or lacks a required value. */
+function flattenEnabledActions(actions: readonly Action[] = []): Action[] {
+  return actions
+    .filter((action) => !action.disabled)
+    .flatMap((action) => [
+      action,
+      ...flattenEnabledActions(action.children),
+      ...flattenEnabledActions(action.elseChildren),
+    ]);
+}
+
+/** Leaves out an action that is disabled, is in a disabled block, or lacks a required value. */
 function listActiveActions(project: Project, selector: EventSelector): Action[] {
   return listEvents(project, selector)
-    .flatMap((event) => flattenActions(event.actions))
-    .filter((action) => !action.disabled && !findMissingValue(project, action));
+    .flatMap((event) => flattenEnabledActions(event.actions))
+    .filter((action) => !findMissingValue(project, action));
 }
 
 export function isTutorialCheckMet(

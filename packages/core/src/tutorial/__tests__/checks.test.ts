@@ -10,7 +10,7 @@ import {
 } from '../../../test';
 import { isTutorialCheckMet } from '../checks';
 
-function isMet(check, projectFields) {
+function isCheckMet(check, projectFields) {
   return isTutorialCheckMet(check, { project: buildProject(projectFields), hasPlayed: false });
 }
 
@@ -27,13 +27,13 @@ it.each([
 ])('objectExists for the object %j is %s', (fields, expected) => {
   const check = { kind: 'objectExists', object: 'apple' };
 
-  expect(isMet(check, { objects: [buildObject(fields)] })).toBe(expected);
+  expect(isCheckMet(check, { objects: [buildObject(fields)] })).toBe(expected);
 });
 
 it.each([true, false])('objectSolid follows solid %s', (solid) => {
   const check = { kind: 'objectSolid', object: 'object1' };
 
-  expect(isMet(check, { objects: [buildObject({ solid })] })).toBe(solid);
+  expect(isCheckMet(check, { objects: [buildObject({ solid })] })).toBe(solid);
 });
 
 it.each([
@@ -44,7 +44,7 @@ it.each([
   const objects = [buildObject({ id: 'apple' }), buildObject({ id: 'tree' })];
   const instances = objectIds.map((objectId) => buildInstance({ objectId }));
 
-  expect(isMet(check, { objects, rooms: [buildRoom({ instances })] })).toBe(expected);
+  expect(isCheckMet(check, { objects, rooms: [buildRoom({ instances })] })).toBe(expected);
 });
 
 it.each([
@@ -60,7 +60,7 @@ it.each([
   };
   const objects = [buildObject({ events: [{ ...trigger, actions: [] }] })];
 
-  expect(isMet(check, { objects })).toBe(expected);
+  expect(isCheckMet(check, { objects })).toBe(expected);
 });
 
 it.each([
@@ -68,6 +68,15 @@ it.each([
   ['another action', buildAction('stopSound', { sound: 'sound1' }), false],
   ['a missing value', buildAction('playSound', { sound: '' }), false],
   ['a disabled action', buildAction('playSound', { sound: 'sound1' }, { disabled: true }), false],
+  [
+    'the action in a disabled block',
+    buildAction(
+      'repeatActions',
+      {},
+      { disabled: true, children: [buildAction('playSound', { sound: 'sound1' })] },
+    ),
+    false,
+  ],
 ])('eventHasAction with %s', (_description, action, expected) => {
   const check = {
     kind: 'eventHasAction',
@@ -77,7 +86,7 @@ it.each([
   };
   const objects = [buildObject({ events: [{ kind: 'tap', actions: [action] }] })];
 
-  expect(isMet(check, { objects, sounds: [buildSound()] })).toBe(expected);
+  expect(isCheckMet(check, { objects, sounds: [buildSound()] })).toBe(expected);
 });
 
 it.each([
@@ -87,7 +96,7 @@ it.each([
   const check = { kind: 'eventHasCode', object: 'object1', eventKind: 'create', code: 'x = 1' };
   const objects = [buildObject({ events: [buildCodeEvent(eventKind, 'x = 1')] })];
 
-  expect(isMet(check, { objects })).toBe(expected);
+  expect(isCheckMet(check, { objects })).toBe(expected);
 });
 
 it.each([
@@ -100,5 +109,5 @@ it.each([
 ])('scriptHasCode "speed = 2;" for the code %j is %s', (code, expected) => {
   const check = { kind: 'scriptHasCode', scriptId: 'script1', code: 'speed = 2;' };
 
-  expect(isMet(check, { scripts: [buildScript({ code })] })).toBe(expected);
+  expect(isCheckMet(check, { scripts: [buildScript({ code })] })).toBe(expected);
 });
