@@ -31,6 +31,14 @@ test('an exported game reads the keyboard', async ({ game, page }) => {
   await expectCenterColor(game, GREEN);
 });
 
+test('an exported game names its keys on the start screen', async ({ game, page }) => {
+  const events = [buildCodeEvent('step', 'move_platformer(4, 100, 0.5, vk_space)')];
+
+  await game.openPage(buildGameProject({ events }));
+
+  await expect(page.getByText('Keys: Space (jump), Left, Right')).toBeVisible();
+});
+
 test('an exported game reads the mouse in room coordinates', async ({ game, page }) => {
   await page.setViewportSize({ width: 1280, height: 720 });
   await game.startGame(buildConditionProject('mouse_check_button(mb_left) and mouse_x == 100'));

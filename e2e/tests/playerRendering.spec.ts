@@ -5,8 +5,8 @@ import { buildGameProject } from '../support/buildGameProject';
 import { ExportedPage } from '../support/ExportedPage';
 import { expect, test } from '../support/fixtures';
 
-/** At most this share of the pixels may differ by more than this much in any channel. */
-const MAX_DIFFERING_SHARE = 0.005;
+/** At most this fraction of the pixels may differ by more than this much in any channel. */
+const MAX_DIFFERING_FRACTION = 0.005;
 const MAX_CHANNEL_DIFFERENCE = 32;
 
 /** The view is square, so it is letterboxed to these columns, away from the app's buttons. */
@@ -89,8 +89,8 @@ for (const [sceneName, code, is3d, scaling] of [
 
     await exportedPage.startGame(project, MEDIA);
 
-    const measureShare = async () =>
+    const measureFraction = async () =>
       measureDifferingFraction(await play.captureFrame(), await exportedPage.captureFrame());
-    await expect.poll(measureShare).toBeLessThan(MAX_DIFFERING_SHARE);
+    await expect.poll(measureFraction).toBeLessThan(MAX_DIFFERING_FRACTION);
   });
 }

@@ -1,4 +1,4 @@
-import type { GameRunner } from '@spritefold/engine/runtime';
+import { type GameDefinition, type GameRunner, getKeyCodeLabel } from '@spritefold/engine/runtime';
 
 const POINTER_EVENT_TYPES = [
   ['pointerdown', 'pointerDown'],
@@ -7,8 +7,12 @@ const POINTER_EVENT_TYPES = [
   ['pointercancel', 'pointerCancel'],
 ] as const;
 
+function hasTouchScreen(): boolean {
+  return matchMedia('(pointer: coarse)').matches;
+}
+
 function connectPointers(canvas: HTMLCanvasElement, runner: GameRunner): void {
-  runner.setPadVisible(matchMedia('(pointer: coarse)').matches);
+  runner.setPadVisible(hasTouchScreen());
   canvas.addEventListener('pointerdown', ({ pointerId, pointerType }) => {
     canvas.setPointerCapture(pointerId);
     if (pointerType === 'touch') runner.setPadVisible(true);
@@ -49,4 +53,15 @@ export function connectInput(
 ): void {
   connectPointers(canvas, runner);
   connectKeyboard(runner, usedKeyCodes);
+}
+
+/** Lists the game's keys for a player who gets no pad; undefined for any other. */
+export function formatKeyHint({ usedKeyCodes, keyRoles }: GameDefinition): string | undefined {
+  if (hasTouchScreen() || usedKeyCodes.length === 0) return undefined;
+  const labels = usedKeyCodes.map((keyCode) => {
+    const label = getKeyCodeLabel(keyCode);
+    const role = keyRoles[keyCode];
+    return role === undefined ? label : `${label} (${role.toLowerCase()})`;
+  });
+  return `Keys: ${labels.join(', ')}`;
 }

@@ -3,9 +3,9 @@ import { Game, type GameHost, GameRunner, linkProgram } from '@spritefold/engine
 import { ELEMENT_IDS } from '../page/pageFormat';
 import { BrowserAudio } from './BrowserAudio';
 import { GameCanvas } from './GameCanvas';
-import { connectInput } from './input';
+import { connectInput, formatKeyHint } from './input';
 import { showPanel } from './panel';
-import { getElement, readPageContent } from './readPage';
+import { getElement, type PageContent, readPageContent } from './readPage';
 import { runFrameLoop } from './runFrameLoop';
 import { createSavedValueStore } from './savedValues';
 import { TextRasterizer } from './webgl/TextRasterizer';
@@ -30,10 +30,10 @@ function pauseWhileHidden(...pausables: (GameRunner | BrowserAudio)[]): void {
 
 /** Loads the page's game, and resolves to the function that starts it. */
 async function loadGame(
+  { definition, source, getMediaUrl }: PageContent,
   element: HTMLCanvasElement,
   gl: WebGL2RenderingContext,
 ): Promise<() => void> {
-  const { definition, source, getMediaUrl } = readPageContent();
   const { title, scaling } = definition.settings;
   const audio = new BrowserAudio(definition.sounds, getMediaUrl);
   const images = await Promise.all(definition.textureUris.map(getMediaUrl).map(loadImage));
@@ -72,8 +72,13 @@ async function showStartScreen(): Promise<void> {
     return;
   }
   try {
-    const startGame = await loadGame(element, gl);
-    showPanel({ title: document.title, button: { label: 'Play', onPress: startGame } });
+    const content = readPageContent();
+    const startGame = await loadGame(content, element, gl);
+    showPanel({
+      title: document.title,
+      detail: formatKeyHint(content.definition),
+      button: { label: 'Play', onPress: startGame },
+    });
   } catch (error) {
     console.error(error);
     const message =

@@ -25,7 +25,7 @@ const CSS_FONTS = {
 
 /** The measurements are in pixels of the canvas. */
 export interface LineMetrics {
-  /** Canvas pixels per unit of the font size that was asked for. */
+  /** Canvas pixels per unit of the requested `fontSize`. */
   pixelsPerUnit: number;
   left: number;
   baseline: number;
