@@ -15,7 +15,8 @@ const project = buildProject({
   objects: [
     buildObject({ id: 'slime', spriteId: 'sprite1', variables: [{ name: 'hp', initialValue: 1 }] }),
   ],
-  rooms: [buildRoom({ width: 288, height: 288, instances: [slime] })],
+  rooms: [buildRoom({ width: 288, height: 288, instances: [slime] }), buildRoom({ id: 'title' })],
+  settings: { firstRoomId: 'title' },
 });
 
 const test = baseTest.extend({
@@ -108,4 +109,23 @@ test('a room size past the limit is refused beside the field', async ({ app, roo
   await app.getField('Width').fill('8193');
 
   await expect(app.getText('Enter 8192 or less.')).toBeVisible();
+});
+
+test('Play starts in the edited room, and runs the start code typed there', async ({
+  app,
+  play,
+  roomEditor,
+}) => {
+  await roomEditor.getCanvas().waitFor();
+  await app.tapButton('Room settings');
+  await app.getButton(/^Start code/).tap();
+  await app.getField('Code').fill('score = 7');
+  await app.tapButton('Back');
+  await app.tapButton('Done');
+
+  await play.startGame();
+
+  await play.pauseGame();
+  await play.openTab('Game');
+  expect(await play.readVariable('score')).toBe(7);
 });

@@ -1,9 +1,10 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type TouchListener, TouchRecognizer } from '../../editing/TouchRecognizer';
-import { usePointerHandlers } from './usePointerHandlers';
+import { createCanvasGesture } from './createCanvasGesture';
 
 interface TouchCanvasProps {
   label: string;
@@ -18,31 +19,14 @@ interface TouchCanvasProps {
 export function TouchCanvas({ label, nativeID, isLoading, listener }: TouchCanvasProps) {
   const recognizer = useMemo(() => new TouchRecognizer(listener), [listener]);
   useEffect(() => () => recognizer.cancelPointers(), [recognizer]);
-
-  const pointerHandlers = usePointerHandlers(({ type, pointerId, x, y }) => {
-    switch (type) {
-      case 'pointerDown':
-        return recognizer.pressPointer(pointerId, { x, y });
-      case 'pointerMove':
-        return recognizer.movePointer(pointerId, { x, y });
-      case 'pointerUp':
-        return recognizer.releasePointer(pointerId);
-      case 'pointerCancel':
-        return recognizer.cancelPointers();
-    }
-  });
+  const gesture = useMemo(() => createCanvasGesture(recognizer), [recognizer]);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      aria-busy={isLoading}
-      style={styles.canvas}
-      {...pointerHandlers}
-    >
-      <SkiaPictureView nativeID={nativeID} style={styles.picture} />
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label={label} aria-busy={isLoading} style={styles.canvas}>
+        <SkiaPictureView nativeID={nativeID} style={styles.picture} />
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -15,7 +15,7 @@ export function InstanceVariables({ declarations, instance, onChange }: Instance
     return (
       <FormField
         label="Variables"
-        hint="Add a variable in the object’s settings, then give each copy its own value here."
+        hint="Add a variable in the object’s settings, then give each instance its own value here."
       />
     );
   }

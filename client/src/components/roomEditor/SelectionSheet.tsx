@@ -1,19 +1,9 @@
-import {
-  findResource,
-  listObjectVariables,
-  moveInstances,
-  type Point,
-  type RoomInstance,
-  setInstanceVariable,
-} from '@spritefold/core';
 import { useStore } from 'zustand';
 
 import type { RoomSession } from '../../editing/room/RoomSession';
-import { useEditorNavigation } from '../../navigation/useEditorNavigation';
-import { useApplyEdit, useProject } from '../../stores/useProject';
-import { ResourceRow } from '../resources';
-import { Button, FieldRow, NumberField, RowGroup, Sheet } from '../shared';
-import { InstanceVariables } from './InstanceVariables';
+import { formatCount } from '../../text/formatting';
+import { Button, Sheet } from '../shared';
+import { SelectionForm } from './SelectionForm';
 
 interface SelectionSheetProps {
   isOpen: boolean;
@@ -23,81 +13,16 @@ interface SelectionSheetProps {
 
 export function SelectionSheet({ isOpen, session, onClose }: SelectionSheetProps) {
   const selection = useStore(session.store, (state) => state.selection);
+  const isMultiple = selection.length > 1;
   return (
     <Sheet
       isOpen={isOpen && selection.length > 0}
-      title={selection.length > 1 ? `${selection.length} selected` : 'This copy'}
+      title={isMultiple ? formatCount(selection.length, 'instance') : 'This instance'}
+      subtitle={isMultiple ? 'Changes apply to all of them.' : 'One placed copy of an object.'}
       footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
     >
       <SelectionForm roomId={session.layout.room.id} selection={selection} onLeave={onClose} />
     </Sheet>
-  );
-}
-
-interface SelectionFormProps {
-  roomId: string;
-  selection: readonly RoomInstance[];
-  onLeave: () => void;
-}
-
-/** Shows the first selected instance. Changes apply to the whole selection. */
-function SelectionForm({ roomId, selection, onLeave }: SelectionFormProps) {
-  const applyEdit = useApplyEdit();
-  const { openResource } = useEditorNavigation();
-  const currentProject = useProject((project) => project);
-  const [instance] = selection;
-  const instanceIds = selection.map(({ id }) => id);
-  const isOneObject = selection.every(({ objectId }) => objectId === instance.objectId);
-  const object = isOneObject
-    ? findResource(currentProject, 'objects', instance.objectId)
-    : undefined;
-
-  function moveSelection(offset: Point, mergeKey: string): void {
-    applyEdit((project) => moveInstances(project, roomId, instanceIds, offset), mergeKey);
-  }
-
-  function openObject(): void {
-    onLeave();
-    openResource('objects', instance.objectId);
-  }
-
-  return (
-    <>
-      <RowGroup>
-        {object && (
-          <ResourceRow
-            type="objects"
-            resource={object}
-            description="Edit its events and settings"
-            onPress={openObject}
-          />
-        )}
-        <FieldRow>
-          <NumberField
-            label="x"
-            value={instance.x}
-            onChange={(x, mergeKey) => moveSelection({ x: x - instance.x, y: 0 }, mergeKey)}
-          />
-          <NumberField
-            label="y"
-            value={instance.y}
-            onChange={(y, mergeKey) => moveSelection({ x: 0, y: y - instance.y }, mergeKey)}
-          />
-        </FieldRow>
-      </RowGroup>
-      {object && (
-        <InstanceVariables
-          declarations={listObjectVariables(currentProject, object)}
-          instance={instance}
-          onChange={(name, value, mergeKey) =>
-            applyEdit(
-              (project) => setInstanceVariable(project, roomId, instanceIds, name, value),
-              mergeKey,
-            )
-          }
-        />
-      )}
-    </>
   );
 }

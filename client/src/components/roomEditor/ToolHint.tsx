@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 import { AppText, TextButton } from '../shared';
 
 const TOOL_HINTS: Record<RoomToolName, string> = {
-  place: 'Tap to place. Drag to move.',
+  place: 'Tap to place. Hold to remove.',
   paint: 'Drag to paint. Two fingers scroll.',
   select: 'Tap one, or drag a box.',
   erase: 'Tap or drag to erase.',
@@ -31,7 +31,7 @@ export function ToolHint({ toolName, objectId }: ToolHintProps) {
 }
 
 const styles = StyleSheet.create({
-  // The button's touch target takes the place of the panel's gaps.
+  // The button's touch target replaces the panel's gaps.
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.md },
   hint: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { RoomSession } from '../../editing/room/RoomSession';
 import type { RoomToolName } from '../../editing/room/tools';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
 import { useProject } from '../../stores/useProject';
 import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../theme';
@@ -18,6 +19,8 @@ const TOOL_OPTIONS: SegmentOption<RoomToolName>[] = [
   { value: 'erase', label: 'Erase', icon: 'eraser' },
 ];
 
+const TEXT_ONLY_TOOL_OPTIONS = TOOL_OPTIONS.map(({ value, label }) => ({ value, label }));
+
 interface ToolPanelProps {
   session: RoomSession;
 }
@@ -25,6 +28,7 @@ interface ToolPanelProps {
 export function ToolPanel({ session }: ToolPanelProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), SPACING.md);
+  const toolOptions = useIsNarrowWindow() ? TEXT_ONLY_TOOL_OPTIONS : TOOL_OPTIONS;
   const objects = useProject((project) => project.objects);
   const toolName = useStore(session.store, (state) => state.toolName);
   const objectId = useStore(session.store, (state) => state.objectId);
@@ -44,7 +48,7 @@ export function ToolPanel({ session }: ToolPanelProps) {
           <View style={styles.controls}>
             <SegmentedControl
               label="Tool"
-              options={TOOL_OPTIONS}
+              options={toolOptions}
               value={toolName}
               onChange={(name) => session.chooseTool(name)}
             />

@@ -18,7 +18,7 @@ interface RoomRendering {
   isLoading: boolean;
 }
 
-/** Redraws a `SkiaPictureView` whenever the session asks, at most once a frame and without React. */
+/** Redraws a `SkiaPictureView` on `session.onRedrawNeeded`, at most once a frame, without React. */
 export function useRoomRendering(session: RoomSession): RoomRendering {
   const { fileSystem } = usePlatform();
   const { directory } = useProjectFiles();
@@ -29,9 +29,6 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
 
   useEffect(() => {
     const scheduler = new FrameScheduler(drawFrame);
-    const requestFrame = () => scheduler.requestFrame();
-    // A crowded room takes too long to draw again after every image.
-    const redrawAfterLoads = (): void => void textures.waitForLoads().then(requestFrame);
     const textures = new LazyTextures(
       skia,
       createMediaDataLoader(skia, fileSystem, directory),
@@ -53,7 +50,13 @@ export function useRoomRendering(session: RoomSession): RoomRendering {
       presentPicture(pictures.recordPicture(list));
     }
 
-    session.onRedrawNeeded = requestFrame;
+    /** A room with many instances takes too long to redraw after every image. */
+    function redrawAfterLoads(): void {
+      // The loads can end after the cleanup, which clears `onRedrawNeeded`.
+      void textures.waitForLoads().then(() => session.onRedrawNeeded?.());
+    }
+
+    session.onRedrawNeeded = () => scheduler.requestFrame();
     drawFrame();
     void textures.waitForLoads().then(() => setIsLoading(false));
 

@@ -13,7 +13,7 @@ const MIN_RANK_STEP = 1e-6;
 
 interface Entry {
   instance: RoomInstance;
-  /** Ascends in placement order. Unlike an index, it stays valid when other instances go. */
+  /** Ascends in placement order. Unlike an index, it stays valid after a removal. */
   rank: number;
   chunkKey: number;
   /** The longer side of the box. */

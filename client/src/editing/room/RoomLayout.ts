@@ -8,6 +8,7 @@ import {
   type RoomInstance,
 } from '@spritefold/core';
 
+import { groupItems } from '../../collections/groupItems';
 import { getUnion } from '../geometry';
 import { Appearances } from './Appearances';
 import { InstanceIndex } from './InstanceIndex';
@@ -15,7 +16,7 @@ import { getStartView } from './startView';
 
 const HIT_AREA_SIZE = 0.01;
 
-/** Answers where the instances of one snapshot of a room are. A query costs what it covers. */
+/** Spatial queries on one snapshot of a room. A query's cost is proportional to its area. */
 export class RoomLayout {
   readonly appearances: Appearances;
   readonly background: Background | undefined;
@@ -38,7 +39,7 @@ export class RoomLayout {
     this.index = baseIndex.replaceInstances(room.instances);
     this.appearances = baseIndex.appearances;
     this.background = findResource(project, 'backgrounds', room.backgroundId);
-    this.viewArea = room.viewSize && getStartView(room, room.viewSize);
+    this.viewArea = room.viewSize && getStartView(project, room, room.viewSize);
   }
 
   /** Returns the instances whose boxes overlap `area`, from back to front. */
@@ -75,13 +76,10 @@ export class RoomLayout {
 
   /** A room has few distinct depths, so grouping is much faster than a comparison sort. */
   private sortByDepth(instances: readonly RoomInstance[]): RoomInstance[] {
-    const groupsByDepth = new Map<number, RoomInstance[]>();
-    for (const instance of instances) {
-      const { depth } = this.appearances.getAppearance(instance.objectId);
-      const group = groupsByDepth.get(depth);
-      if (group) group.push(instance);
-      else groupsByDepth.set(depth, [instance]);
-    }
+    const groupsByDepth = groupItems(
+      instances,
+      ({ objectId }) => this.appearances.getAppearance(objectId).depth,
+    );
     return [...groupsByDepth]
       .sort(([first], [second]) => second - first)
       .flatMap(([, group]) => group);

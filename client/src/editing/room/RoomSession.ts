@@ -20,8 +20,10 @@ import type { GesturePreview, ToolContext } from './tools/RoomTool';
 
 const MAX_ZOOM = 8;
 const ZOOM_STEPS = [0.5, 1, 2, 4];
-/** A room opens whole unless that makes its cells too small to tap. */
-const MIN_INITIAL_ZOOM = 0.6;
+/** In room pixels. The default zoom is the largest whole number that shows this much. */
+const MIN_INITIAL_VISIBLE_WIDTH = 360;
+/** A room opens whole if that takes at least this fraction of the default zoom. */
+const MIN_INITIAL_ZOOM_RATIO = 0.6;
 
 /** What the controls around the canvas show. It changes between gestures, never per frame. */
 export interface RoomSessionState {
@@ -67,6 +69,7 @@ export class RoomSession {
 
   setRoom(project: Project, room: Room): void {
     this.layout = new RoomLayout(project, room, this.layout);
+    this.preview = {};
     const { objectId, selection } = this.store.getState();
     const object = project.objects.find(({ id }) => id === objectId) ?? project.objects.at(0);
     this.store.setState({ objectId: object?.id });
@@ -174,14 +177,21 @@ export class RoomSession {
   }
 
   private showInitialView(): void {
-    const { camera, layout } = this;
-    const { width, height } = layout.room;
+    const { camera } = this;
+    const { project, room } = this.layout;
+    const { width, height } = room;
+    const defaultZoom = Math.max(1, Math.floor(camera.viewport.width / MIN_INITIAL_VISIBLE_WIDTH));
     const fittingZoom = Math.min(camera.viewport.width / width, camera.viewport.height / height);
-    if (fittingZoom >= MIN_INITIAL_ZOOM && fittingZoom < 1) {
+    if (fittingZoom >= MIN_INITIAL_ZOOM_RATIO * defaultZoom && fittingZoom < defaultZoom) {
       camera.fitArea({ x: 0, y: 0, width, height });
-    } else {
-      camera.center = getCenter(getStartView(layout.room, camera.viewport));
+      return;
     }
+    const visibleSize = {
+      width: Math.min(camera.viewport.width / defaultZoom, width),
+      height: Math.min(camera.viewport.height / defaultZoom, height),
+    };
+    camera.zoom = defaultZoom;
+    camera.center = getCenter(getStartView(project, room, visibleSize));
   }
 
   private getSelectedIds(): string[] {

@@ -9,6 +9,12 @@ import type { RoomTool, ToolDrag } from './tools/RoomTool';
 export function createRoomTouchListener(session: RoomSession): TouchListener {
   const { camera, store } = session;
   let drag: ToolDrag | undefined;
+  let dragStartLayout = session.layout;
+
+  /** An edit during a drag, such as Undo with another finger, invalidates the drag. */
+  function getValidDrag(): ToolDrag | undefined {
+    return session.layout === dragStartLayout ? drag : undefined;
+  }
 
   function getTool(): RoomTool {
     return ROOM_TOOLS[store.getState().toolName];
@@ -43,13 +49,15 @@ export function createRoomTouchListener(session: RoomSession): TouchListener {
     },
     onDragStart(point) {
       hideSelectionBar();
+      dragStartLayout = session.layout;
       drag = getTool().startDrag(session.getToolContext(), camera.convertToContent(point));
     },
     onDragMove(from, to) {
-      if (drag) session.setPreview(drag.moveFinger(camera.convertToContent(to)));
+      const validDrag = getValidDrag();
+      if (validDrag) session.setPreview(validDrag.movePointer(camera.convertToContent(to)));
       else moveCamera(from, to, 1);
     },
-    onDragEnd: () => drag?.commitDrag(),
+    onDragEnd: () => getValidDrag()?.commitDrag(),
     onPinch: moveCamera,
     onCancel: discardGesture,
     onIdle() {

@@ -23,9 +23,10 @@ export interface DrawingResources {
 function drawMarker(list: DrawList, box: Rectangle, color: Color): void {
   const { x, y } = getCenter(box);
   const radius = Math.min(box.width, box.height) * 0.42;
-  const arm = radius / 2;
+  const offset = radius / 2;
+  const diamondPoints = [x, y - offset, x + offset, y, x, y + offset, x - offset, y];
   list.drawEllipse(x, y, radius, radius, FILLED, color, 0.85);
-  list.drawPolygon([x, y - arm, x + arm, y, x, y + arm, x - arm, y], WHITE, 1);
+  list.drawPolygon(diamondPoints, WHITE, 1);
 }
 
 export function drawInstances(

@@ -1,9 +1,9 @@
 import type { Background, Rectangle } from '@spritefold/core';
 import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spritefold/engine';
 
+import { getCenter, hasOverlap } from '../geometry';
 import { drawGrid, drawOutline } from './drawGuides';
 import { type DrawingResources, drawInstances } from './drawInstances';
-import { getCenter, hasOverlap } from '../geometry';
 import type { RoomSession } from './RoomSession';
 
 /** In points: the ring of a long press must show around the finger. */

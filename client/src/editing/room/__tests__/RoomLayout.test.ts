@@ -110,3 +110,24 @@ describe('RoomLayout', () => {
     expect(session.layout.listInstances(session.camera.getVisibleArea())).toEqual([instance]);
   });
 });
+
+describe('RoomLayout.viewArea', () => {
+  it('is centred on an instance of a child of the followed object', () => {
+    const objects = [buildObject({ id: 'hero' }), buildObject({ id: 'fox', parentId: 'hero' })];
+    const room = buildRoom({
+      viewSize: { width: 100, height: 100 },
+      followObjectId: 'hero',
+      instances: [buildInstance({ objectId: 'fox', x: 300, y: 200 })],
+    });
+
+    const { viewArea } = new RoomLayout(buildProject({ objects }), room);
+
+    expect(viewArea).toMatchObject({ x: 250, y: 150 });
+  });
+
+  it('starts at the corner of a room that is smaller than the view', () => {
+    const room = buildRoom({ viewSize: { width: 1000, height: 1000 } });
+
+    expect(new RoomLayout(buildProject(), room).viewArea).toMatchObject({ x: 0, y: 0 });
+  });
+});

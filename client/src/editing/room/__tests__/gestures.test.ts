@@ -1,8 +1,9 @@
+import { deleteResource } from '@spritefold/core';
 import { buildInstance } from '@spritefold/core/test';
 
 import { openRoomSession } from '../../../../test/openRoomSession';
-import { ROOM_TOOLS } from '../tools';
 import { HOLD_DURATION_MS } from '../../TouchRecognizer';
+import { ROOM_TOOLS } from '../tools';
 
 const instances = [buildInstance({ objectId: 'coin', x: 32, y: 32 })];
 const POINT_ON_COIN = { x: 40, y: 40 };
@@ -72,5 +73,29 @@ describe('holding an instance', () => {
     recognizer.cancelPointers();
 
     expect(listPlacements()).toEqual(['coin 32,32']);
+  });
+});
+
+describe('a stroke whose object an edit deletes', () => {
+  function interruptStroke() {
+    const context = openRoomSession();
+    context.session.chooseTool('paint');
+    context.recognizer.pressPointer(0, POINT_ON_COIN);
+    context.recognizer.movePointer(0, { x: 104, y: 40 });
+    context.applyEdit((project) => deleteResource(project, 'coin'));
+    return context;
+  }
+
+  it('loses its preview', () => {
+    expect(interruptStroke().session.preview).toEqual({});
+  });
+
+  it('adds nothing', () => {
+    const { recognizer, listPlacements } = interruptStroke();
+
+    recognizer.movePointer(0, { x: 200, y: 40 });
+    recognizer.releasePointer(0);
+
+    expect(listPlacements()).toEqual([]);
   });
 });

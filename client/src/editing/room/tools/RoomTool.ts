@@ -23,7 +23,7 @@ export interface GesturePreview {
 
 /** A drag changes nothing until it is committed, so it is one undo step and cancels cleanly. */
 export interface ToolDrag {
-  moveFinger(point: Point): GesturePreview;
+  movePointer(point: Point): GesturePreview;
   commitDrag(): void;
 }
 

@@ -4,23 +4,23 @@ import { getCenter } from '../../geometry';
 import { getPlacement } from './placement';
 import type { ToolContext, ToolDrag } from './RoomTool';
 
-/** Drags `grabbedInstance`, and with it the rest of the selection if it is selected. */
+/** Drags `draggedInstance`, and with it the rest of the selection if it is selected. */
 export function startMoveDrag(
   context: ToolContext,
-  grabbedInstance: RoomInstance,
+  draggedInstance: RoomInstance,
   start: Point,
 ): ToolDrag {
   const { layout, selection } = context;
-  const instances = selection.includes(grabbedInstance) ? selection : [grabbedInstance];
+  const instances = selection.includes(draggedInstance) ? selection : [draggedInstance];
   const instanceIds = new Set(instances.map(({ id }) => id));
-  const center = getCenter(layout.appearances.getBox(grabbedInstance));
+  const center = getCenter(layout.appearances.getBox(draggedInstance));
   let offset = { x: 0, y: 0 };
 
   return {
-    moveFinger(point) {
+    movePointer(point) {
       const movedCenter = { x: center.x + point.x - start.x, y: center.y + point.y - start.y };
-      const { x, y } = getPlacement(context, grabbedInstance.objectId, movedCenter);
-      offset = { x: x - grabbedInstance.x, y: y - grabbedInstance.y };
+      const { x, y } = getPlacement(context, draggedInstance.objectId, movedCenter);
+      offset = { x: x - draggedInstance.x, y: y - draggedInstance.y };
       const addedInstances = instances.map((instance) => ({
         ...instance,
         x: instance.x + offset.x,

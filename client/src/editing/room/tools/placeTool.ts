@@ -1,4 +1,10 @@
-import { addInstances, createInstance, type Point, type RoomInstance } from '@spritefold/core';
+import {
+  addInstances,
+  createInstance,
+  type Point,
+  type RoomInstance,
+  type Size,
+} from '@spritefold/core';
 
 import { startMoveDrag } from './moveDrag';
 import { getPlacement } from './placement';
@@ -7,16 +13,19 @@ import type { RoomTool, ToolContext } from './RoomTool';
 /** An instance this many times larger than the chosen object is scenery to place it on. */
 const SCENERY_AREA_RATIO = 16;
 
-function findGrabbableInstance(
+function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
+function findDraggableInstance(
   { layout, objectId }: ToolContext,
   point: Point,
 ): RoomInstance | undefined {
   const instance = layout.findTopInstance(point);
   if (!instance || objectId === undefined) return instance;
-  const found = layout.appearances.getAppearance(instance.objectId);
-  const chosen = layout.appearances.getAppearance(objectId);
-  const isScenery = found.width * found.height > SCENERY_AREA_RATIO * chosen.width * chosen.height;
-  return isScenery ? undefined : instance;
+  const instanceArea = getArea(layout.appearances.getAppearance(instance.objectId));
+  const chosenObjectArea = getArea(layout.appearances.getAppearance(objectId));
+  return instanceArea > SCENERY_AREA_RATIO * chosenObjectArea ? undefined : instance;
 }
 
 export function placeInstance(context: ToolContext, objectId: string, point: Point): RoomInstance {
@@ -29,14 +38,14 @@ export function placeInstance(context: ToolContext, objectId: string, point: Poi
 /** A tap places the chosen object or selects an instance. A drag moves an instance or the view. */
 export const placeTool: RoomTool = {
   handleTap(context, point) {
-    const instance = findGrabbableInstance(context, point);
+    const instance = findDraggableInstance(context, point);
     context.selectInstances(instance && !context.selection.includes(instance) ? [instance] : []);
     if (!instance && context.objectId !== undefined && context.layout.isInsideRoom(point)) {
       placeInstance(context, context.objectId, point);
     }
   },
   startDrag(context, point) {
-    const instance = findGrabbableInstance(context, point);
+    const instance = findDraggableInstance(context, point);
     return instance && startMoveDrag(context, instance, point);
   },
 };

@@ -15,7 +15,7 @@ export const selectTool: RoomTool = {
 
     let selectionBox = spanCorners(start, start);
     return {
-      moveFinger(point) {
+      movePointer(point) {
         selectionBox = spanCorners(start, point);
         return { selectionBox };
       },

@@ -25,7 +25,7 @@ export function createStrokeTool(startStroke: (context: ToolContext) => Stroke):
       const stroke = startStroke(context);
       let previousPoint = start;
       return {
-        moveFinger(point) {
+        movePointer(point) {
           sampleSegment(previousPoint, point, SAMPLE_SPACING).forEach(stroke.visitPoint);
           previousPoint = point;
           return stroke.preview;
