@@ -21,7 +21,7 @@ function countPlayingSounds(page) {
     .evaluateAll((players) => players.filter(({ paused }) => !paused).length);
 }
 
-/** The screen is red while Left is held and green while Right is. Space adds blue for good. */
+/** The screen is red while Left is held and green while Right is. Space adds blue permanently. */
 function buildPadProject() {
   const drawCode = `draw_clear(make_color_rgb(
     255 * keyboard_check(vk_left), 255 * keyboard_check(vk_right), 255 * score))`;
@@ -168,6 +168,21 @@ test('the debugger steps one tick, and shows the variables of a tapped instance'
   await play.stepTicks(1);
 
   expect(await play.readVariable('x')).toBe(308);
+});
+
+test('a paused portrait game is above the debugger and its controls', async ({
+  app,
+  play,
+  page,
+}) => {
+  await app.launchProject(buildGameProject({ settings: { orientation: 'portrait' } }));
+  await play.startGame();
+
+  await play.pauseGame();
+
+  const gameBox = await page.getByRole('img', { name: 'Game', exact: true }).boundingBox();
+  const resumeBox = await app.getButton('Resume').boundingBox();
+  expect(resumeBox.y).toBeGreaterThan(gameBox.y + gameBox.height);
 });
 
 test('a saved value is there after the app restarts', async ({ app, play }) => {

@@ -7,16 +7,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlaySession } from '../../services/play/PlaySession';
 import { type PointerListener, usePictureView, usePointerHandlers } from '../canvas';
 
+const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
+
 interface GameViewProps {
   session: PlaySession;
   /** What a screen reader announces. */
   label: string;
+  /** Otherwise the view shares the screen with the debugger, and stays clear of the notch. */
+  isFullScreen: boolean;
   onPointer: PointerListener;
 }
 
 /** Shows the session's frames and reports touches. The game starts once it has a size. */
-export function GameView({ session, label, onPointer }: GameViewProps) {
-  const insets = useSafeAreaInsets();
+export function GameView({ session, label, isFullScreen, onPointer }: GameViewProps) {
+  const windowInsets = useSafeAreaInsets();
+  const insets = isFullScreen ? windowInsets : NO_INSETS;
+  const margins = isFullScreen ? NO_INSETS : windowInsets;
   const [size, setSize] = useState<Size>();
   const { nativeID, presentPicture } = usePictureView();
   const pointerHandlers = usePointerHandlers(onPointer);
@@ -33,7 +39,7 @@ export function GameView({ session, label, onPointer }: GameViewProps) {
       role="img"
       aria-label={label}
       aria-live="polite"
-      style={styles.view}
+      style={[styles.view, { marginLeft: margins.left, marginTop: margins.top }]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       {...pointerHandlers}
     >

@@ -21,6 +21,9 @@ export function LoadingGame({ fraction }: LoadingGameProps) {
       <View style={styles.progress}>
         <ProgressBar label="Loading the game" fraction={fraction} />
       </View>
+      <AppText variant="caption" color="textSecondary">
+        Loading…
+      </AppText>
       <PlayControls controls={[exitControl]} />
     </View>
   );

@@ -27,8 +27,8 @@ export function PlayControls({ controls }: { controls: readonly PlayControl[] })
   const position = useControlsPosition();
   return (
     <View style={[styles.controls, position]}>
-      {controls.map((control, index) => (
-        <IconButton key={index} {...control} color="onScrim" />
+      {controls.map((control) => (
+        <IconButton key={control.label} {...control} color="onScrim" />
       ))}
     </View>
   );

@@ -14,7 +14,7 @@ function listSiteFields(problem: PlayProblem): { label: string; value: string }[
     { label: 'Script', value: scriptName },
   ].flatMap(({ label, value }) => (value ? { label, value } : []));
 
-  // The line is one of the innermost code, which is listed last.
+  // `line` refers to the innermost code, which is the last field.
   const innermostField = fields.at(-1);
   if (innermostField && line !== undefined) innermostField.value += `, line ${line}`;
   return fields;

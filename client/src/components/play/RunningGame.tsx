@@ -20,15 +20,13 @@ export function RunningGame({ session }: RunningGameProps) {
   const isPaused = snapshot !== undefined;
   const exitControl = useExitControl();
   const controls: PlayControl[] = [
-    {
-      icon: isPaused ? 'play' : 'pause',
-      label: isPaused ? 'Resume' : 'Pause',
-      onPress: () => session.setPaused(!isPaused),
-    },
+    { icon: 'pause', label: 'Pause', onPress: () => session.setPaused(true) },
     { icon: 'restart', label: 'Restart', onPress: () => session.restart() },
     exitControl,
   ];
-  const routePointer = usePointerRouting(controls, (event) => session.handlePointer(event));
+  const routePointer = usePointerRouting(isPaused ? [] : controls, (event) =>
+    session.handlePointer(event),
+  );
 
   useEffect(() => {
     session.setBackgrounded(AppState.currentState === 'background');
@@ -45,11 +43,17 @@ export function RunningGame({ session }: RunningGameProps) {
         collapsable={false}
         style={[styles.container, isLandscape && styles.landscapeContainer]}
       >
-        <GameView session={session} label={dialogText ?? 'Game'} onPointer={routePointer} />
-        {snapshot && (
+        <GameView
+          session={session}
+          label={dialogText ?? 'Game'}
+          isFullScreen={!isPaused}
+          onPointer={routePointer}
+        />
+        {isPaused ? (
           <DebuggerPanel session={session} snapshot={snapshot} isBesideGame={isLandscape} />
+        ) : (
+          <PlayControls controls={controls} />
         )}
-        <PlayControls controls={controls} />
       </View>
       {error && <ProblemOverlay title="The game stopped" problems={[error]} />}
     </>

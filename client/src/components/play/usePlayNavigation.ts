@@ -25,7 +25,7 @@ export function usePlayNavigation(): PlayNavigation {
       const editorRoute = getLocationRoute(getProject(), location, line);
       navigation.dispatch((state) => {
         // An editor of the same kind is replaced, so that fixing one error after another does not
-        // pile up screens.
+        // grow the navigation stack.
         const removedCount = state.routes.at(-2)?.name === editorRoute.name ? 2 : 1;
         const routes = [...state.routes.slice(0, -removedCount), editorRoute];
         return CommonActions.reset({ ...state, routes, index: routes.length - 1 });

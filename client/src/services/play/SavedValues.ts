@@ -10,6 +10,7 @@ import type { Database, SqlStatement } from '../../platform';
 export class SavedValues implements SavedValueStore {
   private readonly unwrittenNames = new Set<string>();
   private isWriting = false;
+  private hasLastWriteFailed = false;
 
   private constructor(
     private readonly database: Database,
@@ -18,7 +19,10 @@ export class SavedValues implements SavedValueStore {
     private readonly onWriteError: () => void,
   ) {}
 
-  /** After `onWriteError`, the next `set` or `writeChanges` tries the same values again. */
+  /**
+   * `onWriteError` runs for the first of consecutive failed writes. The next `set` or `writeChanges`
+   * tries the same values again.
+   */
   static async load(
     database: Database,
     projectId: string,
@@ -65,9 +69,11 @@ export class SavedValues implements SavedValueStore {
     this.isWriting = true;
     try {
       await this.database.executeBatch(names.map((name) => this.createStatement(name)));
+      this.hasLastWriteFailed = false;
     } catch {
       names.forEach((name) => this.unwrittenNames.add(name));
-      this.onWriteError();
+      if (!this.hasLastWriteFailed) this.onWriteError();
+      this.hasLastWriteFailed = true;
       return;
     } finally {
       this.isWriting = false;

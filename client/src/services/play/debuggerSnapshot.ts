@@ -11,6 +11,7 @@ import {
   inspectInstance,
 } from '@spritefold/engine';
 
+import { sortByGroupSize } from '../../collections/sortByGroupSize';
 import type { SavedValues } from './SavedValues';
 
 export interface DebuggerOptions {
@@ -40,14 +41,10 @@ export interface DebuggerSnapshot {
 
 /** Groups the instances by object. Small groups come first, so the player precedes the walls. */
 function summarizeInstances(game: Game): InstanceSummary[] {
-  const groups = new Map<string, InstanceSummary[]>();
-  for (const { id, type, x, y } of game.room.instances.listActive(ALL_INSTANCES)) {
-    const objectName = type.definition.name;
-    const group = groups.get(objectName) ?? [];
-    group.push({ id, objectName, x, y });
-    groups.set(objectName, group);
-  }
-  return [...groups.values()].sort((first, second) => first.length - second.length).flat();
+  const summaries = game.room.instances
+    .listActive(ALL_INSTANCES)
+    .map(({ id, type, x, y }) => ({ id, objectName: type.definition.name, x, y }));
+  return sortByGroupSize(summaries, ({ objectName }) => objectName);
 }
 
 export function createDebuggerSnapshot(

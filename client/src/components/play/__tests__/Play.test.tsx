@@ -13,6 +13,7 @@ import {
   buildSound,
   buildSprite,
 } from '@spritefold/core/test';
+import { listDrawCommands } from '@spritefold/engine/test';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
@@ -21,6 +22,7 @@ import { encodeSolidPng, encodeToneWav } from '../../../../test/mediaFiles';
 import { openTestProject } from '../../../../test/openTestProject';
 import { trackSkiaObjects } from '../../../../test/trackSkiaObjects';
 import { PlatformContext } from '../../../platform/PlatformContext';
+import { FramePictures } from '../../../rendering';
 import { PlayScreen } from '../../../screens/PlayScreen';
 import { AppServicesContext } from '../../../services/AppServicesContext';
 
@@ -142,7 +144,7 @@ describe('Play', () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
-  it('lists a lone instance before the many of another object', async () => {
+  it('lists the object with the fewest instances first', async () => {
     const instances = ['wall', 'wall', 'hero'].map((objectId) => buildInstance({ objectId }));
     const objects = [buildObject({ id: 'wall' }), buildObject({ id: 'hero' })];
     const { startGame } = await renderApp(
@@ -153,6 +155,21 @@ describe('Play', () => {
     await pressButton('Pause');
 
     expect(screen.getAllByLabelText(/^Inspect /)[0]).toHaveAccessibleName('Inspect hero');
+  });
+
+  it('outlines an instance on Show collision boxes', async () => {
+    const objects = [buildObject({ spriteId: 'picture' })];
+    const rooms = [buildRoom({ instances: [buildInstance()] })];
+    const { startGame } = await renderApp({ ...buildGame(), objects, rooms });
+    const recordPicture = jest.spyOn(FramePictures.prototype, 'recordPicture');
+    await startGame();
+    await pressButton('Pause');
+
+    await pressButton('Show collision boxes');
+    await runFrames(2);
+
+    const commands = listDrawCommands(recordPicture.mock.lastCall[0]);
+    expect(commands.filter(({ strokeWidth }) => strokeWidth > 0)).not.toEqual([]);
   });
 
   it('starts in the room that it is given', async () => {
@@ -188,7 +205,7 @@ describe('Play', () => {
     expect(audioDevice.getPlayingPlayers()).toEqual([]);
   });
 
-  it('resumes both in the foreground, without a burst of ticks', async () => {
+  it('resumes the game and its music in the foreground, without a burst of ticks', async () => {
     const { startGame, audioDevice } = await renderApp(buildGame());
     await startGame();
     const tickCount = await readTickCount();

@@ -2,30 +2,34 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DebuggerSnapshot } from '../../../services/play/debuggerSnapshot';
 import { formatCount } from '../../../text/formatting';
-import { MIN_TARGET_SIZE } from '../../../theme';
-import { AppText } from '../../shared';
-
-const PLAY_CONTROLS_WIDTH = 3 * MIN_TARGET_SIZE;
+import { AppText, IconButton } from '../../shared';
+import { usePlayNavigation } from '../usePlayNavigation';
 
 interface DebuggerHeaderProps {
   snapshot: DebuggerSnapshot;
-  /** Leaves room for Resume, Restart and Exit, which stay where they were during play. */
-  isUnderControls: boolean;
+  onResume: () => void;
+  onRestart: () => void;
 }
 
-export function DebuggerHeader({ snapshot, isUnderControls }: DebuggerHeaderProps) {
+export function DebuggerHeader({ snapshot, onResume, onRestart }: DebuggerHeaderProps) {
   const { tickCount, ticksPerSecond, instances } = snapshot;
+  const { exitGame } = usePlayNavigation();
   return (
-    <View style={[styles.header, isUnderControls && styles.narrowHeader]}>
-      <AppText variant="heading" role="heading" numberOfLines={1}>{`Tick ${tickCount}`}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {`${ticksPerSecond} fps · ${formatCount(instances.length, 'instance')}`}
-      </AppText>
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText variant="heading" role="heading" numberOfLines={1}>{`Tick ${tickCount}`}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {`${ticksPerSecond} fps · ${formatCount(instances.length, 'instance')}`}
+        </AppText>
+      </View>
+      <IconButton icon="play" label="Resume" variant="primary" onPress={onResume} />
+      <IconButton icon="restart" label="Restart" onPress={onRestart} />
+      <IconButton icon="close" label="Exit" onPress={exitGame} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TARGET_SIZE },
-  narrowHeader: { marginRight: PLAY_CONTROLS_WIDTH },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1 },
 });

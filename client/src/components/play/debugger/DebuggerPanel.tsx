@@ -45,6 +45,7 @@ export function DebuggerPanel({ session, snapshot, isBesideGame }: DebuggerPanel
   }
 
   const insetPadding = {
+    paddingTop: Math.max(isBesideGame ? insets.top : 0, SPACING.md),
     paddingRight: Math.max(insets.right, SPACING.md),
     paddingBottom: Math.max(insets.bottom, SPACING.md),
   };
@@ -54,7 +55,11 @@ export function DebuggerPanel({ session, snapshot, isBesideGame }: DebuggerPanel
       aria-label="Debugger"
       style={[styles.panel, isBesideGame ? styles.sidePanel : styles.bottomPanel, insetPadding]}
     >
-      <DebuggerHeader snapshot={snapshot} isUnderControls={isBesideGame} />
+      <DebuggerHeader
+        snapshot={snapshot}
+        onResume={() => session.setPaused(false)}
+        onRestart={() => session.restart()}
+      />
       <SegmentedControl label="Debugger tabs" options={TABS} value={tab} onChange={openTab} />
       <View style={styles.content}>
         {selectedInstance && (

@@ -44,15 +44,26 @@ describe('SavedValues', () => {
     expect(executeBatch).toHaveBeenCalledTimes(2);
   });
 
-  it('reports a failed write, and writes its value on the next attempt', async () => {
-    const { database, values, loadValues, onWriteError } = await createSavedValues();
+  it('reports consecutive failed writes once', async () => {
+    const { database, values, onWriteError } = await createSavedValues();
+    jest.spyOn(database, 'executeBatch').mockRejectedValue(new Error('disk is full'));
+
+    for (const score of [1, 2, 3]) {
+      values.set('best', score);
+      await settleWrites();
+    }
+
+    expect(onWriteError).toHaveBeenCalledTimes(1);
+  });
+
+  it('writes the value of a failed write on the next attempt', async () => {
+    const { database, values, loadValues } = await createSavedValues();
     jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('disk is full'));
     values.set('best', 120);
     await settleWrites();
 
     await values.writeChanges();
 
-    expect(onWriteError).toHaveBeenCalledTimes(1);
     expect((await loadValues()).get('best')).toBe(120);
   });
 
