@@ -9,11 +9,12 @@ import {
 } from '@spritefold/core';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
+import { CodePanel } from '../code';
 import { Banner, SwitchRow } from '../shared';
 import { getActionScope, getSubjectObjectId } from './actionScope';
 import { AppliesToField } from './AppliesToField';
-import { CodePanel } from './CodePanel';
 import type { ActionProblem, FormState } from './formState';
+import { ParameterField } from './ParameterField';
 import { ParameterGroup } from './ParameterGroup';
 import { groupParameters } from './parameterGroups';
 import { Room3dHint } from './Room3dHint';
@@ -42,6 +43,8 @@ export function ActionFields({
   const scope = getActionScope(objectId, event, action.id);
   const subjectObjectId = getSubjectObjectId(action, scope);
   const isCondition = definition.structure === 'condition';
+  const notParameter = definition.parameters.find(({ name }) => name === 'not');
+  const valueParameters = definition.parameters.filter((parameter) => parameter !== notParameter);
 
   function changeAction(changes: ActionChanges, mergeKey?: string): void {
     applyEdit((project) => updateAction(project, objectId, action.id, changes), mergeKey);
@@ -61,20 +64,11 @@ export function ActionFields({
       {definition.requires3d && <Room3dHint />}
       <ScoreboardHint actionType={action.type} />
       <UndeclaredVariableHint action={action} objectId={subjectObjectId} />
-      {groupParameters(definition.parameters).map((parameters) => (
+      {groupParameters(valueParameters).map((parameters) => (
         <ParameterGroup key={parameters[0].name} parameters={parameters} form={form} />
       ))}
       {problem && problem.paramName === undefined && (
         <Banner tone="error" message={problem.message} />
-      )}
-      {isCondition && (
-        <SwitchRow
-          isFlush
-          label="Otherwise"
-          description="Add a second list of actions, for all other times."
-          value={action.elseChildren !== undefined}
-          onChange={onOtherwiseChange}
-        />
       )}
       {definition.supportsAppliesTo && (
         <AppliesToField
@@ -90,6 +84,16 @@ export function ActionFields({
           description={definition.relativeDescription}
           value={action.relative}
           onChange={(relative) => changeAction({ relative })}
+        />
+      )}
+      {notParameter && <ParameterField parameter={notParameter} form={form} />}
+      {isCondition && (
+        <SwitchRow
+          isFlush
+          label="Otherwise"
+          description="Add a second list of actions, for all other times."
+          value={action.elseChildren !== undefined}
+          onChange={onOtherwiseChange}
         />
       )}
       {missingPrompt === undefined ? (

@@ -78,6 +78,7 @@ export function ParameterField({ parameter, form }: ParameterFieldProps) {
           label={label}
           hint={help}
           multiline={parameter.isMultiline}
+          isCode={parameter.isLookupKey}
           value={text}
           onChange={setValue}
         />

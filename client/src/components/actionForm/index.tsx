@@ -12,9 +12,6 @@ import { EventHintBanner } from '../actionList';
 import { Button, Icon, IconButton, Sheet } from '../shared';
 import { ActionFields, type ActionFieldsProps } from './ActionFields';
 
-export { CodePanel } from './CodePanel';
-export type { ActionProblem } from './formState';
-
 interface ActionFormProps extends ActionFieldsProps {
   isOpen: boolean;
   onMoveToEvent: (action: Action, trigger: EventTrigger) => void;

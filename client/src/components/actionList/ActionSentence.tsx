@@ -1,7 +1,7 @@
 import type { Action, SummarySegment } from '@spritefold/core';
 import { View } from 'react-native';
 
-import { BORDER_WIDTH, type ColorName, createThemedStyles } from '../../theme';
+import { BORDER_WIDTH, type ColorName, createThemedStyles, SWATCHES } from '../../theme';
 import { ResourcePicture } from '../resources';
 import { AppText, Badge, Icon } from '../shared';
 import { CodeExcerpt } from './CodeExcerpt';
@@ -62,8 +62,11 @@ function Segment({ segment, color, textColor }: SegmentProps) {
       const icon = <Icon name="alert-circle-outline" size={14} color="error" />;
       return <ValueChip text={text} color="error" leading={icon} isDashed />;
     }
-    case 'color':
-      return <View style={[styles.swatch, { backgroundColor: text }]} />;
+    case 'color': {
+      const name = SWATCHES.find((swatch) => swatch.color === text.toUpperCase())?.name;
+      const sample = <View style={[styles.swatch, { backgroundColor: text }]} />;
+      return <ValueChip text={name?.toLowerCase()} color={color} leading={sample} />;
+    }
     case 'resource': {
       const { resourceType, resourceId } = segment;
       const picture = <ResourcePicture type={resourceType} id={resourceId} height={18} />;
@@ -81,10 +84,10 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 3,
   },
   swatch: {
-    width: 32,
-    height: 22,
+    width: 16,
+    height: 16,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.inputBorder,
-    borderRadius: 4,
+    borderRadius: 8,
   },
 }));

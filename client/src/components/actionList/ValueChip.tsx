@@ -5,7 +5,7 @@ import { BORDER_WIDTH, type ColorName, getTint, SPACING, useColors } from '../..
 import { AppText } from '../shared';
 
 interface ValueChipProps {
-  text: string;
+  text?: string;
   color: ColorName;
   leading?: ReactNode;
   isDashed?: boolean;
@@ -18,9 +18,11 @@ export function ValueChip({ text, color, leading, isDashed }: ValueChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor, borderColor }, isDashed && styles.dashedChip]}>
       {leading}
-      <AppText variant="codeSmall" color={color} numberOfLines={1} style={styles.text}>
-        {text}
-      </AppText>
+      {text !== undefined && (
+        <AppText variant="codeSmall" color={color} numberOfLines={1} style={styles.text}>
+          {text}
+        </AppText>
+      )}
     </View>
   );
 }

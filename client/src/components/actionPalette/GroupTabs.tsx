@@ -1,6 +1,7 @@
 import { ACTION_GROUP_LABELS, ACTION_GROUPS, type ActionGroup } from '@spritefold/core';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SPACING, useColors } from '../../theme';
 import { getGroupColor } from '../actionAppearance';
 import { AppText, ScrollFade, Touchable } from '../shared';
@@ -12,6 +13,7 @@ interface GroupTabsProps {
 
 export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
   const colors = useColors();
+  const fontSize = useIsNarrowWindow() ? 13 : 14;
   // At the normal text size, all tabs fit in 320 points.
   const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
@@ -38,7 +40,7 @@ export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
               <AppText
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={color}
-                style={styles.label}
+                style={{ fontSize }}
               >
                 {ACTION_GROUP_LABELS[group]}
               </AppText>
@@ -58,6 +60,5 @@ const styles = StyleSheet.create({
   tabs: { flexGrow: 1, paddingLeft: 2 },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   paddedTab: { paddingHorizontal: SPACING.xs },
-  label: { fontSize: 14 },
   indicator: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: 2, height: 2 },
 });

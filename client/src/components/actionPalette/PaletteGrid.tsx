@@ -3,13 +3,7 @@ import { clampNumber } from '@spritefold/engine';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  MAX_CONTENT_WIDTH,
-  MAX_FONT_SCALE,
-  MIN_TARGET_SIZE,
-  SCREEN_PADDING,
-  SPACING,
-} from '../../theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '../../theme';
 import { AppText } from '../shared';
 import { arrangeColumns } from './arrangeColumns';
 import { type AddActionHandler, PaletteTile } from './PaletteTile';
@@ -34,7 +28,7 @@ export function PaletteGrid({ definitions, maxHeight, leadingButton, onAdd }: Pa
   const { width, fontScale } = useWindowDimensions();
   const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   const leadingWidth = leadingButton ? MIN_TARGET_SIZE : SCREEN_PADDING;
-  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - leadingWidth;
+  const availableWidth = width - leadingWidth;
 
   const fittingColumnCount = availableWidth / (MIN_TILE_WIDTH * scale + TILE_GAP);
   const wholeColumnCount = Math.max(1, Math.floor(fittingColumnCount - PARTIAL_COLUMN_FRACTION));

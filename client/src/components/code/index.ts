@@ -1,3 +1,4 @@
+export * from './CodePanel';
 export * from './CodeText';
 export * from './highlighting';
 export * from './useResourceNames';

@@ -9,7 +9,7 @@ import {
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { showToast } from '../../stores/feedbackStore';
 import { useProject, useProjectGetter } from '../../stores/useProject';
-import { CodePanel } from '../actionForm';
+import { CodePanel } from '../code';
 import { Button, Sheet } from '../shared';
 import type { EventEntry } from './eventEntries';
 import { replaceEventActions } from './objectEdits';

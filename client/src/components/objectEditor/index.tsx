@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApplyEdit, useProject } from '../../stores/useProject';
-import { MAX_CONTENT_WIDTH } from '../../theme';
 import { ActionDragProvider } from '../actionDrag';
 import { ActionList, EditableRow, ReadOnlyRow } from '../actionList';
 import { ActionPalette } from '../actionPalette';
@@ -129,5 +128,5 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
 }
 
 const styles = StyleSheet.create({
-  editor: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  editor: { flex: 1 },
 });

@@ -43,7 +43,7 @@ export function RenameVariableDialog({
       onClose={onClose}
     >
       <AppText variant="caption" color="textSecondary">
-        Your actions and code get the new name too.
+        Actions and code get the new name.
         {!isGlobal &&
           objectCount > 1 &&
           ` So do all ${objectCount} objects that have “${oldName}”.`}

@@ -51,6 +51,6 @@ export function VariableRow({
 const styles = StyleSheet.create({
   row: { gap: 0, paddingRight: 0 },
   name: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  nameText: { flexShrink: 1 },
+  nameText: { flexShrink: 1, minWidth: 0 },
   value: { flex: 3, marginLeft: SPACING.sm },
 });

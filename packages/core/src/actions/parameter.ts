@@ -78,6 +78,8 @@ export interface TextParameter extends ParameterBase {
   kind: 'text';
   defaultValue: string;
   isMultiline: boolean;
+  /** True for text that must match other text exactly, so the keyboard must not correct it. */
+  isLookupKey?: boolean;
 }
 
 /** Holds a number or an expression of any type. */

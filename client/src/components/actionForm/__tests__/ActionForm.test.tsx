@@ -44,6 +44,14 @@ it('declares a variable that only another object has, with the same initial valu
   expect(getObject().variables).toEqual(slime.variables);
 });
 
+it('does not autocorrect the name of a saved value', async () => {
+  await renderObjectEditor([buildAction('saveValue')]);
+
+  await pressControls('Save score as progress');
+
+  expect(screen.getByLabelText('Name')).toHaveProp('autoCorrect', false);
+});
+
 describe('turning Otherwise off', () => {
   const elseChildren = [buildAction('setMotion')];
   const condition = buildAction('testOnGround', {}, { children: [], elseChildren });

@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  BORDER_WIDTH,
-  CORNER_RADIUS,
-  createThemedStyles,
-  SCREEN_PADDING,
-  SPACING,
-} from '../../../theme';
-import { CodeText, SYNTAX_COLORS } from '../../code';
+import { BORDER_WIDTH, createThemedStyles, SCREEN_PADDING, SPACING } from '../../../theme';
+import { CodePanel, SYNTAX_COLORS } from '../../code';
 import { AppText, IconButton, Touchable } from '../../shared';
 import type { Snippet } from '../editing/typing';
 import type { ReferenceEntry } from './statementEntries';
@@ -47,14 +41,7 @@ export function FunctionRow({ entry, onInsert }: FunctionRowProps) {
           onPress={() => onInsert(snippet)}
         />
       </View>
-      {isExpanded && example !== undefined && (
-        <View style={styles.example}>
-          <AppText variant="caption" color="textSecondary">
-            Example
-          </AppText>
-          <CodeText code={example} selectable />
-        </View>
-      )}
+      {isExpanded && example !== undefined && <CodePanel title="Example" code={example} />}
     </View>
   );
 }
@@ -69,10 +56,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
-  example: {
-    gap: SPACING.xs,
-    padding: SPACING.md,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.background,
-  },
 }));

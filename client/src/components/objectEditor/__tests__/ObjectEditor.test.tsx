@@ -55,6 +55,25 @@ describe('the action menu', () => {
   });
 });
 
+describe('the toast after a deletion', () => {
+  it('restores the action on Undo', async () => {
+    const getObject = await renderObjectEditor([motion]);
+    await pressControls(MOTION_OPTIONS, 'Delete');
+
+    await fireEventAsync.press(screen.getByText('Undo'));
+
+    expect(getObject().events[0].actions).toEqual([motion]);
+  });
+
+  it('closes on the next edit', async () => {
+    await renderObjectEditor([motion]);
+
+    await pressControls(MOTION_OPTIONS, 'Delete', 'Add Bounce');
+
+    expect(screen.queryByText('Action deleted.')).toBeNull();
+  });
+});
+
 describe('the palette', () => {
   it('has a tab for each group', async () => {
     await renderObjectEditor();

@@ -34,6 +34,7 @@ export const CONTROL_FLOW_ACTIONS = [
     parameters: {
       seconds: defineSeconds('Wait', 0.5),
       timerName: defineText('Timer name', '', {
+        isLookupKey: true,
         help: 'Optional. Actions that use the same name share one timer.',
       }),
     },

@@ -49,7 +49,11 @@ function definePrimitive({
       x2: definePixels('To X', to[0]),
       y2: definePixels('To Y', to[1]),
       z2: definePixels('To height', to[2]),
-      texture: defineOptionalResource('Texture', 'backgrounds', 'Without one, Set colour decides.'),
+      texture: defineOptionalResource(
+        'Texture',
+        'backgrounds',
+        'A picture to cover it. For a plain colour, use Set colour.',
+      ),
       horizontalRepeatCount: defineNumber('Repeats across', 1),
       verticalRepeatCount: defineNumber('Repeats down', 1),
     },

@@ -73,7 +73,7 @@ export function defineVariable(defaultValue = ''): VariableParameter {
 export function defineText(
   label: string,
   defaultValue: string,
-  options: Partial<Pick<TextParameter, 'isMultiline' | 'help'>> = {},
+  options: Partial<Pick<TextParameter, 'isMultiline' | 'isLookupKey' | 'help'>> = {},
 ): TextParameter {
   return { kind: 'text', label, defaultValue, isMultiline: false, ...options };
 }
@@ -97,5 +97,8 @@ export function defineAxes(label: string): ChoiceParameter {
 
 export function defineOpacity(defaultValue: number): NumberParameter {
   const range = { min: 0, max: 1, step: 0.05 };
-  return defineNumber('Opacity', defaultValue, { range, help: '0 is invisible and 1 is solid.' });
+  return defineNumber('Opacity', defaultValue, {
+    range,
+    help: '0 is invisible and 1 is fully visible.',
+  });
 }

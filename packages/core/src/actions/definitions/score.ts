@@ -7,6 +7,7 @@ import { defineExpression, defineNumber, defineText, defineVariable } from './pa
 const BEST_SCORE_NAME = '"best_score"';
 
 const SAVED_NAME_PARAMETER = defineText('Name', 'progress', {
+  isLookupKey: true,
   help: 'Save and load with the same name.',
 });
 
@@ -35,7 +36,11 @@ function defineScoreboardCondition(fields: ScoreboardConditionFields): Ungrouped
     description: `Run actions depending on ${noun}.`,
     keywords: ['condition', 'compare', 'check'],
     parameters: {
-      comparison: { ...COMPARISON_PARAMETER, defaultValue: defaultComparison },
+      comparison: {
+        ...COMPARISON_PARAMETER,
+        label: `When ${noun} is`,
+        defaultValue: defaultComparison,
+      },
       value: defineNumber('Value', defaultValue),
     },
     summary: (context) => summarizeComparison(noun, context),

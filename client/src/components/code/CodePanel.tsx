@@ -1,36 +1,34 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../theme';
-import { CodeText } from '../code';
 import { AppText } from '../shared';
+import { CodeText } from './CodeText';
 
 interface CodePanelProps {
   title?: string;
   code: string;
 }
 
-/** Read-only code whose long lines scroll sideways. */
+/** Read-only code that can be selected and copied. Long lines wrap. */
 export function CodePanel({ title, code }: CodePanelProps) {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
       {title !== undefined && (
-        <AppText variant="caption" color="textSecondary" style={styles.content}>
+        <AppText variant="caption" color="textSecondary">
           {title}
         </AppText>
       )}
-      <ScrollView horizontal contentContainerStyle={styles.content}>
-        <CodeText code={code} />
-      </ScrollView>
+      <CodeText code={code} selectable />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surfaceVariant,
   },
-  content: { paddingHorizontal: SPACING.md },
 }));
