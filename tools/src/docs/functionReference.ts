@@ -7,15 +7,13 @@ import {
 } from '@spritefold/engine';
 
 function formatNotes(builtin: Builtin): string {
-  const aliases = [...BUILTINS.values()].filter(({ aliasOf }) => aliasOf === builtin.name);
-  const isReadOnly = builtin.kind === 'variable' && !builtin.write;
-  return [
-    builtin.description,
-    ...(isReadOnly ? ['Read-only.'] : []),
-    ...(aliases.length > 0
-      ? [`Also named ${aliases.map(({ name }) => `\`${name}\``).join(', ')}.`]
-      : []),
-  ].join(' ');
+  const aliasNames = [...BUILTINS.values()]
+    .filter(({ aliasOf }) => aliasOf === builtin.name)
+    .map(({ name }) => `\`${name}\``);
+  const sentences = [builtin.description];
+  if (builtin.kind === 'variable' && !builtin.write) sentences.push('Read-only.');
+  if (aliasNames.length > 0) sentences.push(`Also named ${aliasNames.join(', ')}.`);
+  return sentences.join(' ');
 }
 
 function formatFamily({ title, builtins }: BuiltinFamily): string {
@@ -23,9 +21,9 @@ function formatFamily({ title, builtins }: BuiltinFamily): string {
   const constants: string[] = [];
   for (const builtin of builtins.filter(({ aliasOf }) => !aliasOf)) {
     const usage = `\`${formatUsage(builtin)}\``;
-    if (builtin.kind === 'constant') constants.push(`- ${usage}: ${formatNotes(builtin)}`);
-    else
-      entries.push(`### ${usage}`, formatNotes(builtin), `\`\`\`gml\n${builtin.example}\n\`\`\``);
+    const notes = formatNotes(builtin);
+    if (builtin.kind === 'constant') constants.push(`- ${usage}: ${notes}`);
+    else entries.push(`### ${usage}`, notes, `\`\`\`gml\n${builtin.example}\n\`\`\``);
   }
   if (constants.length > 0) entries.push('### Constants', constants.join('\n'));
   return [`## ${title}`, ...entries].join('\n\n');

@@ -8,11 +8,13 @@ import { EXIT_STATUS_BAD_INPUT, EXIT_STATUS_CODE_ERROR } from './exitStatus';
 
 /** Prints the file's first syntax error, or why it cannot be read. Returns the exit status. */
 async function parseFile(path: string): Promise<number> {
-  const bytes = await readFile(path).catch((error: Error) =>
-    console.error(`${path}: ${error.message}`),
-  );
-  if (!bytes) return EXIT_STATUS_BAD_INPUT;
-  const source = new TextDecoder().decode(bytes);
+  let source: string;
+  try {
+    source = await readFile(path, 'utf8');
+  } catch (error) {
+    console.error(`${path}: ${error}`);
+    return EXIT_STATUS_BAD_INPUT;
+  }
   const { problem } = parseProgram(source);
   if (!problem) return 0;
   const { line } = getSourceLine(source, problem);

@@ -63,7 +63,7 @@ describe('game run', () => {
 
   it.each([
     ['runtime error', 'x = 1\nx = helth', 'Did you mean “health”?'],
-    ['syntax error', 'x = 1\nx = ;', ''],
+    ['syntax error', 'x = 1\nx = ;', 'A value is missing'],
   ])('reports where a %s is, and exits 1', (_, code, expectedText) => {
     writeProject([buildCodeEvent('step', code)]);
 

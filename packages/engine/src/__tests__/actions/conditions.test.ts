@@ -59,7 +59,7 @@ it('testChance passes about as often as its percentage', () => {
   expect(results.filter(Boolean).length / results.length).toBeCloseTo(0.25, 1);
 });
 
-it('testTouching looks at the given position', () => {
+it('testTouching tests the given position', () => {
   const paramsList = [300, 200].map((x) => ({ object: 'coin', x, y: 0 }));
 
   expect(evaluateCondition('testTouching', paramsList, [['coin', 310, 0]])).toEqual([true, false]);

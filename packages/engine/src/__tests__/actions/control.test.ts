@@ -20,11 +20,16 @@ describe('Control', () => {
     expect(startWithCreate([action]).getGlobal('hero')).toBe('Fox');
   });
 
-  it('delayActions runs its children once, after the time', () => {
+  it('delayActions runs its children after the delay', () => {
     const driver = startWithCreate([buildBlock('delayActions', { seconds: 0.5 })]);
 
     expect(driver.runUntil(() => readCount(driver) > 0)).toBe(30);
-    expect(readCount(driver.runTicks(90))).toBe(1);
+  });
+
+  it('delayActions runs its children once', () => {
+    const driver = startWithCreate([buildBlock('delayActions', { seconds: 0.5 })]);
+
+    expect(readCount(driver.runTicks(120))).toBe(1);
   });
 
   it('limitRate passes at once and then after each interval', () => {

@@ -155,7 +155,7 @@ describe('3D', () => {
   /** A block to the right of the player, which is the way that it faces. */
   const createBlockAhead = () => createAction('drawBlock', { x1: 100, x2: 132, texture: 'sky' });
 
-  it('drawBlock draws the faces that look at the camera', () => {
+  it('drawBlock draws only the front faces', () => {
     expect(countFaces('drawBlock')).toBeGreaterThanOrEqual(2);
     expect(countFaces('drawBlock')).toBeLessThanOrEqual(3);
   });

@@ -16,6 +16,12 @@ function runOnKeyPress(actions, options = {}) {
 }
 
 describe('instances', () => {
+  function createCoinsAnywhere(placements) {
+    const children = [buildAction('createInstanceAnywhere', { object: 'coin' })];
+    const action = buildAction('repeatActions', { count: 40 }, { children });
+    return startWithCreate([action], { placements }).listInstances('coin');
+  }
+
   it('createInstance creates at an offset when relative', () => {
     const action = buildAction('createInstance', { object: 'coin', x: 4, y: -6 }, RELATIVE);
 
@@ -45,20 +51,15 @@ describe('instances', () => {
   });
 
   it('createInstanceAnywhere avoids solids', () => {
-    const children = [buildAction('createInstanceAnywhere', { object: 'coin' })];
-    const options = { placements: listTiles('wall', 0, 160, 20) };
+    const coins = createCoinsAnywhere(listTiles('wall', 0, 160, 20));
 
-    const driver = startWithCreate(
-      [buildAction('repeatActions', { count: 40 }, { children })],
-      options,
-    );
+    expect(coins.filter(({ y }) => y <= 128 || y >= 192)).toHaveLength(40);
+  });
 
-    const freeYs = driver
-      .listInstances('coin')
-      .map(({ y }) => y)
-      .filter((y) => y <= 128 || y >= 192);
-    expect(freeYs).toHaveLength(40);
-    expect(new Set(freeYs).size).toBeGreaterThan(20);
+  it('createInstanceAnywhere varies the position', () => {
+    const coins = createCoinsAnywhere([]);
+
+    expect(new Set(coins.map(({ y }) => y)).size).toBeGreaterThan(20);
   });
 
   it('destroyInstance removes self', () => {
@@ -128,7 +129,7 @@ describe('appearance', () => {
     expect(driver.getInstance('player').animation.getPosition()).toBe(3);
   });
 
-  it('flipSprite keeps facing left when told to twice', () => {
+  it('flipSprite keeps facing left when it runs twice', () => {
     const actions = [1, 2].map(() => buildAction('flipSprite', { mode: 'left' }));
 
     expect(startWithCreate(actions).getInstance('player').imageXScale).toBe(-1);
@@ -166,6 +167,12 @@ describe('appearance', () => {
 });
 
 describe('effects', () => {
+  const SHAKE_CAMERA = buildAction('shakeCamera', { strength: 20, seconds: 0.5 });
+
+  function drawAfterTicks(actions, tickCount) {
+    return startWithCreate(actions).runTicks(tickCount).listDrawCommands();
+  }
+
   it('playSound starts the sound', () => {
     expect(startWithCreate([PLAY_BEEP]).host.audioCalls).toMatchObject([
       { type: 'play', soundIndex: 0 },
@@ -192,13 +199,12 @@ describe('effects', () => {
     expect(commands.filter(({ color }) => color === 0x4ad2ff)).toHaveLength(7);
   });
 
-  it('shakeCamera moves the picture, and then stops', () => {
-    const stillFrame = startWithCreate([]).runTicks(1).listDrawCommands();
+  it('shakeCamera moves the picture', () => {
+    expect(drawAfterTicks([SHAKE_CAMERA], 2)).not.toEqual(drawAfterTicks([], 2));
+  });
 
-    const driver = startWithCreate([buildAction('shakeCamera', { strength: 20, seconds: 0.5 })]);
-
-    expect(driver.runTicks(2).listDrawCommands()).not.toEqual(stillFrame);
-    expect(driver.runTicks(30).listDrawCommands()).toEqual(stillFrame);
+  it('shakeCamera stops after its duration', () => {
+    expect(drawAfterTicks([SHAKE_CAMERA], 32)).toEqual(drawAfterTicks([], 32));
   });
 
   it('showMessage shows its text exactly', () => {
@@ -217,7 +223,7 @@ describe('effects', () => {
 });
 
 describe('rooms and the game', () => {
-  const ADD_SCORE = buildAction('setScore', { value: 10 });
+  const SET_SCORE = buildAction('setScore', { value: 10 });
 
   it('goToNextRoom enters the next room', () => {
     expect(runOnKeyPress([buildAction('goToNextRoom')]).game.room.definition.name).toBe('room2');
@@ -244,7 +250,7 @@ describe('rooms and the game', () => {
   });
 
   it('restartGame resets the score', () => {
-    expect(runOnKeyPress([ADD_SCORE, buildAction('restartGame')]).game.scoreboard.score).toBe(0);
+    expect(runOnKeyPress([SET_SCORE, buildAction('restartGame')]).game.scoreboard.score).toBe(0);
   });
 
   it('pauseGame freezes motion', () => {

@@ -24,12 +24,15 @@ describe('stomping', () => {
     },
   );
   const events = [PLATFORMER_STEP, { kind: 'collision', param: 'enemy', actions: [stomp] }];
-  const listSurvivors = (driver) => ['player', 'enemy'].filter((name) => driver.getInstance(name));
+  const listRemainingObjects = (driver) =>
+    ['player', 'enemy'].filter((name) => driver.getInstance(name));
 
   it('destroys an enemy that the player lands on', () => {
     const placements = [['enemy', 96, 192], ...listTiles('wall', 0, 224, 9)];
 
-    expect(listSurvivors(startActionGame(events, { placements }).runTicks(30))).toEqual(['player']);
+    expect(listRemainingObjects(startActionGame(events, { placements }).runTicks(30))).toEqual([
+      'player',
+    ]);
   });
 
   it('destroys a player who walks into the enemy', () => {
@@ -37,7 +40,7 @@ describe('stomping', () => {
 
     const driver = startActionGame(events, { placements }).pressKey('right').runTicks(30);
 
-    expect(listSurvivors(driver)).toEqual(['enemy']);
+    expect(listRemainingObjects(driver)).toEqual(['enemy']);
   });
 });
 
@@ -75,18 +78,24 @@ it('limits the fire rate of a held key', () => {
   expect(driver.pressKey('space').runTicks(60).listInstances('coin')).toHaveLength(4);
 });
 
-it('pauses and resumes from a button that is fixed to the screen', () => {
+describe('a pause button that is fixed to the screen', () => {
   const toggle = buildAction(
     'testGamePaused',
     {},
     { children: [buildAction('resumeGame')], elseChildren: [buildAction('pauseGame')] },
   );
-  const driver = startActionGame([{ kind: 'create', actions: [buildAction('setMotion')] }], {
-    placements: [['menu', 0, 0]],
-    objects: { menu: { events: [{ kind: 'tap', actions: [toggle] }] } },
-  });
-  const pausedX = driver.tapScreen(16, 16).runTicks(1).getInstance('player').x;
 
-  expect(driver.runTicks(20).getInstance('player').x).toBe(pausedX);
-  expect(driver.tapScreen(16, 16).runTicks(3).getInstance('player').x).toBeGreaterThan(pausedX);
+  it.each([
+    ['pauses on the first tap', 1, 0],
+    ['resumes on the second tap', 2, 20],
+  ])('%s', (_name, tapCount, expectedDistance) => {
+    const driver = startActionGame([{ kind: 'create', actions: [buildAction('setMotion')] }], {
+      placements: [['menu', 0, 0]],
+      objects: { menu: { events: [{ kind: 'tap', actions: [toggle] }] } },
+    });
+    for (let index = 0; index < tapCount; index++) driver.tapScreen(16, 16).runTicks(1);
+    const startX = driver.getInstance('player').x;
+
+    expect(driver.runTicks(5).getInstance('player').x - startX).toBe(expectedDistance);
+  });
 });

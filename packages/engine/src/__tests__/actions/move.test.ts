@@ -55,7 +55,7 @@ describe('motion', () => {
     expect(movePlayer([MOVE_RIGHT, buildAction('reverseMotion')]).x).toBe(88);
   });
 
-  it('reverseMotion leaves the other axis alone', () => {
+  it('reverseMotion does not change the other axis', () => {
     expect(movePlayer([MOVE_RIGHT, buildAction('reverseMotion', { axes: 'vertical' })]).x).toBe(
       104,
     );

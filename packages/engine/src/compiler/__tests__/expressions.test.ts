@@ -59,8 +59,11 @@ describe('operators', () => {
     expect(evaluateExpression(`${value} ? "yes" : "no"`)).toBe(expected);
   });
 
-  it.each(['0 and missing', '1 or missing'])('skips the right side of %s', (expression) => {
-    expect(() => evaluateExpression(expression)).not.toThrow();
+  it.each([
+    ['0 and missing', 0],
+    ['1 or missing', 1],
+  ])('skips the right side of %s', (expression, expected) => {
+    expect(evaluateExpression(expression)).toBe(expected);
   });
 
   it('compares strings by their characters', () => {

@@ -1,11 +1,6 @@
 import { buildCodeEvent, buildInstance, buildObject } from '@spritefold/core/test';
 
-import {
-  buildCodeProject,
-  evaluateExpression,
-  findCodeError,
-  findRuntimeError,
-} from '../../../test/runCode';
+import { buildCodeProject, findCodeError, findRuntimeError, runCode } from '../../../test/runCode';
 import { buildScene } from '../../../test/scenes';
 
 /** Returns a host whose clock advances by a second whenever it is read. */
@@ -117,7 +112,7 @@ describe('call depth', () => {
 });
 
 describe('memory', () => {
-  /** The clock stands still, so that a slow machine reaches the limit and not the timeout. */
+  /** The clock is constant, so that a slow machine reaches the limit and not the timeout. */
   function findMemoryError(project) {
     return findRuntimeError(project, { tickCount: 30, host: { getTimeMs: () => 0 } });
   }
@@ -183,9 +178,7 @@ describe('memory', () => {
     expect(findMemoryError(project)).toBeUndefined();
   });
 
-  it('shows an array that contains itself', () => {
-    expect(
-      evaluateExpression('f()', { scripts: { f: 'a = [0]; a[0] = a; return string(a);' } }),
-    ).toContain('[...]');
+  it('formats an array that contains itself', () => {
+    expect(runCode('a = [0]; a[0] = a; return string(a);')).toContain('[...]');
   });
 });

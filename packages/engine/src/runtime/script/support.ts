@@ -16,7 +16,7 @@ import { GameError } from './GameError';
 import { createHandleError } from './HandleTable';
 import * as numbers from './numbers';
 import { checkStringLength, formatValue } from './strings';
-import { compareValues, createTypeError, type ScriptType, type ScriptValue } from './values';
+import { compareValues, createTypeError, type ScriptValueType, type ScriptValue } from './values';
 import { createCallDepthError } from './Watchdog';
 import { wrapError } from './wrapError';
 
@@ -40,7 +40,7 @@ function runAtSite(siteId: number, check: () => void): void {
 function rejectValue(
   siteId: number,
   value: VariableContent,
-  type: ScriptType,
+  type: ScriptValueType,
   name?: string,
 ): never {
   if (value !== undefined) throw locateError(siteId, createTypeError(value, type));

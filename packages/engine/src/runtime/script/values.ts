@@ -11,9 +11,9 @@ export type ScriptValue = number | string | ScriptValue[];
  */
 export type VariableTable = Record<string, ScriptValue | undefined>;
 
-export type ScriptType = 'number' | 'string' | 'array';
+export type ScriptValueType = 'number' | 'string' | 'array';
 
-export function createTypeError(value: ScriptValue, expected: ScriptType): GameError {
+export function createTypeError(value: ScriptValue, expected: ScriptValueType): GameError {
   const actual = Array.isArray(value) ? 'array' : typeof value;
   return new GameError('wrongType', `expected ${expected}, got ${actual}`, { expected, actual });
 }
