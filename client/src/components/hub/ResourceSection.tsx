@@ -8,7 +8,7 @@ import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '../../theme';
 import { RESOURCE_TYPE_INFO } from '../resources';
 import { AddTile, AppText, TextButton } from '../shared';
 import { ResourceTile } from './ResourceTile';
-import { SQUARE_TILE_SIZE, TILE_SIZES } from './tileSizes';
+import { useTileSize } from './useTileSize';
 
 interface ResourceSectionProps {
   type: ResourceType;
@@ -21,13 +21,14 @@ export function ResourceSection({ type, onAdd, onOpenMenu }: ResourceSectionProp
   const { openResource } = useEditorNavigation();
   const resources = useProject((project) => getResources(project, type));
   const { noun, title, explanation } = RESOURCE_TYPE_INFO[type];
-  const { height, pictureWidth } = TILE_SIZES[type];
+  const { height, pictureWidth } = useTileSize(type);
+  const squareTileSize = useTileSize('objects').height;
   const isEmpty = resources.length === 0;
 
   const addTile = (
     <AddTile
       label={`Add ${noun}`}
-      width={SQUARE_TILE_SIZE}
+      width={squareTileSize}
       height={height}
       hasCaption={!isEmpty && pictureWidth !== undefined}
       onPress={onAdd}

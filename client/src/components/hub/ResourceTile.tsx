@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, SPACING } from '../../theme';
 import { RESOURCE_TYPE_INFO, ResourcePicture, RoomBadges } from '../resources';
 import { AppText, Card, Touchable } from '../shared';
-import { TILE_SIZES } from './tileSizes';
+import { useTileSize } from './useTileSize';
 
 const SPRITE_PADDING = 9;
 
@@ -16,9 +16,9 @@ interface ResourceTileProps {
 }
 
 export function ResourceTile({ type, resource, onPress, onLongPress }: ResourceTileProps) {
-  const { height, pictureWidth } = TILE_SIZES[type];
+  const { height, pictureWidth } = useTileSize(type);
   const name = (
-    <AppText variant="codeSmall" numberOfLines={1} style={styles.name}>
+    <AppText variant="codeSmall" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
       {resource.name}
     </AppText>
   );

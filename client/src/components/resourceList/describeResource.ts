@@ -17,7 +17,7 @@ const DETAIL_GETTERS: { [Type in ResourceType]: (resource: ResourceByType[Type])
     formatCount(object.events.length, 'event'),
     ...(object.solid ? ['Solid'] : []),
   ],
-  rooms: (room) => [formatSize(room), `${room.instances.length} placed`],
+  rooms: (room) => [formatSize(room), `${room.instances.length}\u00A0placed`],
   scripts: (script) => [formatLineCount(script.code)],
 };
 

@@ -47,6 +47,7 @@ export function ResourcePickerRow({
       <ResourcePickerSheet
         {...pickerProps}
         isOpen={isOpen}
+        isNoneSelected={!resource}
         title={label}
         footer={
           <NewResourceButton

@@ -15,6 +15,7 @@ export interface ResourceChoiceProps {
   selectedId?: string;
   /** Offers a first row that selects nothing, such as "No sprite". */
   noneLabel?: string;
+  isNoneSelected?: boolean;
   /** Leaves out the resources for which it returns false. */
   isSelectable?: (resourceId: string) => boolean;
   onSelect: (resourceId: string | undefined) => void;
@@ -63,6 +64,7 @@ function ResourceChoices({
   type,
   selectedId,
   noneLabel,
+  isNoneSelected = false,
   isSelectable,
   onSelect,
 }: ResourceChoiceProps) {
@@ -72,6 +74,7 @@ function ResourceChoices({
   );
   const { noun, icon, explanation } = RESOURCE_TYPE_INFO[type];
 
+  const checkIcon = <Icon name="check" color="accent" />;
   const noneRow = noneLabel !== undefined && (
     <ListRow
       title={noneLabel}
@@ -81,7 +84,7 @@ function ResourceChoices({
           <Icon name="cancel" color="textSecondary" />
         </View>
       }
-      trailing={null}
+      trailing={isNoneSelected && checkIcon}
       onPress={() => onSelect(undefined)}
     />
   );
@@ -112,7 +115,7 @@ function ResourceChoices({
           <ResourceRow
             type={type}
             resource={item}
-            trailing={item.id === selectedId && <Icon name="check" color="accent" />}
+            trailing={item.id === selectedId && checkIcon}
             onPress={() => onSelect(item.id)}
           />
         )}

@@ -10,6 +10,8 @@ const MENU_ICON_SIZE = 18;
 /** The average width of a character of the heading font, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 const LINE_HEIGHT_RATIO = 1.35;
+/** Allows a line break. */
+const ZERO_WIDTH_SPACE = '\u200B';
 
 interface HeaderTitleProps {
   title: string;
@@ -22,11 +24,13 @@ export function HeaderTitle({ title, hasMenuIcon }: HeaderTitleProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // Given two lines, `adjustsFontSizeToFit` would split a name instead of shrinking it.
   const textWidth = hasMenuIcon ? rowWidth - MENU_ICON_SIZE : rowWidth;
+  const fittingSize = Math.floor(textWidth / (title.length * CHARACTER_WIDTH_RATIO * fontScale));
   const fontSize = clampNumber(
-    Math.floor(textWidth / (title.length * CHARACTER_WIDTH_RATIO * fontScale)),
+    fittingSize,
     TEXT_STYLES.caption.fontSize,
     TEXT_STYLES.heading.fontSize,
   );
+  const isWrapped = fittingSize < fontSize;
 
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
@@ -36,7 +40,7 @@ export function HeaderTitle({ title, hasMenuIcon }: HeaderTitleProps) {
         numberOfLines={2}
         style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }]}
       >
-        {title}
+        {isWrapped ? title.replaceAll('_', `_${ZERO_WIDTH_SPACE}`) : title}
       </AppText>
       {hasMenuIcon && <Icon name="menu-down" size={MENU_ICON_SIZE} color="textSecondary" />}
     </View>

@@ -17,6 +17,11 @@ async function submitForm(form) {
   returnedForm.querySelector('[role=alert]').scrollIntoView({ block: 'center' });
 }
 
+document.addEventListener('input', ({ target }) => {
+  target.removeAttribute('aria-invalid');
+  document.getElementById(target.name + '-error')?.remove();
+});
+
 document.addEventListener('submit', (event) => {
   event.preventDefault();
   const button = event.target.querySelector('button');
