@@ -155,13 +155,17 @@ test('sprites that are empty, damaged or full', async ({ app }) => {
 });
 
 test('background editor', async ({ app }) => {
-  const backgrounds = [...project.backgrounds, buildBackground({ id: 'damaged' })];
+  const backgrounds = [buildBackground({ id: 'damaged' }), ...project.backgrounds];
   await app.launchProject(
     updateResource({ ...project, backgrounds }, 'rooms', project.rooms[0].id, {
       backgroundId: undefined,
     }),
     { ...media, 'media/damaged.png': Buffer.from('damaged') },
   );
+  await app.openResource('background', 'damaged');
+  await app.captureScreen('background-damaged');
+  await app.tapButton('Back');
+
   await app.tapButton('Add background');
   await app.captureScreen('background-sources');
   await app.tapButton('Starter library');
@@ -174,7 +178,4 @@ test('background editor', async ({ app }) => {
   await app.getField('Horizontal speed').fill('-1.5');
   await app.tapButton('Hide keyboard');
   await app.captureScreen('background-editor');
-  await app.tapButton('Back');
-  await app.openResource('background', 'damaged');
-  await app.captureScreen('background-damaged');
 });

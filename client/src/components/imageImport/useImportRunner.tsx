@@ -15,12 +15,10 @@ import type { StarterImage } from '../../services/images/starterImages';
 import { showDialog, showError, showToast } from '../../stores/feedbackStore';
 import { formatCount } from '../../text/formatting';
 import { ImportProgressDialog } from '../packageImport/ImportProgressDialog';
+import { PROGRESS_DELAY_MS } from '../shared';
 import { SheetSlicer } from '../sheetSlicer';
 import { describeRejectedFiles, PHOTO_ACCESS_DIALOG } from './importMessages';
 import { ResizeDialog } from './ResizeDialog';
-
-/** An import that ends sooner would only flash its progress. */
-const PROGRESS_DELAY_MS = 300;
 
 export type ImportInput =
   | { kind: 'photos' | 'sheet' }

@@ -1,10 +1,14 @@
 import { buildFrame, buildProject, buildSprite } from '@spritefold/core/test';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { encodePng } from '../../../../test/mediaFiles';
 import { openTestProject } from '../../../../test/openTestProject';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SpriteEditorScreen } from '../../../screens/SpriteEditorScreen';
+
+// Jest's ScrollView has no native tag, about which `useScrollOffset` would warn.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Opens a sprite that has a frame for each character of `fileNames`, and returns its getter. */
 async function openEditor(fileNames, media) {
