@@ -18,9 +18,35 @@ import { SPEED_ACTIONS } from './definitions/speed';
 import { TEXT_ACTIONS } from './definitions/text';
 import { VARIABLE_ACTIONS } from './definitions/variables';
 
+/** The Main actions that most games need, which the palette shows first. */
+const COMMON_MAIN_TYPES = [
+  'createInstance',
+  'destroyInstance',
+  'playSound',
+  'goToNextRoom',
+  'restartRoom',
+  'endGame',
+  'createMovingInstance',
+  'setSprite',
+  'burstParticles',
+  'showMessage',
+];
+
+function moveToFront(types: string[], definitions: UngroupedDefinition[]): UngroupedDefinition[] {
+  return [
+    ...types.flatMap((type) => definitions.filter((definition) => definition.type === type)),
+    ...definitions.filter(({ type }) => !types.includes(type)),
+  ];
+}
+
 const DEFINITIONS_BY_GROUP: Record<ActionGroup, UngroupedDefinition[]> = {
   move: [...MOTION_ACTIONS, ...BEHAVIOR_ACTIONS, ...POSITION_ACTIONS, ...SPEED_ACTIONS],
-  main: [...INSTANCE_ACTIONS, ...EFFECT_ACTIONS, ...APPEARANCE_ACTIONS, ...GAME_FLOW_ACTIONS],
+  main: moveToFront(COMMON_MAIN_TYPES, [
+    ...GAME_FLOW_ACTIONS,
+    ...INSTANCE_ACTIONS,
+    ...APPEARANCE_ACTIONS,
+    ...EFFECT_ACTIONS,
+  ]),
   control: [...VARIABLE_ACTIONS, ...CONDITION_ACTIONS, ...CONTROL_FLOW_ACTIONS],
   score: SCORE_ACTIONS,
   draw: [...DRAWING_ACTIONS, ...TEXT_ACTIONS, ...DRAWING_3D_ACTIONS],

@@ -3,15 +3,15 @@ import { findMissingValue } from '../missingValues';
 import { getActionDefinition } from '../registry';
 import { createCodeContext } from './codeContext';
 
-/** Complete statements. The text of a Code action is unchanged, so its line numbers hold. */
-export interface StatementsCode {
+/** Complete statements. The text of a Code action is unchanged, so its line numbers are preserved. */
+interface StatementsCode {
   kind: 'statements';
   action: Action;
   code: string;
 }
 
 /** `header { body } else { elseBody }`. Only an `if` header has a non-empty `elseBody`. */
-export interface BlockCode {
+interface BlockCode {
   kind: 'block';
   action: Action;
   /** `if (…)`, `repeat (…)`, `with (…)` or `after (…)`. */

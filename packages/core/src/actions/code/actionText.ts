@@ -92,7 +92,7 @@ export function generateActionsText(project: Project, actions: readonly Action[]
 function isSelfContained({ kind, text }: ActionSource): boolean {
   if (kind === 'expression') return !parseExpression(text).problem;
   const { tree } = parseProgram(text);
-  // A `#define` section runs to the end of the text, so it would take in the actions after it.
+  // A `#define` section runs to the end of the text, so it would include the actions after it.
   return (
     tree !== undefined && tree.declarations.every((declaration) => declaration.kind !== 'define')
   );
@@ -100,7 +100,7 @@ function isSelfContained({ kind, text }: ActionSource): boolean {
 
 export type ConversionResult =
   | { kind: 'converted'; codeAction: Action }
-  /** The text in this action must be corrected first, since it would spill into other actions. */
+  /** The text in this action must be corrected first, since it would change how the others parse. */
   | { kind: 'invalid'; actionId: string };
 
 /** Returns one Code action that behaves as `actions` do. */

@@ -9,7 +9,7 @@ import { getKeyLabel } from '../keyLabels';
 import { EVENT_DEFINITIONS } from './eventDefinitions';
 
 export interface EventDescription {
-  /** Tells the event from every other of its object: "Collision with slime", "Key Left held". */
+  /** Unique among the events of one object: "Collision with slime", "Key Left held". */
   label: string;
   icon: string;
   explanation: string;
@@ -27,7 +27,7 @@ function describeSubject(project: Project, trigger: EventTrigger): string {
   return trigger.kind === 'key' ? `Key ${getKeyLabel(param)}` : `${label} ${param}`;
 }
 
-/** The default phase is left unsaid, except for keys, where no phase is the obvious one. */
+/** The default phase is omitted, except for keys, where users cannot guess it. */
 function describePhase(trigger: EventTrigger): string | undefined {
   const { phases = [] } = EVENT_DEFINITIONS[trigger.kind];
   const phase = phases.find((option) => option.value === getEventPhase(trigger));

@@ -183,7 +183,7 @@ describe('convertActionsToCode', () => {
     buildAction('setMotion', { speed: '1); game_end(' }),
     buildCode('if (x > 0)'),
     buildCode('#define helper\nx = 1;'),
-  ])('refuses $params, which would spill into other actions', (action) => {
+  ])('refuses $params, which would change how later actions parse', (action) => {
     const result = convertActionsToCode(buildProject(), [action, buildAction('stopMotion')]);
 
     expect(result).toEqual({ kind: 'invalid', actionId: action.id });
