@@ -70,6 +70,18 @@ describe('object.name', () => {
     expect(evaluateExpression('enemy.x', THREE_ENEMIES)).toBe(10);
   });
 
+  it.each([
+    ['is destroyed', 'instance_destroy(oldest);', 20],
+    ['changes its object', 'with (oldest) instance_change(boss, false);', 20],
+    [
+      'is activated again',
+      'instance_deactivate_object(oldest); a = enemy.x; instance_activate_object(oldest);',
+      10,
+    ],
+  ])('reads the new first instance after the oldest %s', (_name, code, expectedX) => {
+    expect(runCode(`oldest = enemy.id; ${code} return enemy.x;`, THREE_ENEMIES)).toBe(expectedX);
+  });
+
   it('writes every instance', () => {
     const code = 'enemy.bag[1] = 4; var sum = 0; with (enemy) sum += bag[1]; return sum;';
 

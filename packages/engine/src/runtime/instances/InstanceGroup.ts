@@ -42,7 +42,7 @@ export class InstanceGroup {
   removeInstance(instance: Instance): void {
     instance.isRemoved = true;
     const { lists } = this;
-    for (let index = 0; index < lists.length; index++) lists[index].recordRemoval();
+    for (let index = 0; index < lists.length; index++) lists[index].recordRemoval(instance);
     instance.box.grid?.remove(instance.box);
     instance.offscreenBox?.grid?.remove(instance.offscreenBox);
     instance.timers?.setQueue(undefined);

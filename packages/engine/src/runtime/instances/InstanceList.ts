@@ -7,6 +7,8 @@ const MIN_ACTIVE_FRACTION = 0.75;
 export class InstanceList {
   /** The number of instances that are not removed. */
   count = 0;
+  /** The cached result of `findFirst`. It is undefined if that must be called again. */
+  first: Instance | undefined = undefined;
   private items: Instance[] = [];
   /** Every item before this index is removed. */
   private firstIndex = 0;
@@ -15,10 +17,12 @@ export class InstanceList {
   add(instance: Instance): void {
     this.items[this.items.length] = instance;
     this.count++;
+    if (this.first !== undefined && instance.id < this.first.id) this.first = instance;
   }
 
-  /** Records that one instance has been marked `isRemoved`. Takes amortized constant time. */
-  recordRemoval(): void {
+  /** Records that `instance` has been marked `isRemoved`. Takes amortized constant time. */
+  recordRemoval(instance: Instance): void {
+    if (instance === this.first) this.first = undefined;
     if (--this.count < this.items.length * MIN_ACTIVE_FRACTION) this.compactItems();
   }
 
@@ -37,10 +41,10 @@ export class InstanceList {
   }
 
   findFirst(): Instance | undefined {
-    if (this.count === 0) return undefined;
+    if (this.first !== undefined || this.count === 0) return this.first;
     const items = this.getItems();
     while (items[this.firstIndex].isRemoved) this.firstIndex++;
-    return items[this.firstIndex];
+    return (this.first = items[this.firstIndex]);
   }
 
   findAt(index: number): Instance | undefined {

@@ -53,7 +53,9 @@ export class InstanceRegistry {
   readonly deactivatedInstances = new Set<Instance>();
   /** By object index, the groups of that object and its descendants. */
   readonly groupsByObject: readonly (readonly InstanceGroup[] | undefined)[];
-  private readonly instancesById = new Map<number, Instance>();
+  /** With `instancesById`, this lets a script's `handle.name` skip the calls of `find`. */
+  readonly listsByObject: readonly (InstanceList | undefined)[];
+  readonly instancesById = new Map<number, Instance>();
   private readonly allInstances = createFamily();
   private readonly families: readonly Family[];
   private readonly groups: (InstanceGroup | undefined)[] = [];
@@ -68,6 +70,7 @@ export class InstanceRegistry {
   ) {
     this.families = Array.from({ length: objectCount }, createFamily);
     this.groupsByObject = this.families.map((family) => family.groups);
+    this.listsByObject = this.families.map((family) => family.list);
   }
 
   startTick(): void {

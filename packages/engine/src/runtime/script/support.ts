@@ -112,6 +112,16 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     return text;
   }
 
+  /** Tuned for `player.x` and `target.x`: on Hermes, a call takes longer than the lookup. */
+  function getInstance(siteId: number, handle: number, name?: string): Instance {
+    const { instances } = game.room;
+    const instance =
+      handle < FIRST_INSTANCE_ID
+        ? instances.listsByObject[handle]?.first
+        : instances.instancesById.get(handle);
+    return instance || game.findInstance(handle) || rejectInstance(siteId, handle, name);
+  }
+
   return {
     ...numbers,
     truncate: Math.trunc,
@@ -128,6 +138,7 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     findElement,
     checkIndex,
     collectArguments,
+    getInstance,
 
     /** Generated code adds two numbers itself. */
     joinStrings(siteId: number, left: ScriptValue, right: ScriptValue): string {
@@ -160,18 +171,15 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
       return array;
     },
 
-    getInstance(siteId: number, handle: number, name?: string): Instance {
-      return game.findInstance(handle) ?? rejectInstance(siteId, handle, name);
-    },
-
     /** Returns the instances that an assignment sets. An object may have none, but an id may not. */
     listOwners(siteId: number, handle: number, name?: string): Instance[] {
-      if (handle >= FIRST_INSTANCE_ID || handle === NO_INSTANCE) {
-        return [game.findInstance(handle) ?? rejectInstance(siteId, handle, name)];
+      const isId = handle >= FIRST_INSTANCE_ID || handle === NO_INSTANCE;
+      if (isId || game.room.instances.listsByObject[handle]?.count === 1) {
+        return [getInstance(siteId, handle, name)];
       }
-      const instances = game.listInstances(handle);
-      if (instances.length > 1) runAtSite(siteId, () => watchdog.recordWork(instances.length));
-      return instances.filter((instance) => !instance.isRemoved);
+      const instances = game.room.instances.listActive(handle);
+      runAtSite(siteId, () => watchdog.recordWork(instances.length));
+      return instances;
     },
   };
 }
