@@ -100,9 +100,11 @@ export class Game {
     this.catchErrors(() => this.frameRecorder.recordFrame(false));
   }
 
-  /** Starts again from any state. Saved values remain, and random numbers differ. */
+  /** Starts again from any state. Saved values remain, random numbers differ, and no input is held. */
   restart(): void {
     this.messages = new MessageQueue();
+    this.keyboard.clearAllKeys();
+    this.touchscreen.clearTouches();
     this.resetRun();
     this.start();
   }

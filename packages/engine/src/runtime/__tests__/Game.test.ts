@@ -59,6 +59,24 @@ describe('restarting', () => {
     expect(game.state.kind).toBe('running');
   });
 
+  it('forgets the keys that were down', () => {
+    const driver = startScene({ player: { events: { 'key:right': 'x += 1;' } } });
+    driver.pressKey('right').runTicks(1);
+
+    driver.game.restart();
+
+    expect(driver.runTicks(1).getInstance('player').x).toBe(0);
+  });
+
+  it('forgets the fingers that were down', () => {
+    const driver = startScene({ player: { events: { 'globalTap:held': 'x += 1;' } } });
+    driver.sendPointer('pointerDown', 5, 5).runTicks(1);
+
+    driver.game.restart();
+
+    expect(driver.runTicks(1).getInstance('player').x).toBe(0);
+  });
+
   it('gives other random numbers', () => {
     const driver = startScene({
       player: { events: { create: 'show_debug_message(irandom(1000000));' } },

@@ -75,6 +75,19 @@ describe('pause_game', () => {
     expect(startPausedScene({}).runTicks(10).getInstance('menu').x).toBe(10);
   });
 
+  it('delivers the release of a key that was down before it, on resuming', () => {
+    const driver = startScene({
+      player: { events: logEvents('key:left:released', 'key:space:released') },
+      menu: { isHud: true, events: { tap: 'pause_game();', 'key:enter': 'resume_game();' } },
+    });
+    driver.pressKey('left').tapScreen(5, 5).runTicks(1);
+    driver.releaseKey('left').pressKey('space').runTicks(1).releaseKey('space').runTicks(1);
+
+    driver.pressKey('enter').runTicks(3);
+
+    expect(driver.debugMessages).toEqual(['key:left:released']);
+  });
+
   it('resumes alarms where they stopped', () => {
     const driver = startPausedScene({ create: 'alarm[0] = 5;', ...logEvents('alarm:0') });
     driver.runTicks(20).pressKey('enter').runTicks(1);

@@ -78,8 +78,9 @@ export class SoundPlayer {
   setMasterVolume(volume: number): void {
     if (volume === this.masterVolume) return;
     this.masterVolume = volume;
-    for (const soundIndex of this.endSecondsBySound.keys())
+    for (const soundIndex of this.endSecondsBySound.keys()) {
       this.soundsWithNewVolume.add(soundIndex);
+    }
   }
 
   /** Sends the tick's changes of volume to the output, once for each sound. */

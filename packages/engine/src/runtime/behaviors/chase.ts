@@ -1,18 +1,21 @@
-import type { Point } from '@spritefold/core';
+import type { Point, Size } from '@spritefold/core';
 
-import { getSweptBounds } from '../geometry/Box';
+import { listPathBounds } from '../geometry/listPathBounds';
 import type { Instance } from '../instances/Instance';
 import { findHit } from '../motion/findHit';
-import { DistanceField, NODE_SPACING } from './DistanceField';
+import { DistanceField, type FieldNode } from './DistanceField';
 import { createStateGetter, getElapsedSeconds } from './instanceState';
 import { faceHorizontally, getCenter, limitLength } from './steering';
 
 const FIELD_LIFETIME_SECONDS = 0.25;
+/** A field extends this far from its target. The small one is cheap, and serves short routes. */
+const SMALL_FIELD_RADIUS = 256;
+const LARGE_FIELD_RADIUS = 1024;
 
 /** All chasers of one size share a field per target, so a crowd costs one search. */
 const getFieldCache = createStateGetter(() => ({
   expirySeconds: 0,
-  fieldsBySize: new Map<string, DistanceField>(),
+  fieldsByKey: new Map<string, DistanceField>(),
 }));
 
 /** Solids that move by a behaviour, such as other chasers, do not count as walls. */
@@ -20,67 +23,78 @@ function isWall(solid: Instance, target: Instance): boolean {
   return solid !== target && !solid.isBlockedByAllSolids;
 }
 
-function getDistanceField(self: Instance, target: Instance): DistanceField {
+function createDistanceField(
+  self: Instance,
+  target: Instance,
+  moverSize: Size,
+  radius: number,
+): DistanceField {
+  const { size, blocking } = self.group.layer;
+  const goal = target.getBox();
+  const area = {
+    left: Math.max(0, goal.left - radius),
+    top: Math.max(0, goal.top - radius),
+    right: Math.min(size.width, goal.right + radius),
+    bottom: Math.min(size.height, goal.bottom + radius),
+  };
+  const obstacles = blocking
+    .findBlockers(self, area)
+    .filter((solid) => isWall(solid, target))
+    .map((solid) => solid.getBox());
+  return new DistanceField({ area, moverSize, goal, obstacles });
+}
+
+function getDistanceField(self: Instance, target: Instance, radius: number): DistanceField {
   const cache = getFieldCache(target);
   if (getElapsedSeconds(self) >= cache.expirySeconds) {
     cache.expirySeconds = getElapsedSeconds(self) + FIELD_LIFETIME_SECONDS;
-    cache.fieldsBySize.clear();
+    cache.fieldsByKey.clear();
   }
   const { left, top, right, bottom } = self.getBox();
   const moverSize = { width: Math.ceil(right - left), height: Math.ceil(bottom - top) };
-  const sizeKey = `${moverSize.width}x${moverSize.height}`;
-  const cachedField = cache.fieldsBySize.get(sizeKey);
-  if (cachedField) return cachedField;
-
-  const { size: roomSize, blocking } = self.group.layer;
-  const obstacles = blocking
-    .findBlockers(self, { left: 0, top: 0, right: roomSize.width, bottom: roomSize.height })
-    .filter((solid) => isWall(solid, target))
-    .map((solid) => solid.getBox());
-  const field = new DistanceField({ roomSize, moverSize, goal: target.getBox(), obstacles });
-  cache.fieldsBySize.set(sizeKey, field);
+  const key = `${moverSize.width} ${moverSize.height} ${radius}`;
+  const field = cache.fieldsByKey.get(key) ?? createDistanceField(self, target, moverSize, radius);
+  cache.fieldsByKey.set(key, field);
   return field;
 }
 
-function isPathClear(self: Instance, target: Instance, { x, y }: Point): boolean {
-  const box = self.getBox();
-  const length = Math.hypot(x, y);
-  if (length === 0) return true;
-  return self.group.layer.blocking.findBlockers(self, getSweptBounds(box, x, y)).every((solid) => {
-    const hit = isWall(solid, target) ? findHit(box, solid, x / length, y / length) : undefined;
-    return hit === undefined || hit.entryDistance >= length;
-  });
+function getOffsetTo(self: Instance, destination: Point): Point {
+  const center = getCenter(self.getBox());
+  return { x: destination.x - center.x, y: destination.y - center.y };
 }
 
-/** Returns the offset to head for: that of the target if it is in sight or cannot be reached. */
-function findWaypointOffset(self: Instance, target: Instance): Point {
-  const center = getCenter(self.getBox());
-  const targetCenter = getCenter(target.getBox());
-  const targetOffset = { x: targetCenter.x - center.x, y: targetCenter.y - center.y };
-  const field = getDistanceField(self, target);
-  const nearestColumn = Math.round(center.x / NODE_SPACING);
-  const nearestRow = Math.round(center.y / NODE_SPACING);
-
-  // The long sweep to the target is skipped when the field already shows a detour.
-  const directDistance = (Math.abs(targetOffset.x) + Math.abs(targetOffset.y)) / NODE_SPACING;
-  const fieldDistance = field.getDistance(nearestColumn, nearestRow);
-  const hasDetour = Number.isFinite(fieldDistance) && fieldDistance > directDistance + 1;
-  if (!hasDetour && isPathClear(self, target, targetOffset)) return targetOffset;
-
-  const nodes: (Point & { distance: number })[] = [];
-  for (let row = nearestRow - 1; row <= nearestRow + 1; row++) {
-    for (let column = nearestColumn - 1; column <= nearestColumn + 1; column++) {
-      const distance = field.getDistance(column, row);
-      if (distance === Infinity) continue;
-      nodes.push({
-        x: column * NODE_SPACING - center.x,
-        y: row * NODE_SPACING - center.y,
-        distance,
-      });
-    }
+/** Whether the centre of `self` can move straight to `destination`. */
+function isPathClear(self: Instance, target: Instance, destination: Point): boolean {
+  const box = self.getBox();
+  const { x, y } = getOffsetTo(self, destination);
+  const length = Math.hypot(x, y);
+  if (length === 0) return true;
+  function isInPath(solid: Instance): boolean {
+    const hit = isWall(solid, target) ? findHit(box, solid, x / length, y / length) : undefined;
+    return hit !== undefined && hit.entryDistance < length;
   }
-  nodes.sort((first, second) => first.distance - second.distance);
-  return nodes.find((node) => isPathClear(self, target, node)) ?? targetOffset;
+  const { blocking } = self.group.layer;
+  return !listPathBounds(box, x, y).some((area) =>
+    blocking.findBlockers(self, area).some(isInPath),
+  );
+}
+
+function findNextNode(self: Instance, target: Instance, radius: number): FieldNode | undefined {
+  const { x, y } = getOffsetTo(self, getCenter(target.getBox()));
+  if (Math.max(Math.abs(x), Math.abs(y)) > radius) return undefined;
+  return getDistanceField(self, target, radius)
+    .listNodesNear(getCenter(self.getBox()))
+    .find((node) => isPathClear(self, target, node));
+}
+
+/** Returns the point to move toward: the target itself if it is in sight or cannot be reached. */
+function findWaypoint(self: Instance, target: Instance): Point {
+  const targetCenter = getCenter(target.getBox());
+  if (isPathClear(self, target, targetCenter)) return targetCenter;
+  const node = findNextNode(self, target, SMALL_FIELD_RADIUS);
+  // A route that leaves the small field is longer than its radius.
+  if (node && node.distance < SMALL_FIELD_RADIUS) return node;
+  return findNextNode(self, target, LARGE_FIELD_RADIUS) ?? targetCenter;
 }
 
 export function chaseInstance(self: Instance, target: Instance | undefined, speed: number): void {
@@ -89,7 +103,7 @@ export function chaseInstance(self: Instance, target: Instance | undefined, spee
     self.setMotion(0, self.direction);
     return;
   }
-  const offset = findWaypointOffset(self, target);
+  const offset = getOffsetTo(self, findWaypoint(self, target));
   const velocity = limitLength(offset.x, offset.y, speed);
   self.setVelocity(velocity.x, velocity.y);
   faceHorizontally(self, Math.round(offset.x));

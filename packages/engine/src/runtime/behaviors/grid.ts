@@ -2,6 +2,7 @@ import type { Point } from '@spritefold/core';
 
 import type { Game } from '../Game';
 import { getDirection } from '../geometry/angles';
+import { COORDINATE_QUANTUM } from '../geometry/Box';
 import type { Swipe } from '../input/Touchscreen';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
@@ -95,9 +96,10 @@ function startMoves(
   const crates = findAtOffset(room, self, offset.x, offset.y, pushableHandle);
   const solids = findAtOffset(room, self, offset.x, offset.y, 'solid');
   if (solids.some((solid) => !crates.includes(solid))) {
-    // Running into the solid and coming back runs the Collision event, with which a door can open.
+    // The solid stops it short of the cell, which runs the Collision event, and it moves back.
     self.setVelocity(offset.x, offset.y);
-    return [{ instance: self, target: { x: self.x, y: self.y }, remainingDistance: cellSize }];
+    const remainingDistance = cellSize - COORDINATE_QUANTUM;
+    return [{ instance: self, target: { x: self.x, y: self.y }, remainingDistance }];
   }
   if (!crates.every((crate) => canBePushed(room, crate, offset, pushableHandle))) return [];
   return [self, ...crates]

@@ -12,7 +12,7 @@ export function createStateGetter<State>(
   };
 }
 
-/** Returns the time in the room as `instance` experiences it: without pauses, unless it is HUD. */
+/** Returns the game time of `instance`, which excludes pauses unless it is a HUD object. */
 export function getElapsedSeconds(instance: Instance): number {
   return instance.group.layer.clock.elapsedSeconds;
 }

@@ -14,7 +14,7 @@ const JUMP_BUFFER_SECONDS = 0.14;
 /** The time from standing to full speed, and back. */
 const GROUND_ACCELERATION_SECONDS = 0.06;
 const AIR_ACCELERATION_SECONDS = 0.1;
-/** The share of its speed that a jump keeps when the key is released early. */
+/** The fraction of its speed that a jump keeps when the key is released early. */
 const JUMP_RELEASE_FACTOR = 0.5;
 /** A fall stops accelerating after this many ticks. */
 const FALL_ACCELERATION_TICK_COUNT = 24;
@@ -81,8 +81,9 @@ export function movePlatformer(
     state.lastGroundedSeconds = getElapsedSeconds(self);
     state.usedAirJumpCount = 0;
   }
-  if (keyboard.isKeyInPhase(jumpKeyCode, 'pressed'))
+  if (keyboard.isKeyInPhase(jumpKeyCode, 'pressed')) {
     state.jumpPressSeconds = getElapsedSeconds(self);
+  }
 
   const directionX = readArrowKeys(keyboard).x;
   const accelerationSeconds = isOnGround ? GROUND_ACCELERATION_SECONDS : AIR_ACCELERATION_SECONDS;

@@ -1,4 +1,5 @@
 import type { Instance } from '../instances/Instance';
+import { constrainVelocity } from '../motion/velocity';
 
 export interface Axes {
   isHorizontal: boolean;
@@ -19,7 +20,8 @@ export function keepInRoom(instance: Instance, { isHorizontal, isVertical }: Axe
   const offsetX = clampX(0);
   const offsetY = clampY(0);
   instance.setPosition(instance.x + offsetX, instance.y + offsetY);
-  instance.setVelocity(
+  constrainVelocity(
+    instance,
     clampX(offsetX + instance.horizontalSpeed) - offsetX,
     clampY(offsetY + instance.verticalSpeed) - offsetY,
   );

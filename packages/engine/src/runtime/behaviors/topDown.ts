@@ -3,12 +3,13 @@ import type { Point } from '@spritefold/core';
 import type { Game } from '../Game';
 import { getDirection } from '../geometry/angles';
 import type { Instance } from '../instances/Instance';
+import { findFreePosition } from '../motion/contactMoves';
 import type { Room } from '../rooms/Room';
 import { readArrowKeys } from './arrowKeys';
 import { findAtOffset, isSolidAtOffset } from './probes';
 import { faceHorizontally, limitLength } from './steering';
 
-/** The share of its size by which an instance may catch a corner and still slide around it. */
+/** The fraction of its size by which an instance may overlap a corner and still slide around it. */
 const MAX_CORNER_OVERLAP = 0.4;
 
 export const FACING_MODES = ['flip', 'rotate', 'none'] as const;
@@ -31,6 +32,16 @@ function findCornerCorrection(room: Room, self: Instance, input: Point): Point |
     .find(({ x, y }) => !isSolidAtOffset(room, self, input.x + x, input.y + y));
 }
 
+/** In a corridor that is too narrow for the rotated box, solids would push it through a wall. */
+function rotateToDirection(room: Room, self: Instance): void {
+  const { imageAngle } = self;
+  self.setAngle(self.direction);
+  const { halfWidth, halfHeight } = self.getBox();
+  const { x, y } = findFreePosition(room, self);
+  if (Math.hypot(x - self.x, y - self.y) > Math.hypot(halfWidth, halfHeight))
+    self.setAngle(imageAngle);
+}
+
 export function moveTopDown(
   { room, keyboard }: Game,
   self: Instance,
@@ -46,12 +57,12 @@ export function moveTopDown(
 
   self.setMotion(speed, getDirection(input.x, input.y));
   if (facingMode === 'flip') faceHorizontally(self, input.x);
-  if (facingMode === 'rotate') self.setAngle(self.direction);
+  if (facingMode === 'rotate') rotateToDirection(room, self);
 
   const isDiagonal = input.x !== 0 && input.y !== 0;
   const correction = isDiagonal ? undefined : findCornerCorrection(room, self, input);
   if (!correction) return;
   const step = limitLength(correction.x, correction.y, Math.abs(speed));
-  if (!isSolidAtOffset(room, self, step.x, step.y))
-    self.setPosition(self.x + step.x, self.y + step.y);
+  if (isSolidAtOffset(room, self, step.x, step.y)) return;
+  self.setPosition(self.x + step.x, self.y + step.y);
 }

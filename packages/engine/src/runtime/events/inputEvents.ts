@@ -9,11 +9,11 @@ import type { ObjectEvent } from '../instances/ObjectType';
 function dispatchMatchingEvents<Kind extends ListedEventKind>(
   { room, events }: Game,
   kind: Kind,
-  isMatch: (event: ObjectEvent<Kind>) => boolean,
+  isMatch: (event: ObjectEvent<Kind>, instance: Instance) => boolean,
 ): void {
   room.instances.listWithEvent(kind).forEach((instance) => {
     for (const event of instance.type.listEvents(kind)) {
-      if (isMatch(event)) events.dispatch(event, instance);
+      if (isMatch(event, instance)) events.dispatch(event, instance);
     }
   });
 }
@@ -24,6 +24,22 @@ function dispatchKeyPhase(game: Game, phase: InputPhase, keyCodes: number[]): vo
     game,
     'key',
     (event) => event.phase === phase && keyCodes.includes(event.keyCode),
+  );
+}
+
+/** After a pause, runs the releases that the world missed, or a player would keep walking. */
+function runMissedKeyReleases(game: Game): void {
+  const { room, events, keyboard } = game;
+  if (events.isWorldPaused) room.keyCodesBeforePause ??= keyboard.listKeysDownBeforeTick();
+  if (events.isWorldPaused || room.keyCodesBeforePause === undefined) return;
+  const downKeyCodes = keyboard.listKeysDownBeforeTick();
+  const keyCodes = room.keyCodesBeforePause.filter((keyCode) => !downKeyCodes.includes(keyCode));
+  room.keyCodesBeforePause = undefined;
+  dispatchMatchingEvents(
+    game,
+    'key',
+    ({ phase, keyCode }, { type }) =>
+      phase === 'released' && keyCodes.includes(keyCode) && !type.definition.isHud,
   );
 }
 
@@ -62,6 +78,7 @@ function runTouchEvents(game: Game, phase: InputPhase): void {
 }
 
 export function runInputEvents(game: Game): void {
+  runMissedKeyReleases(game);
   runKeyEvents(game);
   if (!game.touchscreen.hasTouches()) return;
   runTouchEvents(game, 'pressed');

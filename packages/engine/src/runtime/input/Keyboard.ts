@@ -53,9 +53,20 @@ export class Keyboard {
     return this.downKeyCodes.has(keyCode);
   }
 
+  /** Leaves out a key that was released and pressed again within the tick. */
+  listKeysDownBeforeTick(): number[] {
+    const { pressed, held, released } = this.keyCodes;
+    return [...held, ...released].filter((keyCode) => !pressed.has(keyCode));
+  }
+
   /** Treats the key as up until it is pressed again. */
   clearKey(keyCode: number): void {
     this.downKeyCodes.delete(keyCode);
     for (const keyCodes of Object.values(this.keyCodes)) keyCodes.delete(keyCode);
+  }
+
+  clearAllKeys(): void {
+    this.downKeyCodes.clear();
+    for (const keyCodes of Object.values(this.keyCodes)) keyCodes.clear();
   }
 }

@@ -23,6 +23,8 @@ export class Room {
   ticksPerSecond: number;
   /** Set by `pause_game`. From the next tick on, only the HUD layer runs. */
   isPaused = false;
+  /** The keys that were down when the current pause began. */
+  keyCodesBeforePause: number[] | undefined = undefined;
 
   /** Instance ids and time continue from `previousRoom`, as persistent instances need. */
   constructor(

@@ -140,6 +140,40 @@ describe('ladders', () => {
     expect(player.y).toBe(96);
   });
 
+  it.each([
+    ['a one-way platform', listTiles('plank', 64, 128, 3)],
+    [
+      'a hole that it is not lined up with',
+      [
+        ['wall', 74, 128],
+        ['wall', 138, 128],
+      ],
+    ],
+  ])('climbs down through %s', (_description, upperFloor) => {
+    const placements = [
+      ...upperFloor,
+      ...listTiles('ladder', 106, 128, 3, true),
+      ['wall', 106, 224],
+    ];
+    const { driver, player } = startPlatformer(placements, { ladder: 'ladder' });
+
+    driver.pressKey('down').runTicks(60);
+
+    expect(player.y).toBe(192);
+  });
+
+  it('stays on a one-way platform at the foot of the ladder', () => {
+    const placements = [
+      ['plank', 96, 128],
+      ['ladder', 96, 96],
+    ];
+    const { driver, player } = startPlatformer(placements, { ladder: 'ladder' });
+
+    driver.pressKey('down').runTicks(10);
+
+    expect(player.y).toBe(96);
+  });
+
   it('jumps off although Up is still held', () => {
     const { driver, player } = startAtLadder();
 

@@ -1,6 +1,7 @@
 import { buildAction } from '@spritefold/core/test';
 
 import { listTiles, startActionGame, startWithStep } from '../../../../test/actionGame';
+import { startScene } from '../../../../test/scenes';
 
 describe('top-down', () => {
   it('is no faster diagonally', () => {
@@ -17,6 +18,42 @@ describe('top-down', () => {
       .runTicks(2);
 
     expect(driver.getInstance('player')).toMatchObject({ speed: 0, direction: 90 });
+  });
+
+  it('keeps its direction when the side of the room stops it', () => {
+    const player = { events: { step: 'move_top_down(3); keep_in_room(true, true);' } };
+
+    const driver = startScene({ player }).pressKey('up').runTicks(1);
+
+    expect(driver.getInstance('player').direction).toBe(90);
+  });
+
+  it('does not rotate where its box would no longer fit', () => {
+    const step = 'move_top_down(3, "rotate");';
+    const driver = startScene({
+      player: { spriteId: 'centered', positions: [[200, 48]], events: { step } },
+      wall: {
+        solid: true,
+        positions: [0, 64].map((y) => [0, y]),
+        events: { create: 'image_xscale = 20;' },
+      },
+    });
+
+    driver.pressKey('right').pressKey('up').runTicks(1);
+
+    expect(driver.getInstance('player')).toMatchObject({ y: 48, imageAngle: 0 });
+  });
+
+  it('rotates next to a single wall', () => {
+    const step = 'move_top_down(3, "rotate");';
+    const driver = startScene({
+      player: { spriteId: 'centered', positions: [[16, 48]], events: { step } },
+      wall: { solid: true },
+    });
+
+    driver.pressKey('right').pressKey('up').runTicks(1);
+
+    expect(driver.getInstance('player').imageAngle).toBe(45);
   });
 
   it('slides into a gap of its own width that it narrowly misses', () => {
@@ -86,7 +123,16 @@ describe('grid', () => {
     expect([driver.game.scoreboard.score, driver.getInstance('player').x]).toEqual([10, 96]);
   });
 
-  it('gives up a move when an event sends it back', () => {
+  it('stays where the event of a solid sends it, one cell away', () => {
+    const collision = { kind: 'collision', param: 'wall', actions: [buildAction('jumpToStart')] };
+    const driver = startActionGame([GRID_STEP, collision], { placements: [['wall', 176, 96]] });
+
+    driver.swipeScreen('right').runTicks(20).swipeScreen('right').runTicks(20);
+
+    expect(driver.getInstance('player').x).toBe(96);
+  });
+
+  it('cancels a move when an event sends it back', () => {
     const collision = { kind: 'collision', param: 'enemy', actions: [buildAction('jumpToStart')] };
     const driver = startActionGame([GRID_STEP, collision], { placements: [['enemy', 136, 96]] });
 

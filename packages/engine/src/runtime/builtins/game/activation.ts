@@ -11,7 +11,9 @@ const REGION = [
   { name: 'inside', type: 'boolean' },
 ] as const;
 
+/** The region is in the room. A HUD object is in the part of the room over which it is drawn. */
 function createRegionPredicate(
+  { room }: Game,
   left: number,
   top: number,
   width: number,
@@ -20,8 +22,11 @@ function createRegionPredicate(
 ): InstancePredicate {
   return (instance) => {
     const box = instance.getBox();
+    const { isHud } = instance.type.definition;
+    const x = isHud ? left - room.view.x : left;
+    const y = isHud ? top - room.view.y : top;
     const touchesRegion =
-      box.left <= left + width && box.right >= left && box.top <= top + height && box.bottom >= top;
+      box.left <= x + width && box.right >= x && box.top <= y + height && box.bottom >= y;
     return touchesRegion === isInside;
   };
 }
@@ -62,7 +67,7 @@ export const ACTIVATION_BUILTINS: readonly Builtin[] = [
     parameters: [...REGION, NOT_ME],
     returns: 'void',
     call(game, self, left, top, width, height, isInside, keepsSelf) {
-      const isMatch = createRegionPredicate(left, top, width, height, isInside);
+      const isMatch = createRegionPredicate(game, left, top, width, height, isInside);
       deactivateInstances(
         game,
         ALL_INSTANCES,
@@ -98,7 +103,8 @@ export const ACTIVATION_BUILTINS: readonly Builtin[] = [
     name: 'instance_activate_region',
     parameters: REGION,
     returns: 'void',
-    call: (game, _self, ...region) => activateInstances(game, createRegionPredicate(...region)),
+    call: (game, _self, ...region) =>
+      activateInstances(game, createRegionPredicate(game, ...region)),
     description: 'Brings back the deactivated instances inside a rectangle, or those outside it.',
     example: 'instance_activate_region(view_xview, view_yview, view_wview, view_hview, true);',
   }),

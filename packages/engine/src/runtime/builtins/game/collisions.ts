@@ -6,6 +6,7 @@ import {
 } from '../../collisions/queries';
 import type { Game } from '../../Game';
 import { type Box, getBoundsDistance } from '../../geometry/Box';
+import { listPathBounds } from '../../geometry/listPathBounds';
 import {
   createPointBox,
   createRectangleBox,
@@ -25,25 +26,30 @@ const NO_DISTANCE = 1_000_000;
 /** Collisions always use boxes, so `precise` has no effect. */
 const SHAPE_QUERY = [OBJECT, { name: 'precise', type: 'boolean' }, NOT_ME] as const;
 
-function getOldestId(instances: readonly Instance[]): number {
-  if (instances.length === 0) return NO_INSTANCE;
-  return instances.reduce((id, instance) => Math.min(id, instance.id), Infinity);
+/** Returns the id of the oldest of `instances` whose box passes `isMatch`, or `NO_INSTANCE`. */
+function getOldestId(instances: readonly Instance[], isMatch?: (box: Box) => boolean): number {
+  let oldestId = Infinity;
+  for (let index = 0; index < instances.length; index++) {
+    const { id, box } = instances[index];
+    if (id < oldestId && (isMatch === undefined || isMatch(box))) oldestId = id;
+  }
+  return oldestId === Infinity ? NO_INSTANCE : oldestId;
 }
 
 function findInBox(game: Game, self: Instance, box: Box, object: number, excludesSelf = false) {
   return findOverlaps(game.room, self, box, object, excludesSelf ? self : undefined);
 }
 
-function findInEllipse(
+/** The ellipse is the one that fills `bounds`. */
+function findIdInEllipse(
   game: Game,
   self: Instance,
   bounds: Box,
   object: number,
   excludesSelf: boolean,
-) {
-  return findInBox(game, self, bounds, object, excludesSelf).filter(({ box }) =>
-    doesEllipseOverlapBox(bounds, box),
-  );
+): number {
+  const candidates = findInBox(game, self, bounds, object, excludesSelf);
+  return getOldestId(candidates, (box) => doesEllipseOverlapBox(bounds, box));
 }
 
 function getDistanceToObject(game: Game, self: Instance, object: number): number {
@@ -149,7 +155,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     returns: 'number',
     call(game, self, x, y, radius, object, _isPrecise, excludesSelf) {
       const bounds = createRectangleBox(x - radius, y - radius, x + radius, y + radius);
-      return getOldestId(findInEllipse(game, self, bounds, object, excludesSelf));
+      return findIdInEllipse(game, self, bounds, object, excludesSelf);
     },
     description: 'Returns an instance of an object that overlaps a circle, or noone.',
     example: 'if (collision_circle(x, y, 64, enemy, false, true)) image_blend = c_red;',
@@ -159,9 +165,7 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     parameters: [...CORNERS, ...SHAPE_QUERY],
     returns: 'number',
     call: (game, self, x1, y1, x2, y2, object, _isPrecise, excludesSelf) =>
-      getOldestId(
-        findInEllipse(game, self, createRectangleBox(x1, y1, x2, y2), object, excludesSelf),
-      ),
+      findIdInEllipse(game, self, createRectangleBox(x1, y1, x2, y2), object, excludesSelf),
     description:
       'Returns an instance of an object that overlaps the ellipse in a rectangle, or noone.',
     example: 'hit = collision_ellipse(x - 64, y - 32, x + 64, y + 32, enemy, false, true);',
@@ -171,17 +175,12 @@ export const COLLISION_FUNCTIONS: readonly Builtin[] = [
     parameters: [...CORNERS, ...SHAPE_QUERY],
     returns: 'number',
     call(game, self, x1, y1, x2, y2, object, _isPrecise, excludesSelf) {
-      const instances = findInBox(
-        game,
-        self,
-        createRectangleBox(x1, y1, x2, y2),
-        object,
-        excludesSelf,
-      );
       const start = createPointBox(x1, y1);
-      return getOldestId(
-        instances.filter(({ box }) => doesLineOverlapBox(start, x2 - x1, y2 - y1, box)),
+      const candidates = listPathBounds(start, x2 - x1, y2 - y1).flatMap(
+        ({ left, top, right, bottom }) =>
+          findInBox(game, self, createRectangleBox(left, top, right, bottom), object, excludesSelf),
       );
+      return getOldestId(candidates, (box) => doesLineOverlapBox(start, x2 - x1, y2 - y1, box));
     },
     description: 'Returns an instance of an object that a line crosses, or noone.',
     example: 'can_see = !collision_line(x, y, enemy.x, enemy.y, wall, false, true);',

@@ -8,7 +8,7 @@ import {
   runCreateEvent,
 } from '../../instances/lifecycle';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
-import { OBJECT, POINT, getInstanceHandle } from './parameters';
+import { getInstanceHandle, OBJECT, POINT } from './parameters';
 
 export const INSTANCE_BUILTINS: readonly Builtin[] = [
   defineVariable({
@@ -103,8 +103,9 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     returns: 'void',
     call(game, self, object, runsEvent) {
       if (object === undefined) return destroyInstance(game, self, runsEvent);
-      for (const instance of game.room.instances.listActive(object))
+      for (const instance of game.room.instances.listActive(object)) {
         destroyInstance(game, instance, runsEvent);
+      }
     },
     description:
       'Destroys this instance, or the ones that you name. The rest of the event still runs.',
@@ -125,7 +126,7 @@ export const INSTANCE_BUILTINS: readonly Builtin[] = [
     returns: 'number',
     call: (game, self, runsCreateEvent) => copyInstance(game, self, runsCreateEvent).id,
     description:
-      'Copies this instance with its variables, and returns the id of the copy. It can run the Create event.',
+      'Copies this instance with its variables and alarms, and returns the id of the copy. It can run the Create event.',
     example: 'with (enemy) instance_copy(false);',
   }),
   defineFunction({

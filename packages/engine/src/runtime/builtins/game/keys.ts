@@ -101,8 +101,7 @@ export const KEY_BUILTINS: readonly Builtin[] = [
     parameters: [],
     returns: 'void',
     call({ keyboard, touchscreen }) {
-      const { held, released } = keyboard.keyCodes;
-      for (const keyCode of [...held, ...released]) keyboard.clearKey(keyCode);
+      keyboard.clearAllKeys();
       touchscreen.clearTouches();
     },
     description: 'Makes the game ignore every key and finger that is down now.',

@@ -25,6 +25,24 @@ describe('Outside room', () => {
     expect(runBall([632, 0], events, 6).getInstance('ball').x).toBe(8);
   });
 
+  it('fires again for a wrapped instance that passes a corner without coming back in', () => {
+    const events = { create: 'hspeed = 4; vspeed = 4;', outsideRoom: 'move_wrap(true, true, 0);' };
+
+    expect(runBall([636, 352], events, 10).getInstance('ball')).toMatchObject({ x: 4, y: 0 });
+  });
+
+  it('does not fire again for an instance that its event sends back from far outside', () => {
+    const events = { create: 'vspeed = 4;', outsideRoom: 'score += 1; y = -60;' };
+
+    expect(runBall([0, 358], events).game.scoreboard.score).toBe(1);
+  });
+
+  it('does not fire again when the instance passes a second side', () => {
+    const events = { create: 'hspeed = 4; vspeed = 4;', outsideRoom };
+
+    expect(runBall([636, 340], events).debugMessages).toEqual(['640']);
+  });
+
   it('fires again after its event has brought the instance back', () => {
     const events = { create: 'hspeed = -50;', outsideRoom: 'score += 1; x = 0;' };
 
@@ -60,6 +78,15 @@ describe('Room edge', () => {
   it('does not fire on the way in', () => {
     expect(runBall([-50, 0], { ...events, create: 'hspeed = 4;' }).debugMessages).toEqual([]);
   });
+
+  it.each(['wrap_around_room(true, true);', 'move_wrap(true, true, 16);'])(
+    'does not fire for the side at which %s brings the instance in',
+    (step) => {
+      const driver = runBall([600, 160], { ...events, create: 'hspeed = 5;', step });
+
+      expect(driver.debugMessages).toEqual(['right']);
+    },
+  );
 
   it('lets Bounce reflect both speeds in a corner', () => {
     const driver = runBall(

@@ -2,13 +2,13 @@ import { buildInstance, buildRoom } from '@spritefold/core/test';
 
 import { startScene } from '../../../../test/scenes';
 
-/** The persistent `hero` runs `transition` in tick 1. The second room holds a `ball`. */
-function startHero(transition, { create = '', solid = false, ...events } = {}) {
+/** The persistent `hero` runs `alarmCode` in tick 1. The second room holds a `ball`. */
+function startHero(alarmCode, { create = '', solid = false, ...events } = {}) {
   const hero = {
     solid,
     events: {
       create: `persistent = true; alarm[0] = 1; ${create}`,
-      'alarm:0': transition,
+      'alarm:0': alarmCode,
       ...events,
     },
   };
@@ -40,6 +40,12 @@ describe('a persistent instance', () => {
     });
 
     expect(driver.runUntil(() => driver.game.scoreboard.score === 1)).toBe(5);
+  });
+
+  it('runs an alarm in the next room if the room change skipped it', () => {
+    const driver = startHero('score += 1;', { step: 'if (room == 0) room_goto_next();' });
+
+    expect(driver.runTicks(5).game.scoreboard.score).toBe(1);
   });
 
   it('keeps counting down its cooldowns', () => {

@@ -118,6 +118,19 @@ describe('a query', () => {
     );
   });
 
+  it('of collision_line along a long diagonal agrees with a scan', () => {
+    const code = `
+      repeat (200) instance_create(irandom(2000), irandom(2000), coin);
+      repeat (50) {
+        var x1 = irandom(2000), y1 = irandom(2000), x2 = irandom(2000), y2 = irandom(2000);
+        var expected = noone;
+        with (coin) if (expected == noone) expected = collision_line(x1, y1, x2, y2, id, false, false);
+        score += collision_line(x1, y1, x2, y2, coin, false, false) == expected;
+      }`;
+
+    expect(evaluateInScene(code, 'score', { coin: { positions: [] } })).toBe(50);
+  });
+
   it('of distance_to_object among many instances agrees with a scan', () => {
     const code = `
       repeat (100) with (instance_create(irandom(640), irandom(360), coin)) image_xscale = random(2);
