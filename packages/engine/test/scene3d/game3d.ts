@@ -17,7 +17,7 @@ export function build3dProject({ objects = [], ...roomFields }) {
     buildInstance({ objectId: id, x, y }),
   );
   return buildProject({
-    sprites: [buildSprite({ id: 'hero', originX: 16, originY: 16 })],
+    sprites: [buildSprite({ id: 'hero', originX: 16, originY: 16 }), buildSprite({ id: 'crate' })],
     backgrounds: [buildBackground({ id: 'bricks', tile: true })],
     objects: objects.map(({ x, y, ...fields }) => buildObject(fields)),
     rooms: [buildRoom({ is3d: true, instances, ...roomFields })],

@@ -1,6 +1,6 @@
 import { vec3 } from 'gl-matrix';
 
-import { createShapeFaces } from '../../src/runtime/scene3d/geometry/shape';
+import { createShapeFaces } from '../../src/runtime/scene3d/geometry/shapeFaces';
 
 const NEAR_DISTANCE = 0.1;
 const HALF_ANGLE_TANGENT = Math.tan(Math.PI / 6);
@@ -10,8 +10,8 @@ const DEPTH_TOLERANCE = 1e-6;
 
 function getWorldCorners({ surface, polygon }) {
   const corners = [];
-  for (let index = 0; index < polygon.length; index += 3) {
-    const [u, v] = polygon.slice(index);
+  for (let corner = polygon; corner; corner = corner.next) {
+    const { u, v } = corner;
     corners.push([
       surface.originX + u * surface.uAxisX + v * surface.vAxisX,
       surface.originY + u * surface.uAxisY + v * surface.vAxisY,

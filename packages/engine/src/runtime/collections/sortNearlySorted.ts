@@ -9,23 +9,23 @@ function mergeRuns<Item>(
   compare: Comparator<Item>,
   stack: Item[],
 ): void {
-  let right = items[middle];
+  let left = items[middle - 1];
   let stackSize = 0;
-  let outputIndex = middle;
-  for (; outputIndex > start; outputIndex--) {
-    const left = items[outputIndex - 1];
+  let outputEnd = middle;
+  for (; outputEnd < end; outputEnd++) {
+    const right = items[outputEnd];
     if (compare(left, right) <= 0) break;
-    stack[stackSize++] = left;
+    stack[stackSize++] = right;
   }
 
-  let rightIndex = middle;
+  let leftIndex = middle - 1;
   while (stackSize > 0) {
-    const left = stack[--stackSize];
-    while (rightIndex < end && compare(left, right) > 0) {
-      items[outputIndex++] = right;
-      if (++rightIndex < end) right = items[rightIndex];
+    const right = stack[--stackSize];
+    while (leftIndex >= start && compare(left, right) > 0) {
+      items[--outputEnd] = left;
+      if (--leftIndex >= start) left = items[leftIndex];
     }
-    items[outputIndex++] = left;
+    items[--outputEnd] = right;
   }
 }
 
@@ -40,12 +40,11 @@ export function sortNearlySorted<Item>(
   sortedCount = 0,
 ): Item[] {
   const itemCount = items.length;
-  const firstIndex = sortedCount > 1 ? sortedCount : 1;
-  if (firstIndex >= itemCount) return items;
+  if (itemCount <= sortedCount || itemCount === 1) return items;
 
-  const runStarts = [0];
+  const runStarts = [sortedCount];
   let runCount = 1;
-  for (let index = firstIndex, previous = items[index - 1]; index < itemCount; index++) {
+  for (let index = sortedCount + 1, previous = items[sortedCount]; index < itemCount; index++) {
     const item = items[index];
     if (compare(previous, item) > 0) runStarts[runCount++] = index;
     previous = item;
@@ -58,5 +57,6 @@ export function sortNearlySorted<Item>(
       mergeRuns(items, runStarts[run], runStarts[run + width], end, compare, stack);
     }
   }
+  if (sortedCount > 0) mergeRuns(items, 0, sortedCount, itemCount, compare, stack);
   return items;
 }

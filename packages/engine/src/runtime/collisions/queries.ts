@@ -8,7 +8,7 @@ import type { Room } from '../rooms/Room';
 
 /**
  * What a query looks for: a handle, as in `InstanceRegistry`, or every solid. `ALL_INSTANCES` and
- * `'solid'` cover only the layer of the instance that asks.
+ * `'solid'` cover only the layer of `self`.
  */
 export type QueryTarget = number | 'solid';
 
@@ -49,8 +49,8 @@ function collectOverlaps(
   let count = 0;
   for (let index = 0; index < candidateCount; index++) {
     const instance = buffer[index];
-    if (instance === excluded || (target === 'solid' && !isObstacle(instance, minOneWayTop)))
-      continue;
+    if (instance === excluded) continue;
+    if (target === 'solid' && !isObstacle(instance, minOneWayTop)) continue;
     if (doBoxesOverlap(box, instance.getBox())) buffer[count++] = instance;
   }
   return count;
@@ -101,7 +101,7 @@ export function findOverlapsAt(
 
 /**
  * Whether `countOverlapsAt` would be above 0. This is `place_meeting`, the query that scripts make
- * most, so it has a short path for the usual case: an object, and boxes that are not rotated.
+ * most, so it has a fast path for the usual case: an object, and boxes that are not rotated.
  */
 export function isOverlappingAt(
   { room }: Game,

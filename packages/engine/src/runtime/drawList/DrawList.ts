@@ -44,7 +44,8 @@ export class DrawList implements DrawTarget {
   }
 
   popState(): void {
-    this.appendValues([Opcode.PopState]);
+    const index = this.reserveValues(1);
+    this.values[index] = Opcode.PopState;
   }
 
   setBlendMode(blendMode: BlendMode): void {
@@ -223,15 +224,25 @@ export class DrawList implements DrawTarget {
     alpha: number,
   ): void {
     const vertexValueCount = vertexCount * FACE_VERTEX_STRIDE;
-    let index = this.reserveValues(5 + FACE_MATRIX_LENGTH + vertexValueCount);
+    let index = this.reserveFace(textureIndex, vertexCount, color, alpha);
+    const values = this.values;
+    for (let offset = 0; offset < FACE_MATRIX_LENGTH; offset++) values[index++] = matrix[offset];
+    for (let offset = 0; offset < vertexValueCount; offset++) values[index++] = vertices[offset];
+  }
+
+  /**
+   * `drawFace` without its copies: returns the index in `values` from which the caller must write
+   * the matrix and then the vertices. It may replace `values`.
+   */
+  reserveFace(textureIndex: number, vertexCount: number, color: Color, alpha: number): number {
+    let index = this.reserveValues(5 + FACE_MATRIX_LENGTH + vertexCount * FACE_VERTEX_STRIDE);
     const values = this.values;
     values[index++] = Opcode.Face;
     values[index++] = textureIndex;
     values[index++] = color;
     values[index++] = alpha;
     values[index++] = vertexCount;
-    for (let offset = 0; offset < FACE_MATRIX_LENGTH; offset++) values[index++] = matrix[offset];
-    for (let offset = 0; offset < vertexValueCount; offset++) values[index++] = vertices[offset];
+    return index;
   }
 
   /** Draws `list` as it is at replay time. Its blend mode and unmatched pushes end with it. */
@@ -246,8 +257,9 @@ export class DrawList implements DrawTarget {
 
   /** Returns the index of the first of `count` new values. It may replace `this.values`. */
   private reserveValues(count: number): number {
-    if (++this.commandCount > MAX_DRAW_COMMAND_COUNT)
+    if (++this.commandCount > MAX_DRAW_COMMAND_COUNT) {
       throw createCommandCountError(this.commandCount);
+    }
     const index = this.length;
     const length = index + count;
     if (length > this.capacity) this.growStorage(length);

@@ -2,6 +2,7 @@ import type { Point } from '@spritefold/core';
 
 import { Box } from './Box';
 import { doBoxesOverlap, sweepBox } from './boxIntersection';
+import { clampNumber } from './clampNumber';
 
 /** A point is a tiny box, so it hits a box on the left and top edges but not on the other two. */
 const POINT_SIZE = 2 ** -10;
@@ -49,7 +50,7 @@ function getSegmentDistanceToOrigin(start: Point, end: Point): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const projection = -(start.x * deltaX + start.y * deltaY) / (deltaX * deltaX + deltaY * deltaY);
-  const fraction = Math.max(0, Math.min(1, projection));
+  const fraction = clampNumber(projection, 0, 1);
   return Math.hypot(start.x + fraction * deltaX, start.y + fraction * deltaY);
 }
 

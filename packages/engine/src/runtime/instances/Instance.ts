@@ -4,6 +4,7 @@ import type { FrameDefinition, PlacementDefinition, SpriteDefinition } from '../
 import { getCosine, getDirection, getSine, normalizeDegrees } from '../geometry/angles';
 import { Box } from '../geometry/Box';
 import { NO_RESOURCE } from '../handles';
+import type { CachedBlock } from '../scene3d/sceneInputs';
 import type { VariableTable } from '../script/values';
 import { Animation } from '../timing/Animation';
 import { InstanceTimers } from '../timing/InstanceTimers';
@@ -12,6 +13,12 @@ import type { ObjectType } from './ObjectType';
 
 export function compareCreationOrder(left: Instance, right: Instance): number {
   return left.id - right.id;
+}
+
+/** `Math.hypot` is only the fallback for an overflow, since its last digit varies by engine. */
+function getFiniteLength(x: number, y: number): number {
+  const length = Math.sqrt(x * x + y * y);
+  return length < Infinity ? length : Math.min(Math.hypot(x, y), Number.MAX_VALUE);
 }
 
 /**
@@ -78,11 +85,12 @@ export class Instance {
   isAwake = false;
   wasChangedThisTick = false;
 
-  // The bookkeeping of `DrawOrder`, of the room boundary events and of the timers.
+  // The bookkeeping of `DrawOrder`, of the room boundary events, of the timers and of `Scene3d`.
   drawOrder: DrawOrder | undefined = undefined;
   offscreenBox: Box<Instance> | undefined = undefined;
   boundaryFlags = 0;
   timers: InstanceTimers | undefined = undefined;
+  cachedBlock: CachedBlock | undefined = undefined;
 
   // The velocity in polar form, and the components from which it was last derived. It is stored
   // because a speed may be negative, and a direction outlasts a speed of 0.
@@ -225,7 +233,7 @@ export class Instance {
     if (isUpToDate) return;
     this.polarHorizontalSpeed = horizontalSpeed;
     this.polarVerticalSpeed = verticalSpeed;
-    this.polarSpeed = Math.sqrt(horizontalSpeed * horizontalSpeed + verticalSpeed * verticalSpeed);
+    this.polarSpeed = getFiniteLength(horizontalSpeed, verticalSpeed);
     if (!this.isDirectionLocked) this.polarDirection = getDirection(horizontalSpeed, verticalSpeed);
   }
 }

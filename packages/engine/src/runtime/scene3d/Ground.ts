@@ -2,8 +2,10 @@ import type { Size } from '@spritefold/core';
 
 import { type Color, getBlue, getGreen, getRed, NO_TEXTURE, packColor, WHITE } from '../drawList';
 import type { Camera } from './camera/camera';
+import { cullBounds, getFullMask, OUTSIDE } from './camera/frustum';
 import { FLOOR_MESH } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
+import { createWholeFragment, type Fragment } from './ordering/fragment';
 import type { VisitFragment } from './ordering/traverseTree';
 import { visitUnsorted } from './ordering/visitUnsorted';
 import { Primitive } from './Primitive';
@@ -12,8 +14,8 @@ import type { Texture } from './sceneInputs';
 const MIN_TILE_SIZE = 32;
 const MAX_TILES_PER_SIDE = 20;
 
-function createFloor(box: Box, texels: TexelRange, textureIndex: number, color: Color): Primitive {
-  return new Primitive(createShape(FLOOR_MESH, box, texels), {
+function createFloor(box: Box, texels: TexelRange, textureIndex: number, color: Color): Fragment {
+  const primitive = new Primitive(createShape(FLOOR_MESH, box, texels), {
     textureIndex,
     color,
     alpha: 1,
@@ -22,6 +24,7 @@ function createFloor(box: Box, texels: TexelRange, textureIndex: number, color: 
     cullsBackFaces: false,
     owner: undefined,
   });
+  return createWholeFragment(primitive);
 }
 
 /** Returns `color` mixed by `amount` with black if it is light, and with white if it is dark. */
@@ -35,8 +38,8 @@ function getContrastingShade(color: Color, amount: number): Color {
 /** The floor that covers a room at `z = 0`. It is seen only from above. */
 export class Ground {
   isVisible = true;
-  /** In drawing order. */
-  private floors: Primitive[] = [];
+  /** In drawing order. The first covers the whole room. */
+  private floors: Fragment[] = [];
   private checkerboardSkyColor: Color | undefined = undefined;
   private readonly box: Box;
 
@@ -54,7 +57,7 @@ export class Ground {
     this.checkerboardSkyColor = undefined;
   }
 
-  /** Covers the ground with two shades of `skyColor`, which show movement as one would not. */
+  /** Covers the ground with two shades of `skyColor`, so that camera movement is visible. */
   setCheckerboard(skyColor: Color): void {
     if (skyColor === this.checkerboardSkyColor) return;
     const { width, height } = this.size;
@@ -75,7 +78,9 @@ export class Ground {
     }
   }
 
-  visitFloors(camera: Camera, visitFragment: VisitFragment): void {
-    if (this.isVisible && camera.eye[2] > 0) visitUnsorted(this.floors, camera, visitFragment);
+  visitFloors({ eye, frustum }: Camera, visitFragment: VisitFragment): void {
+    if (!this.isVisible || eye[2] <= 0 || this.floors.length === 0) return;
+    const clipMask = cullBounds(frustum, this.floors[0].bounds, getFullMask(frustum));
+    if (clipMask !== OUTSIDE) visitUnsorted(this.floors, frustum, visitFragment, clipMask);
   }
 }

@@ -1,7 +1,8 @@
 import type { Color } from '../drawList';
 import type { Bounds } from './geometry/bounds';
 import type { Face } from './geometry/face';
-import { createShapeFaces, getShapeBounds, type Shape } from './geometry/shape';
+import { getShapeBounds, getSignedVolume, type Shape } from './geometry/shape';
+import { createShapeFaces } from './geometry/shapeFaces';
 import type { SceneInstance } from './sceneInputs';
 
 /** A primitive that reaches beyond this coordinate is not drawn. */
@@ -47,12 +48,11 @@ export class Primitive {
 
   /** Also false if a transform has overflowed to `NaN`. */
   isWithinRange(): boolean {
-    const { min, max } = this.bounds;
-    return Math.max(-min[0], -min[1], -min[2], max[0], max[1], max[2]) <= MAX_COORDINATE;
+    const { minX, minY, minZ, maxX, maxY, maxZ } = this.bounds;
+    return Math.max(-minX, -minY, -minZ, maxX, maxY, maxZ) <= MAX_COORDINATE;
   }
 
   isFlat(): boolean {
-    const { mesh, x1, y1, z1, x2, y2, z2 } = this.shape;
-    return mesh.kind === 'flat' || x1 === x2 || y1 === y2 || z1 === z2;
+    return this.shape.mesh.kind === 'flat' || getSignedVolume(this.shape) === 0;
   }
 }

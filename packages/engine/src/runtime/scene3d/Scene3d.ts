@@ -2,7 +2,7 @@ import type { Point, Rectangle, Size } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
 import { clampAlpha, convertToColor } from '../drawing/paints';
-import { type Color, type DrawTarget, FILLED, NO_TEXTURE } from '../drawList';
+import { type Color, type DrawList, FILLED, NO_TEXTURE } from '../drawList';
 import { type Camera, VIEW_MARGIN } from './camera/camera';
 import { resolveCamera } from './camera/resolveCamera';
 import type { Billboard } from './geometry/billboard';
@@ -10,8 +10,7 @@ import type { Mesh } from './geometry/meshes';
 import { type Box, createShape, type TexelRange, UNTEXTURED_RANGE } from './geometry/shape';
 import { Ground } from './Ground';
 import { getInstanceBillboard, getInstanceBlock } from './instanceShapes';
-import type { Fragment } from './ordering/fragment';
-import { findGroundPoint, findOwnersAt } from './picking';
+import { type DrawnFrame, findGroundPoint, findOwnersAt } from './picking';
 import type { Material } from './Primitive';
 import { PrimitiveQueue } from './PrimitiveQueue';
 import type { Appearance, CameraSetting, SceneInstance, SceneSprite, Texture } from './sceneInputs';
@@ -53,8 +52,7 @@ export class Scene3d {
   private hiddenInstance: SceneInstance | undefined = undefined;
   private fog: Fog | undefined = undefined;
   private isFogTurnedOff = false;
-  private hasUnfoggedPrimitives = false;
-  private lastFrame: { camera: Camera; fragments: Fragment[] } | undefined = undefined;
+  private lastFrame: DrawnFrame | undefined = undefined;
 
   constructor(private readonly room: Size) {
     this.ground = new Ground(room);
@@ -140,34 +138,37 @@ export class Scene3d {
    * camera shows `overviewArea`.
    */
   render(
-    target: DrawTarget,
+    list: DrawList,
     viewWidth: number,
     viewHeight: number,
     overviewArea: Rectangle = { x: 0, y: 0, width: this.room.width, height: this.room.height },
   ): void {
     const { fog } = this;
     // In front of a sky of the fog's colour, whatever is beyond the fog's end need not be drawn.
-    const maxDepth = fog && !this.hasUnfoggedPrimitives ? fog.end : Infinity;
+    const maxDepth = fog && !this.queue.hasUnfoggedPrimitives ? fog.end : Infinity;
     const view = { width: viewWidth, height: viewHeight };
     const camera = resolveCamera(this.cameraSetting, { view, overviewArea, maxDepth });
     if (fog) {
       const width = viewWidth + 2 * VIEW_MARGIN;
       const height = viewHeight + 2 * VIEW_MARGIN;
-      target.drawRectangle(-VIEW_MARGIN, -VIEW_MARGIN, width, height, 0, FILLED, fog.color, 1);
-      target.setFogColor(fog.color);
+      list.drawRectangle(-VIEW_MARGIN, -VIEW_MARGIN, width, height, 0, FILLED, fog.color, 1);
+      list.setFogColor(fog.color);
     }
 
     const lighting = this.isLightingEnabled ? this.lighting : undefined;
     const { frameIndex } = this.queue.sorter;
-    const drawFragment = createFragmentDrawer({ target, camera, lighting, fog, frameIndex });
+    const drawFragment = createFragmentDrawer({ list, camera, lighting, fog, frameIndex });
     // The ground is drawn first, so it never hides a primitive that lies in or below it.
     this.ground.visitFloors(camera, drawFragment);
-    const fragments: Fragment[] = [];
+    // On Hermes, overwriting the previous frame's array is much cheaper than filling a new one.
+    const fragments = this.lastFrame?.fragments ?? [];
+    let fragmentCount = 0;
     this.queue.flushFrame(camera, (fragment, clipMask) => {
       drawFragment(fragment, clipMask);
-      fragments.push(fragment);
+      fragments[fragmentCount++] = fragment;
     });
-    this.lastFrame = { camera, fragments };
+    fragments.length = fragmentCount;
+    this.lastFrame = { camera, fragments, frameIndex };
     this.hasOverlayTransform = false;
     this.transforms = new TransformStack();
   }
@@ -179,7 +180,7 @@ export class Scene3d {
     viewY: number,
   ): Candidate | undefined {
     if (!this.lastFrame || candidates.length === 0) return undefined;
-    return findOwnersAt(this.lastFrame.fragments, this.lastFrame.camera, viewX, viewY)
+    return findOwnersAt(this.lastFrame, viewX, viewY)
       .map((owner) => candidates.find((candidate) => candidate === owner))
       .find((candidate) => candidate !== undefined);
   }
@@ -213,7 +214,6 @@ export class Scene3d {
     cullsBackFaces: boolean,
   ): Material {
     const isFogged = !this.isFogTurnedOff;
-    if (!isFogged) this.hasUnfoggedPrimitives = true;
     const textureIndex = texture ? texture.textureIndex : NO_TEXTURE;
     return { textureIndex, color, alpha, isLit, isFogged, cullsBackFaces, owner };
   }

@@ -15,7 +15,7 @@ function getRegionTexels({ x, y, width, height }: Rectangle): TexelRange {
  * Returns a block that stands on the instance's collision box, and is as tall as that box is in the
  * sprite. Stretching the instance along one axis makes a longer wall, not a taller one.
  */
-export function getInstanceBlock(instance: SceneInstance, sprite: SceneSprite): Shape {
+function createInstanceBlock(instance: SceneInstance, sprite: SceneSprite): Shape {
   const { x, y, z, imageXScale, imageYScale, imageAngle } = instance;
   const { collisionBox } = sprite;
   const isRotated = imageAngle !== 0;
@@ -33,6 +33,23 @@ export function getInstanceBlock(instance: SceneInstance, sprite: SceneSprite): 
     ? mat4.rotateZ([], mat4.fromTranslation([], [x, y, 0]), -glMatrix.toRadian(imageAngle))
     : undefined;
   return createShape(BLOCK_MESH, box, getRegionTexels(collisionBox), transform);
+}
+
+/** Returns the same shape for as long as the instance's placement and sprite are unchanged. */
+export function getInstanceBlock(instance: SceneInstance, sprite: SceneSprite): Shape {
+  const { x, y, z, imageXScale, imageYScale, imageAngle, cachedBlock } = instance;
+  const isUpToDate =
+    cachedBlock?.sprite === sprite &&
+    cachedBlock.x === x &&
+    cachedBlock.y === y &&
+    cachedBlock.z === z &&
+    cachedBlock.imageXScale === imageXScale &&
+    cachedBlock.imageYScale === imageYScale &&
+    cachedBlock.imageAngle === imageAngle;
+  if (isUpToDate) return cachedBlock.shape;
+  const shape = createInstanceBlock(instance, sprite);
+  instance.cachedBlock = { shape, sprite, x, y, z, imageXScale, imageYScale, imageAngle };
+  return shape;
 }
 
 /** Returns a billboard that stands where the centre of `frame` is in the room's plan. */

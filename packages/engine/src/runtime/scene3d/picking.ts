@@ -2,15 +2,23 @@ import type { Point } from '@spritefold/core';
 import { vec3 } from 'gl-matrix';
 
 import type { Camera } from './camera/camera';
+import { getVisibleFaces } from './camera/faceVisibility';
 import { clipToFrustum, cullBounds, type Frustum, getFullMask, OUTSIDE } from './camera/frustum';
 import { BILLBOARD_MESH } from './geometry/meshes';
 import { flipPlane, type Plane } from './geometry/plane';
 import { createVector } from './geometry/vector';
-import { type Fragment, getFragmentFaces } from './ordering/fragment';
+import type { Fragment } from './ordering/fragment';
 import type { SceneInstance } from './sceneInputs';
 
 /** In room pixels. A ray that has not met the ground by then, or never will, ends here. */
 const MAX_RAY_LENGTH = 1e6;
+
+export interface DrawnFrame {
+  readonly camera: Camera;
+  /** In drawing order. */
+  readonly fragments: Fragment[];
+  readonly frameIndex: number;
+}
 
 /** Returns the plane of all points for which `row`, divided by the depth, is `viewCoordinate`. */
 function getViewPlane(row: Plane, depthPlane: Plane, viewCoordinate: number): Plane {
@@ -34,12 +42,11 @@ function createPixelFrustum(camera: Camera, viewX: number, viewY: number): Frust
 }
 
 /**
- * Returns the owners of the `fragments` (in drawing order) at a pixel, nearest first. The list ends
- * at the first opaque primitive; a billboard does not count as one, since sprites have gaps.
+ * Returns the owners of a frame's fragments at a pixel, nearest first. The list ends at the first
+ * opaque primitive; a billboard does not count as one, since sprites have transparent pixels.
  */
 export function findOwnersAt(
-  fragments: readonly Fragment[],
-  camera: Camera,
+  { camera, fragments, frameIndex }: DrawnFrame,
   viewX: number,
   viewY: number,
 ): SceneInstance[] {
@@ -49,8 +56,8 @@ export function findOwnersAt(
     const fragment = fragments[index];
     const clipMask = cullBounds(frustum, fragment.bounds, getFullMask(frustum));
     if (clipMask === OUTSIDE) continue;
-    if (!getFragmentFaces(fragment).some((face) => clipToFrustum(frustum, face, clipMask)))
-      continue;
+    const faces = getVisibleFaces(fragment, camera.eye, frameIndex);
+    if (!faces.some((face) => clipToFrustum(frustum, face, clipMask))) continue;
 
     const { shape, material } = fragment.primitive;
     if (material.owner) owners.push(material.owner);

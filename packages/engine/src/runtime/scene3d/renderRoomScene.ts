@@ -1,4 +1,4 @@
-import type { DrawTarget } from '../drawList';
+import type { DrawList } from '../drawList';
 import type { Game } from '../Game';
 import { NO_RESOURCE } from '../handles';
 import type { Scene3d } from './Scene3d';
@@ -14,13 +14,13 @@ function updateGround({ room: { backdrop }, resources }: Game, scene: Scene3d): 
 }
 
 /** Renders the scene of the current room with that room's background, view and camera shake. */
-export function renderRoomScene(game: Game, scene: Scene3d, target: DrawTarget): void {
+export function renderRoomScene(game: Game, scene: Scene3d, list: DrawList): void {
   const { view } = game.room;
   const shakenBounds = view.getVisibleBounds();
   // A view that follows nothing never scrolls, so the default camera shows the whole room instead.
   const overviewArea = view.followHandle < 0 ? undefined : view;
   updateGround(game, scene);
-  target.pushTransform(1, 0, 0, 1, view.x - shakenBounds.left, view.y - shakenBounds.top);
-  scene.render(target, view.width, view.height, overviewArea);
-  target.popState();
+  list.pushTransform(1, 0, 0, 1, view.x - shakenBounds.left, view.y - shakenBounds.top);
+  scene.render(list, view.width, view.height, overviewArea);
+  list.popState();
 }

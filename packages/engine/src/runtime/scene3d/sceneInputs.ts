@@ -2,6 +2,7 @@ import type { Rectangle } from '@spritefold/core';
 
 import type { Color } from '../drawList';
 import type { Bounds } from '../geometry/Box';
+import type { Shape } from './geometry/shape';
 import type { Vector } from './geometry/vector';
 
 export interface Texture {
@@ -10,17 +11,27 @@ export interface Texture {
   height: number;
 }
 
-/** What a scene reads of an instance. */
-export interface SceneInstance {
+interface Placement {
   readonly x: number;
   readonly y: number;
   readonly z: number;
-  readonly direction: number;
   readonly imageXScale: number;
   readonly imageYScale: number;
   readonly imageAngle: number;
+}
+
+/** The shape of a solid instance, and the values from which it was derived. */
+export interface CachedBlock extends Placement {
+  readonly shape: Shape;
+  readonly sprite: SceneSprite;
+}
+
+/** What a scene uses of an instance. */
+export interface SceneInstance extends Placement {
+  readonly direction: number;
   readonly imageBlend: Color;
   readonly imageAlpha: number;
+  cachedBlock: CachedBlock | undefined;
   /** Returns the collision box. */
   getBox(): Bounds;
 }

@@ -1,5 +1,6 @@
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
 import { getScene3d } from './getScene3d';
+import { ENABLE } from './parameters';
 import { setOverlayArea } from './setOverlayArea';
 
 const LOOK_AT_PARAMETERS = declareNumbers(
@@ -86,7 +87,7 @@ export const CAMERA_BUILTINS: readonly Builtin[] = [
   }),
   defineFunction({
     name: 'd3d_set_perspective',
-    parameters: [{ name: 'enable', type: 'boolean' }],
+    parameters: [ENABLE],
     returns: 'void',
     description:
       'With false, the default camera looks straight down without perspective. A camera that you have set is not affected.',

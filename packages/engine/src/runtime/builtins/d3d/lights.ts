@@ -4,12 +4,12 @@ import { createFog } from '../../scene3d/shading/fog';
 import { type Builtin, declareNumbers, defineFunction } from '../definition';
 import { rejectArgument } from '../language/argumentChecks';
 import { getScene3d } from './getScene3d';
+import { ENABLE } from './parameters';
 
 const MAX_LIGHT_INDEX = 8;
 const SUNLIGHT_INDEX = 0;
 
 const COLOR = { name: 'color', type: 'color' } as const;
-const ENABLE = { name: 'enable', type: 'boolean' } as const;
 
 function requireLightIndex(index: number): number {
   if (Number.isInteger(index) && index >= 0 && index <= MAX_LIGHT_INDEX) return index;

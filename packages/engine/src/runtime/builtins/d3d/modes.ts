@@ -1,7 +1,6 @@
 import { type Builtin, defineFunction } from '../definition';
 import { getScene3d } from './getScene3d';
-
-const ENABLE = { name: 'enable', type: 'boolean' } as const;
+import { ENABLE } from './parameters';
 
 export const MODE_BUILTINS: readonly Builtin[] = [
   defineFunction({

@@ -10,7 +10,7 @@ import { type Builtin, declareNumbers, defineFunction } from '../definition';
 import { getSceneForDrawing } from './getScene3d';
 import { findTexture } from './textures';
 
-/** Stands in for the initial drawing colour, black, which would show no shading. */
+/** Replaces the initial drawing colour, black, which would show no shading. */
 const DEFAULT_COLOR = packColor(240, 160, 80);
 
 const DEFAULT_STEP_COUNT = 24;

@@ -17,6 +17,21 @@ it('sorts any list as a stable sort does', () => {
   );
 });
 
+it('merges new items into the first sortedCount items as a stable sort does', () => {
+  const keys = fc.array(fc.nat(20), { maxLength: 50, size: 'max' });
+  fc.assert(
+    fc.property(keys, keys, (sortedKeys, newKeys) => {
+      const allKeys = [...sortedKeys.toSorted((left, right) => left - right), ...newKeys];
+      const items = allKeys.map((key, index) => ({ key, index }));
+
+      const actual = sortNearlySorted([...items], compareKeys, sortedKeys.length);
+
+      expect(actual).toEqual(items.toSorted(compareKeys));
+    }),
+    { seed: 4 },
+  );
+});
+
 it('takes about one comparison per item when few are out of order', () => {
   const items = Array.from({ length: 1000 }, (_item, index) => ({
     key: index % 100 === 0 ? index + 3 : index,

@@ -18,6 +18,7 @@ it.each([
 
 it.each([
   ['hspeed = 3; vspeed = -4;', 'speed', 5],
+  ['hspeed = power(2, 600);', 'speed', 2 ** 600],
   ['vspeed = 2;', 'direction', 270],
   ['hspeed = -2;', 'direction', 180],
   ['direction = 90; speed = 2;', 'vspeed', -2],

@@ -103,7 +103,7 @@ describe('thousands of primitives', () => {
     expect(faces.length).toBeLessThan(2 * stationaryFaceCount);
   });
 
-  it('draws one face for each of 3,000 billboards in one spot', () => {
+  it('draws one face for each of 3,000 billboards at nearly one position', () => {
     const driver = start3dGame({
       startCode: 'repeat (3000) d3d_draw_billboard(320 + random(9), 180 + random(9), 0, 32, 32)',
     });
@@ -111,7 +111,7 @@ describe('thousands of primitives', () => {
     expect(listGameFaces(driver)).toHaveLength(3000);
   });
 
-  it('stops a game that adds primitives without end', () => {
+  it('stops a game that adds primitives in an infinite loop', () => {
     expect(() => runDrawCode(`while (true) ${BLOCK}`)).toThrow(
       expect.objectContaining({ code: 'tooManyDrawCommands' }),
     );

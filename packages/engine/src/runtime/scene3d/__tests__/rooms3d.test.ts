@@ -112,6 +112,23 @@ describe('an instance', () => {
     expect(getCornerRange(listGameFaces(driver), 'y')).toEqual(getCornerRange(expected, 'y'));
   });
 
+  it.each([
+    'x += 40',
+    'y += 40',
+    'z = 40',
+    'image_xscale = 2',
+    'image_yscale = 2',
+    'image_angle = 30',
+    'sprite_index = crate',
+  ])('updates its block when a later tick sets %s', (code) => {
+    const change = `with (wall) ${code};`;
+    const expected = listGameFaces(start3dGame({ objects: [WALL], startCode: change }));
+
+    const driver = start3dGame({ objects: [WALL], startCode: `after (0.1) { ${change} }` });
+
+    expect(listGameFaces(driver.runTicks(10))).toEqual(expected);
+  });
+
   it('looks the same when its Draw event calls draw_self', () => {
     const driver = start3dGame({
       objects: [{ ...WALL, events: [buildCodeEvent('draw', 'draw_self()')] }],
@@ -175,6 +192,15 @@ describe('a tap', () => {
     driver.tapScreen(320, viewY).runTicks();
 
     expect(driver.game.scoreboard.score).toBe(expectedScore);
+  });
+
+  it('passes through a wall that the camera sees out of', () => {
+    const objects = [TAPPABLE_COIN, { ...WALL, y: 400 }];
+    const driver = start3dGame({ objects, startCode: CAMERA_FROM_SOUTH });
+
+    driver.tapScreen(320, 180).runTicks();
+
+    expect(driver.game.scoreboard.score).toBe(1);
   });
 
   it('sets mouse_x and mouse_y to the point of the ground under the finger', () => {

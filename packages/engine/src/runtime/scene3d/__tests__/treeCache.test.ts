@@ -47,7 +47,7 @@ describe('the cached tree', () => {
     expect(countBuilds(30, (frameIndex) => (frameIndex < 10 ? MAZE : MAZE.slice(0, 1)))).toBe(2);
   });
 
-  it('eventually takes in a block that has stopped moving', () => {
+  it('is rebuilt once after a block has stopped moving', () => {
     const buildCount = countBuilds(30, (frameIndex) => [
       { box: buildBox(100, 0, 0) },
       { box: buildBox(Math.min(frameIndex, 5), 0, 0) },

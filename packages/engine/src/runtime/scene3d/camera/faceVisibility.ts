@@ -19,16 +19,9 @@ export function isBlockSeenFromOutside(primitive: Primitive, eye: ReadonlyVec3):
   return isBlock && !containsPoint(primitive.bounds, eye);
 }
 
-/** Tells whether the front of a face is hidden by the block next to it. */
-export function isCoveredByNeighbor(
-  fragment: Fragment,
-  faceIndex: number,
-  frameIndex: number,
-): boolean {
-  const neighbor = fragment.faces ? undefined : fragment.primitive.neighbors?.[faceIndex];
-  return (
-    neighbor !== undefined && neighbor.lastFrameIndex >= frameIndex && neighbor.material.alpha === 1
-  );
+/** Tells whether `block`, if there is one, hides the face that its neighbor shares with it. */
+export function doesCoverNeighbor(block: Primitive | undefined, frameIndex: number): boolean {
+  return block !== undefined && block.lastFrameIndex >= frameIndex && block.material.alpha === 1;
 }
 
 /** Returns the faces of `fragment` that a frame can show from `eye`. */
@@ -39,11 +32,13 @@ export function getVisibleFaces(
 ): readonly Face[] {
   const faces = getFragmentFaces(fragment);
   if (showsBackFaces(fragment.primitive, eye)) return faces;
+  const neighbors = fragment.faces ? undefined : fragment.primitive.neighbors;
   const visibleFaces: Face[] = [];
   for (let index = 0; index < faces.length; index++) {
     const isFacingEye = getSignedDistance(faces[index].surface.plane, eye) > PLANE_TOLERANCE;
-    if (isFacingEye && !isCoveredByNeighbor(fragment, index, frameIndex))
+    if (isFacingEye && !doesCoverNeighbor(neighbors?.[index], frameIndex)) {
       visibleFaces.push(faces[index]);
+    }
   }
   return visibleFaces;
 }

@@ -16,21 +16,25 @@ export function findOverviewEye(
   lens: Lens,
 ): ReadonlyVec3 {
   const corners = getCorners({
-    min: [area.x, area.y, 0],
-    max: [area.x + area.width, area.y + area.height, height],
+    minX: area.x,
+    minY: area.y,
+    minZ: 0,
+    maxX: area.x + area.width,
+    maxY: area.y + area.height,
+    maxZ: height,
   });
 
   /** Returns the coordinates of the eye at which two opposite frustum planes touch the corners. */
   function fitAxis(axis: ReadonlyVec3, tangent: number) {
-    const getReach = (sign: number) =>
+    const getExtent = (sign: number) =>
       Math.max(
         ...corners.map(
           (corner) => sign * vec3.dot(corner, axis) - tangent * vec3.dot(corner, forward),
         ),
       );
     return {
-      alongAxis: (getReach(1) - getReach(-1)) / 2,
-      alongForward: -(getReach(1) + getReach(-1)) / 2 / tangent,
+      alongAxis: (getExtent(1) - getExtent(-1)) / 2,
+      alongForward: -(getExtent(1) + getExtent(-1)) / 2 / tangent,
     };
   }
 

@@ -1,6 +1,7 @@
 import type { Rectangle, Size } from '@spritefold/core';
 import { type ReadonlyVec3, vec3 } from 'gl-matrix';
 
+import { clampNumber } from '../../geometry/clampNumber';
 import { createVector, getUnitVector } from '../geometry/vector';
 import type { CameraSetting, LensSetting, SceneInstance } from '../sceneInputs';
 import {
@@ -50,7 +51,7 @@ function createDefaultLens(fieldOfView: number, { view, maxDepth }: CameraContex
 }
 
 function createCustomLens(setting: LensSetting, { view, maxDepth }: CameraContext): Lens {
-  const angle = Math.min(Math.max(setting.verticalAngle, MIN_FIELD_OF_VIEW), MAX_FIELD_OF_VIEW);
+  const angle = clampNumber(setting.verticalAngle, MIN_FIELD_OF_VIEW, MAX_FIELD_OF_VIEW);
   const aspectRatio = setting.aspectRatio > 0 ? setting.aspectRatio : view.width / view.height;
   const tangentY = getHalfAngleTangent(angle);
   return {
@@ -100,7 +101,7 @@ export function resolveCamera(setting: CameraSetting, context: CameraContext): C
         heading,
         -distance,
       );
-      // Aiming above the instance's feet shows more of what lies ahead of it.
+      // Aiming above the instance's base shows more of what lies ahead of it.
       const direction = vec3.subtract(createVector(), getPointAbove(instance, height / 3), eye);
       const up = distance === 0 ? heading : UP;
       return createCamera(eye, getOrientation(direction, up), defaultLens, view);

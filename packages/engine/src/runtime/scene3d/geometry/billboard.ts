@@ -1,6 +1,6 @@
 import type { Orientation } from '../camera/camera';
 import { BILLBOARD_MESH } from './meshes';
-import { createShape, type Shape, type TexelRange } from './shape';
+import type { Shape, TexelRange } from './shape';
 
 /** A rectangle that stands on `x, y, z` and faces the camera. A negative size mirrors it. */
 export interface Billboard {
@@ -18,16 +18,28 @@ export interface Billboard {
 export function createBillboardShape(
   { x, y, z, width, height }: Billboard,
   texels: TexelRange,
-  { forward, right, up }: Orientation,
+  { right, up }: Orientation,
 ): Shape {
-  const centerZ = z + (Math.abs(height * up[2]) + Math.abs(width * right[2])) / 2;
-  const box = { x1: -width / 2, y1: height / 2, z1: 0, x2: width / 2, y2: -height / 2, z2: 0 };
-  // prettier-ignore
-  const transform = [
-    right[0], right[1], right[2], 0,
-    up[0], up[1], up[2], 0,
-    forward[0], forward[1], forward[2], 0,
-    x, y, centerZ, 1,
-  ];
-  return createShape(BILLBOARD_MESH, box, texels, transform);
+  const xAxisX = right[0] * width;
+  const xAxisY = right[1] * width;
+  const xAxisZ = right[2] * width;
+  const yAxisX = -up[0] * height;
+  const yAxisY = -up[1] * height;
+  const yAxisZ = -up[2] * height;
+  return {
+    mesh: BILLBOARD_MESH,
+    texels,
+    originX: x - (xAxisX + yAxisX) / 2,
+    originY: y - (xAxisY + yAxisY) / 2,
+    originZ: z - Math.min(xAxisZ, 0) - Math.min(yAxisZ, 0),
+    xAxisX,
+    xAxisY,
+    xAxisZ,
+    yAxisX,
+    yAxisY,
+    yAxisZ,
+    zAxisX: 0,
+    zAxisY: 0,
+    zAxisZ: 0,
+  };
 }

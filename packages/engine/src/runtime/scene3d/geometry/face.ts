@@ -1,7 +1,13 @@
-import { FACE_VERTEX_STRIDE } from '../../drawList';
 import type { Bounds } from './bounds';
 import type { Plane } from './plane';
-import { classifyPolygon, clipPolygon, type Polygon, type Side } from './polygon';
+import {
+  classifyPolygon,
+  clipPolygon,
+  type Corners,
+  countCorners,
+  type Polygon,
+  type Side,
+} from './polygon';
 import type { Vector } from './vector';
 
 /**
@@ -65,9 +71,8 @@ export function getFaceBounds(faces: readonly Face[]): Bounds {
   for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
     const { surface, polygon } = faces[faceIndex];
     const { originX, originY, originZ, uAxisX, uAxisY, uAxisZ, vAxisX, vAxisY, vAxisZ } = surface;
-    for (let index = 0, length = polygon.length; index < length; index += FACE_VERTEX_STRIDE) {
-      const u = polygon[index];
-      const v = polygon[index + 1];
+    for (let corner: Corners = polygon; corner; corner = corner.next) {
+      const { u, v } = corner;
       const x = originX + u * uAxisX + v * vAxisX;
       const y = originY + u * uAxisY + v * vAxisY;
       const z = originZ + u * uAxisZ + v * vAxisZ;
@@ -79,17 +84,17 @@ export function getFaceBounds(faces: readonly Face[]): Bounds {
       if (z > maxZ) maxZ = z;
     }
   }
-  return { min: [minX, minY, minZ], max: [maxX, maxY, maxZ] };
+  return { minX, minY, minZ, maxX, maxY, maxZ };
 }
 
 /** Returns the mean of the corners of `face`. */
 export function getFaceCenter({ surface, polygon }: Face): Vector {
-  const cornerCount = polygon.length / FACE_VERTEX_STRIDE;
+  const cornerCount = countCorners(polygon);
   let u = 0;
   let v = 0;
-  for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
-    u += polygon[index] / cornerCount;
-    v += polygon[index + 1] / cornerCount;
+  for (let corner: Corners = polygon; corner; corner = corner.next) {
+    u += corner.u / cornerCount;
+    v += corner.v / cornerCount;
   }
   return [
     surface.originX + u * surface.uAxisX + v * surface.vAxisX,

@@ -1,6 +1,6 @@
 import type { ReadonlyVec3 } from 'gl-matrix';
 
-import type { Polygon } from './polygon';
+import { createPolygon, type Polygon } from './polygon';
 
 /**
  * A face in the unit cube, with `u` and `v` from 0 to 1. Seen from outside, `uAxis` points right
@@ -19,7 +19,7 @@ export interface Mesh {
   readonly faces: readonly MeshFace[];
 }
 
-export const UNIT_SQUARE: Polygon = [0, 0, 0, 1, 0, 0, 1, 1, 0, 0, 1, 0];
+export const UNIT_SQUARE = createPolygon([0, 0], [1, 0], [1, 1], [0, 1]);
 
 function createSquare(origin: ReadonlyVec3, uAxis: ReadonlyVec3, vAxis: ReadonlyVec3): MeshFace {
   return { origin, uAxis, vAxis, polygon: UNIT_SQUARE };
@@ -50,7 +50,7 @@ export const WALL_MESH: Mesh = {
   faces: [createSquare([0, 0, 1], [1, 1, 0], [0, 0, -1])],
 };
 
-/** Its transform turns it toward the camera, so all billboards of a frame are parallel. */
+/** Its shape faces the camera, so all billboards of a frame are parallel. */
 export const BILLBOARD_MESH: Mesh = {
   kind: 'flat',
   faces: [createSquare([0, 0, 0], [1, 0, 0], [0, 1, 0])],

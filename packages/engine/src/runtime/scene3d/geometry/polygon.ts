@@ -1,53 +1,67 @@
-import { FACE_VERTEX_STRIDE } from '../../drawList';
 import { PLANE_TOLERANCE } from './plane';
 
 /**
- * A convex polygon as `u, v, 0` for each corner. That is the layout of `DrawTarget.drawFace`, so a
- * face without fog is drawn without a copy.
+ * A convex polygon in texel space, as a linked list of its corners in either winding order. Every
+ * cut creates two polygons, and Hermes builds such a list several times faster than an array.
  */
-export type Polygon = readonly number[];
+export interface Polygon {
+  readonly u: number;
+  readonly v: number;
+  readonly next: Corners;
+}
+
+/** The remaining corners of a polygon. */
+export type Corners = Polygon | undefined;
 
 /** The sides of a plane on which something has points. */
 export enum Side {
-  Coplanar = 0,
-  Front = 1,
-  Back = 2,
-  Both = 3,
+  Coplanar,
+  Front,
+  Back,
+  Both,
+}
+
+export function createPolygon(...corners: [u: number, v: number][]): Polygon {
+  const [[u, v], ...rest] = corners;
+  return { u, v, next: rest.length > 0 ? createPolygon(...rest) : undefined };
+}
+
+export function countCorners(polygon: Polygon): number {
+  let count = 1;
+  for (let corner = polygon.next; corner; corner = corner.next) count++;
+  return count;
 }
 
 /** Returns the sides of the line `a·u + b·v + c = 0` on which `polygon` has corners. */
 export function classifyPolygon(polygon: Polygon, a: number, b: number, c: number): Side {
-  let side = Side.Coplanar;
-  for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
-    const distance = a * polygon[index] + b * polygon[index + 1] + c;
-    if (distance > PLANE_TOLERANCE) side |= Side.Front;
-    else if (distance < -PLANE_TOLERANCE) side |= Side.Back;
+  let hasFront = false;
+  let hasBack = false;
+  for (let corner: Corners = polygon; corner; corner = corner.next) {
+    const distance = a * corner.u + b * corner.v + c;
+    if (distance > PLANE_TOLERANCE) hasFront = true;
+    else if (distance < -PLANE_TOLERANCE) hasBack = true;
   }
-  return side;
+  if (hasFront) return hasBack ? Side.Both : Side.Front;
+  return hasBack ? Side.Back : Side.Coplanar;
 }
 
-/** Returns the part of `polygon` in which `a·u + b·v + c` is not negative. */
+/** Returns the part of `polygon` in which `a·u + b·v + c` is not negative. There must be one. */
 export function clipPolygon(polygon: Polygon, a: number, b: number, c: number): Polygon {
-  const clipped: number[] = [];
-  const lastIndex = polygon.length - FACE_VERTEX_STRIDE;
-  let previousU = polygon[lastIndex];
-  let previousV = polygon[lastIndex + 1];
-  let previousDistance = a * previousU + b * previousV + c;
-  for (let index = 0; index <= lastIndex; index += FACE_VERTEX_STRIDE) {
-    const u = polygon[index];
-    const v = polygon[index + 1];
-    const distance = a * u + b * v + c;
+  let clipped: Corners;
+  let distance = a * polygon.u + b * polygon.v + c;
+  for (let corner: Corners = polygon; corner; corner = corner.next) {
+    const { u, v } = corner;
+    const { u: nextU, v: nextV } = corner.next ?? polygon;
+    const nextDistance = a * nextU + b * nextV + c;
+    if (distance >= -PLANE_TOLERANCE) clipped = { u, v, next: clipped };
     const crossesLine =
-      (distance > PLANE_TOLERANCE && previousDistance < -PLANE_TOLERANCE) ||
-      (distance < -PLANE_TOLERANCE && previousDistance > PLANE_TOLERANCE);
+      (distance > PLANE_TOLERANCE && nextDistance < -PLANE_TOLERANCE) ||
+      (distance < -PLANE_TOLERANCE && nextDistance > PLANE_TOLERANCE);
     if (crossesLine) {
-      const ratio = previousDistance / (previousDistance - distance);
-      clipped.push(previousU + (u - previousU) * ratio, previousV + (v - previousV) * ratio, 0);
+      const ratio = distance / (distance - nextDistance);
+      clipped = { u: u + (nextU - u) * ratio, v: v + (nextV - v) * ratio, next: clipped };
     }
-    if (distance >= -PLANE_TOLERANCE) clipped.push(u, v, 0);
-    previousU = u;
-    previousV = v;
-    previousDistance = distance;
+    distance = nextDistance;
   }
-  return clipped;
+  return clipped ?? polygon;
 }

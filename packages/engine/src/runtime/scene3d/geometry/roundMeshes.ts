@@ -1,6 +1,8 @@
 import { vec3 } from 'gl-matrix';
 
+import { clampNumber } from '../../geometry/clampNumber';
 import type { Mesh, MeshFace } from './meshes';
+import { createPolygon } from './polygon';
 import { createVector, type Vector } from './vector';
 
 const MIN_STEP_COUNT = 3;
@@ -55,7 +57,7 @@ function createTriangle(base: Ring, tip: Ring, u1: number, u2: number): MeshFace
   vec3.scale(vAxis, vAxis, 1 / (tip.v - base.v));
   const origin = vec3.scaleAndAdd(createVector(), corner, uAxis, -u1);
   vec3.scaleAndAdd(origin, origin, vAxis, -base.v);
-  return { origin, uAxis, vAxis, polygon: [u1, tip.v, 0, u1, base.v, 0, u2, base.v, 0] };
+  return { origin, uAxis, vAxis, polygon: createPolygon([u1, tip.v], [u1, base.v], [u2, base.v]) };
 }
 
 /** Returns the faces that cover the area between two rings from `u1` to `u2`. */
@@ -67,16 +69,17 @@ function createSide(upper: Ring, lower: Ring, u1: number, u2: number, splitsTrap
   const widthRatio = lower.radius / upper.radius;
   if (splitsTrapezoids && widthRatio !== 1)
     return [upperTriangle, createTriangle(lower, upper, u2, u1)];
-  const lastCorner = [u1 + (u2 - u1) * widthRatio, lower.v, 0];
-  return [{ ...upperTriangle, polygon: [...upperTriangle.polygon, ...lastCorner] }];
+  const polygon = { u: u1 + (u2 - u1) * widthRatio, v: lower.v, next: upperTriangle.polygon };
+  return [{ ...upperTriangle, polygon }];
 }
 
 function createCap(ring: Ring, stepCount: number): MeshFace {
-  const polygon: number[] = [];
+  const corners: [u: number, v: number][] = [];
   for (let step = 0; step < stepCount; step++) {
     const [x, y] = getRingPoint(ring, step / stepCount);
-    polygon.push(x, y, 0);
+    corners.push([x, y]);
   }
+  const polygon = createPolygon(...corners);
   // The ring is symmetric in y, so the bottom cap can mirror the polygon in order to face down.
   return ring.z === 1
     ? { origin: [0, 0, 1], uAxis: [1, 0, 0], vAxis: [0, 1, 0], polygon }
@@ -102,10 +105,7 @@ function createRoundMesh({ shape, stepCount, isClosed, splitsTrapezoids }: Round
 
 /** Returns the same object for equal options. */
 export function getRoundMesh(options: RoundMeshOptions): Mesh {
-  const stepCount = Math.min(
-    Math.max(Math.round(options.stepCount), MIN_STEP_COUNT),
-    MAX_STEP_COUNT,
-  );
+  const stepCount = clampNumber(Math.round(options.stepCount), MIN_STEP_COUNT, MAX_STEP_COUNT);
   const key = `${options.shape} ${stepCount} ${options.isClosed} ${options.splitsTrapezoids}`;
   let mesh = meshCache.get(key);
   if (!mesh) {

@@ -1,15 +1,10 @@
 import { mat4, type ReadonlyMat4 } from 'gl-matrix';
 
-import { FACE_VERTEX_STRIDE } from '../../drawList';
 import type { Bounds } from './bounds';
-import type { Face } from './face';
-import { type Mesh, UNIT_SQUARE } from './meshes';
-import type { Polygon } from './polygon';
-import { hashPoint, type Vector } from './vector';
+import type { Mesh } from './meshes';
+import { hashPoint } from './vector';
 
-/** A face whose mesh square would cover less than this, in square room pixels, is left out. */
-const MIN_SURFACE_AREA = 1e-8;
-
+const IDENTITY: ReadonlyMat4 = mat4.identity([]);
 const HASH_FACTOR = Math.log(Math.PI);
 
 /** Two opposite corners. */
@@ -33,21 +28,51 @@ export interface TexelRange {
 export const UNTEXTURED_RANGE: TexelRange = { u1: 0, v1: 0, u2: 1, v2: 1 };
 
 /**
- * All that determines the faces of a primitive: `mesh` is stretched from corner 1 to corner 2 of
- * the box, and then transformed.
+ * All that determines the faces of a primitive. It maps the point `x, y, z` of the unit cube, which
+ * `mesh` fills, to `origin + x·xAxis + y·yAxis + z·zAxis`. As in `Surface`, the vectors are stored
+ * as separate numbers.
  */
-export interface Shape extends Box, TexelRange {
+export interface Shape {
   readonly mesh: Mesh;
-  readonly transform: ReadonlyMat4 | undefined;
+  readonly texels: TexelRange;
+  readonly originX: number;
+  readonly originY: number;
+  readonly originZ: number;
+  readonly xAxisX: number;
+  readonly xAxisY: number;
+  readonly xAxisZ: number;
+  readonly yAxisX: number;
+  readonly yAxisY: number;
+  readonly yAxisZ: number;
+  readonly zAxisX: number;
+  readonly zAxisY: number;
+  readonly zAxisZ: number;
 }
 
+/** Stretches `mesh` from corner 1 to corner 2 of a box, and then applies `transform`. */
 export function createShape(
   mesh: Mesh,
   { x1, y1, z1, x2, y2, z2 }: Box,
-  { u1, v1, u2, v2 }: TexelRange,
-  transform?: ReadonlyMat4,
+  texels: TexelRange,
+  transform = IDENTITY,
 ): Shape {
-  return { mesh, transform, x1, y1, z1, x2, y2, z2, u1, v1, u2, v2 };
+  const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz, 8: zx, 9: zy, 10: zz } = transform;
+  return {
+    mesh,
+    texels,
+    originX: xx * x1 + yx * y1 + zx * z1 + transform[12],
+    originY: xy * x1 + yy * y1 + zy * z1 + transform[13],
+    originZ: xz * x1 + yz * y1 + zz * z1 + transform[14],
+    xAxisX: xx * (x2 - x1),
+    xAxisY: xy * (x2 - x1),
+    xAxisZ: xz * (x2 - x1),
+    yAxisX: yx * (y2 - y1),
+    yAxisY: yy * (y2 - y1),
+    yAxisZ: yz * (y2 - y1),
+    zAxisX: zx * (z2 - z1),
+    zAxisY: zy * (z2 - z1),
+    zAxisZ: zz * (z2 - z1),
+  };
 }
 
 /** Returns `box` with the smaller coordinates in corner 1. */
@@ -62,118 +87,66 @@ export function sortCorners({ x1, y1, z1, x2, y2, z2 }: Box): Box {
   };
 }
 
+function areTexelRangesEqual(a: TexelRange, b: TexelRange): boolean {
+  return a.u1 === b.u1 && a.v1 === b.v1 && a.u2 === b.u2 && a.v2 === b.v2;
+}
+
 export function areShapesEqual(a: Shape, b: Shape): boolean {
+  if (a === b) return true;
   return (
     a.mesh === b.mesh &&
-    a.x1 === b.x1 &&
-    a.y1 === b.y1 &&
-    a.z1 === b.z1 &&
-    a.x2 === b.x2 &&
-    a.y2 === b.y2 &&
-    a.z2 === b.z2 &&
-    a.u1 === b.u1 &&
-    a.v1 === b.v1 &&
-    a.u2 === b.u2 &&
-    a.v2 === b.v2 &&
-    (a.transform && b.transform
-      ? mat4.exactEquals(a.transform, b.transform)
-      : a.transform === b.transform)
+    a.originX === b.originX &&
+    a.originY === b.originY &&
+    a.originZ === b.originZ &&
+    a.xAxisX === b.xAxisX &&
+    a.xAxisY === b.xAxisY &&
+    a.xAxisZ === b.xAxisZ &&
+    a.yAxisX === b.yAxisX &&
+    a.yAxisY === b.yAxisY &&
+    a.yAxisZ === b.yAxisZ &&
+    a.zAxisX === b.zAxisX &&
+    a.zAxisY === b.zAxisY &&
+    a.zAxisZ === b.zAxisZ &&
+    areTexelRangesEqual(a.texels, b.texels)
   );
 }
 
 /** Returns a number that is equal for equal shapes, and rarely for different ones. */
-export function hashShape({ mesh, x1, y1, z1, x2, y2, z2, transform, u2 }: Shape): number {
-  let hash = mesh.faces.length * HASH_FACTOR + u2;
-  hash = hash * HASH_FACTOR + hashPoint(x1, y1, z1);
-  hash = hash * HASH_FACTOR + hashPoint(x2, y2, z2);
-  if (transform) {
-    for (let index = 0; index < transform.length; index++) {
-      hash = hash * HASH_FACTOR + transform[index];
-    }
-  }
-  return hash;
+export function hashShape(shape: Shape): number {
+  let hash = shape.mesh.faces.length * HASH_FACTOR + shape.texels.u2;
+  hash = hash * HASH_FACTOR + hashPoint(shape.originX, shape.originY, shape.originZ);
+  hash = hash * HASH_FACTOR + hashPoint(shape.xAxisX, shape.xAxisY, shape.xAxisZ);
+  hash = hash * HASH_FACTOR + hashPoint(shape.yAxisX, shape.yAxisY, shape.yAxisZ);
+  return hash * HASH_FACTOR + hashPoint(shape.zAxisX, shape.zAxisY, shape.zAxisZ);
 }
 
-/** Returns the transform from the unit cube to the room. */
-function getModelMatrix({ x1, y1, z1, x2, y2, z2, transform }: Shape): ReadonlyMat4 {
-  const matrix = [x2 - x1, 0, 0, 0, 0, y2 - y1, 0, 0, 0, 0, z2 - z1, 0, x1, y1, z1, 1];
-  return transform ? mat4.multiply(matrix, transform, matrix) : matrix;
+/** Returns the volume to which `shape` maps the unit cube, negated if it mirrors the cube. */
+export function getSignedVolume(shape: Shape): number {
+  const { yAxisX, yAxisY, yAxisZ, zAxisX, zAxisY, zAxisZ } = shape;
+  return (
+    shape.xAxisX * (yAxisY * zAxisZ - yAxisZ * zAxisY) +
+    shape.xAxisY * (yAxisZ * zAxisX - yAxisX * zAxisZ) +
+    shape.xAxisZ * (yAxisX * zAxisY - yAxisY * zAxisX)
+  );
+}
+
+function sumNegative(a: number, b: number, c: number): number {
+  return (a > 0 ? 0 : a) + (b > 0 ? 0 : b) + (c > 0 ? 0 : c);
+}
+
+function sumPositive(a: number, b: number, c: number): number {
+  return (a < 0 ? 0 : a) + (b < 0 ? 0 : b) + (c < 0 ? 0 : c);
 }
 
 export function getShapeBounds(shape: Shape): Bounds {
-  const matrix = getModelMatrix(shape);
-  const min: Vector = [matrix[12], matrix[13], matrix[14]];
-  const max: Vector = [matrix[12], matrix[13], matrix[14]];
-  for (let axis = 0; axis < 3; axis++) {
-    for (let index = axis; index < 12; index += 4) {
-      const extent = matrix[index];
-      if (extent < 0) min[axis] += extent;
-      else max[axis] += extent;
-    }
-  }
-  return { min, max };
-}
-
-function scalePolygon(unitPolygon: Polygon, { u1, v1, u2, v2 }: TexelRange): Polygon {
-  const polygon = unitPolygon.slice();
-  for (let index = 0; index < polygon.length; index += FACE_VERTEX_STRIDE) {
-    polygon[index] = u1 + polygon[index] * (u2 - u1);
-    polygon[index + 1] = v1 + polygon[index + 1] * (v2 - v1);
-  }
-  return polygon;
-}
-
-/**
- * Returns the faces of `shape` in the order of its mesh, without those that have no area. A moving
- * primitive needs this in every frame, so the vector arithmetic is written out.
- */
-export function createShapeFaces(shape: Shape): Face[] {
-  const matrix = getModelMatrix(shape);
-  const { 0: xx, 1: xy, 2: xz, 4: yx, 5: yy, 6: yz, 8: zx, 9: zy, 10: zz } = matrix;
-  const mirrorSign = mat4.determinant(matrix) < 0 ? -1 : 1;
-  const { u1, v1 } = shape;
-  const uSize = shape.u2 - u1;
-  const vSize = shape.v2 - v1;
-  const square = scalePolygon(UNIT_SQUARE, shape);
-  const meshFaces = shape.mesh.faces;
-  const faces: Face[] = [];
-
-  for (let faceIndex = 0; faceIndex < meshFaces.length; faceIndex++) {
-    const { origin, uAxis, vAxis, polygon: unitPolygon } = meshFaces[faceIndex];
-    const ux = xx * uAxis[0] + yx * uAxis[1] + zx * uAxis[2];
-    const uy = xy * uAxis[0] + yy * uAxis[1] + zy * uAxis[2];
-    const uz = xz * uAxis[0] + yz * uAxis[1] + zz * uAxis[2];
-    const vx = xx * vAxis[0] + yx * vAxis[1] + zx * vAxis[2];
-    const vy = xy * vAxis[0] + yy * vAxis[1] + zy * vAxis[2];
-    const vz = xz * vAxis[0] + yz * vAxis[1] + zz * vAxis[2];
-    const crossX = uy * vz - uz * vy;
-    const crossY = uz * vx - ux * vz;
-    const crossZ = ux * vy - uy * vx;
-    const area = Math.sqrt(crossX * crossX + crossY * crossY + crossZ * crossZ);
-    if (area < MIN_SURFACE_AREA) continue;
-
-    const x = (crossX * mirrorSign) / area;
-    const y = (crossY * mirrorSign) / area;
-    const z = (crossZ * mirrorSign) / area;
-    const cornerX = xx * origin[0] + yx * origin[1] + zx * origin[2] + matrix[12];
-    const cornerY = xy * origin[0] + yy * origin[1] + zy * origin[2] + matrix[13];
-    const cornerZ = xz * origin[0] + yz * origin[1] + zz * origin[2] + matrix[14];
-    const polygon = unitPolygon === UNIT_SQUARE ? square : scalePolygon(unitPolygon, shape);
-    const surface = {
-      originX: cornerX - (ux * u1) / uSize - (vx * v1) / vSize,
-      originY: cornerY - (uy * u1) / uSize - (vy * v1) / vSize,
-      originZ: cornerZ - (uz * u1) / uSize - (vz * v1) / vSize,
-      uAxisX: ux / uSize,
-      uAxisY: uy / uSize,
-      uAxisZ: uz / uSize,
-      vAxisX: vx / vSize,
-      vAxisY: vy / vSize,
-      vAxisZ: vz / vSize,
-      plane: { x, y, z, offset: x * cornerX + y * cornerY + z * cornerZ },
-      litColor: 0,
-      litColorKey: 0,
-    };
-    faces.push({ surface, polygon });
-  }
-  return faces;
+  const { originX, originY, originZ } = shape;
+  const { xAxisX, xAxisY, xAxisZ, yAxisX, yAxisY, yAxisZ, zAxisX, zAxisY, zAxisZ } = shape;
+  return {
+    minX: originX + sumNegative(xAxisX, yAxisX, zAxisX),
+    minY: originY + sumNegative(xAxisY, yAxisY, zAxisY),
+    minZ: originZ + sumNegative(xAxisZ, yAxisZ, zAxisZ),
+    maxX: originX + sumPositive(xAxisX, yAxisX, zAxisX),
+    maxY: originY + sumPositive(xAxisY, yAxisY, zAxisY),
+    maxZ: originZ + sumPositive(xAxisZ, yAxisZ, zAxisZ),
+  };
 }

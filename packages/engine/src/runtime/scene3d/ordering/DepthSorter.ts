@@ -14,10 +14,10 @@ const BUDGET_PER_FACE = 3;
 const BUILD_COST_IN_FRAMES = 2;
 
 /**
- * What a room draws in its first frames is assumed to be scenery. Draw events do not run until the
+ * What a room draws in its first frames is assumed to be stationary. Draw events do not run until the
  * second one.
  */
-const OPENING_FRAME_COUNT = 2;
+const INITIAL_FRAME_COUNT = 2;
 
 /**
  * Orders the primitives of each frame from back to front.
@@ -44,25 +44,25 @@ export class DepthSorter {
   private avoidableInsertionCount = 0;
   private persistentCount = 0;
   private addedCount = 0;
+  /** From `addedCount` on, it still holds the primitives of earlier frames. */
+  private readonly primitivesByDrawIndex: (Primitive | undefined)[] = [];
 
   /** Adds a primitive to the current frame. */
   addPrimitive(shape: Shape, material: Material): void {
-    const hash = hashShape(shape);
-    const known = this.treePrimitivesByHash.get(hash) ?? this.previousUncachedByHash.get(hash);
-    if (known && known.lastFrameIndex < this.frameIndex && areShapesEqual(known.shape, shape)) {
+    const known = this.findKnownPrimitive(shape);
+    if (known) {
       known.material = material;
-      known.lastFrameIndex = this.frameIndex;
-      known.drawIndex = this.addedCount++;
+      this.showPrimitive(known);
       if (known.isInTree) return;
-      this.uncachedByHash.set(hash, known);
+      this.uncachedByHash.set(hashShape(shape), known);
       this.stationaryPrimitives.push(known);
       return;
     }
 
-    const isOpeningFrame = this.frameIndex < OPENING_FRAME_COUNT;
-    const queue = isOpeningFrame ? this.stationaryPrimitives : this.movingPrimitives;
+    const isInitialFrame = this.frameIndex < INITIAL_FRAME_COUNT;
+    const queue = isInitialFrame ? this.stationaryPrimitives : this.movingPrimitives;
     const primitive = this.queuePrimitive(shape, material, queue);
-    if (primitive) this.uncachedByHash.set(hash, primitive);
+    if (primitive) this.uncachedByHash.set(hashShape(shape), primitive);
   }
 
   /** Adds a primitive that depends on the camera, and so never joins the tree. */
@@ -99,11 +99,32 @@ export class DepthSorter {
     this.uncachedByHash = new Map();
   }
 
+  /** Returns a primitive of an earlier frame that has `shape` and is not yet in this frame. */
+  private findKnownPrimitive(shape: Shape): Primitive | undefined {
+    const { frameIndex } = this;
+    // Most frames add their primitives in the order of the previous one, which saves the hashing.
+    const expected = this.primitivesByDrawIndex[this.addedCount];
+    if (expected?.lastFrameIndex === frameIndex - 1 && areShapesEqual(expected.shape, shape)) {
+      return expected;
+    }
+    const hash = hashShape(shape);
+    const known = this.treePrimitivesByHash.get(hash) ?? this.previousUncachedByHash.get(hash);
+    const isMatch =
+      known && known.lastFrameIndex < frameIndex && areShapesEqual(known.shape, shape);
+    return isMatch ? known : undefined;
+  }
+
+  private showPrimitive(primitive: Primitive): void {
+    const drawIndex = this.addedCount++;
+    primitive.lastFrameIndex = this.frameIndex;
+    primitive.drawIndex = drawIndex;
+    this.primitivesByDrawIndex[drawIndex] = primitive;
+  }
+
   private queuePrimitive(shape: Shape, material: Material, queue: Primitive[]) {
     const primitive = new Primitive(shape, material);
     if (!primitive.isWithinRange()) return undefined;
-    primitive.lastFrameIndex = this.frameIndex;
-    primitive.drawIndex = this.addedCount++;
+    this.showPrimitive(primitive);
     queue.push(primitive);
     return primitive;
   }

@@ -1,4 +1,4 @@
-import { type Bounds, getSurfaceArea } from '../geometry/bounds';
+import { type Bounds, getMax, getMin, getSurfaceArea } from '../geometry/bounds';
 import { createAxisPlane, PLANE_TOLERANCE } from '../geometry/plane';
 import type { Fragment } from './fragment';
 import type { Splitter } from './partition';
@@ -14,13 +14,13 @@ interface ScoredSplitter extends Splitter {
 /** Returns a plane between two boxes, or undefined if they overlap or either lies in that plane. */
 export function findSeparatingSplitter(a: Bounds, b: Bounds): Splitter | undefined {
   for (let axis = 0; axis < 3; axis++) {
-    const low = a.min[axis] < b.min[axis] ? a : b;
+    const low = getMin(a, axis) < getMin(b, axis) ? a : b;
     const high = low === a ? b : a;
-    const offset = (low.max[axis] + high.min[axis]) / 2;
+    const offset = (getMax(low, axis) + getMin(high, axis)) / 2;
     const isSeparating =
-      low.max[axis] <= high.min[axis] &&
-      low.min[axis] < offset - PLANE_TOLERANCE &&
-      high.max[axis] > offset + PLANE_TOLERANCE;
+      getMax(low, axis) <= getMin(high, axis) &&
+      getMin(low, axis) < offset - PLANE_TOLERANCE &&
+      getMax(high, axis) > offset + PLANE_TOLERANCE;
     if (isSeparating) return { plane: createAxisPlane(axis, offset), extractsFaces: false };
   }
   return undefined;
@@ -38,14 +38,14 @@ function findCentralBounds(fragments: readonly Fragment[], axis: number): Bounds
   const count = fragments.length;
   let mean = 0;
   for (let index = 0; index < count; index++) {
-    const { min, max } = fragments[index].bounds;
-    mean += (min[axis] + max[axis]) / 2 / count;
+    const { bounds } = fragments[index];
+    mean += (getMin(bounds, axis) + getMax(bounds, axis)) / 2 / count;
   }
   let centralBounds = fragments[0].bounds;
   let minSquaredDistance = Infinity;
   for (let index = 0; index < count; index++) {
     const { bounds } = fragments[index];
-    const distance = (bounds.min[axis] + bounds.max[axis]) / 2 - mean;
+    const distance = (getMin(bounds, axis) + getMax(bounds, axis)) / 2 - mean;
     if (distance * distance < minSquaredDistance) {
       minSquaredDistance = distance * distance;
       centralBounds = bounds;
@@ -69,9 +69,9 @@ function scorePlane(
   let cutWeight = 0;
   let extractsFaces = false;
   for (let index = 0, count = fragments.length; index < count; index++) {
-    const { min, max } = fragments[index].bounds;
-    const reachesBack = min[axis] < backLimit;
-    const reachesFront = max[axis] > frontLimit;
+    const { bounds } = fragments[index];
+    const reachesBack = getMin(bounds, axis) < backLimit;
+    const reachesFront = getMax(bounds, axis) > frontLimit;
     if (reachesBack && reachesFront) cutWeight += weights[index];
     else if (reachesBack) backWeight += weights[index];
     else if (reachesFront) frontWeight += weights[index];
@@ -87,8 +87,8 @@ function scorePlane(
   return { plane: createAxisPlane(axis, offset), extractsFaces, score };
 }
 
-function getLongestAxis({ min, max }: Bounds): number {
-  const sizes = [max[0] - min[0], max[1] - min[1], max[2] - min[2]];
+function getLongestAxis({ minX, minY, minZ, maxX, maxY, maxZ }: Bounds): number {
+  const sizes = [maxX - minX, maxY - minY, maxZ - minZ];
   return sizes.indexOf(Math.max(sizes[0], sizes[1], sizes[2]));
 }
 
@@ -111,7 +111,12 @@ export function findAxisSplitter(
   for (let step = 0; step < 3; step++) {
     const axis = (longestAxis + step) % 3;
     const central = findCentralBounds(fragments, axis);
-    const offsets = [central.min[axis], central.max[axis], largest.min[axis], largest.max[axis]];
+    const offsets = [
+      getMin(central, axis),
+      getMax(central, axis),
+      getMin(largest, axis),
+      getMax(largest, axis),
+    ];
     for (let index = 0; index < offsets.length; index++) {
       const candidate = scorePlane(fragments, weights, axis, offsets[index]);
       if (candidate && (!best || candidate.score > best.score)) best = candidate;

@@ -7,7 +7,7 @@ import { partitionFragments, type SelectFaces, type Splitter } from './partition
 
 const MAX_DEPTH = 96;
 
-/** In room pixels. The margin keeps the slab's planes from cutting what stands in the scenery. */
+/** In room pixels. The margin keeps the slab's planes from cutting primitives next to the tree's. */
 const SLAB_MARGIN = 128;
 
 /** A node of a binary space partition (BSP) tree. */
@@ -17,8 +17,8 @@ export interface BspNode {
   /** Undefined in a leaf. */
   readonly splitter: Splitter | undefined;
   /**
-   * In a branch, the fragments in its plane, in drawing order. In a leaf, one fragment, or several whose
-   * faces are to be sorted by depth.
+   * In a branch, the fragments in its plane, in drawing order. In a leaf, one fragment, or several
+   * whose faces are to be sorted by depth.
    */
   readonly fragments: readonly Fragment[];
   readonly front: BspNode | undefined;
@@ -73,8 +73,8 @@ export function buildTree(
  */
 export function encloseInSlab(tree: BspNode): BspNode {
   const { bounds } = tree;
-  const bottom = { plane: createAxisPlane(2, bounds.min[2] - SLAB_MARGIN), extractsFaces: false };
-  const top = { plane: createAxisPlane(2, bounds.max[2] + SLAB_MARGIN), extractsFaces: false };
+  const bottom = { plane: createAxisPlane(2, bounds.minZ - SLAB_MARGIN), extractsFaces: false };
+  const top = { plane: createAxisPlane(2, bounds.maxZ + SLAB_MARGIN), extractsFaces: false };
   const belowTop = { bounds, splitter: bottom, fragments: [], front: tree, back: undefined };
   return { bounds, splitter: top, fragments: [], front: undefined, back: belowTop };
 }

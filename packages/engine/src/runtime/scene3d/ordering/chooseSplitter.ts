@@ -1,4 +1,11 @@
-import { type Bounds, getCenter, getSurfaceArea, getUnionBounds } from '../geometry/bounds';
+import {
+  type Bounds,
+  getCenter,
+  getMax,
+  getMin,
+  getSurfaceArea,
+  getUnionBounds,
+} from '../geometry/bounds';
 import { createAxisPlane, getSignedDistance } from '../geometry/plane';
 import { findAxisSplitter, findSeparatingSplitter } from './axisSplitter';
 import { type Fragment, getFaceCount, getFragmentFaces } from './fragment';
@@ -34,20 +41,20 @@ function findFaceSplitter(source: Fragment, otherBounds: Bounds): Splitter {
   const faces = getFragmentFaces(source);
   // A primitive without area has no faces. Any plane that touches it removes it from the group.
   if (faces.length === 0)
-    return { plane: createAxisPlane(0, source.bounds.min[0]), extractsFaces: true };
+    return { plane: createAxisPlane(0, source.bounds.minX), extractsFaces: true };
   const center = getCenter(otherBounds);
   const face = findMax(faces, ({ surface }) => getSignedDistance(surface.plane, center));
   return { plane: face.surface.plane, extractsFaces: true };
 }
 
-/** Returns a plane that cuts off a part of `source` that lies beyond the given bounds. */
-function findTrimmingSplitter(source: Fragment, { min, max }: Bounds): Splitter | undefined {
+/** Returns a plane that cuts off a part of `source` that lies beyond `bounds`. */
+function findTrimmingSplitter(source: Fragment, bounds: Bounds): Splitter | undefined {
   for (let axis = 2; axis >= 0; axis--) {
-    if (source.bounds.max[axis] > max[axis] + MIN_OVERHANG) {
-      return { plane: createAxisPlane(axis, max[axis]), extractsFaces: false };
+    if (getMax(source.bounds, axis) > getMax(bounds, axis) + MIN_OVERHANG) {
+      return { plane: createAxisPlane(axis, getMax(bounds, axis)), extractsFaces: false };
     }
-    if (source.bounds.min[axis] < min[axis] - MIN_OVERHANG) {
-      return { plane: createAxisPlane(axis, min[axis]), extractsFaces: false };
+    if (getMin(source.bounds, axis) < getMin(bounds, axis) - MIN_OVERHANG) {
+      return { plane: createAxisPlane(axis, getMin(bounds, axis)), extractsFaces: false };
     }
   }
   return undefined;

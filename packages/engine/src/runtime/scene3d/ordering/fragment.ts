@@ -34,8 +34,8 @@ export function getTotalFaceCount(fragments: readonly Fragment[]): number {
 }
 
 /**
- * Orders fragments that lie in one plane. A flat primitive covers a solid, like a poster on a block;
- * otherwise the later primitive covers the earlier one.
+ * Orders fragments that lie in one plane. A flat primitive covers a solid; otherwise the later
+ * primitive covers the earlier one.
  */
 export function compareCoplanar({ primitive: a }: Fragment, { primitive: b }: Fragment): number {
   return Number(a.isFlat()) - Number(b.isFlat()) || a.drawIndex - b.drawIndex;

@@ -1,12 +1,26 @@
-import { vec3 } from 'gl-matrix';
-
+import { type Bounds, getMax, getMin } from '../geometry/bounds';
 import { BLOCK_MESH } from '../geometry/meshes';
-import { hashPoint, type Vector } from '../geometry/vector';
+import { hashPoint } from '../geometry/vector';
 import type { Primitive } from '../Primitive';
 
 function isAlignedBlock({ shape }: Primitive): boolean {
-  const hasAllFaces = Math.min(shape.x2 - shape.x1, shape.y2 - shape.y1, shape.z2 - shape.z1) >= 1;
-  return shape.mesh === BLOCK_MESH && !shape.transform && hasAllFaces;
+  const hasAllFaces = Math.min(shape.xAxisX, shape.yAxisY, shape.zAxisZ) >= 1;
+  const { xAxisY, xAxisZ, yAxisX, yAxisZ, zAxisX, zAxisY } = shape;
+  const isAligned = Math.hypot(xAxisY, xAxisZ, yAxisX, yAxisZ, zAxisX, zAxisY) === 0;
+  return shape.mesh === BLOCK_MESH && isAligned && hasAllFaces;
+}
+
+function haveSameRange(a: Bounds, b: Bounds, axis: number): boolean {
+  return getMin(a, axis) === getMin(b, axis) && getMax(a, axis) === getMax(b, axis);
+}
+
+/** Whether the face at the high end of `low` along `axis` is the one at the low end of `high`. */
+function doShareFace(low: Bounds, high: Bounds, axis: number): boolean {
+  return (
+    getMax(low, axis) === getMin(high, axis) &&
+    haveSameRange(low, high, (axis + 1) % 3) &&
+    haveSameRange(low, high, (axis + 2) % 3)
+  );
 }
 
 /** Sets `neighbors` on blocks that share a whole face. In a maze, that hides a third of the faces. */
@@ -14,24 +28,21 @@ export function linkNeighbors(primitives: readonly Primitive[]): void {
   const blocks = primitives.filter(isAlignedBlock);
   const blocksByCorner = new Map<number, Primitive>();
   for (const block of blocks) {
+    const { minX, minY, minZ } = block.bounds;
     block.neighbors = undefined;
-    blocksByCorner.set(hashPoint(block.shape.x1, block.shape.y1, block.shape.z1), block);
+    blocksByCorner.set(hashPoint(minX, minY, minZ), block);
   }
 
   for (const block of blocks) {
-    const { min, max } = block.bounds;
+    const { minX, minY, minZ, maxX, maxY, maxZ } = block.bounds;
+    const nextCornerHashes = [
+      hashPoint(maxX, minY, minZ),
+      hashPoint(minX, maxY, minZ),
+      hashPoint(minX, minY, maxZ),
+    ];
     for (let axis = 0; axis < 3; axis++) {
-      const expectedMin: Vector = [min[0], min[1], min[2]];
-      expectedMin[axis] = max[axis];
-      const next = blocksByCorner.get(hashPoint(expectedMin[0], expectedMin[1], expectedMin[2]));
-      if (!next) continue;
-
-      const expectedMax: Vector = [max[0], max[1], max[2]];
-      expectedMax[axis] = next.bounds.max[axis];
-      const sharesFace =
-        vec3.exactEquals(next.bounds.min, expectedMin) &&
-        vec3.exactEquals(next.bounds.max, expectedMax);
-      if (!sharesFace) continue;
+      const next = blocksByCorner.get(nextCornerHashes[axis]);
+      if (!next || !doShareFace(block.bounds, next.bounds, axis)) continue;
       (block.neighbors ??= createNeighborList())[2 * axis + 1] = next;
       (next.neighbors ??= createNeighborList())[2 * axis] = block;
     }

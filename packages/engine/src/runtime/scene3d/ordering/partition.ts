@@ -1,4 +1,4 @@
-import { getCenter, getMaxDistance, getMinDistance } from '../geometry/bounds';
+import { type Bounds, getCenter, getMaxDistance, getMinDistance } from '../geometry/bounds';
 import { classifyFace, clipFace, type Face } from '../geometry/face';
 import { flipPlane, getSignedDistance, type Plane, PLANE_TOLERANCE } from '../geometry/plane';
 import { Side } from '../geometry/polygon';
@@ -7,8 +7,8 @@ import { createPartialFragment, type Fragment } from './fragment';
 export interface Splitter {
   readonly plane: Plane;
   /**
-   * Whether a solid that only touches the plane gives up the face that lies in it. Otherwise the
-   * solid stays whole, so a grid of blocks is ordered without creating a single face.
+   * Whether a solid that only touches the plane is split from the face that lies in it. Otherwise
+   * the solid stays whole, so a grid of blocks is ordered without creating a single face.
    */
   readonly extractsFaces: boolean;
 }
@@ -62,24 +62,34 @@ function splitFragment(
   partition.cost += faces.length;
 }
 
+/** Returns `Side.Both` if the faces inside `bounds` must be compared with the plane. */
+export function classifyBounds(bounds: Bounds, { plane, extractsFaces }: Splitter): Side {
+  const minDistance = getMinDistance(plane, bounds);
+  if (minDistance > PLANE_TOLERANCE) return Side.Front;
+  const maxDistance = getMaxDistance(plane, bounds);
+  if (maxDistance < -PLANE_TOLERANCE) return Side.Back;
+
+  const reachesFront = maxDistance > PLANE_TOLERANCE;
+  const reachesBack = minDistance < -PLANE_TOLERANCE;
+  if (!reachesFront && !reachesBack) return Side.Coplanar;
+  if (extractsFaces || (reachesFront && reachesBack)) return Side.Both;
+  return reachesFront ? Side.Front : Side.Back;
+}
+
 /** Sorts `fragments` by their side of the plane, and cuts those that it crosses. */
 export function partitionFragments(
   fragments: readonly Fragment[],
   splitter: Splitter,
   selectFaces: SelectFaces,
 ): Partition {
-  const { plane, extractsFaces } = splitter;
-  const clearance = extractsFaces ? PLANE_TOLERANCE : -PLANE_TOLERANCE;
   const partition: Partition = { front: [], back: [], coplanar: [], cost: 0 };
   for (let index = 0; index < fragments.length; index++) {
     const fragment = fragments[index];
-    const minDistance = getMinDistance(plane, fragment.bounds);
-    const maxDistance = getMaxDistance(plane, fragment.bounds);
-    const isCoplanar = minDistance >= -PLANE_TOLERANCE && maxDistance <= PLANE_TOLERANCE;
-    if (isCoplanar) partition.coplanar.push(fragment);
-    else if (minDistance >= clearance) partition.front.push(fragment);
-    else if (maxDistance <= -clearance) partition.back.push(fragment);
-    else splitFragment(fragment, selectFaces(fragment), plane, partition);
+    const side = classifyBounds(fragment.bounds, splitter);
+    if (side === Side.Front) partition.front.push(fragment);
+    else if (side === Side.Back) partition.back.push(fragment);
+    else if (side === Side.Coplanar) partition.coplanar.push(fragment);
+    else splitFragment(fragment, selectFaces(fragment), splitter.plane, partition);
   }
   return partition;
 }

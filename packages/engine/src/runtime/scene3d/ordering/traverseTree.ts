@@ -3,9 +3,10 @@ import { getVisibleFaces, isBlockSeenFromOutside } from '../camera/faceVisibilit
 import { cullBounds, getFullMask, OUTSIDE } from '../camera/frustum';
 import { getFaceCenter } from '../geometry/face';
 import { getSignedDistance, PLANE_TOLERANCE } from '../geometry/plane';
+import { Side } from '../geometry/polygon';
 import { type BspNode, buildTree, isBillboard } from './bspTree';
 import { compareCoplanar, type Fragment, getTotalFaceCount } from './fragment';
-import { partitionByCenter, partitionFragments } from './partition';
+import { classifyBounds, partitionByCenter, partitionFragments, type Splitter } from './partition';
 
 /** The `buildTree` budget of one frame, which the moving fragments share by their face counts. */
 const FRAME_BUDGET = 4000;
@@ -91,9 +92,8 @@ export function traverseTree(traversal: Traversal): void {
   function visitAroundBlock(block: Fragment, billboards: readonly Fragment[], clipMask: number) {
     let farther = billboards;
     let nearer = NO_FRAGMENTS;
-    for (const {
-      surface: { plane },
-    } of block.primitive.getFaces()) {
+    for (const face of block.primitive.getFaces()) {
+      const { plane } = face.surface;
       if (farther.length === 0 || getSignedDistance(plane, eye) <= PLANE_TOLERANCE) continue;
       const partition = partitionFragments(farther, { plane, extractsFaces: false }, selectFaces);
       nearer = nearer.concat(partition.front, partition.coplanar);
@@ -110,16 +110,14 @@ export function traverseTree(traversal: Traversal): void {
   }
 
   /** Orders `moving` together with the fragments of the leaf that they have reached. */
-  function visitLeaf(resident: readonly Fragment[], moving: readonly Fragment[], clipMask: number) {
+  function visitLeaf(cached: readonly Fragment[], moving: readonly Fragment[], clipMask: number) {
     const isOneWholeBlock =
-      resident.length === 1 &&
-      !resident[0].faces &&
-      isBlockSeenFromOutside(resident[0].primitive, eye);
+      cached.length === 1 && !cached[0].faces && isBlockSeenFromOutside(cached[0].primitive, eye);
     if (isOneWholeBlock && moving.every(isBillboard)) {
-      visitAroundBlock(resident[0], moving, clipMask);
+      visitAroundBlock(cached[0], moving, clipMask);
     } else {
       const budget = budgetPerFace * getTotalFaceCount(moving);
-      visitStaticNode(buildTree(moving.concat(resident), selectFaces, budget), clipMask);
+      visitStaticNode(buildTree(moving.concat(cached), selectFaces, budget), clipMask);
     }
   }
 
@@ -141,6 +139,22 @@ export function traverseTree(traversal: Traversal): void {
     }
   }
 
+  function partitionMoving(moving: readonly Fragment[], splitter: Splitter) {
+    // Most nodes pass a single fragment on whole, which needs no new arrays.
+    const side = moving.length === 1 ? classifyBounds(moving[0].bounds, splitter) : Side.Both;
+    if (side !== Side.Both) {
+      return {
+        front: side === Side.Front ? moving : NO_FRAGMENTS,
+        back: side === Side.Back ? moving : NO_FRAGMENTS,
+        coplanar: side === Side.Coplanar ? moving : NO_FRAGMENTS,
+        cost: 0,
+      };
+    }
+    return descentCost < MAX_DESCENT_COST
+      ? partitionFragments(moving, splitter, selectFaces)
+      : partitionByCenter(moving, splitter.plane);
+  }
+
   function visitNode(node: BspNode | undefined, moving: readonly Fragment[], parentMask: number) {
     if (moving.length === 0) {
       visitStaticNode(node, parentMask);
@@ -149,15 +163,12 @@ export function traverseTree(traversal: Traversal): void {
 
     const clipMask = node ? cullBounds(frustum, node.bounds, parentMask) : OUTSIDE;
     if (!node?.splitter || clipMask === OUTSIDE) {
-      const resident = node && clipMask !== OUTSIDE ? node.fragments.filter(isShown) : NO_FRAGMENTS;
-      visitLeaf(resident, moving, getUnionMask(moving) | (resident.length > 0 ? clipMask : 0));
+      const cached = node && clipMask !== OUTSIDE ? node.fragments.filter(isShown) : NO_FRAGMENTS;
+      visitLeaf(cached, moving, getUnionMask(moving) | (cached.length > 0 ? clipMask : 0));
       return;
     }
 
-    const { front, back, coplanar, cost } =
-      descentCost < MAX_DESCENT_COST
-        ? partitionFragments(moving, node.splitter, selectFaces)
-        : partitionByCenter(moving, node.splitter.plane);
+    const { front, back, coplanar, cost } = partitionMoving(moving, node.splitter);
     descentCost += cost;
     const isEyeInFront = getSignedDistance(node.splitter.plane, eye) > 0;
     visitNode(isEyeInFront ? node.back : node.front, isEyeInFront ? back : front, clipMask);

@@ -1,19 +1,16 @@
-import type { Camera } from '../camera/camera';
-import { cullBounds, getFullMask, OUTSIDE } from '../camera/frustum';
-import type { Primitive } from '../Primitive';
-import { createWholeFragment } from './fragment';
+import { cullBounds, type Frustum, getFullMask, OUTSIDE } from '../camera/frustum';
+import type { Fragment } from './fragment';
 import type { VisitFragment } from './traverseTree';
 
-/** Visits those of `primitives` that are inside the frustum, in the given order. */
+/** Visits those of `fragments` that are inside the planes of `parentMask`, in the given order. */
 export function visitUnsorted(
-  primitives: readonly Primitive[],
-  { frustum }: Camera,
+  fragments: readonly Fragment[],
+  frustum: Frustum,
   visitFragment: VisitFragment,
+  parentMask = getFullMask(frustum),
 ): void {
-  for (const primitive of primitives) {
-    const clipMask = cullBounds(frustum, primitive.bounds, getFullMask(frustum));
-    if (clipMask !== OUTSIDE && primitive.isWithinRange()) {
-      visitFragment(createWholeFragment(primitive), clipMask);
-    }
+  for (const fragment of fragments) {
+    const clipMask = cullBounds(frustum, fragment.bounds, parentMask);
+    if (clipMask !== OUTSIDE) visitFragment(fragment, clipMask);
   }
 }

@@ -1,3 +1,5 @@
+import { buildCodeEvent } from '@spritefold/core/test';
+
 import { runDrawCode, start3dGame } from '../../../../../test/scene3d/game3d';
 import { BLACK, packColor, WHITE } from '../../../drawList';
 
@@ -44,7 +46,7 @@ describe('d3d_set_fog', () => {
   const listFogLevels = ({ corners }) =>
     [...new Set(corners.map(({ depth, fog }) => `${depth.toFixed(0)}: ${fog.toFixed(2)}`))].sort();
 
-  it('thickens linearly with depth', () => {
+  it('increases linearly with depth', () => {
     const [face] = runDrawCode(`${CAMERA} ${FOG} d3d_draw_floor(150, 170, 0, 200, 190, 0)`);
 
     expect(listFogLevels(face)).toEqual(['150: 0.25', '200: 0.50']);
@@ -59,10 +61,20 @@ describe('d3d_set_fog', () => {
     ]);
   });
 
-  it('spares a primitive that was drawn while it was off', () => {
+  it('does not apply to a primitive that was drawn while it was off', () => {
     const sky = 'd3d_set_fog(false, 0, 0, 0); d3d_draw_wall(900, 0, 0, 900, 360, 99);';
 
     expect(runDrawCode(CAMERA + sky + FOG).map(listFogLevels)).toEqual([['900: 0.00']]);
+  });
+
+  it('culls beyond its end again once no primitive is drawn without it', () => {
+    const code = `${CAMERA} d3d_set_fog(score > 0, c_red, 100, 300); score += 1;
+      d3d_draw_wall(900, 0, 0, 900, 360, 99);`;
+    const driver = start3dGame({
+      objects: [{ id: 'wall', events: [buildCodeEvent('draw', code)] }],
+    });
+
+    expect(driver.runTicks().listDrawCommands('drawFace')).toEqual([]);
   });
 
   it('gives the sky its colour', () => {

@@ -7,15 +7,16 @@ import { NO_TEXTURE, packColor, WHITE } from '../../../drawList';
 import { BUILTINS } from '../../registry';
 
 const CORNERS = '-20, -20, -20, 20, 20, 20';
-const lookFrom = (eye) => `d3d_set_lighting(false); d3d_set_projection(${eye}, 0, 0, 0, 0, 0, 1);`;
-const FROM_SOUTH = lookFrom('0, 200, 0');
-const FROM_ABOVE = lookFrom('0, 0, 200');
+const createCameraCode = (eye) =>
+  `d3d_set_lighting(false); d3d_set_projection(${eye}, 0, 0, 0, 0, 0, 1);`;
+const FROM_SOUTH = createCameraCode('0, 200, 0');
+const FROM_ABOVE = createCameraCode('0, 0, 200');
 
 describe('textures', () => {
   it.each(['200, 0, 0', '0, 200, 0', '-200, 0, 0', '0, -200, 0', '0, 0, 200'])(
     'are upright and not mirrored on a block seen from %s',
     (eye) => {
-      const [face] = runDrawCode(`${lookFrom(eye)} d3d_draw_block(${CORNERS}, bricks)`);
+      const [face] = runDrawCode(`${createCameraCode(eye)} d3d_draw_block(${CORNERS}, bricks)`);
 
       const topLeft = face.corners.find(({ x, y }) => x < 320 && y < 180);
       expect(topLeft).toMatchObject({ u: 0, v: 0 });
@@ -31,7 +32,9 @@ describe('textures', () => {
   });
 
   it('are continuous across the faces of an ellipsoid', () => {
-    const faces = runDrawCode(`${lookFrom('-60, 0, 0')} d3d_draw_ellipsoid(${CORNERS}, bricks)`);
+    const faces = runDrawCode(
+      `${createCameraCode('-60, 0, 0')} d3d_draw_ellipsoid(${CORNERS}, bricks)`,
+    );
 
     const corners = faces.flatMap((face) => face.corners);
     const countDistinct = (getValues) =>
@@ -55,7 +58,7 @@ describe('textures', () => {
     expect(face.color).toBe(WHITE);
   });
 
-  it('give way to the drawing colour and opacity for -1', () => {
+  it('are replaced by the drawing colour and opacity for -1', () => {
     const [face] = runDrawCode(
       `${FROM_SOUTH} draw_set_color(c_red); draw_set_alpha(0.5); d3d_draw_block(${CORNERS}, -1)`,
     );
@@ -100,11 +103,21 @@ it.each([
 
 describe('d3d_set_hidden(false)', () => {
   const drawWall = (y) => `d3d_draw_wall(-9, ${y}, -9, 9, ${y}, 9);`;
-  const drawUnsortedWall = (y) => `d3d_set_hidden(false); ${drawWall(y)} d3d_set_hidden(true);`;
+  const drawBillboard = (y) => `d3d_draw_billboard(0, ${y}, -9, 18, 18);`;
+  const drawUnsorted = (code) => `d3d_set_hidden(false); ${code} d3d_set_hidden(true);`;
 
   it.each([
-    ['keeps a first primitive behind a farther one', drawUnsortedWall(100) + drawWall(0)],
-    ['puts a later primitive in front of a nearer one', drawWall(100) + drawUnsortedWall(0)],
+    ['keeps a first primitive behind a farther one', drawUnsorted(drawWall(100)) + drawWall(0)],
+    ['puts a later primitive in front of a nearer one', drawWall(100) + drawUnsorted(drawWall(0))],
+    [
+      'keeps a first billboard behind a farther wall',
+      drawUnsorted(drawBillboard(100)) + drawWall(0),
+    ],
+    [
+      'puts a later wall in front of a nearer billboard',
+      drawBillboard(100) + drawUnsorted(drawWall(0)),
+    ],
+    ['keeps the order of a billboard and a wall', drawUnsorted(drawBillboard(100) + drawWall(0))],
   ])('%s', (_case, code) => {
     const topFace = findTopFace(runDrawCode(FROM_SOUTH + code), 320, 180);
 

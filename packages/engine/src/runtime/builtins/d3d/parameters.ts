@@ -1,0 +1,1 @@
+export const ENABLE = { name: 'enable', type: 'boolean' } as const;
