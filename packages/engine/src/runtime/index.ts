@@ -10,6 +10,7 @@ export type { GameOutcome, GameState } from './GameState';
 export { getDirection, normalizeDegrees } from './geometry/angles';
 export * from './geometry/clampNumber';
 export * from './handles';
+export * from './inspection/drawCollisionBoxes';
 export * from './inspection/inspectGame';
 export type { Instance } from './instances/Instance';
 export * from './runner';

@@ -3,7 +3,7 @@ import { NO_RESOURCE } from '../handles';
 import type { Resources } from '../Resources';
 import type { Clock } from '../timing/Clock';
 
-/** More would only be louder, and a runaway loop would flood the phone's audio system. */
+/** More would only be louder, and an endless loop would overload the phone's audio system. */
 const MAX_STARTS_PER_TICK = 12;
 
 /** Applies the audio rules. It follows playback by game time, so a run is reproducible. */

@@ -4,8 +4,9 @@ import { listPathBounds } from '../geometry/listPathBounds';
 import type { Instance } from '../instances/Instance';
 import { findHit } from '../motion/findHit';
 import { DistanceField, type FieldNode } from './DistanceField';
+import { faceHorizontally } from './faceHorizontally';
 import { createStateGetter, getElapsedSeconds } from './instanceState';
-import { faceHorizontally, getCenter, limitLength } from './steering';
+import { getCenter, limitLength } from './vectors';
 
 const FIELD_LIFETIME_SECONDS = 0.25;
 /** A field extends this far from its target. The small one is cheap, and serves short routes. */

@@ -2,7 +2,7 @@ import type { Game } from '../Game';
 import type { Instance } from '../instances/Instance';
 import { readArrowKeys } from './arrowKeys';
 import { createStateGetter } from './instanceState';
-import { approachValue } from './steering';
+import { approachValue } from './vectors';
 
 /** Turning builds up over this time, so that a short press makes a fine adjustment. */
 const TURN_ACCELERATION_SECONDS = 0.15;

@@ -2,7 +2,7 @@ import type { Game } from '../Game';
 import { getPointerPosition } from '../input/picking';
 import type { Instance } from '../instances/Instance';
 import { type Axes, clampMove } from './roomBounds';
-import { getCenter, limitLength } from './steering';
+import { getCenter, limitLength } from './vectors';
 
 /** Centres the box on the finger, within the room. The speed along any other axis is kept. */
 export function followFinger(game: Game, self: Instance, axes: Axes, speed: number): void {

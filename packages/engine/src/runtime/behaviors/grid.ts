@@ -7,9 +7,10 @@ import type { Swipe } from '../input/Touchscreen';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
 import { readArrowKeys } from './arrowKeys';
+import { faceHorizontally } from './faceHorizontally';
 import { createStateGetter, getElapsedSeconds } from './instanceState';
 import { findAtOffset, isSolidAtOffset } from './probes';
-import { approachValue, faceHorizontally, getCenter } from './steering';
+import { approachValue, getCenter } from './vectors';
 
 /** How long an arrow must be held before it moves the instance again. */
 const KEY_REPEAT_DELAY_SECONDS = 0.25;

@@ -5,7 +5,7 @@ import type { Room } from '../rooms/Room';
 import { readArrowKeys } from './arrowKeys';
 import { createStateGetter } from './instanceState';
 import { findAtOffset, isOnSolid } from './probes';
-import { approachValue, getCenter } from './steering';
+import { approachValue, getCenter } from './vectors';
 
 type LadderContact = 'none' | 'climbing' | 'standing';
 

@@ -18,6 +18,7 @@ function chooseSprite(room: Room, self: Instance, sprites: MovementSprites): num
 
 /** Collisions keep using the idle sprite, so that a change of sprite never ends inside a wall. */
 export function animateMovement(room: Room, self: Instance, sprites: MovementSprites): void {
-  if (self.maskIndex === NO_RESOURCE) self.setMask(sprites.idle);
-  self.setSprite(chooseSprite(room, self, sprites));
+  const { resources } = self.group.layer;
+  if (self.maskIndex === NO_RESOURCE) self.setMask(resources.toSpriteIndex(sprites.idle));
+  self.setSprite(resources.toSpriteIndex(chooseSprite(room, self, sprites)));
 }

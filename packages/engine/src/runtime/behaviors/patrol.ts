@@ -1,8 +1,9 @@
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
+import { faceHorizontally } from './faceHorizontally';
 import { createStateGetter } from './instanceState';
 import { isOnSolid, isSolidAtOffset } from './probes';
-import { faceHorizontally, getCenter } from './steering';
+import { getCenter } from './vectors';
 
 /** Small, so that the instance turns only after it has hit the solid and run its Collision event. */
 const CONTACT_DISTANCE = 0.001;

@@ -1,11 +1,13 @@
 import type { Game } from '../Game';
 import type { Instance } from '../instances/Instance';
 import type { Room } from '../rooms/Room';
+import { requireFinite } from '../script/numbers';
 import { readArrowKeys } from './arrowKeys';
+import { faceHorizontally } from './faceHorizontally';
 import { createStateGetter, getElapsedSeconds } from './instanceState';
 import { isOnLadder, releaseLadder } from './ladder';
 import { isOnSolid } from './probes';
-import { approachValue, faceHorizontally } from './steering';
+import { approachValue } from './vectors';
 
 /** How long after leaving a ledge a jump still works. */
 const COYOTE_SECONDS = 0.11;
@@ -41,7 +43,7 @@ export function isGrounded(room: Room, instance: Instance): boolean {
 
 /** Solves `height = v² / 2g - v / 2`, the rise when gravity is added before each move. */
 function getJumpSpeed({ jumpHeight, gravity }: PlatformerSettings): number {
-  return (gravity + Math.sqrt(gravity * gravity + 8 * gravity * jumpHeight)) / 2;
+  return requireFinite(gravity + Math.sqrt(gravity * gravity + 8 * gravity * jumpHeight)) / 2;
 }
 
 /** Returns whether a jump starts in this tick, and uses up the key press and the jump if so. */

@@ -6,8 +6,9 @@ import type { Instance } from '../instances/Instance';
 import { findFreePosition } from '../motion/contactMoves';
 import type { Room } from '../rooms/Room';
 import { readArrowKeys } from './arrowKeys';
+import { faceHorizontally } from './faceHorizontally';
 import { findAtOffset, isSolidAtOffset } from './probes';
-import { faceHorizontally, limitLength } from './steering';
+import { limitLength } from './vectors';
 
 /** The fraction of its size by which an instance may overlap a corner and still slide around it. */
 const MAX_CORNER_OVERLAP = 0.4;

@@ -1,5 +1,8 @@
 import { type Builtin, declareNumbers, defineFunction } from '../../builtins/definition';
 import { OBJECT, POINT, SPRITE } from '../../builtins/game/parameters';
+import { createPlacement } from '../../drawing/images';
+import { drawPlacedImage } from '../../drawing/sprites';
+import { WHITE } from '../../drawList';
 import { createInstance, runCreateEvent } from '../../instances/lifecycle';
 import { moveToRandomPosition } from '../../motion/moveToRandomPosition';
 import { startCooldown } from '../cooldown';
@@ -67,7 +70,8 @@ export const GAMEPLAY_BUILTINS: Builtin[] = [
       if (!sprite) return;
       const { frames, width, originX, originY } = sprite;
       for (let index = 0; index < Math.min(scoreboard.lives, MAX_DRAWN_LIFE_COUNT); index++) {
-        list.drawImage(frames[0].textureIndex, x + index * width - originX, y - originY);
+        const placement = createPlacement(x + index * width, y, 1, 1, 0, WHITE, painter.alpha);
+        drawPlacedImage(list, frames[0].textureIndex, originX, originY, placement);
       }
     },
     description: 'Draws a row of sprites, one for each life.',

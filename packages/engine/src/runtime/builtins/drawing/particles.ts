@@ -10,7 +10,7 @@ import {
   defineFunction,
 } from '../definition';
 import { COLOR, POINT } from '../game/parameters';
-import { requireOption } from './requireOption';
+import { requireOption } from '../requireOption';
 
 /** The classic effects that start at a point. `count` and `speed` are those of the smallest size. */
 const EFFECTS = [

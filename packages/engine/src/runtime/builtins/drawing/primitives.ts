@@ -2,7 +2,7 @@ import { clampAlpha, convertToColor } from '../../drawing/paints';
 import { addVertex, PrimitiveKind } from '../../drawing/primitives';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, COLOR, POINT } from '../game/parameters';
-import { requireOption } from './requireOption';
+import { requireOption } from '../requireOption';
 
 const PRIMITIVE_KINDS = [
   { name: 'pr_pointlist', value: PrimitiveKind.PointList, description: 'Each vertex is a point.' },

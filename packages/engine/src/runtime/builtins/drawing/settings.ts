@@ -2,7 +2,7 @@ import { clampAlpha, convertToColor } from '../../drawing/paints';
 import { BlendMode } from '../../drawList';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, COLOR } from '../game/parameters';
-import { requireOption } from './requireOption';
+import { requireOption } from '../requireOption';
 
 const BLEND_MODES = [
   { name: 'bm_normal', value: BlendMode.Normal, description: 'Draws over what is behind.' },

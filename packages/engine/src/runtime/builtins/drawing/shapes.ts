@@ -1,4 +1,4 @@
-import { mixColors, clampAlpha, convertToColor } from '../../drawing/paints';
+import { clampAlpha, convertToColor, mixColors } from '../../drawing/paints';
 import {
   drawArrow,
   drawBar,
@@ -227,7 +227,12 @@ export const SHAPE_BUILTINS: readonly Builtin[] = [
     returns: 'void',
     call({ painter }, _self, x1, y1, x2, y2, amount, ...style) {
       const [backColor, minColor, maxColor, direction, showsBack, showsBorder] = style;
-      const corners = { x1, y1, x2, y2 };
+      const corners = {
+        x1: Math.min(x1, x2),
+        y1: Math.min(y1, y2),
+        x2: Math.max(x1, x2),
+        y2: Math.max(y1, y2),
+      };
       if (showsBack) drawRectangle(painter, corners, false, convertToColor(backColor));
       drawBar(painter, corners, amount / 100, direction, minColor, maxColor);
       if (showsBorder) drawRectangle(painter, corners, true, BLACK);

@@ -1,12 +1,12 @@
 import type { Painter } from '../../drawing/Painter';
-import { mixColors, clampAlpha } from '../../drawing/paints';
+import { clampAlpha, mixColors } from '../../drawing/paints';
 import { drawTextLayout, getLayoutWidth, layOutText, type TextLayout } from '../../drawing/text';
 import { Font } from '../../drawList';
 import { getCosine, getSine } from '../../geometry/angles';
 import { clampNumber } from '../../geometry/clampNumber';
 import { type Builtin, declareNumbers, defineConstant, defineFunction } from '../definition';
 import { ALPHA, FOUR_COLORS, POINT, TEXT } from '../game/parameters';
-import { requireOption } from './requireOption';
+import { requireOption } from '../requireOption';
 
 const MAX_FONT_SIZE = 512;
 

@@ -11,29 +11,30 @@ import {
   defineFunction,
   defineVariable,
 } from '../definition';
+import { requireOption } from '../requireOption';
 import { OBJECT } from './parameters';
 
 /** The events that `event_perform` can run, with their numbers in classic GML. */
-const EVENT_TYPES: readonly { kind: EventKind; value: number; label: string }[] = [
-  { kind: 'create', value: 0, label: 'Create' },
-  { kind: 'destroy', value: 1, label: 'Destroy' },
-  { kind: 'alarm', value: 2, label: 'Alarm' },
-  { kind: 'step', value: 3, label: 'Step' },
-  { kind: 'draw', value: 8, label: 'Draw' },
+const EVENT_TYPES: readonly { name: string; value: number; kind: EventKind; label: string }[] = [
+  { name: 'ev_create', value: 0, kind: 'create', label: 'Create' },
+  { name: 'ev_destroy', value: 1, kind: 'destroy', label: 'Destroy' },
+  { name: 'ev_alarm', value: 2, kind: 'alarm', label: 'Alarm' },
+  { name: 'ev_step', value: 3, kind: 'step', label: 'Step' },
+  { name: 'ev_draw', value: 8, kind: 'draw', label: 'Draw' },
 ];
+
+function requireAlarmIndex(index: number): number {
+  if (index < 0 || index >= ALARM_COUNT) throw createIndexError(index, ALARM_COUNT);
+  return Math.trunc(index);
+}
 
 function findEvent(
   type: ObjectType,
   eventType: number,
   alarmIndex: number,
 ): ObjectEvent | undefined {
-  const kind = EVENT_TYPES.find(({ value }) => value === eventType)?.kind;
-  return kind === 'alarm' ? type.alarmEvents[alarmIndex] : kind && type.findEvent(kind);
-}
-
-function requireAlarmIndex(index: number): number {
-  if (index < 0 || index >= ALARM_COUNT) throw createIndexError(index, ALARM_COUNT);
-  return Math.trunc(index);
+  const { kind } = requireOption(EVENT_TYPES, eventType, 'type');
+  return kind === 'alarm' ? type.alarmEvents[requireAlarmIndex(alarmIndex)] : type.findEvent(kind);
 }
 
 export const EVENT_BUILTINS: readonly Builtin[] = [
@@ -95,12 +96,8 @@ export const EVENT_BUILTINS: readonly Builtin[] = [
     description: 'Runs an event of another object on this instance.',
     example: 'event_perform_object(enemy, ev_create, 0);',
   }),
-  ...EVENT_TYPES.map(({ kind, value, label }) =>
-    defineConstant({
-      name: `ev_${kind}`,
-      value,
-      description: `The ${label} event, for event_perform.`,
-    }),
+  ...EVENT_TYPES.map(({ name, value, label }) =>
+    defineConstant({ name, value, description: `The ${label} event, for event_perform.` }),
   ),
   defineConstant({
     name: 'ev_step_normal',

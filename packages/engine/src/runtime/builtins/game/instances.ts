@@ -1,5 +1,6 @@
-import { ALL_INSTANCES } from '../../handles';
+import { ALL_INSTANCES, NO_INSTANCE } from '../../handles';
 import { findFurthest, findNearest } from '../../instances/findNearest';
+import type { Instance } from '../../instances/Instance';
 import {
   changeInstance,
   copyInstance,
@@ -8,7 +9,11 @@ import {
   runCreateEvent,
 } from '../../instances/lifecycle';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
-import { getInstanceHandle, OBJECT, POINT } from './parameters';
+import { OBJECT, POINT } from './parameters';
+
+function getInstanceHandle(instance: Instance | undefined): number {
+  return instance === undefined ? NO_INSTANCE : instance.id;
+}
 
 export const INSTANCE_BUILTINS: readonly Builtin[] = [
   defineVariable({

@@ -1,6 +1,6 @@
 import type { Game } from '../../Game';
-import { NO_INSTANCE } from '../../handles';
 import type { Instance } from '../../instances/Instance';
+import { requireFinite } from '../../script/numbers';
 import { declareNumbers } from '../definition';
 
 // Parameters that many built-ins share.
@@ -23,10 +23,6 @@ export const ALPHA = { name: 'alpha', type: 'number' } as const;
 export const TEXT = { name: 'text', type: 'text' } as const;
 export const NOT_ME = { name: 'notme', type: 'boolean' } as const;
 
-export function getInstanceHandle(instance: Instance | undefined): number {
-  return instance === undefined ? NO_INSTANCE : instance.id;
-}
-
 /** Declares a number that generated code reads and writes as a property of the instance. */
 export function declareField(field: keyof Instance, write: 'direct' | 'tracked') {
   return { type: 'number', scope: 'instance', field, write } as const;
@@ -40,7 +36,7 @@ export function declareGameNumber<Property extends string>(
   return {
     type: 'number',
     scope: 'game',
-    get: (game: Game) => getOwner(game)[property],
+    get: (game: Game) => requireFinite(getOwner(game)[property]),
     set: (game: Game, _self: Instance, value: number) => (getOwner(game)[property] = value),
   } as const;
 }

@@ -1,6 +1,15 @@
 import type { SpriteDefinition } from '../../GameDefinition';
+import { createOverflowError } from '../../script/numbers';
 import { type Builtin, defineFunction, defineVariable } from '../definition';
 import { declareField, SPRITE } from './parameters';
+
+/** Up to this, the size of a scaled sprite and its square are finite. */
+const MAX_SCALE = 1e150;
+
+function requireScale(scale: number): number {
+  if (scale > MAX_SCALE || scale < -MAX_SCALE) throw createOverflowError();
+  return scale;
+}
 
 function defineSpriteGetter(
   property: string,
@@ -73,7 +82,7 @@ export const SPRITE_BUILTINS: readonly Builtin[] = [
     type: 'number',
     scope: 'instance',
     field: 'imageXScale',
-    set: (_game, self, scale) => self.setScale(scale, self.imageYScale),
+    set: (_game, self, scale) => self.setScale(requireScale(scale), self.imageYScale),
     description:
       'Stretches the sprite and its collision box sideways. 1 is normal, and -1 is mirrored.',
     example: 'image_xscale = -1;',
@@ -83,7 +92,7 @@ export const SPRITE_BUILTINS: readonly Builtin[] = [
     type: 'number',
     scope: 'instance',
     field: 'imageYScale',
-    set: (_game, self, scale) => self.setScale(self.imageXScale, scale),
+    set: (_game, self, scale) => self.setScale(self.imageXScale, requireScale(scale)),
     description:
       'Stretches the sprite and its collision box in height. 1 is normal, and -1 is upside down.',
     example: 'image_yscale = 2;',

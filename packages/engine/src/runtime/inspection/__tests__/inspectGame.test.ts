@@ -1,13 +1,8 @@
 import { listDrawCommands } from '../../../../test/drawCommands';
 import { startScene } from '../../../../test/scenes';
 import { DrawList } from '../../drawList';
-import {
-  countInstances,
-  drawCollisionBoxes,
-  findInstanceIdAt,
-  inspectGlobals,
-  inspectInstance,
-} from '../inspectGame';
+import { drawCollisionBoxes } from '../drawCollisionBoxes';
+import { countInstances, findInstanceIdAt, inspectGlobals, inspectInstance } from '../inspectGame';
 
 it('counts the instances in the room', () => {
   expect(countInstances(startScene({ player: {}, coin: {} }).game)).toBe(2);

@@ -63,6 +63,14 @@ it.each([
       { x1: 2, x2: 3 },
     ],
   ],
+  ['draw_healthbar(200, 10, 0, 0, 25, 0, c_red, c_red, 0, false, false);', [{ x: 0, width: 50 }]],
+  [
+    'lives = 2; draw_set_alpha(0.5); draw_lives(centered, 20, 20);',
+    [
+      { tx: 4, alpha: 0.5 },
+      { tx: 36, alpha: 0.5 },
+    ],
+  ],
   ['draw_text(5, 6, 1.5);', [{ text: '1.50', x: 5, y: 6 }]],
   [
     'draw_text(0, 0, "#1\\n你好");',

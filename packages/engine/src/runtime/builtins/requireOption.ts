@@ -1,4 +1,4 @@
-import { rejectArgument } from '../language/argumentChecks';
+import { rejectArgument } from './language/argumentChecks';
 
 /** Returns the constant among `options` that has `value`, or throws an error that names them all. */
 export function requireOption<Option extends { name: string; value: number }>(
