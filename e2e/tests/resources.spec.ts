@@ -69,6 +69,16 @@ test('renaming offers to update the code that mentions the old name', async ({ a
     .toBe('return instance_number(player); // hero');
 });
 
+test('Duplicate in an editor opens the copy', async ({ app }) => {
+  await app.launchProject(project);
+  await app.openResource('room', 'cave');
+  await app.tapButton('Options for cave');
+
+  await app.tapButton('Duplicate');
+
+  await expect(app.getButton('Options for cave2')).toBeVisible();
+});
+
 test('rooms can be put in another order', async ({ app }) => {
   await app.launchProject(project);
   await app.tapButton('See all rooms');

@@ -1,10 +1,16 @@
-import { buildAction, buildObject, buildProject, buildSprite } from '@spritefold/core/test';
+import {
+  buildAction,
+  buildBackground,
+  buildObject,
+  buildProject,
+  buildSprite,
+} from '@spritefold/core/test';
 
 import { buildGameProject } from '../support/buildGameProject';
 import { expect, test } from '../support/fixtures';
 
-async function openRoom(app) {
-  const project = buildGameProject();
+async function openRoom(app, projectFields = {}) {
+  const project = { ...buildGameProject(), ...projectFields };
   await app.launchProject(project);
   await app.openResource('room', project.rooms[0].name);
 }
@@ -30,7 +36,7 @@ test('an unused sprite becomes an object from its editor', async ({ app }) => {
 });
 
 test('a picker chooses the resource that its New button adds', async ({ app }) => {
-  await openRoom(app);
+  await openRoom(app, { backgrounds: [buildBackground()] });
   await app.tapButton('Room settings');
   await app.tapButton('Background: None');
 
@@ -44,9 +50,8 @@ test('a picker chooses the resource that its New button adds', async ({ app }) =
 test('the starter library opens on Music for a room’s music', async ({ app, page }) => {
   await openRoom(app);
   await app.tapButton('Room settings');
-  await app.tapButton('Music: None');
 
-  await app.tapButton('New sound');
+  await app.tapButton('Music: None');
   await app.tapButton('Starter library');
 
   await expect(page.getByRole('radio', { name: 'Music' })).toBeChecked();

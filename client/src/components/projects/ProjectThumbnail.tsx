@@ -36,7 +36,7 @@ function StoredPicture({ projectId, fileUri }: { projectId: string; fileUri: str
     () => projectLibrary.getFiles(projectId).getUrl(fileUri),
     [projectLibrary, projectId, fileUri],
   );
-  return <AsyncPicture url={useAsyncValue(loadUrl)} fit="cover" />;
+  return <AsyncPicture url={useAsyncValue(loadUrl)} fit="cover" position="left" />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppNavigation } from '../../navigation/routes';
+import { useEditorNavigation } from '../../navigation/useEditorNavigation';
 import { capitalizeText } from '../../text/formatting';
 import { Header } from '../shared';
 import { TutorialCard } from '../tutorial';
@@ -23,6 +24,7 @@ interface EditorHeaderProps {
 /** The header of a resource's editor. Its title opens Rename, Duplicate, Used by and Delete. */
 export function EditorHeader({ type, resource, details = [], children }: EditorHeaderProps) {
   const navigation = useAppNavigation();
+  const { openResource } = useEditorNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const omitsType = useIsNarrowWindow() && details.length > 0;
   const typeLabel = capitalizeText(RESOURCE_TYPE_INFO[type].noun);
@@ -44,6 +46,7 @@ export function EditorHeader({ type, resource, details = [], children }: EditorH
         type={type}
         resource={resource}
         onClose={() => setIsMenuOpen(false)}
+        onDuplicated={(copyId) => openResource(type, copyId)}
         onDeleted={navigation.goBack}
       />
     </>

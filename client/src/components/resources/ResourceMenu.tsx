@@ -21,12 +21,20 @@ interface ResourceMenuProps {
   isOpen: boolean;
   type: ResourceType;
   resource: Resource;
+  onDuplicated?: (copyId: string) => void;
   onDeleted?: () => void;
   onClose: () => void;
 }
 
 /** The commands that every resource has, with their dialogs. */
-export function ResourceMenu({ isOpen, type, resource, onDeleted, onClose }: ResourceMenuProps) {
+export function ResourceMenu({
+  isOpen,
+  type,
+  resource,
+  onDuplicated,
+  onDeleted,
+  onClose,
+}: ResourceMenuProps) {
   const applyEdit = useApplyEdit();
   const getProject = useProjectGetter();
   const isOnlyRoom = useProject((project) => type === 'rooms' && project.rooms.length === 1);
@@ -38,6 +46,7 @@ export function ResourceMenu({ isOpen, type, resource, onDeleted, onClose }: Res
     const copyId = generateId();
     if (!applyEdit((project) => duplicateResource(project, resource.id, copyId))) return;
     showToast(`Made ${findResource(getProject(), type, copyId)?.name}.`);
+    onDuplicated?.(copyId);
   }
 
   return (

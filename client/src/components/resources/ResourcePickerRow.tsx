@@ -1,11 +1,14 @@
-import type { SoundKind } from '@spritefold/core';
+import { getResources, type ResourceType, type SoundKind } from '@spritefold/core';
 import { useState } from 'react';
 
-import { useResource } from '../../stores/useProject';
+import { useProject, useResource } from '../../stores/useProject';
 import { Icon, ListRow } from '../shared';
 import { NewResourceButton } from './NewResourceButton';
 import { type ResourceChoiceProps, ResourcePickerSheet } from './ResourcePickerSheet';
 import { ResourcePicture } from './ResourcePicture';
+import { useAddResource } from './useAddResource';
+
+const MEDIA_TYPES: readonly ResourceType[] = ['sprites', 'sounds', 'backgrounds'];
 
 interface ResourcePickerRowProps extends ResourceChoiceProps {
   label: string;
@@ -14,7 +17,10 @@ interface ResourcePickerRowProps extends ResourceChoiceProps {
   starterSoundKind?: SoundKind;
 }
 
-/** A row of a `RowGroup` that shows the chosen resource and opens the picker. */
+/**
+ * A row of a `RowGroup` that shows the chosen resource and opens the picker. With no picture or
+ * sound to choose, it opens the sheet that adds one.
+ */
 export function ResourcePickerRow({
   label,
   description,
@@ -24,6 +30,13 @@ export function ResourcePickerRow({
   const { type, selectedId, noneLabel = 'Choose…', onSelect } = pickerProps;
   const [isOpen, setIsOpen] = useState(false);
   const resource = useResource(type, selectedId);
+  const isListEmpty = useProject((project) => getResources(project, type).length === 0);
+  const { startAdding, adderElement } = useAddResource(onSelect, starterSoundKind);
+
+  function handlePress(): void {
+    if (isListEmpty && MEDIA_TYPES.includes(type)) startAdding(type);
+    else setIsOpen(true);
+  }
 
   function selectNewResource(resourceId: string): void {
     setIsOpen(false);
@@ -42,7 +55,7 @@ export function ResourcePickerRow({
             <Icon name="chevron-right" color="textSecondary" />
           </>
         }
-        onPress={() => setIsOpen(true)}
+        onPress={handlePress}
       />
       <ResourcePickerSheet
         {...pickerProps}
@@ -58,6 +71,7 @@ export function ResourcePickerRow({
         }
         onClose={() => setIsOpen(false)}
       />
+      {adderElement}
     </>
   );
 }

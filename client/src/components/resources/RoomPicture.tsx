@@ -21,5 +21,6 @@ export function RoomPicture({ room }: RoomPictureProps) {
     [roomThumbnails, project, room, files],
   );
   const url = useAsyncValue(loadUrl, useIsFocused());
-  return <AsyncPicture url={url} fit="cover" />;
+  // Most levels start at the left, so cropping keeps that side.
+  return <AsyncPicture url={url} fit="cover" position="left" />;
 }

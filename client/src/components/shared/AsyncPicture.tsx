@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageContentPosition } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import type { AsyncValue } from '../../hooks/useAsyncValue';
@@ -7,10 +7,11 @@ import { Icon } from './Icon';
 interface AsyncPictureProps {
   url: AsyncValue<string>;
   fit: ImageContentFit;
+  position?: ImageContentPosition;
 }
 
 /** Fills its parent with a decorative image whose URL may still be loading. */
-export function AsyncPicture({ url, fit }: AsyncPictureProps) {
+export function AsyncPicture({ url, fit, position }: AsyncPictureProps) {
   return (
     <View aria-busy={url.status === 'loading'} style={styles.container}>
       {url.status === 'loaded' && (
@@ -18,6 +19,7 @@ export function AsyncPicture({ url, fit }: AsyncPictureProps) {
           source={url.value}
           alt=""
           contentFit={fit}
+          contentPosition={position}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
