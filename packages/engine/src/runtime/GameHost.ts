@@ -2,7 +2,7 @@ import type { Size, VariableValue } from '@spritefold/core';
 
 import type { MeasureText } from './drawList';
 
-/** Plays the files in `GameDefinition.sounds`. `SoundPlayer` applies the rules for music and loops. */
+/** Plays the files in `GameDefinition.sounds`. `SoundPlayer` decides which ones play. */
 export interface AudioOutput {
   /** Starts one more playback of a sound, which overlaps any that are running. */
   playSound(soundIndex: number, volume: number, isLooping: boolean): void;

@@ -10,7 +10,7 @@ import { faceHorizontally } from './faceHorizontally';
 import { findAtOffset, isSolidAtOffset } from './probes';
 import { limitLength } from './vectors';
 
-/** The fraction of its size by which an instance may overlap a corner and still slide around it. */
+/** The fraction of its size by which an instance may overlap a corner and slide around it. */
 const MAX_CORNER_OVERLAP = 0.4;
 
 export const FACING_MODES = ['flip', 'rotate', 'none'] as const;

@@ -95,7 +95,7 @@ function isMovingInward(instance: Instance): boolean {
   );
 }
 
-/** A returning instance that turns away or misses the room has left again, so a wrap never loses it. */
+/** A returning instance that turns away or misses the room counts as having left again. */
 function runOutsideRoomEvent(
   events: EventRunner,
   instance: Instance,

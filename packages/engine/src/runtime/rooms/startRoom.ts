@@ -60,7 +60,9 @@ export function startRoom(
   room.updateView();
 
   for (const instance of placedInstances) {
-    if (!instance.isDestroyed) runCreateEvent(game, instance, instance);
+    // An earlier Create event may have changed its object, which runs the new Create if asked to.
+    const isPlacedObject = instance.type.index === instance.placement?.objectIndex;
+    if (isPlacedObject && !instance.isDestroyed) runCreateEvent(game, instance, instance);
   }
   events.runningEvent = undefined;
   runStartCode(room, startCode);

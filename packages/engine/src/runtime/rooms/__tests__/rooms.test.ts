@@ -50,6 +50,16 @@ describe('room start', () => {
     expect(driver.game.scoreboard.score).toBe(0);
   });
 
+  it('runs Create once for an instance whose object an earlier one changed', () => {
+    const driver = startScene({
+      player: { events: { create: 'with (coin) instance_change(gem, true);' } },
+      coin: {},
+      gem: { positions: [], events: { create: 'score += 1;' } },
+    });
+
+    expect(driver.game.scoreboard.score).toBe(1);
+  });
+
   it('does not count the instance that runs the start code', () => {
     const driver = startScene(
       { coin: {} },
