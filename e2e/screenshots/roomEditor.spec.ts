@@ -39,10 +39,13 @@ test('a level', async ({ app, page, roomEditor, touch }) => {
 
   await app.tapButton('Room settings');
   await app.captureScreen('room-settings');
-  await app.getField('Colour code').tap();
-  await app.captureScreen('room-settings-keyboard');
   await app.getField('Width').fill('9000');
   await app.captureScreen('room-settings-error');
+  await app.tapButton('Hide keyboard');
+  await app.getField('Colour code').scrollIntoViewIfNeeded();
+  await app.captureScreen('room-settings-end');
+  await app.getField('Colour code').tap();
+  await app.captureScreen('room-settings-keyboard');
 });
 
 test('a project with no objects', async ({ app, roomEditor }) => {

@@ -37,7 +37,11 @@ export function ProblemOverlay({ title, problems }: ProblemOverlayProps) {
   return (
     <SafeAreaView style={styles.scrim}>
       <View role="alertdialog" aria-modal aria-label={title} style={styles.card}>
-        <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.header}>
             <IconCircle icon="alert-outline" color="error" />
             <View style={styles.headerText}>
@@ -82,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: 580,
     gap: SPACING.md,
     paddingVertical: CARD_PADDING,
     borderRadius: CORNER_RADIUS + 4,

@@ -7,6 +7,9 @@ import { formatCount } from '../../text/formatting';
 import { Button, Sheet } from '../shared';
 import { PlacedInstanceList } from './PlacedInstanceList';
 
+/** A longer object name does not fit the button on the narrowest phone. */
+const MAX_BUTTON_NAME_LENGTH = 20;
+
 interface InstanceListSheetProps {
   isOpen: boolean;
   room: Room;
@@ -21,7 +24,11 @@ export function InstanceListSheet({ isOpen, room, session, onClose }: InstanceLi
 
   const placeButton = object && (
     <Button
-      label={`Place ${object.name}`}
+      label={
+        object.name.length <= MAX_BUTTON_NAME_LENGTH
+          ? `Place ${object.name}`
+          : 'Place the chosen object'
+      }
       icon="plus"
       onPress={() => {
         onClose();
@@ -35,7 +42,7 @@ export function InstanceListSheet({ isOpen, room, session, onClose }: InstanceLi
       isOpen={isOpen}
       layout="list"
       title="Placed objects"
-      subtitle={`${formatCount(room.instances.length, 'instance')} in ${room.name}`}
+      subtitle={`${formatCount(room.instances.length, 'instance')} in this room`}
       footer={placeButton}
       onClose={onClose}
     >

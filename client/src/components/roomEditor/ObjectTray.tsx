@@ -1,5 +1,5 @@
 import type { GameObject } from '@spritefold/core';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import {
@@ -27,17 +27,26 @@ interface ObjectTrayProps {
 
 export function ObjectTray({ objects, selectedId, onSelect, onAdd }: ObjectTrayProps) {
   const styles = useStyles();
-  const [initialIndex] = useState(() => objects.findIndex(({ id }) => id === selectedId));
+  const listRef = useRef<FlatList<GameObject>>(null);
+
+  // With `initialScrollIndex`, a list that is too short to scroll never renders the items before it.
+  function revealSelectedItem(): void {
+    const selectedIndex = objects.findIndex(({ id }) => id === selectedId);
+    const firstVisibleIndex = Math.max(0, selectedIndex - MIN_VISIBLE_ITEM_COUNT + 1);
+    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * ITEM_WIDTH, animated: false });
+  }
+
   return (
     <View style={styles.tray}>
       <AddTile label="Add object" width={MIN_TARGET_SIZE} height={TILE_HEIGHT} onPress={onAdd} />
       <FlatList
+        ref={listRef}
         horizontal
         role="radiogroup"
         aria-label="Object to place"
         data={objects}
         extraData={selectedId}
-        initialScrollIndex={Math.max(0, initialIndex - MIN_VISIBLE_ITEM_COUNT + 1)}
+        onContentSizeChange={revealSelectedItem}
         getItemLayout={(_data, index) => ({
           index,
           length: ITEM_WIDTH,

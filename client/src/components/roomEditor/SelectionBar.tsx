@@ -1,6 +1,6 @@
 import type { Rectangle, Size } from '@spritefold/core';
 import { clampNumber } from '@spritefold/engine';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getCenter } from '../../editing/geometry';
@@ -46,11 +46,14 @@ export function SelectionBar({ session, onOpenDetails }: SelectionBarProps) {
 
   return (
     <FloatingCard style={[styles.bar, getBarPosition(area, session.camera.viewport)]}>
-      <AppText variant="codeSmall" numberOfLines={2} style={styles.label}>
-        {selection.length > 1
-          ? `${selection.length} selected`
-          : `${object?.name} ${instance.x},\u00A0${instance.y}`}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="codeSmall" numberOfLines={1}>
+          {selection.length > 1 ? selection.length : object?.name}
+        </AppText>
+        <AppText variant="codeSmall" color="textSecondary" numberOfLines={1}>
+          {selection.length > 1 ? 'selected' : `${instance.x}, ${instance.y}`}
+        </AppText>
+      </View>
       <IconButton icon="pencil-outline" label="Edit selection" onPress={onOpenDetails} />
       <IconButton icon="content-copy" label="Duplicate selection" onPress={duplicateSelection} />
       <IconButton

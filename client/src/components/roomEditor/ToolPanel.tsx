@@ -55,8 +55,6 @@ export function ToolPanel({ session }: ToolPanelProps) {
             {objectId !== undefined && <ToolHint toolName={toolName} objectId={objectId} />}
           </View>
           <ObjectTray
-            // Remounts for a new object, which scrolls it into view.
-            key={objects.length}
             objects={objects}
             selectedId={objectId}
             onSelect={(id) => session.chooseObject(id)}

@@ -1,7 +1,8 @@
 import type { Room } from '@spritefold/core';
 import { useWindowDimensions } from 'react-native';
 
-import { useProject } from '../../stores/useProject';
+import { findPlayerObjectId } from '../../editing/room/findPlayerObjectId';
+import { useProject, useProjectGetter } from '../../stores/useProject';
 import { getInitialRoomSize } from '../projects/initialRoomSize';
 import { ResourcePickerRow } from '../resources';
 import { RowGroup, SwitchRow } from '../shared';
@@ -13,6 +14,7 @@ interface ViewSettingsProps {
 }
 
 export function ViewSettings({ room, onChange }: ViewSettingsProps) {
+  const getProject = useProjectGetter();
   const orientation = useProject((project) => project.settings.orientation);
   const screenSize = getInitialRoomSize(useWindowDimensions(), orientation);
   const defaultViewSize = {
@@ -20,15 +22,20 @@ export function ViewSettings({ room, onChange }: ViewSettingsProps) {
     height: Math.min(screenSize.height, room.height),
   };
 
+  function setViewEnabled(isEnabled: boolean): void {
+    onChange({
+      viewSize: isEnabled ? defaultViewSize : undefined,
+      followObjectId: isEnabled ? findPlayerObjectId(getProject(), room) : undefined,
+    });
+  }
+
   return (
     <RowGroup>
       <SwitchRow
         label="Scrolling view"
         description="Show one part of a large room at a time."
         value={room.viewSize !== undefined}
-        onChange={(hasView) =>
-          onChange({ viewSize: hasView ? defaultViewSize : undefined, followObjectId: undefined })
-        }
+        onChange={setViewEnabled}
       />
       {room.viewSize && (
         <SizeFields

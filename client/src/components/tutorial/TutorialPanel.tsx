@@ -11,7 +11,7 @@ import { StepFooter } from './StepFooter';
 import { StepMenu } from './StepMenu';
 
 /** Longer text scrolls, so that the editor keeps most of a small screen. */
-const MAX_TEXT_HEIGHT_FRACTION = 0.18;
+const MAX_TEXT_HEIGHT_FRACTION = 0.24;
 
 export interface PanelControls {
   isCollapsed: boolean;

@@ -5,8 +5,13 @@ import type { RoomSession } from './RoomSession';
 import { ROOM_TOOLS } from './tools';
 import type { RoomTool, ToolDrag } from './tools/RoomTool';
 
+export interface RoomTouchListener extends TouchListener {
+  /** False for a drag that pans the view. */
+  isToolDragActive(): boolean;
+}
+
 /** Routes gestures to the chosen tool or to the camera. A long press erases with any tool. */
-export function createRoomTouchListener(session: RoomSession): TouchListener {
+export function createRoomTouchListener(session: RoomSession): RoomTouchListener {
   const { camera, store } = session;
   let drag: ToolDrag | undefined;
   let dragStartLayout = session.layout;
@@ -38,6 +43,7 @@ export function createRoomTouchListener(session: RoomSession): TouchListener {
   }
 
   return {
+    isToolDragActive: () => getValidDrag() !== undefined,
     onTap: (point) => getTool().handleTap(session.getToolContext(), camera.convertToContent(point)),
     onHold: (point) =>
       session.setPreview({

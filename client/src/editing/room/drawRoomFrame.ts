@@ -2,7 +2,7 @@ import type { Background, Rectangle } from '@spritefold/core';
 import { drawBackgroundImage, type DrawList, FILLED, parseHexColor } from '@spritefold/engine';
 
 import { getCenter, hasOverlap } from '../geometry';
-import { drawGrid, drawOutline } from './drawGuides';
+import { drawGrid, drawOutline, drawScrollBars } from './drawGuides';
 import { type DrawingResources, drawInstances } from './drawInstances';
 import type { RoomSession } from './RoomSession';
 
@@ -125,4 +125,6 @@ export function drawRoomFrame(
   drawSelection(list, session, area, resources);
   drawOverlays(list, session, resources);
   list.popState();
+  const { width, height } = session.layout.room;
+  drawScrollBars(list, session.camera.convertToViewport({ x: 0, y: 0, width, height }), viewport);
 }

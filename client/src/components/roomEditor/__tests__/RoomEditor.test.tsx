@@ -2,6 +2,7 @@ import { setImmediate as settleTasks } from 'node:timers/promises';
 
 import { Skia } from '@shopify/react-native-skia';
 import {
+  buildAction,
   buildInstance,
   buildObject,
   buildProject,
@@ -17,12 +18,12 @@ import { openTestProject } from '../../../../test/openTestProject';
 import { renderScreen } from '../../../../test/renderScreen';
 import { RoomEditorScreen } from '../../../screens/RoomEditorScreen';
 
-async function renderEditor(project = buildProject()) {
+async function renderEditor(project, objectId = undefined) {
   const app = await openTestProject(project);
   const onRender = jest.fn();
   await renderScreen(
     <Profiler id="editor" onRender={onRender}>
-      <RoomEditorScreen route={{ params: { roomId: 'room1' } }} />
+      <RoomEditorScreen route={{ params: { roomId: 'room1', objectId } }} />
     </Profiler>,
     app,
   );
@@ -95,9 +96,17 @@ describe('the room canvas', () => {
   });
 });
 
+it('shows the first object in a short tray that starts on the last', async () => {
+  const objects = ['fox', 'grass', 'coin', 'slime'].map((id) => buildObject({ id }));
+
+  await renderEditor(buildProject({ objects }), 'slime');
+
+  expect(screen.getByLabelText('fox')).toBeOnTheScreen();
+});
+
 describe('Room settings', () => {
-  async function openSettings() {
-    const { getRoom } = await renderEditor();
+  async function openSettings(project = buildProject()) {
+    const { getRoom } = await renderEditor(project);
     await fireEventAsync.press(screen.getByLabelText('Room settings'));
     return getRoom;
   }
@@ -112,6 +121,16 @@ describe('Room settings', () => {
     await fireEventAsync.changeText(screen.getByLabelText(label), '96');
 
     expect(getRoom()).toEqual({ ...buildRoom(), [fieldName]: 96 });
+  });
+
+  it('follows the object that the player controls once Scrolling view is on', async () => {
+    const events = [{ kind: 'step', actions: [buildAction('movePlatformer')] }];
+    const objects = [buildObject({ id: 'wall' }), buildObject({ id: 'hero', events })];
+    const getRoom = await openSettings(buildProject({ objects }));
+
+    await fireEventAsync.press(screen.getByLabelText('Scrolling view'));
+
+    expect(getRoom().followObjectId).toBe('hero');
   });
 
   it('stores 3D mode', async () => {

@@ -10,7 +10,7 @@ export const TEXT_FONT_SIZE = 17;
 export const TEXT_LINE_HEIGHT = 24;
 
 const TITLE_HEIGHT = TITLE_FONT_SIZE * LINE_HEIGHT_RATIO + 4;
-const MAX_CARD_WIDTH = 340;
+const MAX_CARD_WIDTH = 320;
 const SCREEN_MARGIN = 24;
 const BUTTON_HEIGHT = 48;
 const BUTTON_GAP = 16;

@@ -5,8 +5,16 @@ import type { GameDefinition } from '../../GameDefinition';
 import { getKeyCodeLabel, SPACE_KEY_CODE } from '../keyLabels';
 import type { PadButton, PadLayout } from './padLayout';
 
-const IDLE_STYLE = { fillAlpha: 0.5, ringAlpha: 0.7, ringWidth: 2 };
-const HELD_STYLE = { fillAlpha: 0.75, ringAlpha: 1, ringWidth: 3 };
+interface CircleStyle {
+  fillAlpha: number;
+  ringAlpha: number;
+  ringWidth: number;
+}
+
+/** The direction buttons are the most translucent, since a hero usually starts behind them. */
+const DIRECTION_STYLE: CircleStyle = { fillAlpha: 0.28, ringAlpha: 0.7, ringWidth: 2 };
+const ACTION_STYLE: CircleStyle = { fillAlpha: 0.5, ringAlpha: 0.7, ringWidth: 2 };
+const HELD_STYLE: CircleStyle = { fillAlpha: 0.7, ringAlpha: 1, ringWidth: 3 };
 
 const ARROW_HALF_WIDTH = 3.5;
 const ARROW_STROKE_WIDTH = 3;
@@ -62,8 +70,8 @@ function drawActionSymbol(list: DrawList, button: PadButton, role: string | unde
   }
 }
 
-function drawCircle(list: DrawList, { x, y, radius }: PadButton, isHeld: boolean): void {
-  const { fillAlpha, ringAlpha, ringWidth } = isHeld ? HELD_STYLE : IDLE_STYLE;
+function drawCircle(list: DrawList, { x, y, radius }: PadButton, style: CircleStyle): void {
+  const { fillAlpha, ringAlpha, ringWidth } = style;
   const ringRadius = radius - ringWidth / 2;
   list.drawEllipse(x, y, radius, radius, FILLED, BLACK, fillAlpha);
   list.drawEllipse(x, y, ringRadius, ringRadius, ringWidth, WHITE, ringAlpha);
@@ -76,11 +84,11 @@ export function drawPad(
   keyRoles: GameDefinition['keyRoles'],
 ): void {
   for (const button of directionButtons) {
-    drawCircle(list, button, heldKeyCodes.has(button.keyCode));
+    drawCircle(list, button, heldKeyCodes.has(button.keyCode) ? HELD_STYLE : DIRECTION_STYLE);
     drawArrow(list, button, button.direction);
   }
   for (const button of actionButtons) {
-    drawCircle(list, button, heldKeyCodes.has(button.keyCode));
+    drawCircle(list, button, heldKeyCodes.has(button.keyCode) ? HELD_STYLE : ACTION_STYLE);
     drawActionSymbol(list, button, keyRoles[button.keyCode]);
   }
 }
