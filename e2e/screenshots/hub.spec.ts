@@ -45,6 +45,8 @@ test('an empty project and its settings', async ({ app }) => {
   await app.captureScreen('hub-empty');
   await app.tapButton('Game settings');
   await app.captureScreen('settings');
+  await app.chooseOption('Portrait');
+  await app.captureScreen('settings-orientation-hint');
   await app.tapButton('First room: room1');
   await app.captureScreen('resource-picker');
   await app.tapButton('Close');

@@ -9,12 +9,13 @@ const OPTIONS: SegmentOption<Orientation>[] = [
 
 interface OrientationFieldProps {
   value: Orientation;
+  hint?: string;
   onChange: (orientation: Orientation) => void;
 }
 
-export function OrientationField(controlProps: OrientationFieldProps) {
+export function OrientationField({ hint, ...controlProps }: OrientationFieldProps) {
   return (
-    <FormField label="Screen">
+    <FormField label="Screen" hint={hint}>
       <SegmentedControl label="Screen" options={OPTIONS} {...controlProps} />
     </FormField>
   );

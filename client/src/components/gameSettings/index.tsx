@@ -12,11 +12,13 @@ import { ResourcePickerRow } from '../resources';
 import { FormScrollView, RowGroup, SliderRow, ValidatedTextField } from '../shared';
 import { VariableList } from '../variables';
 import { OrientationField } from './OrientationField';
+import { getOrientationHint } from './orientationHint';
 import { ScalingField } from './ScalingField';
 import { ScoreSettings } from './ScoreSettings';
 
 export function GameSettingsForm() {
   const settings = useProject((project) => project.settings);
+  const orientationHint = useProject(getOrientationHint);
   const getProject = useProjectGetter();
   const applyEdit = useApplyEdit();
 
@@ -40,6 +42,7 @@ export function GameSettingsForm() {
       />
       <OrientationField
         value={settings.orientation}
+        hint={orientationHint}
         onChange={(orientation) => changeSettings({ orientation })}
       />
       <RowGroup>

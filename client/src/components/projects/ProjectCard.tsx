@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { capitalizeText, formatFileSize, formatPastDate } from '../../text/formatting';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { AppText, type AppTextProps, Card, IconButton, Touchable } from '../shared';
@@ -41,8 +40,7 @@ export function ProjectCard({
   onOpenMenu,
 }: ProjectCardProps) {
   const { name, nameSuffix, displayName } = summary;
-  const isNarrowCard = useIsNarrowWindow() && !isFeatured;
-  const separator = isNarrowCard ? '\n' : ' · ';
+  const separator = isFeatured ? ' · ' : '\n';
   const nameProps: AppTextProps = isFeatured
     ? { variant: 'title' }
     : { variant: 'heading', style: styles.name };
@@ -63,7 +61,7 @@ export function ProjectCard({
           aspectRatio={isFeatured ? 1.86 : 1.44}
         />
         <View style={isFeatured ? styles.featuredLabels : styles.labels}>
-          <View style={[styles.nameRow, isNarrowCard && styles.narrowNameRow]}>
+          <View style={styles.nameRow}>
             <View style={styles.nameText}>
               <AppText {...nameProps} numberOfLines={2}>
                 {name}
@@ -75,7 +73,11 @@ export function ProjectCard({
               </AppText>
             )}
           </View>
-          <AppText variant="caption" color={isUnreadable ? 'error' : 'textSecondary'}>
+          <AppText
+            variant="caption"
+            color={isUnreadable ? 'error' : 'textSecondary'}
+            style={!isFeatured && styles.details}
+          >
             {details}
           </AppText>
         </View>
@@ -101,15 +103,14 @@ export function ProjectCard({
 }
 
 const styles = StyleSheet.create({
-  labels: { paddingLeft: 10, paddingRight: 30, paddingVertical: SPACING.sm },
+  labels: { paddingLeft: 10, paddingRight: 6, paddingVertical: SPACING.sm },
   featuredLabels: {
     paddingLeft: 14,
     paddingRight: 2 * MIN_TARGET_SIZE + SPACING.md,
     paddingVertical: 11,
   },
   nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  // The details take two lines there, so the name is above the menu button.
-  narrowNameRow: { marginRight: -SPACING.xl },
+  details: { marginRight: SPACING.xl },
   nameText: { flexShrink: 1 },
   name: { fontSize: 15, lineHeight: 21 },
   buttons: { position: 'absolute', right: -SPACING.xs, bottom: 7 },

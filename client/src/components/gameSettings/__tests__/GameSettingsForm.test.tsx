@@ -24,6 +24,17 @@ it('stores the orientation', async () => {
   expect(getSettings().orientation).toBe('portrait');
 });
 
+it.each([
+  ['Portrait', 1],
+  ['Landscape', 0],
+])('shows %s over a wide room with %i hints', async (label, expectedCount) => {
+  await renderSettings();
+
+  await pressControl(label);
+
+  expect(screen.queryAllByText(/black bars/)).toHaveLength(expectedCount);
+});
+
 it('stores the first room', async () => {
   const getSettings = await renderSettings();
 
