@@ -70,6 +70,9 @@ test('an event with nested actions', async ({ app, objectEditor, touch }) => {
 test('a new object and the event picker', async ({ app, objectEditor }) => {
   await openSampleObject(app, 'fox', buildFox());
   await app.captureScreen('object-empty');
+  await objectEditor.addAction('Main', 'Destroy self');
+  await app.captureScreen('object-first-action');
+  await objectEditor.closeSheet('Close');
   await app.tapButton('New event');
   await app.captureScreen('object-event-picker');
   await app.tapButton('Collision');

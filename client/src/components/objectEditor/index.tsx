@@ -1,4 +1,9 @@
-import { type EventTrigger, type GameObject, getEventKey } from '@spritefold/core';
+import {
+  type EventTrigger,
+  type GameObject,
+  getActionDefinition,
+  getEventKey,
+} from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,7 +18,7 @@ import { listEventEntries } from './eventEntries';
 import { EventToolbar } from './EventToolbar';
 import { InheritedEventPanel } from './InheritedEventPanel';
 import { ListEmptyState } from './ListEmptyState';
-import { ensureEvent } from './objectEdits';
+import { ensureEvent, getDefaultTrigger } from './objectEdits';
 import { ObjectSettings } from './ObjectSettings';
 import { useActionCommands } from './useActionCommands';
 import { useObjectDiagnostics } from './useObjectDiagnostics';
@@ -35,6 +40,8 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
   const { problems, isInGame } = useObjectDiagnostics(object);
   const [selectedKey, setSelectedKey] = useState(initialEventKey);
   const [isAddingEvent, setIsAddingEvent] = useState(false);
+  /** The action to add once the creator has chosen its event. */
+  const [pendingActionType, setPendingActionType] = useState<string>();
   const windowHeight = useWindowDimensions().height;
   const [height, setHeight] = useState(windowHeight);
 
@@ -46,10 +53,21 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
     initialActionId,
     setSelectedKey,
   );
-  const startAddingEvent = () => setIsAddingEvent(true);
+
+  function startAddingEvent(actionType?: string): void {
+    setPendingActionType(actionType);
+    setIsAddingEvent(true);
+  }
+
+  function addFirstAction(type: string): void {
+    const trigger = getDefaultTrigger(type);
+    if (trigger) commands.addActionToEvent(type, trigger);
+    else startAddingEvent(type);
+  }
 
   function addEvent(trigger: EventTrigger): void {
-    applyEdit((currentProject) => ensureEvent(currentProject, object.id, trigger));
+    if (pendingActionType) commands.addActionToEvent(pendingActionType, trigger);
+    else applyEdit((currentProject) => ensureEvent(currentProject, object.id, trigger));
     setSelectedKey(getEventKey(trigger));
   }
 
@@ -102,7 +120,7 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
         ) : (
           <ActionPalette
             maxGridHeight={height * PALETTE_HEIGHT_FRACTION}
-            onAdd={commands.addAction}
+            onAdd={entry ? commands.addAction : addFirstAction}
           />
         )}
       </ActionDragProvider>
@@ -118,7 +136,11 @@ export function ObjectEditor({ object, initialEventKey, initialActionId }: Objec
       <EventPicker
         isOpen={isAddingEvent}
         title="Add event"
-        subtitle="An event says when its actions run."
+        subtitle={
+          pendingActionType
+            ? `When should “${getActionDefinition(pendingActionType).label}” happen?`
+            : 'An event says when its actions run.'
+        }
         events={object.events}
         onSelect={addEvent}
         onClose={() => setIsAddingEvent(false)}

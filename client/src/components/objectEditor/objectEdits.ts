@@ -54,12 +54,21 @@ function getEndPosition(actions: readonly Action[], parent?: BranchReference): L
   return list ? { parent, index: list.length } : { index: actions.length };
 }
 
-/** Returns the event in which an action of `type` works best, for an object that has none. */
-export function getDefaultTrigger(type: string): EventTrigger {
-  const { eventRequirement, structure } = getActionDefinition(type);
-  return {
-    kind: eventRequirement?.eventKinds[0] ?? (structure === 'condition' ? 'step' : 'create'),
-  };
+/**
+ * Returns the event for the first action of an object. Undefined if the creator must choose, since
+ * in Create an action such as Next room or Score would run as soon as the game starts.
+ */
+export function getDefaultTrigger(type: string): EventTrigger | undefined {
+  const { eventRequirement, structure, group } = getActionDefinition(type);
+  if (eventRequirement) return { kind: eventRequirement.eventKinds[0] };
+  if (structure === 'condition') return { kind: 'step' };
+  return group === 'main' || group === 'score' ? undefined : { kind: 'create' };
+}
+
+/** Returns a new action of `type`, with the defaults that depend on the object `objectId`. */
+export function createObjectAction(project: Project, objectId: string, type: string): Action {
+  const idleSprite = findResource(project, 'objects', objectId)?.spriteId ?? '';
+  return createAction(type, type === 'animateMovement' ? { idleSprite } : {});
 }
 
 /**
@@ -81,7 +90,7 @@ export function ensureEvent(
 }
 
 /** Without `index`, it stands for the end of `parent`, or of the event. */
-interface ActionDestination extends Partial<ListPosition> {
+export interface ActionDestination extends Partial<ListPosition> {
   trigger: EventTrigger;
 }
 

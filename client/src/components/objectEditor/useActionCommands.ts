@@ -1,6 +1,5 @@
 import {
   type Action,
-  createAction,
   describeEvent,
   type EventTrigger,
   findAction,
@@ -15,7 +14,13 @@ import { showToast } from '../../stores/feedbackStore';
 import { useApplyEdit, useProjectGetter } from '../../stores/useProject';
 import type { ListPosition } from '../actionDrag';
 import type { BranchReference, ListCommands } from '../actionList';
-import { cloneForPasting, getDefaultTrigger, insertActions, relocateAction } from './objectEdits';
+import {
+  type ActionDestination,
+  cloneForPasting,
+  createObjectAction,
+  insertActions,
+  relocateAction,
+} from './objectEdits';
 
 type ActionSheetKind = 'form' | 'menu' | 'eventPicker';
 
@@ -28,6 +33,8 @@ export interface ActionSelection {
 /** Without a `position`, actions go to the insertion point. */
 export interface ActionCommands extends ListCommands {
   addAction: (type: string, position?: ListPosition) => void;
+  /** Adds the event too, if the object lacks it. */
+  addActionToEvent: (type: string, trigger: EventTrigger) => void;
   pasteActions: (actions: readonly Action[], position?: ListPosition) => void;
   scrollToAction: (action: Action) => void;
   setSelection: (selection: ActionSelection) => void;
@@ -45,7 +52,7 @@ function hasValuesToEnter(action: Action): boolean {
   return getActionDefinition(action.type).parameters.some(({ kind }) => kind !== 'toggle');
 }
 
-/** `event` is the one shown. Without one, adding an action also adds its default event. */
+/** `event` is the one shown. It is undefined for an object that has none. */
 export function useActionCommands(
   objectId: string,
   event: GameEvent | undefined,
@@ -63,43 +70,41 @@ export function useActionCommands(
     selection && { actionId: selection.action.id },
   );
   const [insertionBranch, setInsertionBranch] = useState<BranchReference>();
-  const { kind, param, phase } = event ?? {};
+  const { kind = 'create', param, phase } = event ?? {};
 
   const commands = useMemo((): ActionCommands => {
-    const getTrigger = (action: Action) =>
-      kind ? { kind, param, phase } : getDefaultTrigger(action.type);
+    const shownTrigger = { kind, param, phase };
     const scrollToAction = (action: Action) => setScrollRequest({ actionId: action.id });
 
-    function openAction(action: Action): void {
+    function getDestination(position?: ListPosition): ActionDestination {
+      return { trigger: shownTrigger, ...(position ?? { parent: insertionBranch }) };
+    }
+
+    function openAction(action: Action, trigger: EventTrigger): void {
       if (action.type !== 'runCode') {
         setSelection({ action, openSheet: 'form' });
         return;
       }
-      const eventKey = getEventKey(getTrigger(action));
+      const eventKey = getEventKey(trigger);
       openLocation({ kind: 'action', objectId, eventKey, actionId: action.id, paramName: 'code' });
     }
 
-    function insertIntoEvent(actions: readonly Action[], position?: ListPosition): boolean {
-      const trigger = getTrigger(actions[0]);
-      // A new event may start with actions of its own, which a dropped action must follow.
-      const isNewEvent = kind === undefined;
-      const destination =
-        position && !isNewEvent ? { trigger, ...position } : { trigger, parent: insertionBranch };
+    function insertIntoEvent(actions: readonly Action[], destination: ActionDestination): boolean {
       scrollToAction(actions[0]);
       return applyEdit((project) => insertActions(project, objectId, destination, actions));
     }
 
-    function addAction(type: string, position?: ListPosition): void {
-      const action = createAction(type);
-      if (!insertIntoEvent([action], position)) return;
-      if (!position && action.children)
+    function addAction(type: string, destination: ActionDestination): void {
+      const action = createObjectAction(getProject(), objectId, type);
+      if (!insertIntoEvent([action], destination)) return;
+      const isAppended = destination.index === undefined;
+      if (isAppended && action.children)
         setInsertionBranch({ actionId: action.id, branch: 'children' });
-      if (hasValuesToEnter(action)) openAction(action);
+      if (hasValuesToEnter(action)) openAction(action, destination.trigger);
     }
 
     function moveToPosition(action: Action, position: ListPosition): void {
-      const destination = { trigger: getTrigger(action), ...position };
-      applyEdit((project) => relocateAction(project, objectId, action, destination));
+      applyEdit((project) => relocateAction(project, objectId, action, getDestination(position)));
     }
 
     function moveToEvent(action: Action, trigger: EventTrigger): void {
@@ -110,11 +115,12 @@ export function useActionCommands(
     }
 
     return {
-      openAction,
+      openAction: (action) => openAction(action, shownTrigger),
       openMenu: (action) => setSelection({ action, openSheet: 'menu' }),
-      addAction,
+      addAction: (type, position) => addAction(type, getDestination(position)),
+      addActionToEvent: (type, trigger) => addAction(type, { trigger }),
       pasteActions: (actions, position) =>
-        insertIntoEvent(cloneForPasting(getProject(), actions), position),
+        insertIntoEvent(cloneForPasting(getProject(), actions), getDestination(position)),
       moveToPosition,
       moveToEvent,
       scrollToAction,

@@ -83,6 +83,16 @@ describe('the palette', () => {
     );
   });
 
+  it('asks for the event of a first action that has no default one', async () => {
+    const getObject = await renderObjectEditor([], { heroFields: { events: [] } });
+
+    await pressControls('Main actions', 'Add Next room', 'Tap', 'Add event');
+
+    expect(getObject().events).toMatchObject([
+      { kind: 'tap', actions: [{ type: 'goToNextRoom' }] },
+    ]);
+  });
+
   it('adds a search result', async () => {
     const getObject = await renderObjectEditor();
 

@@ -2,6 +2,7 @@ import { buildAction, buildObject, buildProject, buildSound } from '@spritefold/
 
 import {
   cloneForPasting,
+  createObjectAction,
   ensureEvent,
   getDefaultTrigger,
   insertActions,
@@ -27,6 +28,14 @@ describe('getDefaultTrigger', () => {
     ['drawScore', 'drawHud'],
   ])('puts %s in the %s event', (type, kind) => {
     expect(getDefaultTrigger(type)).toEqual({ kind });
+  });
+});
+
+describe('createObjectAction', () => {
+  it('uses the sprite of the object as the idle sprite of animateMovement', () => {
+    const project = buildProject({ objects: [buildObject({ id: 'hero', spriteId: 'fox' })] });
+
+    expect(createObjectAction(project, 'hero', 'animateMovement').params.idleSprite).toBe('fox');
   });
 });
 

@@ -46,7 +46,16 @@ describe('searchActions', () => {
   });
 
   it('lists a matching label before a matching keyword', () => {
-    expect(searchTypes('gravity')).toEqual(['setGravity', 'movePlatformer']);
+    expect(searchTypes('gravit')).toEqual(['setGravity', 'movePlatformer']);
+  });
+
+  it.each([
+    ['jump', 'movePlatformer'],
+    ['spawn', 'createInstance'],
+    ['music', 'playSound'],
+    ['wall', 'drawWall'],
+  ])('answers "%s" with %s first', (query, expectedType) => {
+    expect(searchTypes(query)[0]).toBe(expectedType);
   });
 
   it('requires every word to match', () => {

@@ -51,7 +51,7 @@ export const BEHAVIOR_ACTIONS = [
     label: 'Top-down',
     icon: 'gamepad-outline',
     description: 'Walk in eight directions with the arrows, sliding along solid objects.',
-    keywords: ['player', 'controls', 'pad', 'behaviour'],
+    keywords: ['player', 'controls', 'pad', 'joystick', 'behaviour'],
     parameters: {
       speed: defineSpeed(3),
       facing: defineChoice('Face the way it goes', [

@@ -21,7 +21,7 @@ export const EFFECT_ACTIONS = [
     label: 'Play sound',
     icon: 'volume-high',
     description: 'Play a sound effect or a piece of music.',
-    keywords: ['audio', 'song', 'noise'],
+    keywords: ['audio', 'music', 'song', 'noise'],
     parameters: { sound: defineResource('Sound', 'sounds') },
     summary: 'Play {sound}',
     generateCode: ({ args, formatCall }) => `${formatCall('sound_play', args.sound)};`,
@@ -31,7 +31,7 @@ export const EFFECT_ACTIONS = [
     label: 'Particles',
     icon: 'flare',
     description: 'Send out a burst of sparks.',
-    keywords: ['explosion', 'effect', 'confetti', 'dust'],
+    keywords: ['explosion', 'explode', 'effect', 'confetti', 'dust'],
     parameters: {
       color: defineColor('#FFD24A'),
       count: defineNumber('How many', 16, { range: { min: 1, max: 100, step: 1 } }),

@@ -40,7 +40,7 @@ export const MOTION_ACTIONS = [
     label: 'Move to point',
     icon: 'ray-start-arrow',
     description: 'Start moving straight at a position.',
-    keywords: ['aim', 'toward', 'target'],
+    keywords: ['aim', 'toward', 'target', 'glide'],
     parameters: { ...POSITION_PARAMETERS, speed: defineSpeed(3) },
     supportsAppliesTo: true,
     relativeDescription: RELATIVE_POSITION_DESCRIPTION,

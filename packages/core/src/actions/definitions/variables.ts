@@ -22,7 +22,7 @@ export const VARIABLE_ACTIONS = [
     label: 'If variable',
     icon: 'help-rhombus-outline',
     description: 'Run actions depending on the value of a variable.',
-    keywords: ['condition', 'compare', 'equal', 'check'],
+    keywords: ['condition', 'compare', 'equal', 'check', 'falling', 'stomp'],
     parameters: {
       variable: defineVariable(),
       comparison: COMPARISON_PARAMETER,
