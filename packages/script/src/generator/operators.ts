@@ -6,6 +6,7 @@ import {
   generateNameArgument,
   generateNumber,
   generateOverflowCheck,
+  generateRecordedString,
   generateTyped,
   generateValue,
 } from './conversions';
@@ -18,6 +19,10 @@ const EQUALITY_TOLERANCE = 1e-10;
 
 function hasOperandOfType({ left, right }: Binary, type: StaticType): boolean {
   return getStaticType(right) === type || getStaticType(left) === type;
+}
+
+function hasOnlyOperandsOfType({ left, right }: Binary, type: StaticType): boolean {
+  return getStaticType(right) === type && getStaticType(left) === type;
 }
 
 /** Generates an operator that takes two numbers or two strings, with numbers on the fast path. */
@@ -41,6 +46,10 @@ function generateOverloaded(
 
 function generateSum(context: FunctionContext, expression: Binary): string {
   const { left, right, site } = expression;
+  if (hasOnlyOperandsOfType(expression, 'string')) {
+    const code = `${generateValue(context, left)} + ${generateValue(context, right)}`;
+    return generateRecordedString(context, code, site);
+  }
   if (!hasOperandOfType(expression, 'number')) {
     return generateOverloaded(
       context,
@@ -64,7 +73,7 @@ function generateEquality(context: FunctionContext, expression: Binary): string 
   }
 
   const { left, right } = expression;
-  if (getStaticType(left) === 'number' && getStaticType(right) === 'number') {
+  if (hasOnlyOperandsOfType(expression, 'number')) {
     return compareNumbers(generateNumber(context, left), generateNumber(context, right));
   }
   const compareValues = (leftCode: string, rightCode: string) => `(${leftCode} === ${rightCode})`;

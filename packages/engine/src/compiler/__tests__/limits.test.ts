@@ -124,6 +124,7 @@ describe('memory', () => {
     ['a = ds_list_create(); while (true) ds_list_add(a, 1);', 'arrayTooLong'],
     ['repeat (200001) ds_map_create();', 'tooManyStructures'],
     ['s = "a"; while (true) s += s;', 'stringTooLong'],
+    ['s = choose("a"); while (true) s += s;', 'stringTooLong'],
     ['s = string_repeat("a", 1000000000);', 'stringTooLong'],
     ['s = "aa"; while (true) s = string_replace_all(s, "a", s);', 'stringTooLong'],
     ['a = 0; repeat (9) a = array_create(1000, a); s = string(a);', 'stringTooLong'],

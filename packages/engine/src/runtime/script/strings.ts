@@ -1,5 +1,4 @@
 import { GameError } from './GameError';
-import { requireFinite } from './numbers';
 import type { ScriptValue } from './values';
 
 const MAX_STRING_LENGTH = 1_000_000;
@@ -29,6 +28,6 @@ function formatArray(array: ScriptValue[], depth: number): string {
 /** Implements `string()`: a fraction has two decimal places. */
 export function formatValue(value: ScriptValue): string {
   if (typeof value === 'string') return value;
-  if (Array.isArray(value)) return formatArray(value, 0);
-  return Number.isInteger(value) ? String(value) : requireFinite(value).toFixed(2);
+  if (typeof value === 'object') return formatArray(value, 0);
+  return value % 1 === 0 ? String(value) : value.toFixed(2);
 }

@@ -140,7 +140,7 @@ export function createSupport(game: Game): Record<SupportFunctionName, CallableF
     collectArguments,
     getInstance,
 
-    /** Generated code adds two numbers itself. */
+    /** Takes the operands of a sum whose types are unknown, unless both are numbers. */
     joinStrings(siteId: number, left: ScriptValue, right: ScriptValue): string {
       if (typeof left !== 'string' || typeof right !== 'string') {
         rejectAddend(siteId, [left, right].find(Array.isArray) ?? '');
