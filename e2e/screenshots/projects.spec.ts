@@ -1,14 +1,10 @@
-import { MAX_NAME_LENGTH } from '@spritefold/core';
 import { buildProject } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
 import { suspendFileWrites } from '../support/packages';
 import { readContentProject } from '../support/seeds';
 
-const LONG_NAME = 'The very long adventure of a small fox in a very large forest'.slice(
-  0,
-  MAX_NAME_LENGTH,
-);
+const LONG_NAME = 'The very long adventure of a small fox in a very big forest';
 
 test('first start and a new project', async ({ app }) => {
   await app.launchApp();

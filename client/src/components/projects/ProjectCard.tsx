@@ -55,11 +55,7 @@ export function ProjectCard({
         onPress={onOpen}
         onLongPress={onOpenMenu}
       >
-        <ProjectThumbnail
-          summary={summary}
-          isUnreadable={isUnreadable}
-          aspectRatio={isFeatured ? 1.86 : 1.44}
-        />
+        <ProjectThumbnail summary={summary} isUnreadable={isUnreadable} />
         <View style={isFeatured ? styles.featuredLabels : styles.labels}>
           <View style={styles.nameRow}>
             <View style={styles.nameText}>

@@ -10,13 +10,12 @@ import { AsyncPicture, Icon } from '../shared';
 interface ProjectThumbnailProps {
   summary: ProjectSummary;
   isUnreadable: boolean;
-  aspectRatio: number;
 }
 
-export function ProjectThumbnail({ summary, isUnreadable, aspectRatio }: ProjectThumbnailProps) {
+export function ProjectThumbnail({ summary, isUnreadable }: ProjectThumbnailProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
+    <View style={styles.frame}>
       {summary.thumbnailUri && !isUnreadable ? (
         <StoredPicture projectId={summary.id} fileUri={summary.thumbnailUri} />
       ) : (
@@ -40,5 +39,10 @@ function StoredPicture({ projectId, fileUri }: { projectId: string; fileUri: str
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceVariant },
+  frame: {
+    aspectRatio: 1.86,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceVariant,
+  },
 }));

@@ -21,6 +21,6 @@ export function RoomPicture({ room }: RoomPictureProps) {
     [roomThumbnails, project, room, files],
   );
   const url = useAsyncValue(loadUrl, useIsFocused());
-  // Most levels start at the left, so cropping keeps that side.
-  return <AsyncPicture url={url} fit="cover" position="left" />;
+  // Most 2D levels start at the left, so cropping keeps that side.
+  return <AsyncPicture url={url} fit="cover" position={room.is3d ? 'center' : 'left'} />;
 }
