@@ -1,4 +1,5 @@
 import { sortNearlySorted } from '../collections/sortNearlySorted';
+import type { SpatialGrid } from '../geometry/SpatialGrid';
 import { NO_RESOURCE } from '../handles';
 import type { Instance } from '../instances/Instance';
 import type { InstanceGroup } from '../instances/InstanceGroup';
@@ -31,6 +32,7 @@ export class ContactTracker {
   private readonly groupPairs: { first: InstanceGroup; second: InstanceGroup }[] = [];
   private readonly contacts: Contact[] = [];
   private readonly contactsByKey = new Map<number, Contact>();
+  private readonly queryBuffer: Instance[] = [];
   private sortedCount = 0;
 
   /** From now on, looks for overlaps between these two groups, which may be the same. */
@@ -114,19 +116,28 @@ export class ContactTracker {
     instances: readonly Instance[],
     otherGroup: InstanceGroup,
   ): void {
-    const count = instances.length;
-    if (count === 0) return;
+    if (instances.length === 0) return;
     group.updateBoxes();
-    const spatialIndex = otherGroup.getSpatialIndex();
-    const others: Instance[] = [];
-    for (let index = 0; index < count; index++) {
+    for (let grid = otherGroup.getSpatialIndex().firstGrid; grid; grid = grid.nextGrid) {
+      this.addGridOverlaps(instances, grid, group === otherGroup);
+    }
+  }
+
+  private addGridOverlaps(
+    instances: readonly Instance[],
+    grid: SpatialGrid<Instance>,
+    isSameGroup: boolean,
+  ): void {
+    const others = this.queryBuffer;
+    for (let index = 0, count = instances.length; index < count; index++) {
       const instance = instances[index];
       if (instance.isRemoved) continue;
-      const otherCount = spatialIndex.collectOwners(instance.box, others, 0);
+      const { left, top, right, bottom } = instance.box;
+      const otherCount = grid.collectOwners(left, top, right, bottom, others, 0);
       for (let otherIndex = 0; otherIndex < otherCount; otherIndex++) {
         const other = others[otherIndex];
         // Two awake instances of one group find each other, and once is enough.
-        const isDuplicate = group === otherGroup && other.isAwake && other.id <= instance.id;
+        const isDuplicate = isSameGroup && other.isAwake && other.id <= instance.id;
         if (!isDuplicate) this.getContact(instance, other);
       }
     }

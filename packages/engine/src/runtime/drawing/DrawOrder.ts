@@ -1,9 +1,13 @@
 import type { Size } from '@spritefold/core';
 
 import { sortNearlySorted } from '../collections/sortNearlySorted';
+import type { EventRunner } from '../events/EventRunner';
 import { type Bounds, Box } from '../geometry/Box';
 import { SpatialIndex } from '../geometry/SpatialIndex';
 import type { Instance } from '../instances/Instance';
+
+/** `Target` is a draw list or a 3D scene. */
+export type DrawSprite<Target> = (target: Target, instance: Instance) => void;
 
 /** By depth from high to low, and ties in creation order. */
 export function compareDrawOrder(left: Instance, right: Instance): number {
@@ -41,10 +45,16 @@ export class DrawOrder {
   }
 
   /**
-   * Calls `draw`, back to front, for each visible instance that has a Draw event or whose sprite
-   * may be within `bounds`. The boxes of the layer's groups must be up to date.
+   * Goes through the visible instances back to front. It runs the Draw event of each that has one,
+   * if `events` is given, and otherwise calls `drawSprite` if the sprite may be within `bounds`.
+   * The boxes of the layer's groups must be up to date.
    */
-  forEachVisible(bounds: Bounds, draw: (instance: Instance) => void): void {
+  drawInstances<Target>(
+    bounds: Bounds,
+    events: EventRunner | undefined,
+    target: Target,
+    drawSprite: DrawSprite<Target>,
+  ): void {
     this.updateInstances(bounds);
     const { left, top, right, bottom } = bounds;
     const { instances } = this;
@@ -54,13 +64,15 @@ export class DrawOrder {
       const instance = instances[index];
       if (instance.drawOrder !== this) continue;
       const { x, y, drawRadius } = instance;
+      const { drawEvent } = instance.type;
       const isInView =
         x + drawRadius > left &&
         x - drawRadius < right &&
         y + drawRadius > top &&
         y - drawRadius < bottom;
-      if ((isInView || instance.type.drawEvent) && instance.isVisible && !instance.isRemoved) {
-        draw(instance);
+      if ((isInView || drawEvent) && instance.isVisible && !instance.isRemoved) {
+        if (drawEvent && events) events.run(drawEvent, instance, instance);
+        else drawSprite(target, instance);
       } else if (!instance.isAwake || instance.isRemoved) {
         this.removeInstance(instance);
         continue;

@@ -7,7 +7,7 @@ import type { Bounds } from '../geometry/Box';
 import type { Layer } from '../rooms/Layer';
 import { renderRoomScene } from '../scene3d/renderRoomScene';
 import type { Scene3d } from '../scene3d/Scene3d';
-import { compareDrawOrder } from './DrawOrder';
+import { compareDrawOrder, type DrawSprite } from './DrawOrder';
 import { drawScoreDisplay } from './scoreDisplay';
 import { addInstanceToScene, drawInstanceSprite } from './sprites';
 
@@ -57,19 +57,21 @@ export class FrameRecorder {
     const { drawList } = this;
     const { room, painter } = this.game;
     const bounds = room.view.getVisibleBounds();
+    painter.target = drawList;
     painter.visibleBounds = bounds;
     drawList.pushTransform(1, 0, 0, 1, 0 - bounds.left, 0 - bounds.top);
     room.backdrop.drawImage(drawList, bounds);
-    this.drawLayer(room.world, drawList, bounds, undefined);
+    this.drawLayer(room.world, bounds, drawList, drawInstanceSprite);
     this.drawParticles(room.world, bounds);
     drawList.popState();
   }
 
   private drawWorld3d(scene: Scene3d, screenBounds: Bounds): void {
     const { room, painter } = this.game;
+    painter.target = this.overlayList;
     painter.visibleBounds = screenBounds;
     this.overlayList.clear();
-    this.drawLayer(room.world, this.overlayList, UNBOUNDED, scene);
+    this.drawLayer(room.world, UNBOUNDED, scene, addInstanceToScene);
     room.world.particles.forEachVisible(UNBOUNDED, scene.addParticle.bind(scene));
     renderRoomScene(this.game, scene, this.drawList);
     this.drawList.drawNestedList(this.overlayList);
@@ -77,26 +79,25 @@ export class FrameRecorder {
 
   private drawHud(screenBounds: Bounds): void {
     const { room, painter } = this.game;
+    painter.target = this.drawList;
     painter.visibleBounds = screenBounds;
     painter.isDrawingHud = true;
-    this.drawLayer(room.hud, this.drawList, screenBounds, undefined);
+    this.drawLayer(room.hud, screenBounds, this.drawList, drawInstanceSprite);
     this.drawParticles(room.hud, screenBounds);
     if (this.runsEvents) this.runDrawHudEvents();
     painter.isDrawingHud = false;
   }
 
-  private drawLayer(layer: Layer, list: DrawList, bounds: Bounds, scene: Scene3d | undefined) {
-    const { runsEvents } = this;
+  private drawLayer<Target>(
+    layer: Layer,
+    bounds: Bounds,
+    target: Target,
+    drawSprite: DrawSprite<Target>,
+  ): void {
     const { events, painter } = this.game;
-    painter.target = list;
     if (layer.groups.length === 0) return;
     for (const group of layer.groups) group.updateBoxes();
-    layer.drawOrder.forEachVisible(bounds, (instance) => {
-      const event = instance.type.drawEvent;
-      if (event !== undefined && runsEvents) events.run(event, instance, instance);
-      else if (scene === undefined) drawInstanceSprite(list, instance);
-      else addInstanceToScene(scene, instance);
-    });
+    layer.drawOrder.drawInstances(bounds, this.runsEvents ? events : undefined, target, drawSprite);
     painter.setBlendMode(BlendMode.Normal);
   }
 

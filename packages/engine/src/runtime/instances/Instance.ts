@@ -29,10 +29,24 @@ function getFiniteLength(x: number, y: number): number {
  * is initialized here, so that all instances have one shape.
  */
 export class Instance {
-  type: ObjectType;
-  readonly variables: VariableTable;
+  // What most phases of a tick read comes first, so that it shares cache lines.
+  x = 0;
+  y = 0;
+  previousX = 0;
+  previousY = 0;
   /** True once the instance is destroyed, and while it is deactivated. */
   isRemoved = false;
+  /** Up to date only while `isChanged` is false; `getBox` ensures that. */
+  readonly box: Box<Instance> = new Box(this);
+  horizontalSpeed = 0;
+  verticalSpeed = 0;
+  friction = 0;
+  gravity = 0;
+  imageAlpha = 1;
+  imageBlend: Color = WHITE;
+
+  type: ObjectType;
+  readonly variables: VariableTable;
   /** True from the start of the Destroy event, during which the instance is still in the room. */
   isDestroyed = false;
   /** Whether the instance moves on to the next room. */
@@ -43,18 +57,10 @@ export class Instance {
   z = 0;
   startX: number;
   startY: number;
-  previousX: number;
-  previousY: number;
-  horizontalSpeed = 0;
-  verticalSpeed = 0;
-  friction = 0;
-  gravity = 0;
   gravityDirection = 270;
   /** While true only `setMotion` turns the instance, so it can slide along a wall and face it. */
   isDirectionLocked = false;
 
-  imageAlpha = 1;
-  imageBlend: Color = WHITE;
   readonly animation: Animation;
 
   // Write these through their `set…` methods.
@@ -73,8 +79,6 @@ export class Instance {
   isBlockedByAllSolids = false;
 
   // The bookkeeping of `InstanceGroup`.
-  /** Up to date only while `isChanged` is false; `getBox` ensures that. */
-  readonly box: Box<Instance> = new Box(this);
   /** How far the drawn sprite can extend from `x, y` along either axis. Updated with `box`. */
   drawRadius = 0;
   /** Whether the sprite is scaled or rotated. */
@@ -102,13 +106,13 @@ export class Instance {
   constructor(
     readonly id: number,
     public group: InstanceGroup,
-    public x: number,
-    public y: number,
+    x: number,
+    y: number,
   ) {
     this.type = group.type;
     this.variables = group.type.createVariables();
-    this.startX = this.previousX = x;
-    this.startY = this.previousY = y;
+    this.x = this.startX = this.previousX = x;
+    this.y = this.startY = this.previousY = y;
     this.animation = new Animation(group.layer.clock);
   }
 
