@@ -3,6 +3,7 @@ import { Skia } from '@shopify/react-native-skia';
 const FACTORY_METHODS = [
   [Skia, ['Paint', 'PictureRecorder', 'MakeVertices']],
   [Skia.Image, ['MakeImage', 'MakeImageFromEncoded']],
+  [Skia.AnimatedImage, ['MakeAnimatedImageFromEncoded']],
   [Skia.Shader, ['MakeColor', 'MakeBlend']],
   [Skia.ColorFilter, ['MakeMatrix']],
   [Skia.Path, ['Polygon']],
@@ -10,6 +11,7 @@ const FACTORY_METHODS = [
 ];
 
 const FACTORY_METHODS_BY_TYPE = {
+  AnimatedImage: ['getCurrentFrame'],
   Image: ['makeShaderOptions'],
   PictureRecorder: ['finishRecordingAsPicture'],
   ParagraphBuilder: ['build'],

@@ -36,7 +36,7 @@ test('adding a sound', async ({ app, page }) => {
   await app.chooseFiles('Choose a file', { 'boom.wav': encodeToneWav() });
   await app.captureScreen('sound-importing', { isLoadingState: true });
   await resumeWrites();
-  await app.getText('Replaced.').waitFor();
+  await app.getText('Sound replaced').waitFor();
   await app.captureScreen('sound-replaced');
 });
 

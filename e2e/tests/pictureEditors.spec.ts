@@ -93,6 +93,15 @@ test.describe('the Sprite editor', () => {
     expect((await readSprite(app)).frames.map(({ width }) => width)).toEqual([16, 16, 32]);
   });
 
+  test('unmounts its preview while the pixel editor covers it', async ({ app, page }) => {
+    await launchSprite(app, 'a');
+    await page.getByLabel('Sprite preview').waitFor();
+
+    await app.tapButton('Edit frame');
+
+    await expect(page.getByLabel('Sprite preview')).not.toBeAttached();
+  });
+
   test('drags the origin in one undo step', async ({ app, page, touch }) => {
     await launchSprite(app, 'a');
 

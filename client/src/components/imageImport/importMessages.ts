@@ -23,11 +23,16 @@ const FAULT_MESSAGES: Record<ImageFault, { cause: string; advice: string }> = {
   tooManyPixels: { cause: 'is too large', advice: VALIDATION_MESSAGES.imageTooLarge },
 };
 
-/** Names each rejected file with its cause, then says what to do about them. */
+/** More would push the advice out of view. */
+const MAX_NAMED_FILE_COUNT = 3;
+
+/** Names the first rejected files with their causes, then says what to do about them. */
 export function describeRejectedFiles({ sources, rejectedFiles }: Inspection): DialogRequest {
-  const causes = rejectedFiles.map(
-    ({ name, fault }) => `“${name}” ${FAULT_MESSAGES[fault].cause}.`,
-  );
+  const causes = rejectedFiles
+    .slice(0, MAX_NAMED_FILE_COUNT)
+    .map(({ name, fault }) => `“${name}” ${FAULT_MESSAGES[fault].cause}.`);
+  const unnamedCount = rejectedFiles.length - causes.length;
+  if (unnamedCount > 0) causes.push(`${unnamedCount} more can’t be used either.`);
   const advice = new Set(rejectedFiles.map(({ fault }) => FAULT_MESSAGES[fault].advice));
   const pickedCount = sources.length + rejectedFiles.length;
   const isPartial = sources.length > 0;

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { LIGHT_COLORS } from '../../theme';
 import { Card, Checkerboard } from '../shared';
 import { getStageLayout, type StageLayout } from './stageLayout';
 
@@ -29,6 +30,7 @@ export function ImageStage({ imageSize, padding, style, children }: ImageStagePr
 
   return (
     <Card aria-busy={!stageSize} style={style}>
+      <View style={styles.underlay} />
       <Checkerboard />
       <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
         {stageSize && children(getStageLayout(imageSize, stageSize, padding))}
@@ -36,3 +38,13 @@ export function ImageStage({ imageSize, padding, style, children }: ImageStagePr
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lightens the dark theme's surface, on which dark outlines would be invisible.
+  underlay: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: LIGHT_COLORS.surface,
+    opacity: 0.25,
+  },
+});

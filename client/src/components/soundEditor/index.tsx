@@ -1,11 +1,11 @@
-import type { Sound } from '@spritefold/core';
+import { type Sound, updateResource } from '@spritefold/core';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useSoundPreview } from '../../hooks/useSoundPreview';
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { usePlatform } from '../../platform/PlatformContext';
-import { showToast } from '../../stores/feedbackStore';
 import { useProjectFiles, useResource, useResourceUpdater } from '../../stores/useProject';
 import { formatDuration } from '../../text/formatDuration';
 import { formatFileSize } from '../../text/formatting';
@@ -28,6 +28,7 @@ export function SoundEditor({ soundId }: SoundEditorProps) {
 function ExistingSoundEditor({ sound }: { sound: Sound }) {
   const { fileSystem } = usePlatform();
   const updateSound = useResourceUpdater('sounds', sound.id);
+  const applyUndoableEdit = useUndoableEdit();
   const path = useProjectFiles().getPath(sound.fileUri);
   const fileSize = useAsyncValue(
     useCallback(() => fileSystem.getFileSize(path), [fileSystem, path]),
@@ -42,10 +43,11 @@ function ExistingSoundEditor({ sound }: { sound: Sound }) {
 
   const { openSheet, sheetsElement } = useSoundImport(
     'Replace sound',
-    ({ fileUri, durationMs }) => {
-      const isReplaced = updateSound({ fileUri, durationMs });
-      if (isReplaced) showToast('Replaced. Undo brings the old sound back.');
-    },
+    ({ fileUri, durationMs }) =>
+      applyUndoableEdit(
+        (project) => updateResource(project, 'sounds', sound.id, { fileUri, durationMs }),
+        'Sound replaced',
+      ),
     sound.kind,
   );
 

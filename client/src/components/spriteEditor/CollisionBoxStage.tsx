@@ -1,5 +1,5 @@
 import { getSpriteSize, type Rectangle, type Sprite } from '@spritefold/core';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../theme';
@@ -8,6 +8,8 @@ import { BOX_CORNERS, getCornerPoint, moveCorner } from './boxCorners';
 import { BoxOutline } from './BoxOutline';
 import { FrameCanvas } from './FrameCanvas';
 import { useFrameIndex } from './useFrameIndex';
+
+const WINDOW_HEIGHT_FRACTION = 0.43;
 
 interface CollisionBoxStageProps {
   sprite: Sprite;
@@ -19,9 +21,10 @@ interface CollisionBoxStageProps {
 /** Plays the animation under the box, since one box serves every frame. */
 export function CollisionBoxStage({ sprite, box, onPreview, onChange }: CollisionBoxStageProps) {
   const frameIndex = useFrameIndex(sprite, useReducedMotion(), 0);
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   const size = getSpriteSize(sprite);
   return (
-    <ImageStage imageSize={size} padding={SPACING.xl} style={styles.stage}>
+    <ImageStage imageSize={size} padding={SPACING.xl} style={{ height }}>
       {(layout) => (
         <>
           <FrameCanvas frames={sprite.frames} frameIndex={frameIndex} layout={layout} />
@@ -42,7 +45,3 @@ export function CollisionBoxStage({ sprite, box, onPreview, onChange }: Collisio
     </ImageStage>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { height: 276 },
-});

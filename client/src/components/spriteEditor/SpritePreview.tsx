@@ -10,7 +10,9 @@ import { OriginGuides } from './OriginGuides';
 import { getOriginAt } from './origins';
 import { isAnimated, useFrameIndex } from './useFrameIndex';
 
-const WINDOW_HEIGHT_FRACTION = 0.3;
+const MIN_WINDOW_HEIGHT_FRACTION = 0.3;
+/** The header and the controls below the preview. On a tablet, the preview takes the rest. */
+const CONTROLS_HEIGHT = 660;
 
 interface SpritePreviewProps {
   sprite: Sprite;
@@ -26,7 +28,9 @@ interface SpritePreviewProps {
 export function SpritePreview(props: SpritePreviewProps) {
   const { sprite, selectedIndex, isPaused, onPause, onResume, onPreview, onChange } = props;
   const styles = useStyles();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const windowHeight = useWindowDimensions().height;
+  const minHeight = Math.round(windowHeight * MIN_WINDOW_HEIGHT_FRACTION);
+  const height = Math.max(minHeight, windowHeight - CONTROLS_HEIGHT);
   const frameIndex = useFrameIndex(sprite, isPaused, selectedIndex);
   const size = getSpriteSize(sprite);
   const origin = { x: sprite.originX, y: sprite.originY };

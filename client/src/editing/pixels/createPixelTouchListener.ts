@@ -42,6 +42,8 @@ function startDrawing(session: PixelSession, tool: DrawingTool, start: Point): T
       return tool.kind === 'fill' ? { target: { point, color } } : { stroke };
     },
     commitTouch() {
+      // A second finger may have selected another frame, or removed this one with Undo.
+      if (session.store.getState().frameIndex !== frameIndex) return;
       const isFirstTap = tool.kind === 'shape' && !shapeStart && stroke.pointCount === 1;
       setShapeStart(isFirstTap ? start : undefined);
       if (isFirstTap) return;

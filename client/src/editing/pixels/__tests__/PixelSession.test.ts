@@ -32,6 +32,16 @@ describe('touches', () => {
     expect(await countUndoSteps()).toBe(0);
   });
 
+  it('discards a stroke during which another frame is selected', async () => {
+    const editor = await openPixelSession(buildDrawingSeed(['...'], ['...']));
+
+    editor.startTouch([0, 0], [1, 0]);
+    await editor.session.selectFrame(1);
+    editor.recognizer.releasePointer(0);
+
+    expect(await editor.countUndoSteps()).toBe(0);
+  });
+
   it('draws a stroke of two pixels on a frame whose pixels are small', async () => {
     const editor = await openPixelSession(buildDrawingSeed(['.'.repeat(64)]));
 
