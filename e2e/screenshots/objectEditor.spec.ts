@@ -162,7 +162,7 @@ test('hints in action forms', async ({ app, objectEditor }) => {
   await app.captureScreen('action-form-missing-object');
 });
 
-test('marked actions', async ({ app }) => {
+test('marked actions', async ({ app, objectEditor }) => {
   const actions = [
     buildAction('addComment', { text: 'Get ready before the first tick.' }),
     buildAction('playSound'),
@@ -177,6 +177,10 @@ test('marked actions', async ({ app }) => {
   await app.captureScreen('object-marked-actions');
   await app.getButton('Add actions here').scrollIntoViewIfNeeded();
   await app.captureScreen('object-code-action');
+  await app.tapButton(/^Options for Code/);
+  await app.tapButton('Applies to');
+  await app.captureScreen('action-form-code');
+  await objectEditor.closeSheet();
   await app.tapButton('View as code');
   await app.tapButton('Convert to a Code action');
   await app.getField('Direction').waitFor();
