@@ -154,3 +154,16 @@ test('exported page', async ({ app, page }) => {
   await expect(page.getByText('The game stopped')).toBeVisible();
   await app.captureScreen('exported-page-error');
 });
+
+test.describe('with a keyboard', () => {
+  test.use({ isMobile: false, hasTouch: false });
+
+  test('exported page', async ({ app, page }) => {
+    const exportedPage = new ExportedPage(page);
+    await exportedPage.openPage(...readSample('platformer'));
+    await expect(page.getByText('Keys:')).toBeVisible();
+    await app.captureScreen('exported-page-keys');
+    await exportedPage.pressPlay();
+    await app.captureScreen('exported-page-playing');
+  });
+});

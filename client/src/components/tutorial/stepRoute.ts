@@ -2,6 +2,7 @@ import {
   findTutorialCheckLocation,
   type Project,
   type ProjectLocation,
+  selectObjects,
   type TutorialCheck,
 } from '@spritefold/core';
 
@@ -31,6 +32,18 @@ function isEditingCodeOfEvent(route: Route, location: ProjectLocation | undefine
   );
 }
 
+function getEditorRoute(
+  project: Project,
+  check: TutorialCheck,
+  location: ProjectLocation | undefined,
+): Route {
+  if (!location) return { name: 'ProjectHub', params: undefined };
+  const route = getLocationRoute(project, location);
+  if (route.name !== 'RoomEditor' || check.kind !== 'instancesPlaced') return route;
+  const objectId = selectObjects(project, check.object).at(0)?.id;
+  return { ...route, params: { ...route.params, objectId } };
+}
+
 /** Returns the screen on which the learner meets `check`; undefined if that is `currentRoute`. */
 export function findStepRoute(
   project: Project,
@@ -44,8 +57,6 @@ export function findStepRoute(
   if (check.kind === 'eventHasCode' && isEditingCodeOfEvent(currentRoute, location)) {
     return undefined;
   }
-  const route: Route = location
-    ? getLocationRoute(project, location)
-    : { name: 'ProjectHub', params: undefined };
+  const route = getEditorRoute(project, check, location);
   return getEditorKey(route) === getEditorKey(currentRoute) ? undefined : route;
 }

@@ -56,8 +56,12 @@ function getScrollBarSpan(
 
 /** Shows which part of the room is in view. `roomArea` is in the viewport's points. */
 export function drawScrollBars(list: DrawList, roomArea: Rectangle, viewport: Size): void {
-  const drawBar = (x: number, y: number, width: number, height: number) =>
-    list.drawRectangle(x, y, width, height, SCROLL_BAR_THICKNESS / 2, FILLED, GUIDE_COLOR, 1);
+  function drawBar(x: number, y: number, width: number, height: number): void {
+    const cornerRadius = SCROLL_BAR_THICKNESS / 2;
+    list.drawRectangle(x, y, width, height, cornerRadius, 2, WHITE, 0.9);
+    list.drawRectangle(x, y, width, height, cornerRadius, FILLED, GUIDE_COLOR, 1);
+  }
+
   const inset = SCROLL_BAR_MARGIN + SCROLL_BAR_THICKNESS;
   const spanX = getScrollBarSpan(roomArea.x, roomArea.width, viewport.width);
   const spanY = getScrollBarSpan(roomArea.y, roomArea.height, viewport.height);

@@ -1,2 +1,3 @@
 export * from './checkLocation';
 export * from './checks';
+export { selectObjects } from './selectors';

@@ -31,6 +31,12 @@ it.each([
   ['to the script from a Code action', SCRIPT_CHECK, ACTION_EDITOR, SCRIPT_EDITOR],
   ['nowhere from the script itself', SCRIPT_CHECK, SCRIPT_EDITOR, undefined],
   ['to the hub for a new object', { kind: 'objectExists', object: 'apple' }, FOX_EDITOR, HUB],
+  [
+    'to the room with the object chosen',
+    { kind: 'instancesPlaced', object: 'fox', minCount: 1 },
+    HUB,
+    { name: 'RoomEditor', params: { roomId: 'room1', objectId: 'fox' } },
+  ],
   ['to Play', { kind: 'gamePlayed' }, HUB, { name: 'Play', params: { orientation: 'landscape' } }],
 ])('leads %s', (_description, check, currentRoute, expectedRoute) => {
   expect(findStepRoute(project, check, currentRoute)).toEqual(expectedRoute);

@@ -1,4 +1,4 @@
-import { DrawList } from '@spritefold/engine';
+import { DrawList, FILLED } from '@spritefold/engine';
 import { listDrawCommands } from '@spritefold/engine/test';
 
 import { drawScrollBars } from '../drawGuides';
@@ -6,7 +6,7 @@ import { drawScrollBars } from '../drawGuides';
 function listScrollBars(roomArea) {
   const list = new DrawList();
   drawScrollBars(list, roomArea, { width: 408, height: 300 });
-  return listDrawCommands(list);
+  return listDrawCommands(list).filter(({ strokeWidth }) => strokeWidth === FILLED);
 }
 
 describe('drawScrollBars', () => {
