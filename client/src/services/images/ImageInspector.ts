@@ -9,7 +9,12 @@ import {
 import type { PickedFile } from '../../platform/pickers';
 import { sortByFileName } from './fileNames';
 import type { ImageCodec } from './ImageCodec';
-import { type ImageFileFormat, type ImageFileSystem, readImageContainer } from './imageContainer';
+import {
+  type ImageContainer,
+  type ImageFileFormat,
+  type ImageFileSystem,
+  readImageContainer,
+} from './imageContainer';
 import type { AnimationDecoder } from './PngAnimationDecoder';
 import { removeJpegEndMarker } from './removeJpegEndMarker';
 
@@ -42,9 +47,9 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Leaves out the last frame, for which -1 also means that an animation does not repeat. */
-async function canDecodeLaterFrames(animation: AnimationDecoder): Promise<boolean> {
-  for (let index = 1; index < animation.getFrameCount() - 1; index++) {
+/** `animation` is at its first frame, which has decoded. */
+async function canDecodeFrames(animation: AnimationDecoder, frameCount: number): Promise<boolean> {
+  for (let index = 1; index < frameCount; index++) {
     if (animation.decodeNextFrame() < 0) return false;
     await yieldToEventLoop();
   }
@@ -89,7 +94,7 @@ export class ImageInspector {
     if (container.format === 'jpeg' && (await this.hasIncompleteScan(path))) {
       return { fault: 'damaged' };
     }
-    const frameCount = await this.countIntactFrames(path, container.format);
+    const frameCount = await this.countIntactFrames(path, container);
     if (frameCount === undefined) return { fault: 'damaged' };
     return { ...size, format: container.format, frameCount };
   }
@@ -102,7 +107,7 @@ export class ImageInspector {
   /** Resolves to undefined if a frame is damaged. */
   private async countIntactFrames(
     path: string,
-    format: ImageFileFormat,
+    { format, isInfiniteLoop }: ImageContainer,
   ): Promise<number | undefined> {
     const animation = await this.imageCodec.loadAnimation(path, format);
     if (!animation) return undefined;
@@ -110,7 +115,9 @@ export class ImageInspector {
       const frameCount = animation.getFrameCount();
       // The import rejects this `frameCount`, so the frames need not be decoded.
       if (frameCount > MAX_FRAME_COUNT) return frameCount;
-      return (await canDecodeLaterFrames(animation)) ? frameCount : undefined;
+      // `decodeNextFrame` also returns -1 for an intact frame on which the animation ends.
+      const checkedCount = isInfiniteLoop ? frameCount : frameCount - 1;
+      return (await canDecodeFrames(animation, checkedCount)) ? frameCount : undefined;
     } finally {
       animation.dispose();
     }

@@ -1,10 +1,15 @@
 import type { FileSystem } from '../../platform/fileSystem';
 import { CHUNK_HEADER_LENGTH, parseChunkHeader, PNG_SIGNATURE } from './pngChunks';
 
-const HEADER_LENGTH = 12;
+/** Includes a GIF's loop count, which follows a palette of up to 768 bytes. */
+const HEADER_LENGTH = 1024;
 /** Allows for the padding that some encoders put after a GIF's trailer. */
 const TAIL_LENGTH = 64;
 const GIF_TRAILER = '\0;';
+/** The application extension, with a loop count of 0. */
+const GIF_INFINITE_LOOP = 'NETSCAPE2.0\x03\x01\0\0';
+/** The animation chunk: its length, a colour and a loop count of 0. */
+const WEBP_INFINITE_LOOP_PATTERN = /ANIM[^]{8}\0\0/;
 const RIFF_SIZE_OFFSET = 4;
 const RIFF_CONTENT_OFFSET = 8;
 /** Bounds the reads for the metadata that precedes a PNG's pixels. */
@@ -25,10 +30,12 @@ export type ImageFileSystem = Pick<
   'hasEntry' | 'getFileSize' | 'getFileUrl' | 'readFile' | 'readFileRange'
 >;
 
-interface ImageContainer {
+export interface ImageContainer {
   format: ImageFileFormat;
   /** Detected only for GIF and WebP, which a decoder takes for shorter animations when truncated. */
-  isTruncated: boolean;
+  isTruncated?: boolean;
+  /** Detected only for GIF and WebP. */
+  isInfiniteLoop?: boolean;
 }
 
 /** Looks for the animation control chunk, which precedes the pixels. */
@@ -49,30 +56,35 @@ async function isAnimatedPng(
   return false;
 }
 
-/** Reads no pixel data. Resolves to undefined if the file's format is not supported. */
+/** Resolves to undefined if the format of the non-empty file at `path` is not supported. */
 export async function readImageContainer(
   fileSystem: ImageFileSystem,
   path: string,
 ): Promise<ImageContainer | undefined> {
   const sizeBytes = await fileSystem.getFileSize(path);
-  if (sizeBytes < HEADER_LENGTH) return undefined;
-  const header = await fileSystem.readFileRange(path, 0, HEADER_LENGTH);
-  const format = SIGNATURES.find(({ pattern }) =>
-    pattern.test(String.fromCharCode(...header)),
-  )?.format;
+  const header = await fileSystem.readFileRange(path, 0, Math.min(HEADER_LENGTH, sizeBytes));
+  const headerText = String.fromCharCode(...header);
+  const format = SIGNATURES.find(({ pattern }) => pattern.test(headerText))?.format;
 
   if (format === 'png' && (await isAnimatedPng(fileSystem, path, sizeBytes))) {
-    return { format: 'apng', isTruncated: false };
+    return { format: 'apng' };
   }
   if (format === 'gif') {
     const tailLength = Math.min(TAIL_LENGTH, sizeBytes);
     const tail = await fileSystem.readFileRange(path, sizeBytes - tailLength, tailLength);
-    return { format, isTruncated: !String.fromCharCode(...tail).includes(GIF_TRAILER) };
+    return {
+      format,
+      isTruncated: !String.fromCharCode(...tail).includes(GIF_TRAILER),
+      isInfiniteLoop: headerText.includes(GIF_INFINITE_LOOP),
+    };
   }
   if (format === 'webp') {
     const headerView = new DataView(header.buffer, header.byteOffset);
-    const declaredSize = RIFF_CONTENT_OFFSET + headerView.getUint32(RIFF_SIZE_OFFSET, true);
-    return { format, isTruncated: sizeBytes < declaredSize };
+    return {
+      format,
+      isTruncated: sizeBytes < RIFF_CONTENT_OFFSET + headerView.getUint32(RIFF_SIZE_OFFSET, true),
+      isInfiniteLoop: WEBP_INFINITE_LOOP_PATTERN.test(headerText),
+    };
   }
-  return format && { format, isTruncated: false };
+  return format && { format };
 }

@@ -59,6 +59,18 @@ describe('ImageInspector', () => {
     expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
   });
 
+  it.each([
+    ['GIF', encodeGif(FRAME_COLORS), 4],
+    ['WebP', convertToAnimatedWebp([PNG, PNG], 64, 100), 500],
+  ])(
+    'reports a looping %s whose last frame is overwritten as damaged',
+    async (_format, file, tailLength) => {
+      const bytes = file.fill(0xff, file.length - tailLength, file.length - 2);
+
+      expect(await inspectBytes(bytes)).toEqual({ fault: 'damaged' });
+    },
+  );
+
   it('reports an animated PNG whose last frame is overwritten as damaged', async () => {
     const offset = ANIMATED_PNG.lastIndexOf('fdAT') + 10;
     const bytes = Buffer.from(ANIMATED_PNG).fill(0xff, offset, offset + 2);
