@@ -2,5 +2,4 @@ export * from './FloatingCard';
 export * from './FrameScheduler';
 export * from './TouchCanvas';
 export * from './usePictureView';
-export * from './usePointerHandlers';
 export * from './Workspace';

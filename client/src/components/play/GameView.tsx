@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaySession } from '../../services/play/PlaySession';
-import { type PointerListener, usePictureView, usePointerHandlers } from '../canvas';
+import { usePictureView } from '../canvas';
+import { type PointerListener, usePointerHandlers } from './usePointerHandlers';
 
 const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
 

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../theme';
-import type { PointerListener } from '../canvas';
 import { type PlayControl, useControlsPosition } from './PlayControls';
+import type { PointerListener } from './usePointerHandlers';
 
 /**
  * While a finger holds the pad, the game's view receives every other finger, and no button does.
