@@ -65,7 +65,11 @@ test('adding an object, then undoing it', async ({ app }) => {
   await app.tapButton('Add object');
   await app.captureScreen('resource-new-object');
   await app.tapButton('block');
-  await app.getButton('Object settings').waitFor();
+  await app.tapButton('Object settings');
+  await app.tapButton('Parent: No parent');
+  await app.captureScreen('resource-picker-empty');
+  await app.tapButton('No parent');
+  await app.tapButton('Done');
   await app.tapButton('Undo');
   await app.captureScreen('resource-removed');
 });

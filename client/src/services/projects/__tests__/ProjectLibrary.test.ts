@@ -75,3 +75,17 @@ it('leaves no file after a cancelled duplication', async () => {
   await expect(result).rejects.toThrow('aborted');
   expect(platform.fileSystem.listFilePaths()).toEqual(filePaths);
 });
+
+it('stores the time of the last edit as modifiedAt', async () => {
+  const { services, getState } = await openTestProject();
+  const editTime = Date.now() + 60_000;
+  const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(editTime);
+
+  getState().applyEdit((project) => ({ ...project, name: 'Maze' }));
+  await getState().saveProject();
+  clockSpy.mockRestore();
+
+  expect(await services.projectRepository.listSummaries()).toMatchObject([
+    { modifiedAt: editTime },
+  ]);
+});
