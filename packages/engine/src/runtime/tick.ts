@@ -22,10 +22,13 @@ function listRunningLayers({ world, hud, isPaused }: Room): Layer[] {
 }
 
 function runAnimationEndEvents({ room, events }: Game): void {
-  room.instances.listWithEvent('animationEnd').forEach((instance) => {
-    if (!instance.animation.hasWrapped(room.ticksPerSecond)) return;
+  // Listed before any event runs, since setting `image_index` would look like a wrap.
+  const instances = room.instances
+    .listWithEvent('animationEnd')
+    .filter(({ animation }) => animation.hasWrapped(room.ticksPerSecond));
+  for (const instance of instances) {
     events.dispatch(instance.type.findEvent('animationEnd'), instance);
-  });
+  }
 }
 
 /** Also follows a requested room change, since a lost life usually restarts the room. */

@@ -10,13 +10,18 @@ export class InstanceList {
   /** The cached result of `findFirst`. It is undefined if that must be called again. */
   first: Instance | undefined = undefined;
   private items: Instance[] = [];
-  /** Every item before this index is removed. */
+  /** No item before this index is a member. */
   private firstIndex = 0;
   private needsRebuild = false;
+  /** False from the addition of an instance that is not the newest until the next rebuild. */
+  private isSorted = true;
+  private maxId = 0;
 
   add(instance: Instance): void {
     this.items[this.items.length] = instance;
     this.count++;
+    if (instance.id > this.maxId) this.maxId = instance.id;
+    else this.isSorted = false;
     if (this.first !== undefined && instance.id < this.first.id) this.first = instance;
   }
 
@@ -42,14 +47,19 @@ export class InstanceList {
 
   findFirst(): Instance | undefined {
     if (this.first !== undefined || this.count === 0) return this.first;
-    const items = this.getItems();
-    while (items[this.firstIndex].isRemoved) this.firstIndex++;
+    // Former members are skipped, so that reads between many changes of object rebuild nothing.
+    const items = this.isSorted ? this.items : this.getItems();
+    while (!this.isMember(items[this.firstIndex])) this.firstIndex++;
     return (this.first = items[this.firstIndex]);
   }
 
   findAt(index: number): Instance | undefined {
     if (this.getItems().length !== this.count) this.compactItems();
     return this.items[index];
+  }
+
+  private isMember({ isRemoved, group }: Instance): boolean {
+    return !isRemoved && group.lists.includes(this);
   }
 
   private compactItems(): void {
@@ -59,9 +69,8 @@ export class InstanceList {
 
   private rebuildItems(): void {
     this.needsRebuild = false;
-    const members = [...new Set(this.items)].filter(
-      (instance) => !instance.isRemoved && instance.group.lists.includes(this),
-    );
+    this.isSorted = true;
+    const members = [...new Set(this.items)].filter((instance) => this.isMember(instance));
     this.replaceItems(sortNearlySorted(members, compareCreationOrder));
   }
 

@@ -50,3 +50,15 @@ it('does not show the first frame again when Animation end destroys the instance
   expect(getDrawnFrame(driver)).toBe(2);
   expect(driver.runTicks(1).listDrawCommands('drawImage')).toEqual([]);
 });
+
+it('does not run Animation end for an instance whose frame another one has just set', () => {
+  const driver = startScene({
+    leader: { spriteId: 'walk', events: { animationEnd: 'follower.image_index = 0;' } },
+    follower: {
+      spriteId: 'walk',
+      events: { create: 'image_speed = 0.01;', animationEnd: 'score += 1;' },
+    },
+  });
+
+  expect(driver.runTicks(20).game.scoreboard.score).toBe(0);
+});
