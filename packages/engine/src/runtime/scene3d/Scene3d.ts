@@ -3,7 +3,7 @@ import { vec3 } from 'gl-matrix';
 
 import { clampAlpha, convertToColor } from '../drawing/paints';
 import { type Color, type DrawList, FILLED, NO_TEXTURE } from '../drawList';
-import { type Camera, VIEW_MARGIN } from './camera/camera';
+import { VIEW_MARGIN } from './camera/camera';
 import { resolveCamera } from './camera/resolveCamera';
 import type { Billboard } from './geometry/billboard';
 import type { Mesh } from './geometry/meshes';

@@ -7,7 +7,7 @@ import { partitionFragments, type SelectFaces, type Splitter } from './partition
 
 const MAX_DEPTH = 96;
 
-/** In room pixels. The margin keeps the slab's planes from cutting primitives next to the tree's. */
+/** In room pixels. It keeps the slab's planes from cutting moving primitives near the tree. */
 const SLAB_MARGIN = 128;
 
 /** A node of a binary space partition (BSP) tree. */

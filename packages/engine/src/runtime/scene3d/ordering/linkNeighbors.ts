@@ -23,7 +23,7 @@ function doShareFace(low: Bounds, high: Bounds, axis: number): boolean {
   );
 }
 
-/** Sets `neighbors` on blocks that share a whole face. In a maze, that hides a third of the faces. */
+/** Sets `neighbors` on blocks that share a whole face, which then need not be drawn. */
 export function linkNeighbors(primitives: readonly Primitive[]): void {
   const blocks = primitives.filter(isAlignedBlock);
   const blocksByCorner = new Map<number, Primitive>();
