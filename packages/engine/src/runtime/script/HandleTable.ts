@@ -8,43 +8,44 @@ export function createHandleError(typeName: string, handle: number): GameError {
 
 /** The live data structures of one type. A destroyed structure's handle is reused. */
 export class HandleTable<Structure> {
-  private readonly structures: (Structure | undefined)[] = [];
+  /** The most frequent accessors read it directly, since a call is slow on Hermes. */
+  readonly byHandle: (Structure | undefined)[] = [];
   private readonly freeHandles: number[] = [];
 
   /** `typeName` is the creator's word for the structure, such as "list". */
   constructor(private readonly typeName: string) {}
 
   add(structure: Structure): number {
-    const handle = this.freeHandles.pop() ?? this.structures.length;
+    const handle = this.freeHandles.pop() ?? this.byHandle.length;
     if (handle >= MAX_STRUCTURE_COUNT) {
       throw createLimitError('tooManyStructures', MAX_STRUCTURE_COUNT);
     }
-    this.structures[handle] = structure;
+    this.byHandle[handle] = structure;
     return handle;
   }
 
   has(handle: number): boolean {
-    return this.structures[handle] !== undefined;
+    return this.byHandle[handle] !== undefined;
   }
 
   get(handle: number): Structure {
-    const structure = this.structures[handle];
+    const structure = this.byHandle[handle];
     if (structure !== undefined) return structure;
     throw createHandleError(this.typeName, handle);
   }
 
   replace(handle: number, structure: Structure): void {
     this.get(handle);
-    this.structures[handle] = structure;
+    this.byHandle[handle] = structure;
   }
 
   remove(handle: number): void {
     if (!this.has(handle)) return;
-    this.structures[handle] = undefined;
+    this.byHandle[handle] = undefined;
     this.freeHandles.push(handle);
   }
 
   listStructures(): Structure[] {
-    return this.structures.filter((structure) => structure !== undefined);
+    return this.byHandle.filter((structure) => structure !== undefined);
   }
 }

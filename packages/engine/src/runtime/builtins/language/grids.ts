@@ -136,7 +136,7 @@ export const GRIDS_FAMILY: BuiltinFamily = {
       description: 'The value in a cell, or 0 outside the grid. Short form: grid[# x, y].',
       example: `${GRID_SETUP}\ncell = ds_grid_get(board, 2, 1); // 5`,
       call: (game, _self, handle, x, y) => {
-        const grid = getGrid(game, handle);
+        const grid = game.script.structures.grids.byHandle[handle] ?? getGrid(game, handle);
         const index = getCellIndex(grid, x, y);
         return index < 0 ? 0 : grid.cells[index];
       },
@@ -149,13 +149,11 @@ export const GRIDS_FAMILY: BuiltinFamily = {
         description: `${summary} a cell.`,
         example: `${GRID_SETUP}\nds_grid_${name}(board, 2, 1, 2);\ncell = board[# 2, 1]; // ${exampleResult}`,
         call: (game, _self, handle, x, y, value) => {
-          const grid = getGrid(game, handle);
+          const grid = game.script.structures.grids.byHandle[handle] ?? getGrid(game, handle);
           const index = getCellIndex(grid, x, y);
           if (index < 0) return;
-          grid.cells[index] = combineValues(
-            grid.cells[index],
-            game.script.memory.reserveValue(value),
-          );
+          if (typeof value !== 'number') game.script.memory.reserveValue(value);
+          grid.cells[index] = combineValues(grid.cells[index], value);
         },
       }),
     ),

@@ -49,7 +49,10 @@ export const LISTS_FAMILY: BuiltinFamily = {
       description:
         'The value at an index, or 0 if there is none. The first is at 0. Short form: list[| index].',
       example: `${SETUP}\nfirst = ds_list_find_value(items, 0); // "map"`,
-      call: (game, _self, handle, index) => getList(game, handle)[Math.trunc(index)] ?? 0,
+      call: (game, _self, handle, index) => {
+        const list = game.script.structures.lists.byHandle[handle] ?? getList(game, handle);
+        return list[index] ?? list[Math.trunc(index)] ?? 0;
+      },
     }),
     defineFunction({
       name: 'ds_list_find_index',

@@ -81,7 +81,10 @@ export const MAPS_FAMILY: BuiltinFamily = {
       returns: 'any',
       description: 'The value under a key, or 0 if there is none. Short form: map[? key].',
       example: `${SETUP}\nprice = ds_map_find_value(prices, "bow"); // 50`,
-      call: (game, _self, handle, key) => getMap(game, handle).entries.get(key) ?? 0,
+      call: (game, _self, handle, key) => {
+        const map = game.script.structures.maps.byHandle[handle] ?? getMap(game, handle);
+        return map.entries.get(key) ?? 0;
+      },
     }),
     defineFunction({
       name: 'ds_map_exists',

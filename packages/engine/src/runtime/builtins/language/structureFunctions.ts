@@ -71,7 +71,10 @@ export function defineStructureFunctions<Structure>(
       returns: 'number',
       description: `The number of values in a ${label}.`,
       example: `${setup}\ncount = ${prefix}_size(items); // 1`,
-      call: (game, _self, handle) => getSize(getTable(game).get(handle)),
+      call: (game, _self, handle) => {
+        const table = getTable(game);
+        return getSize(table.byHandle[handle] ?? table.get(handle));
+      },
     }),
     defineFunction({
       name: `${prefix}_empty`,
