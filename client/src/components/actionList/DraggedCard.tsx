@@ -1,6 +1,11 @@
 import { flattenActions, getActionDefinition } from '@spritefold/core';
 import { useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import {
   CORNER_RADIUS,
@@ -41,9 +46,11 @@ export function DraggedCard({ drag, depth }: DraggedCardProps) {
     tilt.set(withTiming(TILT_DEGREES, { duration: TRANSITION_DURATION_MS }));
   }, [tilt]);
 
+  // A row is as wide as the list, so a larger offset would move its text off the screen.
+  const maxOffsetX = isNew ? Infinity : SPACING.md;
   const motionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: pointer.get().x - startX },
+      { translateX: clamp(pointer.get().x - startX, -maxOffsetX, maxOffsetX) },
       { translateY: pointer.get().y - grabOffset },
       { rotate: `${tilt.get()}deg` },
     ],

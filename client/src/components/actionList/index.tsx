@@ -1,7 +1,7 @@
 import type { Action } from '@spritefold/core';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp } from 'react-native-reanimated';
+import Animated, { clamp, useReducedMotion } from 'react-native-reanimated';
 
 import { useActiveDrag, useDragController } from '../actionDrag';
 import { DraggedCard } from './DraggedCard';
@@ -50,11 +50,13 @@ export function ActionList({
   const { scrollRef, scrollOffset, handleScroll, mountedRange } = scroll;
   useDropTracking({ drag, slots, scroll, viewportHeight, contentHeight });
 
+  const isMotionReduced = useReducedMotion();
   const scrollToAction = useEffectEvent((actionId: string) => {
     const rowIndex = rows.findIndex(({ key }) => key === actionId);
     if (rowIndex < 0) return;
     const minOffset = rowOffsets[rowIndex + 1] + ROW_HEIGHT - viewportHeight;
-    scrollRef.current?.scrollTo({ y: clamp(scrollOffset.get(), minOffset, rowOffsets[rowIndex]) });
+    const y = clamp(scrollOffset.get(), minOffset, rowOffsets[rowIndex]);
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   });
   const isMeasured = viewportHeight > 0;
   useEffect(() => {

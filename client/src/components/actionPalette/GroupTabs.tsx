@@ -57,8 +57,9 @@ export function GroupTabs({ selectedGroup, onSelect }: GroupTabsProps) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, paddingLeft: 2 },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // With flexGrow on tabs that have a minWidth, Yoga takes the space from the widest label.
+  tabs: { flexGrow: 1, justifyContent: 'space-around', paddingLeft: 2 },
+  tab: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
   paddedTab: { paddingHorizontal: SPACING.xs },
   indicator: { position: 'absolute', left: SPACING.xs, right: SPACING.xs, bottom: 2, height: 2 },
 });

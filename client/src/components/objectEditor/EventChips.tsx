@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SCREEN_PADDING, SPACING } from '../../theme';
@@ -18,6 +19,7 @@ interface EventChipsProps {
 
 export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: EventChipsProps) {
   const isNarrowWindow = useIsNarrowWindow();
+  const isMotionReduced = useReducedMotion();
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -28,11 +30,11 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
     if (!contentRef.current) return;
     selectedChipRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
       const x = Math.max(0, left - Math.max(SPACING.lg, (viewportWidthRef.current - width) / 2));
-      scrollViewRef.current?.scrollTo({ x });
+      scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
     });
   }
 
-  useEffect(centerSelectedChip, [selectedKey]);
+  useEffect(centerSelectedChip, [selectedKey, isMotionReduced]);
 
   return (
     <View style={styles.row}>
@@ -52,7 +54,7 @@ export function EventChips({ entries, selectedKey, problems, onSelect, onAdd }: 
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
+        scrollEventThrottle={1}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > SPACING.xs)}
         onLayout={({ nativeEvent }) => {
           viewportWidthRef.current = nativeEvent.layout.width;

@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
     paddingHorizontal: SCREEN_PADDING,
   },
-  explanation: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
+  explanation: { flex: 1, minWidth: 0, marginVertical: SPACING.sm },
 });

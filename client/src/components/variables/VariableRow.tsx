@@ -50,7 +50,7 @@ export function VariableRow({
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingRight: 0 },
-  name: { flex: 4, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   nameText: { flexShrink: 1, minWidth: 0 },
-  value: { flex: 3, marginLeft: SPACING.sm },
+  value: { width: '35%', marginLeft: SPACING.sm },
 });

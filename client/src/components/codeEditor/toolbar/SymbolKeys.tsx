@@ -24,10 +24,10 @@ export function SymbolKeys({ onType, onMoveCaret }: SymbolKeysProps) {
         </ToolbarKey>
       </KeyRow>
       <ToolbarKey label="Move left" onPress={() => onMoveCaret(-1)}>
-        <Icon name="chevron-left" />
+        <Icon name="arrow-left" size={20} />
       </ToolbarKey>
       <ToolbarKey label="Move right" onPress={() => onMoveCaret(1)}>
-        <Icon name="chevron-right" />
+        <Icon name="arrow-right" size={20} />
       </ToolbarKey>
     </>
   );
