@@ -1,7 +1,7 @@
 import { MAX_ROOM_INSTANCE_COUNT } from '@spritefold/core';
 import { buildInstance, buildObject, buildProject, buildRoom } from '@spritefold/core/test';
 
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { readContentProject } from '../support/seeds';
 
 test('a level', async ({ app, page, roomEditor, touch }) => {
@@ -45,6 +45,8 @@ test('a level', async ({ app, page, roomEditor, touch }) => {
   await app.getField('Colour code').scrollIntoViewIfNeeded();
   await app.captureScreen('room-settings-end');
   await app.getField('Colour code').tap();
+  await expect(app.getButton('Hide keyboard')).toBeVisible();
+  await expect(app.getField('Colour code')).toBeInViewport();
   await app.captureScreen('room-settings-keyboard');
 });
 

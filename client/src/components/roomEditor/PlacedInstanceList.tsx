@@ -35,7 +35,7 @@ export function PlacedInstanceList({ instances, isInsideRoom, onSelect }: Placed
         <EmptyState
           icon="gesture-tap"
           title="Nothing here yet"
-          message="Choose an object in the tray, then tap the room to place it."
+          message="Choose or add an object, then tap the room to place it."
         />
       }
       renderItem={({ item }) => (

@@ -22,8 +22,8 @@ const MAX_ZOOM = 8;
 const ZOOM_STEPS = [0.5, 1, 2, 4];
 /** In room pixels. The default zoom is the largest whole number that shows this much. */
 const MIN_INITIAL_VISIBLE_WIDTH = 360;
-/** A room opens whole if that takes at least this fraction of the default zoom. */
-const MIN_INITIAL_ZOOM_RATIO = 0.6;
+/** A room opens whole if it fits at a zoom of 1, or at this fraction of the default zoom. */
+const MIN_FITTING_ZOOM_RATIO = 0.6;
 
 /** What the controls around the canvas show. It changes between gestures, never per frame. */
 export interface RoomSessionState {
@@ -182,7 +182,8 @@ export class RoomSession {
     const { width, height } = room;
     const defaultZoom = Math.max(1, Math.floor(camera.viewport.width / MIN_INITIAL_VISIBLE_WIDTH));
     const fittingZoom = Math.min(camera.viewport.width / width, camera.viewport.height / height);
-    if (fittingZoom >= MIN_INITIAL_ZOOM_RATIO * defaultZoom && fittingZoom < defaultZoom) {
+    const minFittingZoom = Math.min(1, MIN_FITTING_ZOOM_RATIO * defaultZoom);
+    if (fittingZoom >= minFittingZoom && fittingZoom < defaultZoom) {
       camera.fitArea({ x: 0, y: 0, width, height });
       return;
     }
