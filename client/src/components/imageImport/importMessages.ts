@@ -14,7 +14,7 @@ export const PHOTO_ACCESS_DIALOG: DialogRequest = {
 };
 
 const FAULT_MESSAGES: Record<ImageFault, { cause: string; advice: string }> = {
-  damaged: { cause: 'is damaged', advice: 'Save or download it again, then try once more.' },
+  damaged: { cause: 'is damaged', advice: 'Try again with a fresh copy.' },
   unsupportedFormat: {
     cause: 'is damaged, or isn’t a picture that Spritefold can read',
     advice: 'PNG, JPEG, GIF, WebP and BMP pictures work.',

@@ -94,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.background,
   },
-  selectedTab: { padding: 3, borderWidth: 2, borderColor: colors.accent },
+  selectedTab: { padding: 2, borderWidth: 3, borderColor: LIGHT_COLORS.accent },
 }));

@@ -2,6 +2,7 @@ import { getSpriteSize, type Rectangle, type Sprite } from '@spritefold/core';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { SPACING } from '../../theme';
 import { DragHandle, ImageStage } from '../imageStage';
 import { BOX_CORNERS, getCornerPoint, moveCorner } from './boxCorners';
@@ -9,7 +10,7 @@ import { BoxOutline } from './BoxOutline';
 import { FrameCanvas } from './FrameCanvas';
 import { useFrameIndex } from './useFrameIndex';
 
-const WINDOW_HEIGHT_FRACTION = 0.43;
+const VISIBLE_HEIGHT_FRACTION = 0.43;
 
 interface CollisionBoxStageProps {
   sprite: Sprite;
@@ -21,7 +22,8 @@ interface CollisionBoxStageProps {
 /** Plays the animation under the box, since one box serves every frame. */
 export function CollisionBoxStage({ sprite, box, onPreview, onChange }: CollisionBoxStageProps) {
   const frameIndex = useFrameIndex(sprite, useReducedMotion(), 0);
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const visibleHeight = useWindowDimensions().height - useKeyboardHeight();
+  const height = Math.round(visibleHeight * VISIBLE_HEIGHT_FRACTION);
   const size = getSpriteSize(sprite);
   return (
     <ImageStage imageSize={size} padding={SPACING.xl} style={{ height }}>

@@ -86,6 +86,6 @@ export function StarterGrid({ starters, onSelect }: StarterGridProps) {
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_PADDING },
   list: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
-  heading: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  heading: { marginVertical: SPACING.sm },
   row: { flexDirection: 'row', gap: TILE_GAP, marginBottom: SPACING.md },
 });
