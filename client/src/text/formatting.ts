@@ -25,9 +25,9 @@ export function formatPastDate(timestamp: number, now = Date.now()): string {
   return format(timestamp, isSameYear(timestamp, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** Returns "1 frame" or "3 frames". */
+/** Returns "1 instance" or "10,000 instances". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatLineCount(code: string): string {
