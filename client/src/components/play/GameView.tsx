@@ -1,7 +1,7 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import type { Size } from '@spritefold/core';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaySession } from '../../services/play/PlaySession';
@@ -12,15 +12,27 @@ const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
 
 interface GameViewProps {
   session: PlaySession;
-  /** What a screen reader announces. */
-  label: string;
+  /** The text of the message or end screen that the game shows. */
+  dialogText: string | undefined;
   /** Otherwise the view shares the screen with the debugger, and stays clear of the notch. */
   isFullScreen: boolean;
   onPointer: PointerListener;
 }
 
+/** A screen reader cannot find a button that the game draws, so the whole view acts as it. */
+function getDialogProps(dialogText: string, onConfirm: () => void): ViewProps {
+  return {
+    'aria-label': dialogText,
+    accessibilityHint: 'Double-tap to continue.',
+    // VoiceOver sends the tap, and TalkBack the action.
+    onAccessibilityTap: onConfirm,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: onConfirm,
+  };
+}
+
 /** Shows the session's frames and reports touches. The game starts once it has a size. */
-export function GameView({ session, label, isFullScreen, onPointer }: GameViewProps) {
+export function GameView({ session, dialogText, isFullScreen, onPointer }: GameViewProps) {
   const windowInsets = useSafeAreaInsets();
   const insets = isFullScreen ? windowInsets : NO_INSETS;
   const margins = isFullScreen ? NO_INSETS : windowInsets;
@@ -38,8 +50,9 @@ export function GameView({ session, label, isFullScreen, onPointer }: GameViewPr
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label="Game"
       aria-live="polite"
+      {...(dialogText !== undefined && getDialogProps(dialogText, () => session.confirmDialog()))}
       style={[styles.view, { marginLeft: margins.left, marginTop: margins.top }]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       {...pointerHandlers}

@@ -45,7 +45,7 @@ export function RunningGame({ session }: RunningGameProps) {
       >
         <GameView
           session={session}
-          label={dialogText ?? 'Game'}
+          dialogText={dialogText}
           isFullScreen={!isPaused}
           onPointer={routePointer}
         />

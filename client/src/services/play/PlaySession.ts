@@ -109,6 +109,10 @@ export class PlaySession {
     }
   }
 
+  confirmDialog(): void {
+    this.runner.dialog?.onConfirm();
+  }
+
   setDebuggerOptions(changes: Partial<DebuggerOptions>): void {
     this.debuggerOptions = { ...this.debuggerOptions, ...changes };
     this.updateDebugger();

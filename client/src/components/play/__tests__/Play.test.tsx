@@ -183,6 +183,21 @@ describe('Play', () => {
     expect(screen.getByText('in the cave')).toBeOnTheScreen();
   });
 
+  it.each(['accessibilityTap', 'accessibilityAction'])(
+    'dismisses a message on a screen reader’s %s',
+    async (eventName) => {
+      const { startGame } = await renderApp(
+        buildGame([buildCodeEvent('create', 'show_message("Hello")')]),
+      );
+      await startGame();
+
+      fireEvent(screen.getByLabelText('Hello'), eventName);
+      await runFrames(2);
+
+      expect(screen.getByLabelText('Game')).toBeOnTheScreen();
+    },
+  );
+
   it('keeps the screen awake until Exit', async () => {
     const { startGame, display } = await renderApp(buildGame());
     await startGame();

@@ -17,7 +17,7 @@ export class GameDialog {
     private readonly content: DialogContent,
     private screen: GameScreen,
     private readonly measureText: MeasureText,
-    private readonly onConfirm: () => void,
+    readonly onConfirm: () => void,
   ) {
     this.layout = this.createLayout();
   }
