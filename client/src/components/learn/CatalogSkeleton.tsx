@@ -15,6 +15,6 @@ export function CatalogSkeleton() {
 
 const styles = StyleSheet.create({
   filters: { width: 220, height: 40 },
-  featuredItem: { height: 232 },
+  featuredItem: { width: '100%', aspectRatio: 1.6 },
   row: { height: 88 },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useAppServices } from '../../services/AppServicesContext';
 import { createThemedStyles } from '../../theme';
+import { ROOM_CROP_POSITION } from '../resources/roomCropPosition';
 import { AsyncPicture, Icon } from '../shared';
 
 interface ProjectThumbnailProps {
@@ -35,7 +36,7 @@ function StoredPicture({ projectId, fileUri }: { projectId: string; fileUri: str
     () => projectLibrary.getFiles(projectId).getUrl(fileUri),
     [projectLibrary, projectId, fileUri],
   );
-  return <AsyncPicture url={useAsyncValue(loadUrl)} fit="cover" position="left" />;
+  return <AsyncPicture url={useAsyncValue(loadUrl)} fit="cover" position={ROOM_CROP_POSITION} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

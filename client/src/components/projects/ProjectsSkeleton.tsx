@@ -23,6 +23,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SCREEN_PADDING,
   },
-  featuredCard: { width: '100%', height: 260 },
-  card: { flexGrow: 1, height: 178 },
+  featuredCard: { width: '100%', aspectRatio: 1.45 },
+  card: { flexGrow: 1, height: 168 },
 });

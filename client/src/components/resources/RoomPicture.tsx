@@ -6,6 +6,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useAppServices } from '../../services/AppServicesContext';
 import { useProject, useProjectFiles } from '../../stores/useProject';
 import { AsyncPicture } from '../shared';
+import { ROOM_CROP_POSITION } from './roomCropPosition';
 
 interface RoomPictureProps {
   room: Room;
@@ -21,6 +22,7 @@ export function RoomPicture({ room }: RoomPictureProps) {
     [roomThumbnails, project, room, files],
   );
   const url = useAsyncValue(loadUrl, useIsFocused());
-  // Most 2D levels start at the left, so cropping keeps that side.
-  return <AsyncPicture url={url} fit="cover" position={room.is3d ? 'center' : 'left'} />;
+  return (
+    <AsyncPicture url={url} fit="cover" position={room.is3d ? 'center' : ROOM_CROP_POSITION} />
+  );
 }
