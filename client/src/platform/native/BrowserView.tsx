@@ -1,7 +1,8 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { BrowserViewProps } from '../views';
+import { backButton } from './backButton';
 
 /** The library hands a URL outside this list to other apps, without consulting `isUrlAllowed`. */
 const ALL_ORIGINS = ['*'];
@@ -23,6 +24,15 @@ export function BrowserView({
   onDraftChange,
 }: BrowserViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  useEffect(() => {
+    if (!canGoBack) return undefined;
+    return backButton.addPressListener(() => {
+      webViewRef.current?.goBack();
+      return true;
+    });
+  }, [canGoBack]);
 
   function openInSameView(targetUrl: string): void {
     if (isUrlAllowed(targetUrl)) {
@@ -36,6 +46,7 @@ export function BrowserView({
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={(request) => isUrlAllowed(request.url)}
+      onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
       onOpenWindow={(event) => openInSameView(event.nativeEvent.targetUrl)}
       // The library's own onLoadEnd also runs after onError.
       onLoad={onLoadEnd}

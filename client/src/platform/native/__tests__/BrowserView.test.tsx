@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { BackHandler, NativeModules } from 'react-native';
 import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
 
 import { BrowserView } from '../BrowserView';
@@ -65,6 +65,20 @@ it.each([
     expect(injectJavaScript.mock.calls.map(([, script]) => script)).toEqual(expectedScripts);
   },
 );
+
+it.each([
+  { canGoBack: true, expectedCallCount: 1 },
+  { canGoBack: false, expectedCallCount: 0 },
+])('goes back a page on Back only if canGoBack: $canGoBack', ({ canGoBack, expectedCallCount }) => {
+  const goBack = jest.spyOn(Commands, 'goBack').mockImplementation();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderBrowserView();
+  emitNativeEvent('onLoadingFinish', { canGoBack });
+
+  addListener.mock.calls.forEach(([, listener]) => listener());
+
+  expect(goBack).toHaveBeenCalledTimes(expectedCallCount);
+});
 
 it('reports a finished load', () => {
   const { onLoadEnd } = renderBrowserView();
