@@ -114,13 +114,13 @@ describe('a solid', () => {
   });
 
   it('is never tunnelled through, at any speed, size or angle', () => {
-    const decimal = (min, max) => fc.double({ min, max, noNaN: true });
+    const createDoubleArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
     const shot = fc.record({
-      speed: decimal(0.1, 100_000),
-      direction: decimal(0, 360),
-      scale: decimal(0.01, 3),
-      angle: fc.oneof(fc.constant(0), decimal(0, 360)),
-      thickness: decimal(0.01, 1),
+      speed: createDoubleArbitrary(0.1, 100_000),
+      direction: createDoubleArbitrary(0, 360),
+      scale: createDoubleArbitrary(0.01, 3),
+      angle: fc.oneof(fc.constant(0), createDoubleArbitrary(0, 360)),
+      thickness: createDoubleArbitrary(0.01, 1),
       bounces: fc.boolean(),
     });
 
