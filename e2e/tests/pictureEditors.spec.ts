@@ -169,3 +169,12 @@ test.describe('the Background editor', () => {
     expect((await app.readStoredProject()).backgrounds[0].hSpeed).toBe(-1.5);
   });
 });
+
+test('Add background makes a background from a picked picture', async ({ app, page }) => {
+  await app.launchProject(buildProject());
+  await app.tapButton('Add background');
+
+  await pickPictures(app, { 'sea.png': encodeSolidPng({ color: BLUE }) });
+
+  await expect.poll(() => readDisplayedColor(page, 'Background preview', 0.4, 0.5)).toEqual(BLUE);
+});

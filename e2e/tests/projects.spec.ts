@@ -2,10 +2,6 @@ import { buildProject, buildSprite } from '@spritefold/core/test';
 
 import { expect, test } from '../support/fixtures';
 
-async function readStoredNames(app) {
-  return (await app.readStoredProjects()).map((project) => project.name);
-}
-
 test('acceptance 1: a fresh install shows the empty message and New', async ({ app }) => {
   await app.launchApp();
 

@@ -12,6 +12,7 @@ const PHOTO = { name: 'photo.png', bytes: encodeSolidPng({ width: 1000 }) };
 /** Starts importing a new resource from Photos. `picker` holds fields of the fake picker. */
 async function startImport(picker, type = 'sprites') {
   const context = await openTestProject();
+  jest.useFakeTimers();
   Object.assign(context.platform.imagePicker, picker);
   let importer;
   function Importer() {
@@ -22,6 +23,8 @@ async function startImport(picker, type = 'sprites') {
   await act(async () => void importer.importImages({ type, id: 'new' }, { kind: 'photos' }));
   return context;
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('useImageImport', () => {
   it.each([
