@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useKeyboardHeight';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '../../theme';
@@ -17,18 +17,20 @@ interface FormScrollViewProps {
 /** A padded column that scrolls, and keeps the focused field visible when the keyboard opens. */
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
   const paddingBottom = useBottomInset() + SPACING.lg;
 
+  // It measures within the content, so a call that precedes the last scroll event cannot undo it.
   const revealFocusedField = useCallback(() => {
-    const scrollView = scrollViewRef.current;
-    scrollView?.getNativeScrollRef()?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-      focusedFieldRef.current?.measureInWindow((_fieldX, fieldTop, _fieldWidth, fieldHeight) => {
-        const overflow = fieldTop + fieldHeight + SPACING.md - (viewportTop + viewportHeight);
-        if (overflow > 0)
-          scrollView.scrollTo({ y: scrollOffsetRef.current + overflow, animated: false });
-      });
+    if (!contentRef.current) return;
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + SPACING.md - viewportHeightRef.current;
+      if (minOffset > scrollOffsetRef.current) {
+        scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
+      }
     });
   }, []);
 
@@ -46,11 +48,19 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps) 
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
-      onLayout={revealFocusedField}
+      onLayout={({ nativeEvent }) => {
+        viewportHeightRef.current = nativeEvent.layout.height;
+        revealFocusedField();
+      }}
       onContentSizeChange={revealFocusedField}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >
-      <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, { paddingBottom }, contentStyle]}
+      >
+        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      </View>
     </ScrollView>
   );
 }
