@@ -9,20 +9,18 @@ export function ProjectsSkeleton() {
       <TabHeader title="Projects" />
       <View style={styles.cards}>
         <Skeleton style={styles.featuredCard} />
-        <Skeleton style={styles.card} />
-        <Skeleton style={styles.card} />
+        <View style={styles.row}>
+          <Skeleton style={styles.card} />
+          <Skeleton style={styles.card} />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_PADDING,
-  },
+  cards: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
+  row: { flexDirection: 'row', gap: SPACING.md },
   featuredCard: { width: '100%', aspectRatio: 1.45 },
   card: { flexGrow: 1, height: 168 },
 });
