@@ -2,6 +2,7 @@ import type { CatalogItem, CatalogKind } from '@spritefold/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { SPACING } from '../../theme';
 import { Card, Chip, EmptyState, RowGroup } from '../shared';
 import { CatalogRow } from './CatalogRow';
@@ -19,7 +20,10 @@ interface CatalogProps {
 
 export function Catalog({ items }: CatalogProps) {
   const [kind, setKind] = useState<CatalogKind>();
-  const [featuredItem, ...otherItems] = items.filter((item) => !kind || item.kind === kind);
+  const shownItems = items.filter((item) => !kind || item.kind === kind);
+  // In landscape, the large cover would fill the window.
+  const featuredItem = useIsLandscapeWindow() ? undefined : shownItems.at(0);
+  const otherItems = shownItems.filter((item) => item !== featuredItem);
 
   return (
     <>
@@ -33,12 +37,13 @@ export function Catalog({ items }: CatalogProps) {
           />
         ))}
       </View>
-      {featuredItem ? (
+      {featuredItem && (
         <Card key={featuredItem.id}>
           <Cover item={featuredItem} style={styles.featuredCover} />
           <CatalogRow item={featuredItem} isFeatured />
         </Card>
-      ) : (
+      )}
+      {shownItems.length === 0 && (
         <EmptyState
           icon="school-outline"
           title="None of these yet"

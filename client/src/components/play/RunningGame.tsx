@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import type { PlaySession } from '../../services/play/PlaySession';
 import { DebuggerPanel } from './debugger/DebuggerPanel';
 import { GameView } from './GameView';
@@ -15,8 +16,7 @@ interface RunningGameProps {
 
 export function RunningGame({ session }: RunningGameProps) {
   const { snapshot, error, dialogText } = useStore(session.store);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscapeWindow();
   const isPaused = snapshot !== undefined;
   const exitControl = useExitControl();
   const controls: PlayControl[] = [

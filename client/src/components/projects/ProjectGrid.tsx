@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { SCREEN_PADDING, SPACING } from '../../theme';
 import { NoMatches } from '../shared';
 import type { ListedProject } from './listedProjects';
@@ -31,13 +32,15 @@ export function ProjectGrid({
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
   const columnCount = Math.max(2, Math.floor(contentWidth / MIN_TABLET_CARD_WIDTH));
   const columnWidth = (contentWidth - (columnCount - 1) * CARD_GAP) / columnCount;
-  const featuredSummary = query === undefined ? summaries.at(0) : undefined;
+  const latestSummary = query === undefined ? summaries.at(0) : undefined;
+  // In landscape, the large card would fill the window.
+  const featuredSummary = useIsLandscapeWindow() ? undefined : latestSummary;
 
   // Reveals a project that was just imported, duplicated or edited.
   const listRef = useRef<FlatList>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [featuredSummary?.id]);
+  }, [latestSummary?.id]);
 
   function renderCard(summary: ListedProject) {
     const isFeatured = summary === featuredSummary;
