@@ -16,7 +16,7 @@ const PROJECT = buildProject({
   scripts: [
     buildScript(),
     buildScript({ id: 'invalid', code: 'x = ;' }),
-    buildScript({ id: 'library', code: 'function heal() {}' }),
+    buildScript({ id: 'library', code: 'function restore_health() {}' }),
   ],
 });
 
@@ -37,7 +37,9 @@ describe.each([
   });
 
   it('may use what other code declares, despite errors in other code', () => {
-    expect(findFirstProblem(writeCode(PROJECT, location, 'heal();'), location)).toBeUndefined();
+    expect(
+      findFirstProblem(writeCode(PROJECT, location, 'restore_health();'), location),
+    ).toBeUndefined();
   });
 });
 

@@ -16,11 +16,14 @@ function checkFirstObject(...codes) {
 
 describe('checkProject with a selection', () => {
   it('reports a problem in the selected code', () => {
-    expect(checkFirstObject('x = twice(1);', '').problems).toHaveLength(1);
+    expect(checkFirstObject('x = double_value(1);', '').problems).toHaveLength(1);
   });
 
   it('knows a function that code outside the selection declares', () => {
-    const { problems } = checkFirstObject('x = twice(1);', 'function twice(n) { return 2 * n; }');
+    const { problems } = checkFirstObject(
+      'x = double_value(1);',
+      'function double_value(value) { return 2 * value; }',
+    );
 
     expect(problems).toEqual([]);
   });

@@ -40,7 +40,7 @@ describe('compile problems', () => {
     ['hero = 1;', '“hero” is the name of one of your sprites. Use another name here.'],
     ['enum mode { walk } a = mode.wolk;', '“mode” has nothing named “wolk”. Did you mean “walk”?'],
     ['enum mode { walk = x }', 'This needs a fixed number.'],
-    ['function f() {} function f() {}', 'The name “f” is already taken.'],
+    ['function add_score() {} function add_score() {}', 'The name “add_score” is already taken.'],
   ])('describes the problem in %j', (code, message) => {
     expect(findCodeProblem(code, { sprites: [buildSprite({ id: 'hero' })] }).message).toBe(message);
   });

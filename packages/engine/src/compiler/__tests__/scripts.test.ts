@@ -68,8 +68,10 @@ describe('scripts', () => {
   });
 
   it('declares functions with named parameters and defaults', () => {
-    const scripts = { scale: 'function scale(value, factor = 2) { return value * factor; }' };
+    const scripts = {
+      scale_value: 'function scale_value(value, factor = 2) { return value * factor; }',
+    };
 
-    expect(evaluateExpression('[scale(3), scale(3, 5)]', { scripts })).toEqual([6, 15]);
+    expect(evaluateExpression('[scale_value(3), scale_value(3, 5)]', { scripts })).toEqual([6, 15]);
   });
 });
